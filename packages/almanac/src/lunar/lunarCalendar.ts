@@ -1,0 +1,13 @@
+export const LUNAR_CALENDARS = ['chinese', 'korean', 'vietnamese'] as const;
+
+export type LunarCalendar = (typeof LUNAR_CALENDARS)[number];
+
+export interface LunarDate {
+  year: number;
+  month: number;
+  day: number;
+  leap: boolean;
+}
+
+/** A lunar date that comes round each year, such as a birthday. */
+export type LunarAnniversary = Omit<LunarDate, 'year'>;
