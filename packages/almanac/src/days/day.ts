@@ -74,3 +74,11 @@ export function daysInMonth(year: number, month: number): number {
 export function isDay(text: string): boolean {
   return /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && dayFromNumber(dayNumber(text)) === text;
 }
+
+export function earlierOf(one: Day, other: Day): Day {
+  return one < other ? one : other;
+}
+
+export function laterOf(one: Day, other: Day): Day {
+  return one > other ? one : other;
+}

@@ -25,3 +25,9 @@ export const RepeatRuleSchema = v.object({
 export type RepeatRule = v.InferOutput<typeof RepeatRuleSchema>;
 
 export type RepeatType = RepeatRule['type'];
+
+export type RepeatingRule = RepeatRule & { type: Exclude<RepeatType, 'none'> };
+
+export function isRepeating(repeat: RepeatRule | null | undefined): repeat is RepeatingRule {
+  return !!repeat && repeat.type !== 'none';
+}

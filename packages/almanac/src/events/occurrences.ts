@@ -1,0 +1,31 @@
+import type { Day } from '../days/day';
+import { movedTo } from '../days/timing';
+import { dayPart } from '../days/wallClock';
+import type { LunarCalendar } from '../lunar/lunarCalendar';
+import { nextDays } from '../repeats/nearestDays';
+import type { Series } from '../repeats/repeatDays';
+import type { CalendarEvent } from './event';
+
+export function seriesOf(event: CalendarEvent): Series {
+  const { lunarMonth: month, lunarDay: day, lunarLeap: leap } = event;
+  return {
+    firstDay: dayPart(event.start),
+    repeat: event.repeat,
+    lunar: month !== null && day !== null ? { month, day, leap } : null,
+  };
+}
+
+/** The event as it stands on the occurrence that starts on `startDay`. */
+export function occurrenceOn(event: CalendarEvent, startDay: Day): CalendarEvent {
+  return movedTo(event, startDay);
+}
+
+/** The next `count` days on which the event starts, counting `from` itself. */
+export function nextDatesOf(
+  event: CalendarEvent,
+  from: Day,
+  count: number,
+  lunarCalendar: LunarCalendar,
+): Day[] {
+  return nextDays(seriesOf(event), from, count, lunarCalendar);
+}
