@@ -1,0 +1,5 @@
+import type { Painters } from '../scenes/element';
+
+export type WaterElement = never;
+
+export const WATER_PAINTERS: Painters<WaterElement> = {};
