@@ -1,13 +1,14 @@
 import { SearchMoonPhase, SearchSunLongitude, Seasons } from 'astronomy-engine';
 
-import { dayFromNumber, daysBetween, type Day } from '../src/days/day';
+import { daysBetween, type Day } from '../src/days/day';
 import { LUNAR_CALENDARS, type LunarCalendar } from '../src/lunar/lunarCalendar';
+import { dayAtOffset, found, MS_PER_HOUR } from './skyDays';
 import { writeGenerated } from './writeGenerated';
+import { yearsFrom } from './yearsFrom';
 
 /** January 1900 belongs to the lunar year 1899. */
 const FIRST_YEAR = 1899;
 const LAST_YEAR = 2100;
-const MS_PER_HOUR = 3_600_000;
 
 /** In hours from UTC: the meridian of 116°25′ east. */
 const BEIJING_MEAN_TIME = (116 + 25 / 60) / 15;
@@ -44,13 +45,7 @@ function hoursFromUtc(instant: Date, calendar: LunarCalendar): number {
 }
 
 function dayOf(instant: Date, calendar: LunarCalendar): Day {
-  const hours = instant.getTime() / MS_PER_HOUR + hoursFromUtc(instant, calendar);
-  return dayFromNumber(Math.floor(hours / 24));
-}
-
-function found(time: { date: Date } | null): Date {
-  if (!time) throw new Error('An astronomical search found nothing.');
-  return time.date;
+  return dayAtOffset(instant, hoursFromUtc(instant, calendar));
 }
 
 /** The days of sixteen new moons: enough to pass the winter solstices of this year and the next. */
@@ -115,8 +110,6 @@ function rowOf(year: number, calendar: LunarCalendar): string {
   return `${months[0].firstDay} ${sizes} ${leapMonth}`;
 }
 
-const years = Array.from({ length: LAST_YEAR - FIRST_YEAR + 1 }, (_, index) => FIRST_YEAR + index);
-
 writeGenerated('lunar/generated/lunarTables.ts', [
   '// Made by scripts/makeLunarTables.ts. Do not edit.',
   '',
@@ -126,7 +119,7 @@ writeGenerated('lunar/generated/lunarTables.ts', [
   'export const LUNAR_TABLES = {',
   ...LUNAR_CALENDARS.flatMap((calendar) => [
     `  ${calendar}: [`,
-    ...years.map((year) => `    '${rowOf(year, calendar)}',`),
+    ...yearsFrom(FIRST_YEAR, LAST_YEAR).map((year) => `    '${rowOf(year, calendar)}',`),
     '  ],',
   ]),
   '};',

@@ -1,6 +1,8 @@
-import { DEG2RAD, SunPosition } from 'astronomy-engine';
+import { DEG2RAD, DeltaT_JplHorizons, SetDeltaTFunction, SunPosition } from 'astronomy-engine';
 
-// Terms are numbered in one endless row. Term 0 is the March equinox of 2000.
+// The library's default expects the Earth's spin to slow more than observatories do, which puts
+// terms of the 2090s over two minutes from their tables.
+SetDeltaTFunction(DeltaT_JplHorizons);
 
 const MS_PER_HOUR = 3_600_000;
 const DEGREES_PER_TERM = 15;
@@ -9,7 +11,10 @@ const DEGREES_PER_TERM = 15;
 const MEAN_MS_PER_DEGREE = (365.24219 * 24 * MS_PER_HOUR) / 360;
 const MEAN_MS_PER_TERM = DEGREES_PER_TERM * MEAN_MS_PER_DEGREE;
 
-/** When the mean sun stood at 0°, about two days after the true sun. */
+/**
+ * Terms are numbered in one endless row, in which 0 is the March equinox of 2000.
+ * This is when the mean sun got there, about two days after the true one.
+ */
 const MEAN_TERM_ZERO = Date.UTC(2000, 2, 22, 4, 45);
 
 const ORBIT_ECCENTRICITY = 0.0167;
