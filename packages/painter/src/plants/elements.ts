@@ -1,5 +1,23 @@
 import type { Painters } from '../scenes/element';
+import { type Grass, paintGrass, paintReeds, type Reeds } from './low/reeds';
+import { type Broadleaf, type OldTree, paintBroadleaf, paintOldTree } from './trees/broadleaf';
+import { type Fir, paintFir } from './trees/fir';
+import { type Grove, paintGrove } from './trees/grove';
+import { paintPine, paintTallPine, type Pine, type TallPine } from './trees/pine';
+import { type OldWillow, paintOldWillow, paintWillow, type Willow } from './trees/willow';
 
-export type PlantElement = never;
+export type PlantElement =
+  Pine | TallPine | Fir | Broadleaf | OldTree | Willow | OldWillow | Grove | Reeds | Grass;
 
-export const PLANT_PAINTERS: Painters<PlantElement> = {};
+export const PLANT_PAINTERS: Painters<PlantElement> = {
+  pine: paintPine,
+  tallPine: paintTallPine,
+  fir: paintFir,
+  broadleaf: paintBroadleaf,
+  oldTree: paintOldTree,
+  willow: paintWillow,
+  oldWillow: paintOldWillow,
+  grove: paintGrove,
+  reeds: paintReeds,
+  grass: paintGrass,
+};

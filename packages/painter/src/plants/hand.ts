@@ -1,0 +1,69 @@
+import { type Deposit, veiled } from '../ink/deposit';
+import type { Point } from '../ink/geometry';
+import { inkOn, snowOn } from '../ink/marks';
+import { type Mist, mistVeil } from '../ink/mist';
+import { clamp, mix, smooth } from '../ink/numbers';
+import { PAGE } from '../ink/plate';
+import type { Random } from '../ink/random';
+import type { Sheet } from '../ink/sheet';
+import { dot } from '../ink/touches';
+import { soak } from '../ink/wash';
+import type { ElementBase } from '../scenes/element';
+
+export interface PlantBase<Kind extends string> extends ElementBase<Kind> {
+  /** Strength of ink, about 0.2 to 1.2. Unless given, it pales with distance. */
+  tone?: number;
+  mist?: Mist;
+}
+
+/** What one plant is painted with. */
+export interface Hand {
+  sheet: Sheet;
+  random: Random;
+  tone: number;
+  /** Ink for lines, which snow leaves standing. */
+  line: Deposit;
+  /** Ink for washes, which snow mostly hides. */
+  shade: Deposit;
+  snow: Deposit;
+  /** Puts any other deposit behind the plant's mist. */
+  misted: (deposit: Deposit) => Deposit;
+}
+
+const FARTHEST_TONE = 0.32;
+const SHADE_UNDER_SNOW = 0.55;
+
+export function handFor(sheet: Sheet, plant: PlantBase<string>, random: Random): Hand {
+  const veil = plant.mist && mistVeil(random.fork('mist'), PAGE, plant.mist);
+  const misted = (deposit: Deposit): Deposit => (veil ? veiled(deposit, veil) : deposit);
+  return {
+    sheet,
+    random,
+    tone: plant.tone ?? mix(1, FARTHEST_TONE, smooth(0.1, 0.9, plant.distance)),
+    line: misted(inkOn(sheet)),
+    shade: misted(inkOn(sheet, SHADE_UNDER_SNOW)),
+    snow: misted(snowOn(sheet)),
+    misted,
+  };
+}
+
+/** The same hand with more water in the brush. */
+export function thinned(hand: Hand, share: number): Hand {
+  return { ...hand, tone: hand.tone * share };
+}
+
+/** The most that is lifted of the ink behind a crown. */
+const AIR = 0.45;
+
+/** Pales whatever lies behind a crown, so that its twigs can be read against a dark hill. */
+export function leaveAir(hand: Hand, points: readonly Point[], radius: number): void {
+  const { ink, snowInk } = hand.sheet;
+  const lift: Deposit = (index, amount) => {
+    const kept = 1 - AIR * clamp(amount);
+    ink[index] *= kept;
+    snowInk[index] *= kept;
+  };
+  soak(hand.misted(lift), { radius: Math.ceil(radius / 2), dampness: 2 }, (wet) => {
+    for (const point of points) dot(hand.random, wet, point, { size: radius * 1.6, ink: 0.7 });
+  });
+}

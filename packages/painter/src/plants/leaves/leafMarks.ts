@@ -1,0 +1,122 @@
+import { stroke } from '../../ink/brush';
+import type { Deposit } from '../../ink/deposit';
+import { DOWN, type Point, toward, UP } from '../../ink/geometry';
+import { times } from '../../ink/numbers';
+import { curve } from '../../ink/path';
+import { PRESSURE } from '../../ink/pressure';
+import type { Random } from '../../ink/random';
+import { fillShape } from '../../ink/shape';
+import { dab, dot } from '../../ink/touches';
+
+/** A brush loaded for one clump of leaves. */
+export interface Load {
+  color: Deposit;
+  /** The same hue at its inkiest, for outlines and the hearts of flowers. */
+  accent: Deposit;
+  /** The length of a leaf, in pixels. */
+  size: number;
+  ink: number;
+}
+
+function pepperDot(random: Random, at: Point, { color, size, ink }: Load): void {
+  dot(random, color, at, { size: size * 0.55, ink, angle: 0.9 + random.spread(0.5), stretch: 1.3 });
+}
+
+function flatDot(random: Random, at: Point, { color, size, ink }: Load): void {
+  const length = size * random.between(0.9, 1.7);
+  dab(random, color, at, { angle: random.spread(0.09), length, width: size * 0.4, ink, wet: 0.6 });
+}
+
+/** Three or four strokes that hang like the character 介. */
+function hangingLeaves(random: Random, at: Point, { color, size, ink }: Load): void {
+  const count = random.pick([3, 3, 4]);
+  const tilt = DOWN + random.spread(0.2);
+  const top = toward(at, UP, size * 0.5);
+  times(count, (leaf) => {
+    const splay = (leaf / (count - 1) - 0.5) * 1.7 + random.spread(0.1);
+    const path = [
+      toward(top, tilt + splay * 1.4, size * 0.15),
+      toward(top, tilt + splay * 1.2, size * 0.7),
+      toward(top, tilt + splay, size * random.between(1.1, 1.6)),
+    ];
+    stroke(random, color, path, { width: size * 0.36, ink, pressure: PRESSURE.leaf });
+  });
+}
+
+function starLeaf(random: Random, at: Point, { color, size, ink }: Load): void {
+  const tilt = DOWN + random.spread(0.7);
+  for (const splay of [-1.7, -0.85, 0, 0.85, 1.7]) {
+    const tip = toward(
+      at,
+      tilt + splay + random.spread(0.12),
+      size * (0.92 - 0.2 * Math.abs(splay)),
+    );
+    stroke(random, color, [at, tip], {
+      width: size * 0.3,
+      ink: ink * 0.8,
+      pressure: PRESSURE.leaf,
+    });
+  }
+}
+
+/** Leaves drawn round with a fine line and filled with colour. */
+function outlinedLeaves(random: Random, at: Point, { color, accent, size, ink }: Load): void {
+  const tilt = DOWN + random.spread(0.4);
+  for (const splay of [-1, 1, 0]) {
+    const angle = tilt + splay + random.spread(0.12);
+    const tip = toward(at, angle, size * 1.15);
+    const [left, right] = [-0.6, 0.6].map((bulge) =>
+      curve([at, toward(at, angle + bulge, size * 0.68), tip]),
+    );
+    fillShape(color, [...left, ...[...right].reverse()], ink);
+    for (const edge of [left, right]) {
+      stroke(random, accent, edge, { width: 0.7 + size * 0.05, ink, pressure: PRESSURE.even });
+    }
+  }
+}
+
+function splash(random: Random, at: Point, { color, size, ink }: Load): void {
+  dab(random, color, at, {
+    angle: 0.25 + random.spread(0.4),
+    length: size * random.between(0.8, 1.8),
+    width: size * random.between(0.6, 1.5),
+    ink: ink * 0.55,
+    wet: size * 0.13,
+    side: random.spread(0.5),
+    pulse: 0.6,
+  });
+}
+
+function petals(random: Random, at: Point, { color, accent, size, ink }: Load): void {
+  const turn = random.between(0, 2 * Math.PI);
+  const count = random.pick([1, 2, 3, 5, 5]);
+  times(count, (petal) => {
+    const angle = turn + (petal * 2 * Math.PI) / 5;
+    const touch = { size: size * 0.38, ink, angle, stretch: 1.15, wet: 0.2 };
+    dot(random, color, toward(at, angle, size * 0.26), touch);
+  });
+  if (count > 2) dot(random, accent, at, { size: size * 0.16, ink, wet: 0, stretch: 1 });
+}
+
+interface Manner {
+  mark: (random: Random, at: Point, load: Load) => void;
+  /** The least gap between marks, in leaves. */
+  gap: number;
+  /** A clump's width over its height. */
+  flatness: number;
+  /** Added to the depth of its colour. */
+  deepen: number;
+}
+
+/** The conventions for leaves. A tree keeps to one. */
+export const LEAF_MANNERS = {
+  pepper: { mark: pepperDot, gap: 0.52, flatness: 1.5, deepen: 0 },
+  flat: { mark: flatDot, gap: 0.62, flatness: 2.3, deepen: 0 },
+  hanging: { mark: hangingLeaves, gap: 1.15, flatness: 1.4, deepen: 0 },
+  star: { mark: starLeaf, gap: 0.95, flatness: 2, deepen: 0 },
+  outlined: { mark: outlinedLeaves, gap: 1.35, flatness: 1.4, deepen: -0.35 },
+  splashed: { mark: splash, gap: 1.05, flatness: 1.5, deepen: 0.05 },
+  petals: { mark: petals, gap: 0.78, flatness: 1.3, deepen: 0 },
+} satisfies Record<string, Manner>;
+
+export type LeafManner = keyof typeof LEAF_MANNERS;

@@ -1,0 +1,84 @@
+import { stroke } from '../../ink/brush';
+import { type Deposit, into, scaled, together } from '../../ink/deposit';
+import { near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
+import { clamp, times } from '../../ink/numbers';
+import { PRESSURE } from '../../ink/pressure';
+import type { Random } from '../../ink/random';
+import { dot } from '../../ink/touches';
+import { soak } from '../../ink/wash';
+import type { Hand } from '../hand';
+import { spaced } from '../scatter';
+import { evergreenTint } from './pigments';
+
+/** In needles. Fans any closer clot into a black ball. */
+const FAN_GAP = 0.72;
+/** Half the width of a pad, in needles. */
+const PAD_REACH = 1.9;
+
+/** The hearts of the fans that make a low dome over each twig's end. */
+export function fansOver(random: Random, ends: readonly Point[], needle: number): Point[] {
+  const hearts = ends.flatMap((end) => {
+    const slant = random.spread(0.12);
+    const reach = needle * PAD_REACH * random.between(0.6, 1.15);
+    return times(12, () => {
+      const across = random.between(-1, 1);
+      const lift = (1 - across * across) * needle * random.between(-0.1, 0.8);
+      return { x: end.x + across * reach, y: end.y + across * reach * slant - lift };
+    });
+  });
+  return spaced(hearts, needle * FAN_GAP, 1.6);
+}
+
+function drawFan(random: Random, deposit: Deposit, heart: Point, needle: number): void {
+  const count = Math.round(clamp(4 + needle * 0.36, 6, 15) * random.between(0.85, 1.15));
+  const tilt = UP + random.spread(0.2);
+  const opening = random.between(2.4, 3);
+  times(count, (turn) => {
+    const angle = tilt + opening * (turn / (count - 1) - 0.5) + random.spread(0.04);
+    const reach = needle * random.between(0.82, 1.12);
+    const tip = {
+      x: heart.x + Math.cos(angle) * reach,
+      y: heart.y + Math.sin(angle) * reach * 0.8,
+    };
+    stroke(random, deposit, [pointBetween(heart, tip, random.between(0.08, 0.2)), tip], {
+      width: 0.95 + needle * 0.032,
+      ink: random.between(0.7, 1.2),
+      pressure: PRESSURE.nail,
+      pulse: 0,
+    });
+  });
+}
+
+/** What lies behind the wood: the season's colour, a breath of ink, and a pale rank of fans. */
+export function washNeedles(hand: Hand, fans: readonly Point[], needle: number): void {
+  const { sheet, random, tone } = hand;
+  const coolInk = together(
+    scaled(hand.shade, 0.5 * tone),
+    hand.misted(scaled(into(sheet.indigo), 0.5)),
+  );
+  for (const deposit of [coolInk, evergreenTint(hand)]) {
+    soak(deposit, { radius: Math.ceil(needle * 0.22), dampness: 0.62 }, (wet) => {
+      for (const heart of fans) {
+        const touch = { size: needle * 1.1, ink: random.between(0.06, 0.3), stretch: 1.9, wet: 2 };
+        dot(random, wet, toward(heart, UP, needle * 0.35), touch);
+      }
+    });
+  }
+  for (const heart of fans.filter(() => random.chance(0.5))) {
+    const behind = near(random, toward(heart, UP, needle * 0.45), needle * 0.6, needle * 0.2);
+    drawFan(random, scaled(hand.shade, tone * 0.36), behind, needle);
+  }
+}
+
+/** Snow caps each pad from the top down, so the lowest fans stay dark beneath it. */
+export function drawNeedles(hand: Hand, fans: readonly Point[], needle: number): void {
+  const { random, line, snow, tone } = hand;
+  for (const heart of fans) {
+    const ink = scaled(line, tone * random.between(0.8, 2));
+    drawFan(random, ink, heart, needle * random.between(0.8, 1.15));
+  }
+  for (const heart of fans) {
+    const cap = { size: needle * 0.66, ink: 1.4, stretch: 2.2, angle: random.spread(0.15), wet: 1 };
+    dot(random, snow, toward(heart, UP, needle * 0.8), cap);
+  }
+}

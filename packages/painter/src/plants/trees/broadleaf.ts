@@ -1,0 +1,67 @@
+import { pointAlong } from '../../ink/path';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import { type Hand, handFor, type PlantBase } from '../hand';
+import { type Foliage, paintCrown } from '../leaves/crown';
+import type { Bark } from '../wood/bark';
+import { growBranches, HABITS } from '../wood/growth';
+import {
+  type Drawn,
+  drawnBoughs,
+  drawnTrunk,
+  onTheGround,
+  paintTree,
+  type Standing,
+  standingTrunk,
+} from '../wood/trunk';
+
+interface Shape extends Standing, Foliage {
+  /** Spreading unless given. `sparse` is the tall thin tree of Ni Zan. */
+  habit?: keyof typeof HABITS;
+}
+
+export interface Broadleaf extends PlantBase<'broadleaf'>, Shape {}
+
+/** An ancient tree with crab-claw twigs, drawn limb by limb. */
+export interface OldTree extends PlantBase<'oldTree'>, Drawn, Foliage {}
+
+/** `girth` is a share of the height, and `kink` is in radians. */
+const TRUNKS: Record<keyof typeof HABITS, { girth: number; kink: number; bark: Bark }> = {
+  spreading: { girth: 0.062, kink: 0.3, bark: 'furrowed' },
+  upright: { girth: 0.045, kink: 0.17, bark: 'furrowed' },
+  sparse: { girth: 0.027, kink: 0.1, bark: 'smooth' },
+  crabClaw: { girth: 0.08, kink: 0.42, bark: 'furrowed' },
+};
+
+/** In pixels. Neither shrinks as fast as its tree, or a far tree would be dust. */
+function detailFor(height: number): { twig: number; leaf: number } {
+  return { twig: 13 + height * 0.028, leaf: 1.5 + Math.sqrt(height) * 0.5 };
+}
+
+export function brushBroadleaf(hand: Hand, tree: Shape): void {
+  const { habit = 'spreading', height } = tree;
+  const { girth, kink, bark } = TRUNKS[habit];
+  const { twig, leaf } = detailFor(height);
+  const trunk = standingTrunk(
+    hand,
+    { ...tree, height: height * 0.92 },
+    { girth: 1 + height * girth, kink },
+  );
+  const branches = growBranches(hand.random, { trunk, habit: HABITS[habit], twig });
+  const tips = [trunk, ...branches].map((limb) => pointAlong(limb.spine, 0.95));
+  paintCrown(hand, { ...tree, tips, leaf }, () => paintTree(hand, trunk, branches, bark));
+}
+
+export const paintBroadleaf = onTheGround<Broadleaf>(brushBroadleaf);
+
+export function paintOldTree(sheet: Sheet, tree: OldTree, random: Random): void {
+  const hand = handFor(sheet, tree, random);
+  const trunk = drawnTrunk(hand, tree, 2);
+  const boughs = tree.boughs && drawnBoughs(hand, trunk, tree.boughs);
+  const { twig, leaf } = detailFor(trunk.length * 0.75);
+  const branches = growBranches(random, { trunk, boughs, habit: HABITS.crabClaw, twig });
+  const tips = branches.map((limb) => pointAlong(limb.spine, 0.7));
+  paintCrown(hand, { fullness: 0.45, ...tree, tips, leaf }, () =>
+    paintTree(hand, trunk, branches, 'furrowed'),
+  );
+}

@@ -1,0 +1,188 @@
+import { stroke } from '../../ink/brush';
+import { DOWN, type Point, toward, UP } from '../../ink/geometry';
+import { noise } from '../../ink/noise';
+import { clamp, mix, times } from '../../ink/numbers';
+import { headingAlong, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
+import { PRESSURE, taper } from '../../ink/pressure';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import { soak } from '../../ink/wash';
+import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';
+import { GREEN_TO_GOLD, LEAFY_SEASONS, type LeafySeason, pigmentOf } from '../leaves/pigments';
+import { elbows, girthAt, type Limb, limbThrough } from '../wood/limb';
+import {
+  type Drawn,
+  drawnBoughs,
+  drawnTrunk,
+  onTheGround,
+  paintTree,
+  type Standing,
+  standingTrunk,
+} from '../wood/trunk';
+
+interface Blown {
+  /** Radians that the wands' ends are blown from hanging straight; positive to the right. */
+  wind?: number;
+}
+
+export interface Willow extends PlantBase<'willow'>, Standing, Blown {}
+
+/** A willow drawn limb by limb. */
+export interface OldWillow extends PlantBase<'oldWillow'>, Drawn, Blown {}
+
+interface Wand {
+  path: Path;
+  /** From 0 at the back of the tree, where it is pale, to 1 at the front. */
+  forward: number;
+}
+
+interface Fall {
+  /** The tree's height in pixels. */
+  height: number;
+  wind: number;
+  /** The y of the tree's foot, which no wand reaches. */
+  floor: number;
+}
+
+/** `leaf` is a share of summer's length, and `gap` is in leaves. `wash` is ink. */
+const LEAFING = {
+  spring: { leaf: 0.72, gap: 0.75, depth: 0.5, wash: 0.15 },
+  summer: { leaf: 1.05, gap: 0.42, depth: 0.6, wash: 0.16 },
+  autumn: { leaf: 0.92, gap: 0.8, depth: 0.55, wash: 0.11 },
+};
+
+const WAND_STEPS = 36;
+
+/** Rods spring upward, and bow outward under the weight of their wands. */
+function throwRods(random: Random, parent: Limb, count: number, length: number): Limb[] {
+  const firstSide = random.sign();
+  return times(count, (turn) => {
+    const along = mix(0.38, 0.88, (turn + random.between(0, 0.8)) / count);
+    const side = turn % 2 ? firstSide : -firstSide;
+    const joints = elbows(random, pointAlong(parent.spine, along), {
+      heading: UP + side * random.between(0.35, 0.85),
+      turn: side * random.between(0.1, 0.7),
+      length: length * (1.4 - along) * random.between(0.75, 1.2),
+      runs: 4,
+      kink: 0.26,
+    });
+    const girth = clamp(girthAt(parent, along) * 0.6, 1.8, 2 + length * 0.05);
+    return limbThrough(joints, { girth, tipGirth: 1.3 });
+  });
+}
+
+/** A wand leaves its rod upward, arches over, and then hangs with the wind. */
+function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
+  const room = (fall.floor - from.y) * random.between(0.7, 0.98);
+  const length = Math.min(room, fall.height * random.between(0.22, 0.68));
+  const arch = fall.height * random.between(0.015, 0.06);
+  const lift = side * random.between(1.3, 2.7);
+  const path = [from];
+  for (let step = 0; step < WAND_STEPS; step++) {
+    const { x, y } = path[step];
+    const along = step / WAND_STEPS;
+    const gust = noise((x * 3) / fall.height, (y * 3.5) / fall.height);
+    const blown = fall.wind * (0.15 + along * (1 + 0.6 * gust)) + 0.09 * gust;
+    const swing = mix(blown, lift, Math.exp(-(((along * length) / arch / 1.6) ** 1.3)));
+    path.push(toward(path[step], DOWN - swing, length / WAND_STEPS));
+  }
+  return path;
+}
+
+function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
+  const outward = Math.cos(headingAlong(rod.spine, 0.9)) < 0 ? -1 : 1;
+  const forward = random.between(0, 1);
+  const bearing = Math.min(0.6, (fall.height * 0.12) / rod.length);
+  return times(2.5 + fall.height / 330, (turn) => {
+    const from = pointAlong(rod.spine, turn === 0 ? 1 : 1 - random.between(0, bearing));
+    const side = turn === 0 || random.chance(0.72) ? outward : -outward;
+    return {
+      path: letFall(random, from, side, fall),
+      forward: clamp(forward + random.spread(0.2)),
+    };
+  });
+}
+
+function leafWands(hand: Hand, wands: Wand[], season: LeafySeason, summerLeaf: number): void {
+  const { random } = hand;
+  const { gap, depth, wash } = LEAFING[season];
+  const leaf = summerLeaf * LEAFING[season].leaf;
+  const pigment = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
+  soak(pigment(depth - 0.32), { radius: Math.ceil(summerLeaf * 0.4), dampness: 0.8 }, (wet) => {
+    for (const { path } of wands) {
+      const brush = { width: summerLeaf * 1.3, ink: wash * random.between(0.3, 1.2), pulse: 0.6 };
+      stroke(random, wet, path.slice(3, -3), brush);
+    }
+  });
+  for (const { path, forward } of wands) {
+    const color = pigment(depth + (forward - 0.5) * 0.7);
+    times(lengthOf(path) / (leaf * gap), (turn) => {
+      const along = random.between(0.1, 1);
+      const from = pointAlong(path, along);
+      const hang = headingAlong(path, Math.max(along, 0.5));
+      const angle = hang + (turn % 2 ? 1 : -1) * random.between(0.12, 0.6);
+      stroke(random, color, [from, toward(from, angle, leaf * random.between(0.7, 1.3))], {
+        width: 1 + leaf * 0.16,
+        ink: mix(0.45, 1.2, forward) * random.between(0.6, 1.2),
+        pressure: PRESSURE.leaf,
+      });
+    });
+  }
+}
+
+function drawWand(
+  { random, line, snow, tone }: Hand,
+  { path, forward }: Wand,
+  width: number,
+): void {
+  const ink = tone * mix(0.3, 1.25, forward);
+  stroke(random, snow, shift(path.slice(0, 9), 0, -width * 1.4), { width: width * 2.2, ink: 1.4 });
+  stroke(random, line, path, {
+    width,
+    ink,
+    pressure: taper(0.3),
+    dry: 0.1,
+    runOut: 0.3,
+    pulse: 0.5,
+  });
+}
+
+function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): void {
+  const { random } = hand;
+  const floor = trunk.spine[0].y;
+  const height = trunk.length * 1.1;
+  const rods = boughs.flatMap((bough) =>
+    throwRods(random, bough, Math.round(clamp(bough.length / 80, 1, 5)), height * 0.13),
+  );
+  const wands = [trunk, ...boughs, ...rods]
+    .flatMap((rod) => hangWands(random, rod, { height, wind, floor }))
+    .sort((far, close) => far.forward - close.forward);
+  const paintWands = (some: Wand[]): void => {
+    for (const wand of some) drawWand(hand, wand, 1.1 + height * 0.0011);
+    for (const season of LEAFY_SEASONS) leafWands(hand, some, season, Math.sqrt(height) * 0.68);
+  };
+  const behind = Math.round(wands.length * 0.75);
+  const middles = wands.map(({ path }) => pointAlong(path, 0.4));
+  leaveAir(hand, middles, height * 0.04);
+  paintWands(wands.slice(0, behind));
+  paintTree(hand, trunk, [...rods, ...boughs], 'furrowed');
+  paintWands(wands.slice(behind));
+}
+
+export function brushWillow(hand: Hand, willow: Standing & Blown): void {
+  const { height, wind = 0 } = willow;
+  const bearing = { girth: 1 + height * 0.065, kink: 0.3 };
+  const trunk = standingTrunk(hand, { ...willow, height: height * 0.92 }, bearing);
+  brushWeeping(hand, trunk, throwRods(hand.random, trunk, 4, height * 0.42), wind);
+}
+
+export const paintWillow = onTheGround<Willow>(brushWillow);
+
+export function paintOldWillow(sheet: Sheet, willow: OldWillow, random: Random): void {
+  const hand = handFor(sheet, willow, random);
+  const trunk = drawnTrunk(hand, willow, 2);
+  const boughs = willow.boughs
+    ? drawnBoughs(hand, trunk, willow.boughs)
+    : throwRods(random, trunk, 5, trunk.length * 0.42);
+  brushWeeping(hand, trunk, boughs, willow.wind ?? 0);
+}

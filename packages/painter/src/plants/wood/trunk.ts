@@ -1,0 +1,136 @@
+import { distanceBetween, near, type Point, toward, UP } from '../../ink/geometry';
+import { settle } from '../../ink/ground';
+import { times } from '../../ink/numbers';
+import { headingAlong, type Path, pointAlong, roughen, shift } from '../../ink/path';
+import { indexAt } from '../../ink/plate';
+import { dot } from '../../ink/touches';
+import type { Painter } from '../../scenes/element';
+import { type Hand, handFor, type PlantBase } from '../hand';
+import { groundNear } from '../scatter';
+import { type Bark, paintKnot } from './bark';
+import { elbows, girthAt, type Limb, limbThrough, onLimb } from './limb';
+import { paintWood } from './wood';
+
+/** A tree whose shape is left to chance. */
+export interface Standing {
+  /** It drops from here to the ground. */
+  foot: Point;
+  /** In pixels. */
+  height: number;
+  /** In radians; a positive lean is to the right. */
+  lean?: number;
+}
+
+/** A tree whose shape the scene draws. */
+export interface Drawn {
+  /** From foot to summit. The foot reaches down to any ground close below it. */
+  trunk: Path;
+  /** The trunk's width in pixels. */
+  girth: number;
+  /** Each springs from the wood nearest its first point: the trunk, or a bough listed before it. */
+  boughs?: Path[];
+}
+
+const FLARE = 0.45;
+/** In pixels. A thinner trunk shows no roots, or no knot. */
+const LEAST_GIRTH = { roots: 13, knot: 30 };
+
+interface Bearing {
+  girth: number;
+  /** How sharply the trunk zigzags, in radians. */
+  kink: number;
+  /** In pixels; a fine point unless given. */
+  tipGirth?: number;
+}
+
+/** Makes the painter of a single tree, which first drops its foot to the ground. */
+export function onTheGround<Tree extends PlantBase<string> & Standing>(
+  brush: (hand: Hand, tree: Tree) => void,
+): Painter<Tree> {
+  return (sheet, tree, random) =>
+    brush(handFor(sheet, tree, random), { ...tree, foot: settle(sheet, tree.foot) });
+}
+
+export function standingTrunk(hand: Hand, tree: Standing, bearing: Bearing): Limb {
+  const { height, lean = 0 } = tree;
+  const { girth, kink, tipGirth = 1.2 } = bearing;
+  const course = { heading: UP + lean * 1.6, turn: -lean * 1.2, length: height, runs: 7, kink };
+  const joints = elbows(hand.random, tree.foot, course);
+  return limbThrough(shift(joints, 0, 2 + girth * 0.4), { girth, tipGirth, flare: FLARE });
+}
+
+function gnarled({ random }: Hand, path: Path, girth: number): Path {
+  return roughen(random, path, { amount: 0.11, grain: 40 + girth });
+}
+
+export function drawnTrunk(hand: Hand, { trunk, girth }: Drawn, tipGirth: number): Limb {
+  const [start, ...rest] = trunk;
+  const foot = shift([groundNear(hand.sheet, start)], 0, girth * 0.3);
+  return limbThrough(gnarled(hand, [...foot, ...rest], girth), { girth, tipGirth, flare: FLARE });
+}
+
+/** The place on any of the limbs that is nearest to a point, and the wood's width there. */
+function nearestFork(limbs: Limb[], target: Point): { point: Point; girth: number } {
+  const forks = limbs.flatMap((limb) =>
+    limb.spine.map((point, step) => ({ point, girth: girthAt(limb, step / limb.spine.length) })),
+  );
+  return forks.reduce((best, fork) =>
+    distanceBetween(fork.point, target) < distanceBetween(best.point, target) ? fork : best,
+  );
+}
+
+export function drawnBoughs(hand: Hand, trunk: Limb, paths: Path[]): Limb[] {
+  const boughs: Limb[] = [];
+  for (const [start, ...rest] of paths) {
+    const fork = nearestFork([trunk, ...boughs], start);
+    const girth = Math.max(4, fork.girth * 0.62);
+    boughs.push(limbThrough(gnarled(hand, [fork.point, ...rest], girth), { girth, tipGirth: 1.8 }));
+  }
+  return boughs;
+}
+
+/** Each root spreads as wide as it can while its tip still finds the ground. */
+function growRoots({ sheet, random }: Hand, trunk: Limb): Limb[] {
+  const { spine, girth } = trunk;
+  const inward = headingAlong(spine, 0) + Math.PI;
+  return [-1.15, 1.15, random.spread(0.35)].flatMap((splay) => {
+    const from = pointAlong(spine, (girth * random.between(0.45, 0.8)) / trunk.length);
+    const length = girth * (1.2 + Math.abs(splay) * random.between(0.5, 1.2));
+    const heading = times(5, (turn) => inward + splay * (1 - turn / 5)).find((angle) => {
+      const tip = toward(from, angle, length);
+      return sheet.ground[indexAt(tip.x, tip.y)] > 0;
+    });
+    if (heading === undefined) return [];
+    const course = {
+      heading: heading - splay * 0.3,
+      turn: splay * 0.45,
+      length,
+      runs: 4,
+      kink: 0.35,
+    };
+    return [limbThrough(elbows(random, from, course), { girth: girth * 0.55, tipGirth: 2 })];
+  });
+}
+
+function dotMoss({ random, shade, tone }: Hand, center: Point, size: number, count: number): void {
+  times(count, () =>
+    dot(random, shade, near(random, center, size * count * 0.3, size * 0.7), {
+      size: size * random.between(0.5, 1.2),
+      ink: tone * random.between(0.9, 2.4),
+      angle: random.spread(0.5),
+    }),
+  );
+}
+
+/** A whole bare tree: its roots, its trunk, its branches and the moss on them. */
+export function paintTree(hand: Hand, trunk: Limb, branches: Limb[], bark: Bark): void {
+  const { random } = hand;
+  const roots = trunk.girth > LEAST_GIRTH.roots ? growRoots(hand, trunk) : [];
+  const moss = 2.2 + Math.sqrt(trunk.girth) * 0.6;
+  paintWood(hand, [...roots, ...branches, trunk], bark);
+  if (trunk.girth > LEAST_GIRTH.knot) paintKnot(hand, trunk);
+  dotMoss(hand, trunk.spine[0], moss, Math.min(14, 2 + trunk.girth * 0.4));
+  times(trunk.girth / 7, () =>
+    dotMoss(hand, onLimb(trunk, random.between(0.05, 0.7), random.sign()), moss * 0.8, 2),
+  );
+}
