@@ -1,0 +1,75 @@
+import { mix } from '../../ink/numbers';
+import type { Path } from '../../ink/path';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import type { ElementBase } from '../../scenes/element';
+import { stand, type StandingFigure } from '../standing';
+import { CALLING_CRANE, CRANE_WINGS_SPREAD, CRANE_WINGS_UP, STANDING_CRANE } from './cranes';
+import {
+  CROW_WINGS_DOWN,
+  CROW_WINGS_UP,
+  DARTING_SWALLOW,
+  FAR_BIRDS,
+  GLIDING_SWALLOW,
+  HUNCHED_CROW,
+  PERCHED_CROW,
+} from './smallBirds';
+import {
+  FEEDING_GOOSE,
+  FLYING_EGRET,
+  GLIDING_GULL,
+  GOOSE_WINGS_DOWN,
+  GOOSE_WINGS_UP,
+  RISING_GULL,
+  SLEEPING_GOOSE,
+  STANDING_EGRET,
+  STANDING_GULL,
+  WATCHFUL_GOOSE,
+} from './waterBirds';
+
+/** The birds of a group take their form's poses in turn. */
+const POSES = {
+  far: FAR_BIRDS,
+  flyingCranes: [CRANE_WINGS_UP, CRANE_WINGS_SPREAD],
+  standingCranes: [STANDING_CRANE, CALLING_CRANE],
+  swallows: [GLIDING_SWALLOW, DARTING_SWALLOW],
+  flyingGeese: [GOOSE_WINGS_UP, GOOSE_WINGS_DOWN, GOOSE_WINGS_UP],
+  restingGeese: [WATCHFUL_GOOSE, FEEDING_GOOSE, SLEEPING_GOOSE],
+  flyingCrows: [CROW_WINGS_UP, CROW_WINGS_DOWN, CROW_WINGS_UP],
+  perchedCrows: [PERCHED_CROW, HUNCHED_CROW],
+  flyingGulls: [GLIDING_GULL, RISING_GULL, GLIDING_GULL],
+  standingGulls: [STANDING_GULL],
+  flyingEgrets: [FLYING_EGRET],
+  standingEgrets: [STANDING_EGRET],
+};
+
+export interface Birds
+  extends ElementBase<'birds'>, Pick<StandingFigure, 'size' | 'tilt' | 'tone'> {
+  form: keyof typeof POSES;
+  /** One point for each bird: its feet, or in flight its body. */
+  places: Path;
+  /** The birds dwindle from `size` for the first to this for the last. */
+  lastSize?: number;
+  facing?: 'left' | 'right' | 'either';
+  /** The pose that the first bird takes, from 0. */
+  firstPose?: number;
+  /** Whether each drops to the ground below its place. */
+  settles?: boolean;
+}
+
+/** How much the birds of one group differ. */
+const UNLIKENESS = { size: 0.06, tiltDegrees: 4 };
+
+export function paintBirds(sheet: Sheet, birds: Birds, random: Random): void {
+  const { places, lastSize = birds.size, firstPose = 0, settles = false, tone } = birds;
+  const poses = POSES[birds.form];
+  places.forEach((at, number) => {
+    const own = random.fork(number);
+    const dwindled = mix(birds.size, lastSize, number / Math.max(1, places.length - 1));
+    const size = dwindled * (1 + own.spread(UNLIKENESS.size));
+    const tilt = (birds.tilt ?? 0) + own.spread(UNLIKENESS.tiltDegrees);
+    const facing = birds.facing === 'either' ? own.pick(['left', 'right'] as const) : birds.facing;
+    const pose = poses[(firstPose + number) % poses.length];
+    stand(sheet, { at, size, tilt, facing, tone, settles }, own, pose);
+  });
+}

@@ -1,0 +1,155 @@
+import type { Drawing } from '../hand/drawing';
+
+// A bird faces right, and is about 100 units in its longer direction.
+// One that stands has its origin at its feet; one that flies, in its body.
+
+export const CORMORANT: Drawing = {
+  body: { brush: 'wet', width: [14, 34, 28, 10, 4], strokes: ['10,-60 0,-36 -16,-16 -34,-4'] },
+  neck: { brush: 'jet', width: [16, 10, 9, 13, 6], strokes: ['8,-54 11,-70 7,-86 13,-94 24,-94'] },
+  bill: { brush: 'fold', width: 5, strokes: ['22,-94 39,-96 41,-91'] },
+  legs: { brush: 'post', width: 4, strokes: ['-2,-20 0,0 / 10,0'] },
+};
+
+export const DRYING_CORMORANT: Drawing = {
+  wings: {
+    brush: 'dark',
+    width: [14, 24, 16, 3],
+    strokes: ['0,-48 -24,-62 -54,-46', '8,-46 30,-58 52,-42'],
+  },
+  ...CORMORANT,
+};
+
+const GOOSE_IN_FLIGHT: Drawing = {
+  breast: { brush: 'ochre', width: [6, 17, 15, 4], strokes: ['20,0 0,3 -30,2'] },
+  body: { brush: 'dark', width: [6, 14, 13, 3], strokes: ['20,-1 0,0 -34,1'] },
+  neck: { brush: 'jet', width: [7, 4, 3.6, 7, 1.4], strokes: ['16,-1 30,-3 44,-6 55,-4'] },
+  feet: { brush: 'fold', width: 2.4, strokes: ['-16,7 -33,11'] },
+};
+
+export const GOOSE_WINGS_UP: Drawing = {
+  farWing: { brush: 'dark', width: [11, 14, 9, 1], strokes: ['8,-3 17,-22 10,-50'] },
+  ...GOOSE_IN_FLIGHT,
+  wing: { brush: 'wet', width: [16, 19, 11, 1], strokes: ['0,-4 -2,-24 -28,-50'] },
+  quills: { brush: 'quill', width: 4, from: '-4,-31 -34,-53', to: '-4,-12 -22,-15', count: 5 },
+};
+
+export const GOOSE_WINGS_DOWN: Drawing = {
+  farWing: { brush: 'dark', width: [12, 14, 8, 1], strokes: ['5,-3 4,-18 -22,-30'] },
+  ...GOOSE_IN_FLIGHT,
+  wing: { brush: 'wet', width: [16, 18, 11, 1], strokes: ['0,2 3,21 -16,46'] },
+  quills: { brush: 'quill', width: 4, from: '2,27 -21,51', to: '-2,10 -18,16', count: 5 },
+};
+
+const GOOSE_ON_LAND: Drawing = {
+  legs: { brush: 'post', width: 2.6, strokes: ['2,-20 3,0 / 12,0', '-8,-20 -9,0 / -2,0'] },
+  breast: { wash: 'skin', shape: '22,-50 27,-34 14,-19 -14,-18 -42,-32 / -10,-48 22,-50' },
+  belly: { brush: 'fine', width: 2, strokes: ['24,-48 27,-34 14,-19 -14,-18 -38,-29'] },
+  wing: { brush: 'dark', width: [12, 23, 17, 2], strokes: ['14,-43 -10,-39 -46,-31'] },
+  quills: { brush: 'quill', width: 4.4, from: '-12,-46 -50,-35', to: '-8,-30 -42,-29', count: 3 },
+};
+
+export const WATCHFUL_GOOSE: Drawing = {
+  ...GOOSE_ON_LAND,
+  neck: { brush: 'wet', width: [14, 8, 6, 11, 2], strokes: ['18,-44 22,-62 20,-80 26,-88 42,-90'] },
+};
+
+export const FEEDING_GOOSE: Drawing = {
+  ...GOOSE_ON_LAND,
+  neck: { brush: 'wet', width: [14, 8, 6, 10, 2], strokes: ['18,-42 34,-43 44,-26 52,-1'] },
+};
+
+export const SLEEPING_GOOSE: Drawing = {
+  ...GOOSE_ON_LAND,
+  neck: { brush: 'wet', width: [14, 9, 8, 11, 2], strokes: ['19,-42 25,-56 16,-64 -4,-53'] },
+};
+
+const GULL_BODY: Drawing = {
+  body: { wash: 'paper', shape: '22,-1 16,-5 6,-3 -8,-2 -25,0 / -24,5 / -8,7 8,7 17,2 22,-1' },
+  outline: { brush: 'fold', width: 1.5, strokes: ['22,-1.5 16,-5 7,-3', '20,1 8,7 -8,7 -25,4'] },
+  bill: { brush: 'vermilion', width: [3, 1], strokes: ['21,-1 29,1'] },
+  eye: { brush: 'jet', width: [1.5, 1.5], strokes: ['17,-2 17.6,-2'] },
+  tail: { brush: 'quill', width: 3, strokes: ['-24,-1 -26,6'] },
+};
+
+export const GLIDING_GULL: Drawing = {
+  farWing: { brush: 'silver', width: [9, 10, 6, 1], strokes: ['4,-2 17,-20 / 50,-25'] },
+  ...GULL_BODY,
+  wing: { brush: 'silver', width: [12, 12, 7, 1], strokes: ['0,0 -13,-19 / -52,-17'] },
+  leadingEdges: {
+    brush: 'fold',
+    width: 1.8,
+    strokes: ['5,-2 -10,-24 / -44,-20', '3,-7 15,-24 / 44,-26'],
+  },
+  tips: { brush: 'jet', width: [5, 4, 0.6], strokes: ['-39,-18 -57,-15', '39,-24 55,-24'] },
+};
+
+export const RISING_GULL: Drawing = {
+  farWing: { brush: 'silver', width: [8, 10, 6, 1], strokes: ['5,-2 13,-22 / 4,-50'] },
+  ...GULL_BODY,
+  wing: { brush: 'silver', width: [13, 13, 8, 1], strokes: ['-1,0 -3,-22 / -32,-45'] },
+  leadingEdges: {
+    brush: 'fold',
+    width: 1.8,
+    strokes: ['6,-1 2,-25 / -26,-43', '12,-6 17,-23 / 7,-45'],
+  },
+  tips: { brush: 'jet', width: [5, 4, 0.6], strokes: ['-22,-37 -38,-49', '7,-40 1,-56'] },
+};
+
+export const STANDING_GULL: Drawing = {
+  legs: { brush: 'post', width: 2, strokes: ['6,-22 6,0 / 14,0', '-3,-22 -4,0 / 3,0'] },
+  body: {
+    wash: 'paper',
+    shape: '34,-63 25,-71 15,-65 10,-52 -16,-43 -42,-34 / -12,-22 14,-23 29,-38 29,-55 34,-63',
+  },
+  outline: {
+    brush: 'fold',
+    width: 2.2,
+    strokes: ['34,-64 25,-71 15,-65 10,-52', '31,-58 29,-38 14,-23 -12,-22 -38,-32'],
+  },
+  wing: { brush: 'silver', width: [10, 20, 14, 4], strokes: ['14,-44 -6,-39 -36,-36'] },
+  tips: { brush: 'jet', width: [7, 5, 1], strokes: ['-28,-37 -54,-40', '-28,-35 -49,-33'] },
+  bill: { brush: 'vermilion', width: [5, 1.4], strokes: ['33,-62 47,-59'] },
+  eye: { brush: 'jet', width: [2.6, 2.6], strokes: ['26,-64 27,-64'] },
+};
+
+export const STANDING_EGRET: Drawing = {
+  legs: { brush: 'post', width: 1.3, strokes: ['-2,-40 -3,-20 / 0,0', '-6,-40 -11,-21 / -9,0'] },
+  body: {
+    wash: 'paper',
+    shape:
+      '16,-94 9,-99 3,-94 5,-82 7,-74 -4,-70 -17,-56 -27,-33 / -8,-39 8,-52 14,-70 10,-84 10,-91 16,-94',
+  },
+  shade: { brush: 'water', width: 7, strokes: ['3,-60 -8,-46 -22,-37'] },
+  back: {
+    brush: 'fold',
+    width: 1.3,
+    strokes: ['15,-96 9,-99 3,-94 5,-82 7,-74', '6,-73 -5,-69 -17,-56 -29,-31'],
+  },
+  breast: { brush: 'fold', width: 1.3, strokes: ['14,-92 9.5,-89 13,-76 12,-60 2,-46 -10,-38'] },
+  plumes: {
+    brush: 'fine',
+    width: 0.9,
+    strokes: ['2,-63 -6,-49 -25,-34', '5,-97 -5,-96 -14,-88', '11,-60 10,-45'],
+  },
+  bill: { brush: 'jet', width: [3, 0.5], strokes: ['15,-94 33,-91'] },
+  eye: { brush: 'jet', width: [1.4, 1.4], strokes: ['11,-95.4 11.6,-95.4'] },
+};
+
+export const FLYING_EGRET: Drawing = {
+  legs: { brush: 'post', width: 1.2, strokes: ['-18,4 -36,8 -52,10', '-18,5 -35,11 -50,14'] },
+  body: { wash: 'paper', shape: '33,-5 26,-9 18,-4 0,-3 -26,3 / -2,9 18,9 25,3 25,-2 33,-5' },
+  wings: { wash: 'paper', shape: '12,-2 21,-20 14,-45 / 7,-25 / -8,-38 -32,-44 / -22,-24 -12,0' },
+  shade: { brush: 'water', width: 8, strokes: ['-3,-2 -8,-22 -24,-38'] },
+  outline: {
+    brush: 'fold',
+    width: 1.4,
+    strokes: ['32,-6 26,-9 19,-4 12,-2', '30,-3 24,-2 25,4 16,9 -2,9 -26,3'],
+  },
+  leadingEdges: {
+    brush: 'fold',
+    width: 1.8,
+    strokes: ['11,-1 8,-23 -8,-38 -34,-44', '15,-5 21,-21 14,-46'],
+  },
+  quills: { brush: 'fine', width: 1, from: '-10,-33 -30,-39', to: '0,-6 -14,-3', count: 6 },
+  bill: { brush: 'jet', width: [2.8, 0.5], strokes: ['31,-5 49,-3'] },
+};

@@ -1,0 +1,51 @@
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import type { ElementBase } from '../../scenes/element';
+import { stand, type StandingFigure } from '../standing';
+import { GATE_TOWER, WATCHTOWER } from './frontier';
+import {
+  COTTAGE,
+  LONG_HOUSE,
+  STEPPED_HOUSE,
+  STILT_HOUSE,
+  STUDY,
+  TALL_HOUSE,
+  TILED_HOUSE,
+} from './houses';
+import { THATCHED_PAVILION, TILED_PAVILION, TWO_TIER_PAVILION } from './pavilions';
+import { FAR_PAGODA, GREAT_HALL, HALL, PAGODA, RIVER_TOWER } from './temples';
+import { DRYING_NETS, FENCE, GATE, JETTY } from './waterside';
+
+const BUILDINGS = {
+  cottage: COTTAGE,
+  tiledHouse: TILED_HOUSE,
+  longHouse: LONG_HOUSE,
+  tallHouse: TALL_HOUSE,
+  steppedHouse: STEPPED_HOUSE,
+  stiltHouse: STILT_HOUSE,
+  study: STUDY,
+  thatchedPavilion: THATCHED_PAVILION,
+  tiledPavilion: TILED_PAVILION,
+  twoTierPavilion: TWO_TIER_PAVILION,
+  hall: HALL,
+  greatHall: GREAT_HALL,
+  pagoda: PAGODA,
+  farPagoda: FAR_PAGODA,
+  riverTower: RIVER_TOWER,
+  watchtower: WATCHTOWER,
+  gateTower: GATE_TOWER,
+  fence: FENCE,
+  gate: GATE,
+  nets: DRYING_NETS,
+  jetty: JETTY,
+};
+
+/** Its size is its width, or for a pagoda or the river tower its height. */
+export interface Building extends ElementBase<'building'>, StandingFigure {
+  form: keyof typeof BUILDINGS;
+}
+
+export function paintBuilding(sheet: Sheet, building: Building, random: Random): void {
+  const inWater = building.form === 'stiltHouse' || building.form === 'jetty';
+  stand(sheet, { settles: !inWater, ...building }, random, BUILDINGS[building.form]);
+}

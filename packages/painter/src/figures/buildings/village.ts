@@ -1,0 +1,33 @@
+import type { Path } from '../../ink/path';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import type { ElementBase } from '../../scenes/element';
+import { stand, type StandingFigure } from '../standing';
+import { COTTAGE, LONG_HOUSE, STEPPED_HOUSE, TALL_HOUSE, TILED_HOUSE } from './houses';
+
+/** Houses are built in these orders, so that neighbours differ. */
+const STREETS = {
+  tiled: [TILED_HOUSE, LONG_HOUSE, TALL_HOUSE, TILED_HOUSE, STEPPED_HOUSE, LONG_HOUSE],
+  thatched: [COTTAGE],
+  mixed: [COTTAGE, TILED_HOUSE, COTTAGE, LONG_HOUSE],
+};
+
+export interface Village
+  extends ElementBase<'village'>, Pick<StandingFigure, 'size' | 'tone' | 'settles'> {
+  roofs: keyof typeof STREETS;
+  /** The middle of each house's floor. Lower houses hide higher ones. */
+  houses: Path;
+}
+
+export function paintVillage(sheet: Sheet, village: Village, random: Random): void {
+  const street = STREETS[village.roofs];
+  const first = Math.floor(random.between(0, street.length));
+  const plots = village.houses.map((at, number) => ({ at, number }));
+  for (const { at, number } of plots.sort((one, other) => one.at.y - other.at.y)) {
+    const own = random.fork(number);
+    const size = village.size * own.between(0.85, 1.1);
+    const drawing = street[(first + number) % street.length];
+    const house = { drawing, stretch: own.sign() * own.between(0.88, 1.18) };
+    stand(sheet, { ...village, at, size }, own, { house });
+  }
+}

@@ -1,0 +1,77 @@
+import type { Drawing } from '../hand/drawing';
+import { LANTERN, lanternPlantedAt } from '../lantern';
+import { THATCHED_ROOF } from './roofs';
+
+/** It runs out from a bank on the left. Its origin is on the water. */
+export const JETTY: Drawing = {
+  reflection: { brush: 'water', width: 3.4, strokes: ['-36,3 52,3.4', '0,8 46,8'] },
+  farPiles: { brush: 'fine', width: 1.4, from: '-24,-12 -24,-3', to: '41,-12 41,-3', count: 4 },
+  deck: { wash: 'planks', shape: '-50,-17 / 42,-16 / 50,-10 / -50,-10' },
+  planks: { brush: 'straw', width: 0.9, from: '-48,-17 -44,-10', to: '41,-16 48,-10', count: 18 },
+  edges: { brush: 'line', width: 1, strokes: ['-50,-17 0,-16 42,-16 / 50,-10'] },
+  beam: { brush: 'wet', width: [2, 2.6, 2], strokes: ['-52,-10 0,-9.2 51,-10'] },
+  piles: { brush: 'post', width: 2, from: '-32,-13 -33,1', to: '24,-13 24,2', count: 3 },
+  bollard: { brush: 'post', width: 2.3, strokes: ['47,-23 47.6,2'] },
+  lantern: lanternPlantedAt('36,-13', 0.7),
+};
+
+/** A net slung between two poles 50 units apart. */
+const HUNG_NET: Drawing = {
+  twine: {
+    wash: 'gauze',
+    shape: '-25,-54 -12,-42 4,-39 25,-50 / 22,-28 15,-12 0,-7 -16,-13 -22,-30 -25,-54',
+  },
+  swags: {
+    brush: 'thread',
+    width: 0.5,
+    from: '-25,-54 -12,-42 4,-39 25,-50',
+    to: '-20,-20 -10,-9 6,-7 19,-19',
+    count: 11,
+  },
+  drops: {
+    brush: 'thread',
+    width: 0.5,
+    from: '-18,-46 -17,-28 -14,-11',
+    to: '17,-44 15,-26 12,-10',
+    count: 13,
+  },
+  gathers: {
+    brush: 'grey',
+    width: [1, 5, 2],
+    strokes: ['-25,-54 -22,-32 -17,-12', '25,-50 22,-30 16,-12'],
+  },
+  headRope: { brush: 'line', width: 1, strokes: ['-25,-54 -12,-42 4,-39 25,-50'] },
+  sinkers: {
+    brush: 'jet',
+    width: [1.4, 1.2],
+    strokes: ['-16,-13 -16,-11', '-8,-8.6 -8,-6.6', '0,-7 0,-5', '8,-8 8,-6', '15,-12 15,-10'],
+  },
+};
+
+export const DRYING_NETS: Drawing = {
+  leftNet: { drawing: HUNG_NET, at: '-23,0' },
+  rightNet: { drawing: HUNG_NET, at: '24,-3', scale: 0.88 },
+  poles: {
+    brush: 'fold',
+    width: 2,
+    strokes: ['-46,1 -47.6,-30 -49,-66', '1,1 2,-30 2.4,-68', '44,1 45.4,-28 47.6,-58'],
+  },
+  prop: { brush: 'fold', width: 1.4, strokes: ['-57,1 -45,-36', '55,1 43,-30'] },
+  lantern: { drawing: LANTERN, at: '51,-54', scale: 0.7 },
+};
+
+export const FENCE: Drawing = {
+  stakes: { brush: 'fold', width: 1.3, from: '-49,1 -51,-19', to: '49,1 48,-17', count: 17 },
+  leaningStakes: { brush: 'fine', width: 1, from: '-48,0 -41,-17', to: '42,0 51,-16', count: 11 },
+  rails: { brush: 'line', width: 1, strokes: ['-52,-12 -16,-10.4 18,-12 52,-10'] },
+};
+
+/** A brushwood gate under a little thatch, with fence on both sides. */
+export const GATE: Drawing = {
+  fences: { drawing: FENCE, at: '-33,0 33,0', stretch: 0.42 },
+  leaf: { wash: 'timber', shape: '-11,0 / -11,-23 / -1,-21 / -1,2' },
+  slats: { brush: 'fine', width: 0.9, from: '-8,-22 -8,0', to: '-1,-21 -1,2', count: 4 },
+  posts: { brush: 'post', width: 1.9, strokes: ['-11,-29 -11.6,1', '11,-29 11.6,1'] },
+  roof: { drawing: THATCHED_ROOF, at: '0,-28', scale: 0.36 },
+  lantern: { drawing: LANTERN, at: '17,-28', scale: 0.6 },
+};

@@ -1,0 +1,80 @@
+import { near, pointBetween } from '../../ink/geometry';
+import { stroke } from '../../ink/brush';
+import { accentOn, inkOn } from '../../ink/marks';
+import { clamp, mix, smooth, times } from '../../ink/numbers';
+import { lengthOf, type Path, pointAlong, resample, shift } from '../../ink/path';
+import type { Pressure } from '../../ink/pressure';
+import { BRUSHES, type FigureBrush } from './brushes';
+import type { Brushwork, Hatching } from './drawing';
+import type { Hand } from './hand';
+import { pathOf } from './trace';
+
+/** In pixels. A finer line is painted paler instead, and closer hatching is thinned out. */
+const FINEST_LINE = 1.3;
+const CLOSEST_HATCHING = 3.2;
+/** How far each end of a stroke misses its mark, in units. */
+const SLIP = 0.3;
+/** A large figure is not a small one enlarged: its outlines thicken by only this power of its scale. */
+const LINE_GROWTH = 0.86;
+
+function pressureThrough(widths: number[]): Pressure {
+  const widest = Math.max(...widths);
+  return (along) => {
+    const place = along * (widths.length - 1);
+    const step = Math.min(widths.length - 2, Math.floor(place));
+    return mix(widths[step], widths[step + 1], smooth(0, 1, place - step)) / widest;
+  };
+}
+
+function slipped({ random }: Hand, path: Path): Path {
+  const [atTouch, atLift] = times(2, () => near(random, { x: 0, y: 0 }, SLIP));
+  return path.map((point, step) => {
+    const slip = pointBetween(atTouch, atLift, step / (path.length - 1));
+    return { x: point.x + slip.x, y: point.y + slip.y };
+  });
+}
+
+/** Cuts a long line into pieces that overlap here and leave a gap there. */
+function inBreaths({ random }: Hand, path: Path, breath = Infinity): Path[] {
+  const count = Math.round((lengthOf(path) / breath) * random.between(0.8, 1.2));
+  if (count < 2) return [path];
+  const line = resample(path, 1);
+  return times(count, (piece) => {
+    const from = (piece + (piece === 0 ? 0 : random.between(-0.3, 0.05))) / count;
+    const to = Math.min(1, (piece + 1 + random.between(0, 0.2)) / count);
+    return times(13, (step) => pointAlong(line, mix(from, to, step / 12)));
+  });
+}
+
+export function brushLine(hand: Hand, path: Path, { brush: name, width }: Brushwork): void {
+  const { sheet, random, scale } = hand;
+  const brush: FigureBrush = BRUSHES[name];
+  const deposit = brush.color ? accentOn(sheet, brush.color) : inkOn(sheet, brush.underSnow);
+  const modelled = Array.isArray(width);
+  const pixels = modelled ? Math.max(...width) * scale : width * scale ** LINE_GROWTH;
+  for (const piece of inBreaths(hand, path, brush.breath)) {
+    stroke(random, deposit, slipped(hand, piece).map(hand.place), {
+      ...brush,
+      width: Math.max(FINEST_LINE, pixels),
+      ink: brush.ink * hand.tone * clamp(pixels / FINEST_LINE) * random.between(0.7, 1.2),
+      wet: (brush.wet ?? 0) * clamp(pixels / 9, 0.3, 1.2),
+      pressure: modelled ? pressureThrough(width) : brush.pressure,
+    });
+  }
+}
+
+export function hatch(hand: Hand, hatching: Hatching): void {
+  const { random } = hand;
+  const [first, last] = [pathOf(hatching.from), pathOf(hatching.to)];
+  const span = lengthOf([pointAlong(first, 0.7), pointAlong(last, 0.7)]);
+  const count = Math.round(clamp((span * hand.scale) / CLOSEST_HATCHING + 1, 2, hatching.count));
+  for (let rank = 0; rank < count; rank++) {
+    const across = clamp((rank + random.spread(0.16)) / (count - 1));
+    const [touch, lift] = [random.between(0, 0.08), random.between(0.88, 1)];
+    const path = times(13, (step) => {
+      const along = mix(touch, lift, step / 12);
+      return pointBetween(pointAlong(first, along), pointAlong(last, along), across);
+    });
+    brushLine(hand, shift(path, 0, random.spread(SLIP)), hatching);
+  }
+}

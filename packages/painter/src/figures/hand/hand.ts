@@ -1,0 +1,82 @@
+import type { Point } from '../../ink/geometry';
+import { noise } from '../../ink/noise';
+import { mix, smooth } from '../../ink/numbers';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import type { Pose } from './drawing';
+import type { Robe } from './washes';
+
+/** What a scene may say of any figure. */
+export interface Figure {
+  /** Where its feet, its floor or its waterline is. */
+  at: Point;
+  /** Pixels for 100 units of its drawing. */
+  size: number;
+  facing?: 'left' | 'right';
+  /** In degrees, clockwise. */
+  tilt?: number;
+  /** The strength of its ink, where 1 is full. Unless given, it pales with distance. */
+  tone?: number;
+  robe?: Robe;
+  /** Whether it has a lantern, which is lit at night. */
+  lantern?: boolean;
+}
+
+/** The painter's hand, held over one drawing. */
+export interface Hand {
+  sheet: Sheet;
+  random: Random;
+  /** Where a point of the drawing lands on the page. */
+  place: (point: Point) => Point;
+  /** Pixels for one unit of the drawing. */
+  scale: number;
+  tone: number;
+  robe: Robe;
+  /** The names of parts that are not painted. */
+  leftOut: string[];
+}
+
+/** How far the hand strays from a drawing. The parts stray together, so that they stay joined. */
+const FREEDOM = { swayUnits: 1.3, swayLength: 34, stretch: 0.03, tiltDegrees: 0.7 };
+const TONE_AT_HORIZON = 0.35;
+
+function swayed(hand: Hand): Hand {
+  const seed = hand.random.between(0, 200);
+  const { swayUnits, swayLength } = FREEDOM;
+  const place = ({ x, y }: Point): Point =>
+    hand.place({
+      x: x + swayUnits * noise(x / swayLength + seed, y / swayLength),
+      y: y + swayUnits * noise(x / swayLength, y / swayLength + seed) * 0.7,
+    });
+  return { ...hand, place };
+}
+
+/** The hand moved to a new origin within its drawing. */
+export function posed(hand: Hand, origin: Point, { scale = 1, stretch = 1, tilt = 0 }: Pose): Hand {
+  const cosine = scale * Math.cos((tilt * Math.PI) / 180);
+  const sine = scale * Math.sin((tilt * Math.PI) / 180);
+  const place = ({ x, y }: Point): Point =>
+    hand.place({
+      x: origin.x + x * stretch * cosine - y * sine,
+      y: origin.y + x * stretch * sine + y * cosine,
+    });
+  return { ...hand, place, scale: hand.scale * scale };
+}
+
+export function handFor(sheet: Sheet, figure: Figure, random: Random): Hand {
+  const overPage: Hand = {
+    sheet,
+    random,
+    place: (point) => point,
+    scale: 1,
+    tone: figure.tone ?? mix(1, TONE_AT_HORIZON, smooth(0.25, 1, sheet.distance)),
+    robe: figure.robe ?? 'white',
+    leftOut: figure.lantern ? [] : ['lantern'],
+  };
+  const pose = {
+    scale: figure.size / 100,
+    stretch: (figure.facing === 'left' ? -1 : 1) * (1 + random.spread(FREEDOM.stretch)),
+    tilt: (figure.tilt ?? 0) + random.spread(FREEDOM.tiltDegrees),
+  };
+  return swayed(posed(overPage, figure.at, pose));
+}

@@ -1,0 +1,42 @@
+import type { Drawing } from '../hand/drawing';
+
+// Each head faces right, and has its origin at the neck.
+
+const FACE: Drawing = {
+  skin: { wash: 'skin', shape: '-2,1 -4,-6 -1,-12 4.5,-11 6.3,-6 4.5,-1.5 2,1' },
+  profile: { brush: 'fine', width: 0.9, strokes: ['4.5,-11 5.6,-8 6.8,-5.6 / 5.4,-3 2,-0.8'] },
+};
+
+export const SCHOLAR_HEAD: Drawing = {
+  ...FACE,
+  hair: { brush: 'jet', width: [2, 4.6, 2.4], strokes: ['3.6,-11.6 -1.6,-10.4 -3,-4'] },
+  topknot: { brush: 'jet', width: [3, 4.8, 3], strokes: ['-1,-12 -3,-16'] },
+  ribbons: {
+    brush: 'fold',
+    width: 1.2,
+    strokes: ['-4,-13 -9,-9.5 -13,-10 -18,-7', '-4,-12 -7,-6 -13,-3'],
+  },
+  beard: { brush: 'fold', width: 1.7, strokes: ['4.8,-2.4 6.6,1.5 6.4,7'] },
+};
+
+export const CHILD_HEAD: Drawing = {
+  skin: { wash: 'skin', shape: '-2,1 -5.5,-5 -2,-12 4,-11.5 6.8,-6 5,-1 2,1' },
+  cheek: { brush: 'fold', width: 1, strokes: ['5.4,-10 6.8,-5.5 5,-1.2 1,0'] },
+  hair: { brush: 'jet', width: [2.4, 5, 2.6], strokes: ['4.6,-11 -1.6,-10.6 -4.4,-4.5'] },
+  tufts: { brush: 'jet', width: [2.4, 4, 2], strokes: ['-3,-12 -5.4,-14.6', '2,-13 2.8,-15.6'] },
+  eye: { brush: 'jet', width: [0.9, 0.7], strokes: ['3.2,-6.2 4.4,-6'] },
+};
+
+/** Its origin is the middle of its brim. */
+export const STRAW_HAT: Drawing = {
+  straw: { wash: 'thatch', shape: '-16,0 -7,-4.5 0,-10 / 7,-4 16,2 / 0,3 -16,0' },
+  ribs: { brush: 'straw', width: 0.9, from: '-1,-8 -9,1', to: '1,-8 9,2', count: 4 },
+  crown: { brush: 'fold', width: 1.9, strokes: ['0,-10.5 -7,-4.5 -17,0', '0,-10 7,-4 17,2'] },
+  brim: { brush: 'line', width: 2, strokes: ['-16,0 0,3 16,2'] },
+};
+
+export const HATTED_HEAD: Drawing = {
+  ...FACE,
+  nape: { brush: 'jet', width: [3.4, 2], strokes: ['-2,-8 -2.6,-3'] },
+  hat: { drawing: STRAW_HAT, at: '1,-10' },
+};

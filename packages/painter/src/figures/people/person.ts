@@ -1,0 +1,28 @@
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import type { ElementBase } from '../../scenes/element';
+import { stand, type StandingFigure } from '../standing';
+import { ATTENDANT, LISTENER, READER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
+import { ANGLER, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
+
+const PEOPLE = {
+  scholar: SCHOLAR,
+  walker: WALKER,
+  attendant: ATTENDANT,
+  zitherPlayer: ZITHER_PLAYER,
+  listener: LISTENER,
+  reader: READER,
+  angler: ANGLER,
+  porter: PORTER,
+  teaPicker: TEA_PICKER,
+  stoopingPicker: STOOPING_PICKER,
+};
+
+/** Its size is the height of a standing adult, so companions share one size whatever they do. */
+export interface Person extends ElementBase<'person'>, StandingFigure {
+  form: keyof typeof PEOPLE;
+}
+
+export function paintPerson(sheet: Sheet, person: Person, random: Random): void {
+  stand(sheet, person, random, PEOPLE[person.form]);
+}
