@@ -1,5 +1,9 @@
 import type { Painters } from '../scenes/element';
+import { paintRipples, paintStillWater, type Ripples, type StillWater } from './stillWater';
 
-export type WaterElement = never;
+export type WaterElement = StillWater | Ripples;
 
-export const WATER_PAINTERS: Painters<WaterElement> = {};
+export const WATER_PAINTERS: Painters<WaterElement> = {
+  stillWater: paintStillWater,
+  ripples: paintRipples,
+};

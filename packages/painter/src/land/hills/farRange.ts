@@ -1,0 +1,103 @@
+import { stroke } from '../../ink/brush';
+import { into, veiled } from '../../ink/deposit';
+import { inkOn, landOn } from '../../ink/marks';
+import { fractal, kinked, noise } from '../../ink/noise';
+import { smooth } from '../../ink/numbers';
+import { thirst } from '../../ink/paper';
+import { curve, headingAlong, type Path, pointAlong, resample } from '../../ink/path';
+import { type Box, boxAround, eachPixel, type Plate, plateOf, softPlateOf } from '../../ink/plate';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import { bleed, puddles } from '../../ink/wash';
+import type { ElementBase } from '../../scenes/element';
+import { bottomOf, insideBy, topOf } from '../outline';
+
+/** Mountains without bones: one loaded brush along the ridge, drawn down with clear water. */
+export interface FarRange extends ElementBase<'farRange'> {
+  /** From left to right. The range has dissolved by its lowest point, so keep both ends low. */
+  ridge: Path;
+  /** Its density at the crest: 0.12 is barely there, and 0.4 is strong. */
+  ink?: number;
+  indigo?: number;
+  /** 1 is craggy and 0 is smooth. */
+  rugged?: number;
+}
+
+/** How many pixels each place lies under the skyline. */
+function insetsOf(random: Random, { ridge, rugged = 1 }: FarRange, box: Box): Plate {
+  const seed = random.between(0, 99);
+  const floor = bottomOf(ridge) + 400;
+  const outline = [
+    ...curve(ridge, 0.2),
+    { x: pointAlong(ridge, 1).x, y: floor },
+    { x: ridge[0].x, y: floor },
+  ];
+  return softPlateOf(box, (x, y) => {
+    const strayX = 11 * kinked(x / 50 + seed, y / 55) + 4 * kinked(x / 17, y / 21);
+    const strayY = 10 * kinked(x / 30, y / 90 + seed);
+    return (
+      3 * fractal(x / 30, y / 30) + insideBy(outline, x + rugged * strayX, y + rugged * strayY)
+    );
+  });
+}
+
+/** Sweeps of the side of the brush, which hint at spurs. */
+function drawDown(random: Random, wash: Plate, ridge: Path, height: Plate): void {
+  const crest = resample(ridge, 22);
+  const reach = Math.min(220, (bottomOf(ridge) - topOf(ridge)) * 0.7);
+  for (let count = crest.length; count > 0; count--) {
+    const share = random.between(0, 1);
+    const { x, y } = pointAlong(crest, share);
+    const length = reach * random.between(0.35, 1);
+    const drift = 0.33 * Math.sin(headingAlong(crest, share));
+    stroke(
+      random,
+      veiled(into(wash), height),
+      [
+        { x, y: y - 20 },
+        { x: x + drift * length + random.spread(10), y: y + length },
+      ],
+      {
+        width: random.between(25, 60),
+        ink: random.between(0.06, 0.24),
+        wet: 2,
+        side: Math.sign(drift),
+        pulse: 0.5,
+      },
+    );
+  }
+}
+
+export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): void {
+  const { ridge, ink = 0.2, indigo = 0.09 } = range;
+  const box = boxAround(ridge, 60);
+  const seed = random.between(0, 8);
+  const foot = bottomOf(ridge);
+  const rise = Math.min(420, (foot - topOf(ridge)) * 0.9);
+  const insets = insetsOf(random, range, box);
+  const height = softPlateOf(box, (x, y) =>
+    smooth(0, rise, foot - y - 0.3 * rise * Math.abs(fractal(x / 260 + seed, y / 160))),
+  );
+  const tone = plateOf(box, (index, x, y) => {
+    if (insets[index] < -12) return 0;
+    const crest = 0.45 + 0.4 * Math.exp(-insets[index] / 45);
+    return height[index] * crest * (1 + 0.6 * fractal(x / 110, y / 300 + seed));
+  });
+  const wash = puddles(random, tone, box, { levels: [0.08, 0.22, 0.4, 0.6, 0.85], unrest: 0.8 });
+  drawDown(random, wash, ridge, height);
+  bleed(random, wash, box, { radius: 5, dampness: 0.5 });
+
+  const [land, pen] = [landOn(sheet), inkOn(sheet, 0.12)];
+  eachPixel(box, (index, x, y) => {
+    if (insets[index] < -12 || height[index] === 0) return;
+    const softness = 0.9 + 7 * smooth(0.1, 0.7, noise(x / 140 + seed, y / 140));
+    const inset = insets[index] + thirst[index] * 1.1;
+    const inside = smooth(-softness, softness, inset);
+    const rim = (0.4 / softness) * Math.exp(-Math.max(0, inset) / 2.5);
+    const amount = inside * wash[index] * (1 + rim + 0.07 * thirst[index]);
+    land(index, inside * smooth(0, 0.7, height[index]) * 0.8);
+    pen(index, amount * ink);
+    sheet.indigo[index] += amount * indigo;
+    sheet.turf[index] += amount * ink * 0.8;
+  });
+}

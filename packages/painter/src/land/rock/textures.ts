@@ -1,0 +1,164 @@
+import { stroke } from '../../ink/brush';
+import { into } from '../../ink/deposit';
+import { DOWN, near, type Point, toward } from '../../ink/geometry';
+import { noise } from '../../ink/noise';
+import { clamp, smooth } from '../../ink/numbers';
+import { curve, type Path, pointAlong, shift } from '../../ink/path';
+import { indexAt, newPlate, type Plate } from '../../ink/plate';
+import { PRESSURE } from '../../ink/pressure';
+import type { Random } from '../../ink/random';
+import { dot } from '../../ink/touches';
+import { hangCuts } from '../brushwork';
+import { fallLine, onCrag, scatter, type Spot } from './gestures';
+import type { Textures } from './hands';
+import type { Plan } from './plan';
+
+type Texture = (random: Random, plan: Plan, plate: Plate, amount: number) => void;
+
+/** Texture gathers where the tone is deep, and all but misses the quiet faces. */
+function shadedSpots(random: Random, plan: Plan, area: number): Iterable<Spot> {
+  const { seen, quiet, tone } = plan;
+  return scatter(
+    random,
+    plan,
+    area,
+    ({ index }) =>
+      0.05 * seen[index] ** 2 * (1 - 0.8 * quiet[index]) * Math.sign(tone[index]) +
+      clamp(tone[index], 0, 0.5),
+  );
+}
+
+const raindrop: Texture = (random, plan, plate, amount) => {
+  for (const spot of shadedSpots(random, plan, 40 / amount)) {
+    const run = { length: random.between(7, 20), skew: random.spread(0.16) };
+    stroke(random, onCrag(random, plan, spot.index, plate), fallLine(random, plan, spot, run), {
+      width: random.between(2, 4.6),
+      ink: random.between(0.15, 0.8),
+      dry: random.between(0.3, 0.6),
+      pulse: 0.7,
+    });
+  }
+};
+
+const hemp: Texture = (random, plan, plate, amount) => {
+  for (const spot of shadedSpots(random, plan, 1100 / amount)) {
+    const deposit = onCrag(random, plan, spot.index, plate);
+    for (let threads = random.between(1, 4); threads > 0; threads--) {
+      const length = random.between(40, 140) * plan.scale;
+      const run = { length, skew: random.spread(0.1), wander: 0.17, lead: 0.2 };
+      stroke(random, deposit, fallLine(random, plan, near(random, spot, 7), run), {
+        width: random.between(0.4, 1) * plan.rock.line,
+        ink: random.between(0.3, 0.95),
+        dry: random.between(0.3, 0.62),
+        pulse: 0.8,
+      });
+    }
+  }
+};
+
+const rubbing: Texture = (random, plan, plate, amount) => {
+  for (const spot of shadedSpots(random, plan, 1100 / amount)) {
+    const length = random.between(50, 150) * plan.scale;
+    const run = { length, skew: random.spread(0.2), wander: 0.18, lead: 0.15 };
+    stroke(random, onCrag(random, plan, spot.index, plate), fallLine(random, plan, spot, run), {
+      width: random.between(16, 46) * plan.scale,
+      ink: random.between(0.3, 1),
+      dry: random.between(0.72, 0.95),
+      pulse: 0.6,
+      side: random.spread(0.3),
+    });
+  }
+};
+
+/** Great cuts hang from the creases, with bare stone above them, and lesser ones in the shade. */
+const axe: Texture = (random, plan, plate, amount) => {
+  const { rock, creases, scale, quiet } = plan;
+  const wrist = rock.lean >= 0 ? 1 : -1;
+  const angle = DOWN + wrist * 0.42;
+  const ledges = creases.filter((crease) => Math.abs(crease[0].x - pointAlong(crease, 1).x) > 24);
+  const cracks = Array.from(shadedSpots(random, plan, (4200 * scale) / amount), (spot) => [
+    spot,
+    toward(spot, angle - wrist * random.between(0.8, 1.2), random.between(25, 70) * scale),
+  ]);
+  for (const brow of [...ledges, ...cracks]) {
+    const middle = pointAlong(brow, 0.5);
+    const index = indexAt(middle.x, middle.y);
+    if (!random.chance(amount * 0.6 * (1 - 0.6 * quiet[index]))) continue;
+    const length = random.between(45, 85) * scale * Math.min(1.2, Math.sqrt(rock.tall / 1.6));
+    const cuts = { width: 26 * scale, length, angle, ink: 1 - 0.4 * quiet[index] };
+    hangCuts(random, onCrag(random, plan, index, plate), brow, cuts);
+  }
+};
+
+/** A crack that runs in from a crag's edge, and drops a step between runs. */
+function jointFrom(random: Random, { rock, scale }: Plan, edge: Point): Path {
+  const joint = [{ x: edge.x + 4, y: edge.y }];
+  for (let step = 0, steps = random.between(1, 4); step < steps; step++) {
+    const across = Math.PI - 0.3 + rock.lean + random.spread(0.12);
+    joint.push(
+      step % 2 === 0
+        ? toward(joint[step], across, random.between(16, 40) * scale)
+        : toward(joint[step], DOWN + 0.25, random.between(4, 16)),
+    );
+  }
+  return joint;
+}
+
+const joints: Texture = (random, plan, plate, amount) => {
+  const { relief, rock, seen, quiet } = plan;
+  const onEdge = ({ x, y, index }: Spot): number =>
+    relief.crag[indexAt(x + 5, y)] === relief.crag[index]
+      ? 0
+      : seen[index] * (0.7 - 0.6 * quiet[index]);
+  for (const spot of scatter(random, plan, 420 / amount, onEdge)) {
+    const deposit = onCrag(random, plan, spot.index, plate);
+    const joint = jointFrom(random, plan, spot);
+    stroke(random, deposit, curve(joint, 0.1), {
+      width: rock.line * random.between(0.6, 1.2),
+      ink: random.between(0.7, 1.7),
+      dry: 0.45,
+      pulse: 1,
+      pressure: PRESSURE.nail,
+    });
+    const shadow = { width: 14 * plan.scale, ink: random.between(0.2, 0.5), dry: 0.6 };
+    stroke(random, deposit, shift(joint, 0, 6), { ...shadow, pressure: PRESSURE.axe });
+  }
+};
+
+const woods: Texture = (random, plan, plate, amount) => {
+  const seed = random.between(0, 200);
+  const wooded = ({ x, y, index }: Spot): number =>
+    smooth(0.08, 0.6, plan.tone[index]) * smooth(-0.35, 0.4, noise(x / 120 + seed, y / 120));
+  for (const spot of scatter(random, plan, 80 / amount, wooded)) {
+    dot(
+      random,
+      into(plate),
+      { x: spot.x, y: spot.y - 3 },
+      {
+        size: random.between(4, 9),
+        ink: random.between(0.2, 0.9),
+        angle: random.spread(0.13),
+        wet: random.between(0.6, 2),
+        stretch: 2.2,
+      },
+    );
+  }
+};
+
+const TEXTURES: [name: keyof Textures, lay: Texture][] = [
+  ['raindrop', raindrop],
+  ['hemp', hemp],
+  ['rubbing', rubbing],
+  ['axe', axe],
+  ['joints', joints],
+  ['woods', woods],
+];
+
+export function layTextures(random: Random, plan: Plan): Plate {
+  const plate = newPlate();
+  for (const [name, lay] of TEXTURES) {
+    const amount = plan.rock[name];
+    if (amount) lay(random.fork(name), plan, plate, amount);
+  }
+  return plate;
+}

@@ -1,0 +1,88 @@
+import { stroke } from '../ink/brush';
+import type { Deposit } from '../ink/deposit';
+import { near, type Point, pointBetween } from '../ink/geometry';
+import { inkOn, landOn } from '../ink/marks';
+import { clamp, times } from '../ink/numbers';
+import { curve, type Path, pointAlong, resample, shift } from '../ink/path';
+import { PRESSURE } from '../ink/pressure';
+import type { Random } from '../ink/random';
+import type { Sheet } from '../ink/sheet';
+import type { ElementBase } from '../scenes/element';
+import { drawInBreaths } from './brushwork';
+import { dotMoss } from './scrub';
+import { touchAt } from './touch';
+
+/** A low spit, shoal or far shore: overlapping tongues, each one flat drag of the brush. */
+export interface Sandbar extends ElementBase<'sandbar'> {
+  /** Its root and its tip. */
+  from: Point;
+  to: Point;
+  /** The height of one tongue on the page, in pixels. */
+  thickness: number;
+  ink?: number;
+  /** 0 is bare sand and 1 is all grass. */
+  grassy?: number;
+}
+
+const LESSER_TONGUES = 5;
+
+function tongueOf(
+  random: Random,
+  { from, to, thickness }: Sandbar,
+  start: number,
+  end: number,
+): Path {
+  const spine = [pointBetween(from, to, start), pointBetween(from, to, end)];
+  return curve(
+    resample(spine, 70).map((point) => near(random, point, 0, Math.sqrt(thickness) * 0.5)),
+  );
+}
+
+function sandOn(sheet: Sheet, ink: number, grassy: number): Deposit {
+  const [land, pen] = [landOn(sheet), inkOn(sheet, 0.1)];
+  return (index, amount) => {
+    const cover = clamp(amount * 2.2) * 0.85;
+    land(index, cover);
+    pen(index, amount * ink * (0.1 + 0.22 * grassy));
+    sheet.ochre[index] += cover * (0.2 - 0.1 * grassy);
+    sheet.turf[index] += cover * grassy;
+  };
+}
+
+export function paintSandbar(sheet: Sheet, sandbar: Sandbar, random: Random): void {
+  const { from, to, thickness, grassy = 0.7 } = sandbar;
+  const { ink, scale } = touchAt(sandbar);
+  const lesser = times(LESSER_TONGUES, () => {
+    const end = random.between(0.35, 1);
+    const tongue = tongueOf(random, sandbar, Math.max(0, end - random.between(0.25, 0.6)), end);
+    return shift(tongue, 0, random.between(-0.4, 1.3) * thickness);
+  });
+  const farToNear = [tongueOf(random, sandbar, 0, 0.92), ...lesser].sort(
+    (one, other) => one[0].y - other[0].y,
+  );
+  const pen = inkOn(sheet, 0.8);
+  for (const tongue of farToNear) {
+    const width = thickness * random.between(0.9, 1.3);
+    const side = Math.sign(from.x - to.x) * 0.6;
+    stroke(random, sandOn(sheet, ink, grassy), tongue, {
+      width,
+      ink: 1,
+      wet: 1.2,
+      dry: 0.15,
+      side,
+      pulse: 0.25,
+      pressure: PRESSURE.leaf,
+    });
+    const shore = resample(tongue, 8).map(({ x, y }, step, all) => ({
+      x,
+      y: y + 0.46 * width * PRESSURE.leaf(step / all.length),
+    }));
+    drawInBreaths(random, pen, shore.slice(shore.length * random.between(0, 0.4)), {
+      width: 3.6 * scale,
+      ink: 1.2 * ink,
+      dry: 0.4,
+    });
+    const moss = { size: 5.5 * scale, ink: 1.5 * ink, count: 9 * grassy };
+    dotMoss(random, pen, pointAlong(tongue, random.between(0.15, 0.7)), moss);
+  }
+}

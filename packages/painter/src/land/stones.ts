@@ -1,0 +1,62 @@
+import { near, type Point } from '../ink/geometry';
+import { times } from '../ink/numbers';
+import type { Random } from '../ink/random';
+import type { Sheet } from '../ink/sheet';
+import type { ElementBase } from '../scenes/element';
+import { layShallows } from '../water/shallows';
+import { paintFold } from './hills/fold';
+import type { GrainName } from './hills/grains';
+import { humpRidge } from './hills/lobe';
+import { touchAt } from './touch';
+
+/** A host stone with smaller guests about it, standing in water or on flat ground. */
+export interface Stones extends ElementBase<'stones'> {
+  /** The foot of the host. */
+  at: Point;
+  /** The host's width, and how far the guests stray to each side, in pixels. */
+  size: number;
+  spread?: number;
+  count: number;
+  grain?: GrainName;
+  ink?: number;
+}
+
+interface Stone {
+  foot: Point;
+  /** In pixels. */
+  width: number;
+  grain: GrainName;
+  ink: number;
+}
+
+export function paintStone(sheet: Sheet, random: Random, { foot, width, grain, ink }: Stone): void {
+  const height = width * random.between(0.34, 0.58);
+  const summit = { x: foot.x, y: foot.y - height };
+  layShallows(sheet, random, {
+    from: foot.x - width * 1.1,
+    to: foot.x + width * 1.1,
+    y: foot.y + 3,
+    depth: width * 0.14,
+    ink: 0.13 * ink,
+  });
+  const style = { grain, ink, scale: Math.min(1.25, 0.4 + width / 190), moss: 0.9, grounded: true };
+  paintFold(sheet, random, humpRidge(random, { summit, width, height, blunt: 0.75 }), style);
+}
+
+export function paintStones(sheet: Sheet, stones: Stones, random: Random): void {
+  const { at, size, spread = size * 1.5, count, grain = 'stony' } = stones;
+  const guests = times(count - 1, () => ({
+    foot: near(
+      random,
+      { x: at.x + random.sign() * random.between(0.3, 1) * spread, y: at.y + size * 0.08 },
+      0,
+      spread * 0.12,
+    ),
+    width: size * random.between(0.25, 0.65),
+  }));
+  const farToNear = [{ foot: at, width: size }, ...guests].sort(
+    (one, other) => one.foot.y - other.foot.y,
+  );
+  for (const stone of farToNear)
+    paintStone(sheet, random, { ...stone, grain, ink: touchAt(stones).ink });
+}

@@ -1,0 +1,117 @@
+import { stroke } from '../ink/brush';
+import type { Deposit } from '../ink/deposit';
+import { blotsAt, boxAroundBlots } from '../ink/mist';
+import { fractal, noise } from '../ink/noise';
+import { clamp, mix, smooth } from '../ink/numbers';
+import { curve, type Path, pointAlong, resample } from '../ink/path';
+import { eachPixel, newPlate, type Plate } from '../ink/plate';
+import type { Random } from '../ink/random';
+import type { Crag } from '../land/rock/crags';
+
+/** One leap of a waterfall. */
+export interface Fall {
+  /** From the lip down. */
+  course: Path;
+  /** Both in pixels. */
+  lipWidth: number;
+  footWidth: number;
+}
+
+/** Pixels of fall between one boulder and the next. */
+const BANK_SPACING = 150;
+
+/** Water spreads quickly as it leaves the lip, and then drops almost straight. */
+function widthAt({ lipWidth, footWidth }: Fall, share: number): number {
+  return mix(lipWidth, footWidth, share ** 0.75);
+}
+
+/** Boulders that crowd the fall from each side in turn, so that it is not a strip of tape. */
+export function banksOf(random: Random, fall: Fall): Crag[] {
+  const spine = resample(curve(fall.course), BANK_SPACING).slice(0, -1);
+  const first = random.sign();
+  return spine.map(({ x, y }, order) => {
+    const radius = random.between(18, 32) + fall.footWidth * 0.1;
+    const side = order % 2 === 0 ? first : -first;
+    const clearance = widthAt(fall, order / spine.length) / 2 + radius * 1.1;
+    return {
+      x: x + side * clearance,
+      y: y + radius * 1.6,
+      depth: 0,
+      proud: radius,
+      radiusX: radius,
+      radiusY: radius * 2.3,
+    };
+  });
+}
+
+/** A thread of the fall between two shares of its drop. `offset` is -0.5 to 0.5 of its width. */
+function strandOf(fall: Fall, offset: number, from: number, to: number): Path {
+  const spine = resample(curve(fall.course), 4);
+  return spine
+    .map(({ x, y }, step) => ({
+      x: x + offset * widthAt(fall, step / spine.length) + 2.5 * noise(y / 70, offset * 9),
+      y,
+    }))
+    .slice(from * spine.length, to * spine.length + 2);
+}
+
+function leaveRibbons(random: Random, whiten: Deposit, fall: Fall): void {
+  const count = Math.ceil(fall.footWidth / 30);
+  for (let ribbon = 0; ribbon < count; ribbon++) {
+    stroke(random, whiten, strandOf(fall, ((ribbon + 0.5) / count - 0.5) * 0.9, 0, 1), {
+      width: (fall.footWidth / count) * random.between(0.9, 1.15),
+      ink: 1.5,
+      pressure: (along) => (widthAt(fall, along) / fall.footWidth) * (0.85 + 0.5 * along),
+      dry: 0.15,
+      pulse: 0.2,
+      squareHead: true,
+    });
+  }
+  for (let stray = 0; stray < 10 + count * 3; stray++) {
+    const strand = strandOf(
+      fall,
+      random.between(-0.68, 0.68),
+      random.between(0.03, 0.5),
+      random.between(0.6, 1),
+    );
+    stroke(random, whiten, strand, { width: random.between(1.5, 4), ink: 0.4, dry: 0.45 });
+  }
+}
+
+function leaveSpray(whiten: Deposit, { course, footWidth }: Fall): void {
+  const puff = [{ ...pointAlong(course, 1), radiusX: footWidth * 1.05, radiusY: footWidth * 0.5 }];
+  eachPixel(boxAroundBlots(puff), (index, x, y) => {
+    const billow = 1 + 1.1 * fractal(x / footWidth, (1.3 * y) / footWidth);
+    whiten(index, smooth(0.1, 1, blotsAt(puff, x, y) * billow) ** 1.7);
+  });
+}
+
+/** The paper to leave bare for falling water, 0 to 1. Dark rock shows through it in threads. */
+export function fallingWater(random: Random, falls: readonly Fall[]): Plate {
+  const white = newPlate();
+  const whiten: Deposit = (index, amount) => {
+    white[index] = mix(white[index], 0.995, clamp(amount * 1.3) ** 0.6);
+  };
+  const thin: Deposit = (index, amount) => {
+    white[index] *= 1 - amount;
+  };
+  for (const fall of falls) {
+    leaveRibbons(random, whiten, fall);
+    for (let thread = 0; thread < 4 + fall.footWidth / 2; thread++) {
+      const from = random.between(0, 0.85) ** 1.6;
+      const strand = strandOf(
+        fall,
+        random.between(-0.45, 0.45),
+        from,
+        from + random.between(0.12, 0.4),
+      );
+      stroke(random, thin, strand, {
+        width: random.between(1.2, 4.5),
+        ink: random.between(0.05, 0.24),
+        dry: 0.25,
+      });
+    }
+    leaveSpray(whiten, fall);
+  }
+  return white;
+}
