@@ -11,9 +11,7 @@ import {
   withSubstitutes,
   type DayOff,
 } from './dayOff';
-import { libraryHolidays } from './libraryHolidays';
-
-const EASTER_HOLIDAYS = /Good Friday$|^Easter Monday$/;
+import { goodFriday } from './libraryHolidays';
 
 /** The day of the solar term near April 5, in China's time zone. */
 function qingming(year: number): Day {
@@ -39,11 +37,13 @@ export function china(years: number[]): DayOff[] {
 
 /** Saturday is a workday, and a holiday that falls on a Sunday is listed only where it moves to. */
 export function hongKong(years: number[]): DayOff[] {
-  const easter = libraryHolidays('HK', years).filter(({ name }) => EASTER_HOLIDAYS.test(name));
   const holidays = years.flatMap((year) =>
     [
       daysOff('New Year’s Day', `${year}-01-01`),
       daysOff('Lunar New Year', lunarDay('chinese', year, 1, 1), 3),
+      daysOff('Good Friday', goodFriday(year)),
+      daysOff('Day after Good Friday', addDays(goodFriday(year), 1)),
+      daysOff('Easter Monday', addDays(goodFriday(year), 3)),
       daysOff('Ching Ming Festival', qingming(year)),
       daysOff('Labour Day', `${year}-05-01`),
       daysOff('Buddha’s Birthday', lunarDay('chinese', year, 4, 8)),
@@ -56,7 +56,7 @@ export function hongKong(years: number[]): DayOff[] {
       daysOff('Boxing Day', `${year}-12-26`),
     ].flat(),
   );
-  return withSubstitutes([...easter, ...holidays], {
+  return withSubstitutes(holidays, {
     isLost: ({ date }) => isSunday(date),
     isRestDay: isSunday,
   }).filter(({ date }) => !isSunday(date));

@@ -1,5 +1,6 @@
 import Holidays from 'date-holidays';
 
+import type { Day } from '../../src/days/day';
 import { dayPart } from '../../src/days/wallClock';
 import type { DayOff } from './dayOff';
 
@@ -46,4 +47,8 @@ export function libraryHolidays(region: string, years: number[]): DayOff[] {
     .flatMap((year) => library.getHolidays(year, 'en'))
     .filter(({ type }) => type === 'public')
     .map(({ date, name }) => ({ date: dayPart(date), name: BETTER_NAMES[region]?.[name] ?? name }));
+}
+
+export function goodFriday(year: number): Day {
+  return libraryHolidays('GB', [year]).filter(({ name }) => name === 'Good Friday')[0].date;
 }

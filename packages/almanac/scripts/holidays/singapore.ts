@@ -11,7 +11,7 @@ import {
 import { addDays, type Day } from '../../src/days/day';
 import { dayAtOffset, found } from '../skyDays';
 import { daysOff, isSunday, lunarDay, withSubstitutes, type DayOff } from './dayOff';
-import { libraryHolidays } from './libraryHolidays';
+import { goodFriday, libraryHolidays } from './libraryHolidays';
 
 const SINGAPORE = new Observer(1.29, 103.85, 0);
 const HOURS_FROM_UTC = 8;
@@ -20,6 +20,7 @@ const SETTING = -1;
 
 /** In degrees at sunset: the least with which Singapore counts a new crescent as seen. */
 const CRESCENT = { altitude: 3, angleFromSun: 6.4 };
+const FIRST_YEAR_OF_CRESCENT_RULE = 2022;
 
 /** The day of its Islamic month on which each feast falls. */
 const ISLAMIC_FEASTS: Record<string, number> = { 'Hari Raya Puasa': 1, 'Hari Raya Haji': 10 };
@@ -40,11 +41,12 @@ function islamicFeasts(year: number): DayOff[] {
     .filter(({ name }) => name in ISLAMIC_FEASTS)
     .map(({ date, name }) => {
       const eveOfMonth = addDays(date, -ISLAMIC_FEASTS[name]);
-      return { date: isCrescentSeen(eveOfMonth) ? date : addDays(date, 1), name };
+      const isLater = year >= FIRST_YEAR_OF_CRESCENT_RULE && !isCrescentSeen(eveOfMonth);
+      return { date: isLater ? addDays(date, 1) : date, name };
     });
 }
 
-/** The day whose sunrise falls in the last such lunar day before mid-November. */
+/** The day whose sunrise falls in the last fourteenth day of a waning moon before November 17. */
 function deepavali(year: number): Day {
   const end = found(SearchMoonPhase(DEEPAVALI_PHASE, new Date(`${year}-11-17`), -31));
   return dayAtOffset(end, HOURS_FROM_UTC - SUNRISE_HOUR);
@@ -55,7 +57,7 @@ export function singapore(years: number[]): DayOff[] {
     [
       daysOff('New Year’s Day', `${year}-01-01`),
       daysOff('Chinese New Year', lunarDay('chinese', year, 1, 1), 2),
-      libraryHolidays('SG', [year]).filter(({ name }) => name === 'Good Friday'),
+      daysOff('Good Friday', goodFriday(year)),
       daysOff('Labour Day', `${year}-05-01`),
       daysOff('Vesak Day', lunarDay('chinese', year, 4, 15)),
       daysOff('National Day', `${year}-08-09`),
