@@ -50,7 +50,25 @@ export const OTHER_COUNTRY_NAMES: Partial<Record<string, string>> = {
   VN: 'Viet Nam',
 };
 
-/** First words that are written either way, as in St Louis and Saint Paul. */
+/** Those that are not simply the start of the name. The data itself has the codes of US states. */
+export const PROVINCE_ABBREVIATIONS: Partial<Record<string, string>> = {
+  Alberta: 'AB',
+  'Australian Capital Territory': 'ACT',
+  'British Columbia': 'BC',
+  Manitoba: 'MB',
+  'New Brunswick': 'NB',
+  'New South Wales': 'NSW',
+  'Newfoundland and Labrador': 'NL',
+  'Northern Territory': 'NT',
+  'Nova Scotia': 'NS',
+  Quebec: 'QC',
+  Queensland: 'QLD',
+  Saskatchewan: 'SK',
+  'South Australia': 'SA',
+  'Western Australia': 'WA',
+};
+
+/** Words that are written either way, as in St Louis and Saint Paul. */
 export const ABBREVIATIONS = [
   ['saint', 'st'],
   ['fort', 'ft'],

@@ -52,8 +52,11 @@ function largestFirst(): Entry[] {
   return entries;
 }
 
+/** The word "city" is let through, as in "Taipei City". */
 function liesIn({ areaWords }: Entry, area: string[]): boolean {
-  return area.every((typed) => areaWords.some((word) => word.startsWith(typed)));
+  return area.every(
+    (typed) => typed === 'city' || areaWords.some((word) => word.startsWith(typed)),
+  );
 }
 
 function wholeName({ name, area }: Reading): Match {
@@ -69,6 +72,10 @@ function partOfName(name: string): Match {
   return ({ spellings }) => spellings.some((spelling) => spelling.includes(name));
 }
 
+function wholeArea(words: string[]): Match {
+  return ({ areaWords }) => words.every((word) => areaWords.includes(word));
+}
+
 /** The reading that gives most words to the name comes first. */
 function readingsOf(words: string[]): Reading[] {
   return words
@@ -78,15 +85,12 @@ function readingsOf(words: string[]): Reading[] {
 
 function entriesMatching(words: string[]): Entry[] {
   const candidates = largestFirst().filter(partOfName(words[0]));
-  const bestFirst = [
-    ...readingsOf(words).flatMap((reading) => [wholeName(reading), startOfName(reading)]),
-    partOfName(words.join('')),
-  ];
-  const byName = bestFirst.flatMap((match) => candidates.filter(match));
-  const byArea = largestFirst().filter(({ areaWords }) =>
-    words.every((word) => areaWords.includes(word)),
-  );
-  return [...new Set([...byName, ...byArea])];
+  const byName = readingsOf(words)
+    .flatMap((reading) => [wholeName(reading), startOfName(reading)])
+    .flatMap((match) => candidates.filter(match));
+  const byArea = largestFirst().filter(wholeArea(words));
+  const byPartOfName = candidates.filter(partOfName(words.join('')));
+  return [...new Set([...byName, ...byArea, ...byPartOfName])];
 }
 
 /**
