@@ -10,10 +10,11 @@ function rankOf(item: AgendaItem): number {
 
 /** All-day, then by clock time, then to-dos by priority. Ticking a to-do never moves its row. */
 export function byAgendaOrder(one: AgendaItem, other: AgendaItem): number {
-  return (
-    rankOf(one) - rankOf(other) ||
-    compareText(one.startTime ?? '', other.startTime ?? '') ||
-    compareText(one.endTime ?? '', other.endTime ?? '') ||
-    compareText(one.title, other.title)
-  );
+  if (one.kind === 'todo' || other.kind === 'todo') {
+    return rankOf(one) - rankOf(other) || compareText(one.title, other.title);
+  }
+  if (one.startTime !== other.startTime)
+    return compareText(one.startTime ?? '', other.startTime ?? '');
+  if (one.endTime !== other.endTime) return compareText(one.endTime ?? '', other.endTime ?? '');
+  return compareText(one.title, other.title);
 }

@@ -3,7 +3,8 @@ import { daysIn, type DayRange } from '../days/ranges';
 import { extraDaysOf, type Timing } from '../days/timing';
 import { timePart, type Time } from '../days/wallClock';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
-import { repeatDays, type Series } from '../repeats/repeatDays';
+import { repeatDays } from '../repeats/repeatDays';
+import type { Series } from '../repeats/series';
 
 /** The part of one occurrence that falls on one day. */
 export interface DaySlice {

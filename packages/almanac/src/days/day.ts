@@ -8,6 +8,10 @@ export interface DayParts {
   dayOfMonth: number;
 }
 
+export const SUNDAY = 0;
+export const MONDAY = 1;
+export const SATURDAY = 6;
+
 const MS_PER_DAY = 86_400_000;
 const WEEKDAY_OF_DAY_ZERO = 4;
 
@@ -33,9 +37,16 @@ export function dayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;
 }
 
+/** Repeats ask for the same few days thousands of times, and spelling one out is most of their cost. */
+const daysByNumber = new Map<number, Day>();
+
 export function dayFromNumber(number: number): Day {
+  const known = daysByNumber.get(number);
+  if (known) return known;
   const date = new Date(number * MS_PER_DAY);
-  return makeDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+  const day = makeDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+  daysByNumber.set(number, day);
+  return day;
 }
 
 /** The date that the device's own calendar shows at an instant. */

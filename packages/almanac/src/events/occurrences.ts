@@ -3,7 +3,7 @@ import { movedTo } from '../days/timing';
 import { dayPart } from '../days/wallClock';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { nextDays } from '../repeats/nearestDays';
-import type { Series } from '../repeats/repeatDays';
+import type { Series } from '../repeats/series';
 import type { CalendarEvent } from './event';
 
 export function seriesOf(event: CalendarEvent): Series {

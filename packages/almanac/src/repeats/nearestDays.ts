@@ -1,7 +1,8 @@
 import { addDays, daysBetween, earlierOf, laterOf, type Day } from '../days/day';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
-import { repeatDays, type Series } from './repeatDays';
+import { repeatDays } from './repeatDays';
 import { isRepeating } from './repeatRule';
+import type { Series } from './series';
 
 const LAST_POSSIBLE_DAY = '9999-12-31';
 

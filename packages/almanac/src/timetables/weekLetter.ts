@@ -1,7 +1,5 @@
-import { daysBetween, type Day } from '../days/day';
+import { daysBetween, MONDAY, type Day } from '../days/day';
 import { weekOf } from '../days/ranges';
-
-const MONDAY = 1;
 
 export type WeekLetter = 'A' | 'B';
 
