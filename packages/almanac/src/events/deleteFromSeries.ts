@@ -1,0 +1,25 @@
+import { addDays, earlierOf } from '../days/day';
+import { dayPart } from '../days/wallClock';
+import { isRepeating, type RepeatRule } from '../repeats/repeatRule';
+import type { CalendarEvent } from './event';
+import { nextDatesOf } from './occurrences';
+import type { EventChanges, SeriesTarget } from './seriesChange';
+
+function ruleWithout(repeat: RepeatRule, { day, scope }: SeriesTarget): RepeatRule {
+  if (scope === 'one') {
+    return { ...repeat, exceptions: [...new Set([...repeat.exceptions, day])].sort() };
+  }
+  const until = earlierOf(addDays(day, -1), repeat.until ?? day);
+  return { ...repeat, until, exceptions: repeat.exceptions.filter((other) => other < day) };
+}
+
+/** A series left with no occurrence is removed, so that no record lingers out of sight. */
+export function deleteFromSeries(series: CalendarEvent, target: SeriesTarget): EventChanges {
+  const removal = { save: [], remove: [series.id] };
+  if (target.scope === 'all' || !isRepeating(series.repeat)) return removal;
+
+  const repeat = ruleWithout(series.repeat, target);
+  const rest = { ...series, repeat, updatedAt: target.now.toISOString() };
+  const daysLeft = nextDatesOf(rest, dayPart(rest.start), 1, target.lunarCalendar);
+  return daysLeft.length > 0 ? { save: [rest], remove: [] } : removal;
+}
