@@ -1,0 +1,137 @@
+import { addDays, earlierOf, MONDAY, partsOf, type Day } from '../days/day';
+import { monthOf, stepMonth, weekOf } from '../days/ranges';
+import { nextWeekday, startsOnWeekday, type NamedDate, type NamedDates } from './namedDate';
+import { CLAIMED, phrase, WORD_END, WORD_START, type Form, type Groups } from './phrases';
+import {
+  COUNT,
+  countNamed,
+  MONTH,
+  monthNamed,
+  NOT_A_LABEL,
+  UP_TO,
+  WEEKDAY,
+  weekdayNamed,
+} from './words';
+
+const LEAD_IN = '(?:(?:on|from|for|by) )?';
+const SUFFIX = '(?:st|nd|rd|th)';
+const DAY = `\\d{1,2}${SUFFIX}?`;
+const ORDINAL = `\\d{1,2}${SUFFIX}`;
+const YEAR = '(?:(?:, ?|[ -])(?<year>(?:19|20|21)\\d\\d))?';
+// "room 12 dec 20" is December 20, but in "on 20 dec 10 guests" the month already has its day.
+const NO_DAY_BEFORE = `(?<!(?:^|${WORD_START}(?:on|${WEEKDAY}) )${DAY} |\\d${SUFFIX} of )`;
+
+// The dash in "dec 20 - 3rd birthday" only sets the title apart.
+const NOT_A_TITLE = `(?!(?<=\\d) - ${ORDINAL} [a-z])`;
+// "night" belongs to the date in "film tomorrow night", but to the title in "tomorrow night shift".
+const PART_OF_DAY = `(?: (?:morning|afternoon|evening|night)(?! [a-z]))?`;
+
+const ISO_DATE = phrase(
+  LEAD_IN,
+  '(?<year>(?:19|20|21)\\d\\d)[-/.](?<month>\\d\\d?)[-/.](?<day>\\d\\d?)',
+);
+const MONTH_FIRST = phrase(
+  LEAD_IN,
+  `${NO_DAY_BEFORE}(?<month>${MONTH})\\.? ?(?:the )?(?<day>${DAY})`,
+  `(?:${NOT_A_TITLE}${UP_TO}(?:the )?(?<lastDay>${DAY})(?! (?:of )?${MONTH}${WORD_END}))?`,
+  YEAR,
+);
+const DAY_FIRST = phrase(
+  LEAD_IN,
+  `(?:the )?${NOT_A_LABEL}(?:(?<firstDay>${DAY})${UP_TO}(?:the )?)?`,
+  `(?<day>${DAY})(?: of |\\.? ?|-)(?<month>${MONTH})`,
+  YEAR,
+);
+const MONTH_DASH_DAY = phrase(LEAD_IN, `(?<month>${MONTH})[-/](?<day>${DAY})`, YEAR);
+const WEEKDAY_AND_ORDINAL = phrase(LEAD_IN, `(?<weekday>${WEEKDAY}),? (?:the )?(?<day>${ORDINAL})`);
+// "the 3rd" is a date, but "the 3rd floor" is not.
+const ORDINAL_ALONE = phrase(
+  LEAD_IN,
+  `the (?<day>${ORDINAL})`,
+  `(?=$|[,.;:!?)]|${UP_TO}| (?:${CLAIMED}|(?:at|with|for|in) ))`,
+);
+const DAY_AFTER_TOMORROW = phrase(LEAD_IN, '(?:the )?day after tomorrow');
+const TOMORROW = phrase(LEAD_IN, '(?:tomm?orr?ow|tmrw?)', PART_OF_DAY);
+const TODAY = phrase(LEAD_IN, '(?:today|tonight|this (?:morning|afternoon|evening))');
+const FROM_NOW = phrase(`in (?<count>${COUNT}) ?(?<unit>day|week|month)s?`);
+const WEEKDAY_THEN_NEXT_WEEK = phrase(LEAD_IN, `(?<weekday>${WEEKDAY}),? next week`);
+const NEXT_WEEKDAY = phrase(
+  LEAD_IN,
+  `next (?:week,? (?:on )?)?(?<weekday>${WEEKDAY})`,
+  PART_OF_DAY,
+);
+const PLAIN_WEEKDAY = phrase(LEAD_IN, `(?:this )?(?:coming )?(?<weekday>${WEEKDAY})`, PART_OF_DAY);
+
+function calendarDate({ year, month, day = '' }: Groups): NamedDate {
+  return {
+    kind: 'calendar',
+    year: year ? Number(year) : undefined,
+    month: month ? monthNamed(month) : undefined,
+    dayOfMonth: parseInt(day, 10),
+  };
+}
+
+function readIsoDate({ year, month, day }: Groups): NamedDates | null {
+  if (Number(month) === 0) return null;
+  return {
+    first: { kind: 'calendar', year: Number(year), month: Number(month), dayOfMonth: Number(day) },
+  };
+}
+
+function readMonthFirst(groups: Groups): NamedDates {
+  const { day = '', lastDay } = groups;
+  if (!lastDay) return { first: calendarDate(groups) };
+  const endsNextMonth = parseInt(lastDay, 10) < parseInt(day, 10);
+  if (endsNextMonth) return { first: calendarDate(groups), last: calendarDate({ day: lastDay }) };
+  return readDayFirst({ ...groups, firstDay: day, day: lastDay });
+}
+
+function readDayFirst(groups: Groups): NamedDates {
+  const date = calendarDate(groups);
+  if (!groups.firstDay) return { first: date };
+  return { first: calendarDate({ day: groups.firstDay }), last: date };
+}
+
+/** "Fri 15th" is a date if the next 15th is a Friday. "Fri 21st birthday" need not be. */
+function readWeekdayAndOrdinal(groups: Groups, today: Day): NamedDates | null {
+  const date = readDayFirst(groups);
+  return startsOnWeekday(date, weekdayNamed(groups.weekday ?? ''), today) ? date : null;
+}
+
+function dayFromNow({ count = '', unit }: Groups, today: Day): Day {
+  const amount = countNamed(count);
+  if (unit !== 'month') return addDays(today, unit === 'week' ? amount * 7 : amount);
+  const month = monthOf(stepMonth(today, amount));
+  return earlierOf(addDays(month.from, partsOf(today).dayOfMonth - 1), month.to);
+}
+
+function dayOfNextWeek({ weekday = '' }: Groups, today: Day): Day {
+  return nextWeekday(weekdayNamed(weekday), addDays(weekOf(today, MONDAY).to, 1));
+}
+
+function relative(day: Day): NamedDates {
+  return { first: { kind: 'relative', day } };
+}
+
+function readWeekday({ weekday = '' }: Groups): NamedDates {
+  return { first: { kind: 'weekday', weekday: weekdayNamed(weekday) } };
+}
+
+/** The ways to write a date, the most exact first. */
+export function dateForms(today: Day): Form<NamedDates>[] {
+  return [
+    { pattern: ISO_DATE, read: readIsoDate },
+    { pattern: MONTH_FIRST, read: readMonthFirst },
+    { pattern: DAY_FIRST, read: readDayFirst },
+    { pattern: MONTH_DASH_DAY, read: readMonthFirst },
+    { pattern: WEEKDAY_AND_ORDINAL, read: (groups) => readWeekdayAndOrdinal(groups, today) },
+    { pattern: ORDINAL_ALONE, read: readDayFirst },
+    { pattern: DAY_AFTER_TOMORROW, read: () => relative(addDays(today, 2)) },
+    { pattern: TOMORROW, read: () => relative(addDays(today, 1)) },
+    { pattern: TODAY, read: () => relative(today) },
+    { pattern: FROM_NOW, read: (groups) => relative(dayFromNow(groups, today)) },
+    { pattern: WEEKDAY_THEN_NEXT_WEEK, read: (groups) => relative(dayOfNextWeek(groups, today)) },
+    { pattern: NEXT_WEEKDAY, read: (groups) => relative(dayOfNextWeek(groups, today)) },
+    { pattern: PLAIN_WEEKDAY, read: readWeekday },
+  ];
+}
