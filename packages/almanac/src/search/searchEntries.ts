@@ -1,0 +1,84 @@
+import { addDays, earlierOf, laterOf, type Day } from '../days/day';
+import { daysIn } from '../days/ranges';
+import type { AgendaOptions, Plans } from '../agenda/agendaItem';
+import { PRIORITY_PIGMENTS } from '../agenda/todoItems';
+import type { CalendarEvent } from '../events/event';
+import { seriesOf } from '../events/occurrences';
+import type { Pigment } from '../records/pigment';
+import { latestDay, nextDays } from '../repeats/nearestDays';
+import type { Series } from '../repeats/series';
+import { classesOn } from '../timetables/classes';
+import type { ClassSlot, Timetable } from '../timetables/timetable';
+import type { Todo } from '../todos/todo';
+import { foldText } from './foldText';
+
+export type SearchResult = { key: string; title: string; color: Pigment } & (
+  | { kind: 'event'; day: Day; event: CalendarEvent }
+  | { kind: 'todo'; day: Day | null; todo: Todo }
+  | { kind: 'class'; day: Day; slot: ClassSlot; timetable: Timetable }
+);
+
+export interface SearchEntry {
+  result: SearchResult;
+  /** Folded. */
+  text: string;
+}
+
+/** Every class meets within any two weeks of its term. */
+const CYCLE_DAYS = 14;
+
+export function searchEntries(plans: Partial<Plans>, options: AgendaOptions): SearchEntry[] {
+  const { events = [], todos = [], timetables = [], slots = [] } = plans;
+  return [
+    ...events.map((event) => eventEntry(event, options)),
+    ...timetables.flatMap((timetable) => classEntries(timetable, slots, options.today)),
+    ...todos.map((todo) => todoEntry(todo, options)),
+  ];
+}
+
+function nextOrLastDay(series: Series, { today, lunarCalendar }: AgendaOptions): Day {
+  const next = nextDays(series, today, 1, lunarCalendar).at(0);
+  return next ?? latestDay(series, today, lunarCalendar) ?? series.firstDay;
+}
+
+function eventEntry(event: CalendarEvent, options: AgendaOptions): SearchEntry {
+  const { id, title, note, color } = event;
+  const day = nextOrLastDay(seriesOf(event), options);
+  return {
+    result: { kind: 'event', key: `event:${id}`, title, color, day, event },
+    text: foldText(`${title}\n${note}`),
+  };
+}
+
+function todoEntry(todo: Todo, options: AgendaOptions): SearchEntry {
+  const { id, title, due, repeat, priority } = todo;
+  const day = due && nextOrLastDay({ firstDay: due, repeat }, options);
+  const color = PRIORITY_PIGMENTS[priority];
+  return {
+    result: { kind: 'todo', key: `todo:${id}`, title, color, day, todo },
+    text: foldText(title),
+  };
+}
+
+function classEntries(
+  timetable: Timetable,
+  slots: readonly ClassSlot[],
+  today: Day,
+): SearchEntry[] {
+  const nearest = laterOf(timetable.termStart, earlierOf(today, timetable.termEnd));
+  const around = { from: addDays(nearest, -CYCLE_DAYS), to: addDays(nearest, CYCLE_DAYS) };
+  const slotDays = new Map<ClassSlot, Day>();
+  for (const day of daysIn(around)) {
+    for (const { slot } of classesOn(timetable, slots, day)) {
+      const known = slotDays.get(slot);
+      if (!known || known < today) slotDays.set(slot, day);
+    }
+  }
+  return [...slotDays].map(([slot, day]) => {
+    const { id, subject, room, teacher, color } = slot;
+    return {
+      result: { kind: 'class', key: `class:${id}`, title: subject, color, day, slot, timetable },
+      text: foldText(`${subject}\n${room}\n${teacher}`),
+    };
+  });
+}
