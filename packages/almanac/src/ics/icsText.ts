@@ -1,0 +1,85 @@
+import { alertLeadsOf } from '../alerts/alertLeads';
+import { localDayOf, type Day } from '../days/day';
+import { dayPart, MINUTES_PER_DAY } from '../days/wallClock';
+import type { CalendarEvent } from '../events/event';
+import { nextDatesOf, occurrenceOn } from '../events/occurrences';
+import type { LunarCalendar } from '../lunar/lunarCalendar';
+import { isRepeating } from '../repeats/repeatRule';
+import { escapeText, foldLine } from './contentLines';
+import { instantLine, repeatLines, timingLines } from './dateLines';
+
+const LUNAR_YEARS = 10;
+
+/** One VEVENT's identity and dates. */
+interface Entry {
+  uid: string;
+  dateLines: string[];
+}
+
+/** All the events as the text of an iCalendar file (RFC 5545). */
+export function icsText(
+  events: readonly CalendarEvent[],
+  { now, lunarCalendar }: { now: Date; lunarCalendar: LunarCalendar },
+): string {
+  const today = localDayOf(now);
+  const stampLine = instantLine('DTSTAMP', now);
+  const lines = [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Mistleaf//Calendar//EN',
+    ...events.flatMap((event) =>
+      entriesOf(event, today, lunarCalendar).flatMap((entry) =>
+        eventLines(event, entry, stampLine),
+      ),
+    ),
+    'END:VCALENDAR',
+  ];
+  return `${lines.map(foldLine).join('\r\n')}\r\n`;
+}
+
+function entriesOf(event: CalendarEvent, today: Day, calendar: LunarCalendar): Entry[] {
+  const { id, repeat } = event;
+  if (!isRepeating(repeat)) return [{ uid: id, dateLines: timingLines(event) }];
+
+  const firstDay = dayPart(event.start);
+  if (repeat.type === 'lunarYearly') {
+    const count = Math.ceil(LUNAR_YEARS / repeat.interval);
+    const isOver = nextDatesOf(event, today, 1, calendar).length === 0;
+    return nextDatesOf(event, isOver ? firstDay : today, count, calendar).map((day) => ({
+      uid: `${id}-${day}`,
+      dateLines: timingLines(occurrenceOn(event, day)),
+    }));
+  }
+
+  // Other calendars count DTSTART as an occurrence even when it does not fit the rule.
+  return nextDatesOf(event, firstDay, 1, calendar).map((day) => ({
+    uid: id,
+    dateLines: [...timingLines(occurrenceOn(event, day)), ...repeatLines(event, repeat)],
+  }));
+}
+
+function eventLines(event: CalendarEvent, entry: Entry, stampLine: string): string[] {
+  const title = escapeText(event.title);
+  return [
+    'BEGIN:VEVENT',
+    `UID:${entry.uid}@mistleaf`,
+    stampLine,
+    ...entry.dateLines,
+    `SUMMARY:${title}`,
+    ...(event.note ? [`DESCRIPTION:${escapeText(event.note)}`] : []),
+    ...alertLeadsOf(event).flatMap((minutesBefore) => [
+      'BEGIN:VALARM',
+      'ACTION:DISPLAY',
+      `DESCRIPTION:${title}`,
+      `TRIGGER:${triggerOf(minutesBefore)}`,
+      'END:VALARM',
+    ]),
+    'END:VEVENT',
+  ];
+}
+
+function triggerOf(minutesBefore: number): string {
+  if (minutesBefore <= 0) return `PT${Math.abs(minutesBefore)}M`;
+  const days = minutesBefore / MINUTES_PER_DAY;
+  return Number.isInteger(days) ? `-P${days}D` : `-PT${minutesBefore}M`;
+}
