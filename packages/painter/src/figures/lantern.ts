@@ -1,4 +1,4 @@
-import type { Drawing, Part } from './hand/drawing';
+import type { Drawing, Inset } from './hand/drawing';
 
 /** A paper lantern, 20 units long, which hangs from its origin. */
 export const LANTERN: Drawing = {
@@ -22,10 +22,10 @@ const LANTERN_ON_POLE: Drawing = {
   light: { drawing: LANTERN, at: '11,-51' },
 };
 
-export function lanternHeldAt(hand: string, scale = 1): Part {
+export function lanternHeldAt(hand: string, scale = 1): Inset {
   return { drawing: LANTERN_ON_STICK, at: hand, scale };
 }
 
-export function lanternPlantedAt(foot: string, scale = 1): Part {
+export function lanternPlantedAt(foot: string, scale = 1): Inset {
   return { drawing: LANTERN_ON_POLE, at: foot, scale };
 }

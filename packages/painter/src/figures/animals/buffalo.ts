@@ -1,5 +1,5 @@
 import type { Drawing } from '../hand/drawing';
-import { lanternHeldAt, lanternPlantedAt } from '../lantern';
+import { lanternPlantedAt } from '../lantern';
 import { CHILD_HEAD, STRAW_HAT } from '../people/heads';
 
 // A buffalo is 100 units from nose to tail. It is built of a few wet blots, with no outline.
@@ -7,131 +7,160 @@ import { CHILD_HEAD, STRAW_HAT } from '../people/heads';
 const HORN: Drawing = {
   horn: {
     wash: 'horn',
-    shape: '0,1.6 -8,1 -15,-3.4 -17.4,-10 -13.6,-17 / -14,-10.6 -11.6,-6 -6,-3.6 0,-3',
+    shape: '0,1.8 -8,1.6 -16,-2 -19.4,-8 -15,-14.6 / -16,-8.6 -13,-4.8 -7,-3.2 0,-2.8',
   },
   rings: {
-    brush: 'fine',
-    width: 0.5,
-    from: '-2,-3 -2.8,-1 -2.2,1.4',
-    to: '-11.6,-6 -13,-5.4 -14.4,-3.4',
-    count: 7,
+    brush: 'post',
+    width: 0.55,
+    from: '-1.4,-2.8 -2.4,-0.6 -1.8,1.8',
+    to: '-13,-4.8 -14.4,-4 -15.6,-2',
+    count: 9,
   },
   edges: {
-    brush: 'fold',
-    width: 1.2,
-    strokes: [
-      '0,1.6 -8,1 -15,-3.4 -17.4,-10 -13.4,-17.4',
-      '0,-3 -6,-3.6 -11.6,-6 -14,-10.6 -13.6,-17',
-    ],
+    brush: 'jet',
+    width: [1.1, 1.3, 0.8, 1, 0.3],
+    strokes: ['0,1.8 -8,1.6 -16,-2 -19.4,-8 -14.8,-15'],
   },
+  innerEdge: { brush: 'fold', width: 1, strokes: ['0,-2.8 -7,-3.2 -13,-4.8 -16,-8.6 -15,-14.6'] },
 };
 
 /** Turned a little towards the viewer. Its origin is between the horns. */
 const HEAD: Drawing = {
-  farHorn: { drawing: HORN, at: '2.4,0', stretch: -0.75, tilt: -6 },
-  farEar: { brush: 'quill', width: 3.8, strokes: ['5,3.6 10,3.4 15,4.6'] },
-  muzzle: { wash: 'horn', shape: '5,15 13,12 16.4,16.6 14.4,21 8.6,22 5,15' },
+  farHorn: { drawing: HORN, at: '2.4,0', stretch: -0.66, tilt: -10 },
+  farEar: { brush: 'quill', width: 3.8, strokes: ['5,3.6 10,3.4 14,4.6'] },
+  muzzle: { wash: 'horn', shape: '5,14 12.6,12 15.6,16 14,19.6 8.6,20.6 5,14' },
   skull: {
     wash: 'darkHide',
-    shape: '-4,-1.4 1,-2.6 5.6,0 8.6,6.6 13.6,13 / 9.6,14.6 6.4,18.6 / 0,15.6 -5,9 -4,-1.4',
+    shape: '-4,-1.4 1,-2.6 5.6,0 8.6,6.6 13.6,13 / 10,15 7,19 / 0,15.6 -5,9 -4,-1.4',
   },
-  brow: { brush: 'blot', width: [6, 7, 4.4], strokes: ['1,0 4.6,7 9.6,13'] },
-  nose: { brush: 'jet', width: [1.6, 3, 1.8], strokes: ['10.6,17.6 13.4,16.8 15.4,15'] },
-  lip: {
-    brush: 'fold',
-    width: 1,
-    strokes: ['6,17.6 8.6,21.8 14,21 16.4,17', '8,19 11.4,20 15,18.8'],
-  },
-  eyeWhite: { wash: 'paper', shape: '-1.2,6.6 0.8,5.4 3,7.6 / 0.6,8.4 -1.2,6.6' },
-  pupil: { brush: 'jet', width: [1.9, 1.9], strokes: ['0.9,6.7 1.3,7'] },
-  ear: { brush: 'quill', width: 4.6, strokes: ['-3.6,4.6 -9,6 -15,8.6'] },
+  brow: { brush: 'blot', width: [6, 6, 3.4], strokes: ['1,0 5,7 10,12.6'] },
+  nostril: { brush: 'jet', width: [0.8, 1.7, 0.6], strokes: ['10.8,17 12.6,16.6 13.2,15'] },
+  lip: { brush: 'fold', width: 1.5, strokes: ['13,12.6 15.6,16 14,19.6 9,20.6 6.6,18'] },
+  eyelid: { wash: 'paper', shape: '-1,6.4 1.2,5.8 3.2,8 / 0.8,8.4 -1,6.4' },
+  pupil: { brush: 'jet', width: [1.9, 1.9], strokes: ['0.9,6.6 1.5,7.1'] },
+  ear: { brush: 'quill', width: 5, strokes: ['-3.6,4.6 -9,6 -15,8.6'] },
   horn: { drawing: HORN, at: '-2,0' },
 };
 
+const HOOF: Drawing = {
+  toes: {
+    brush: 'wet',
+    width: [2.6, 2.8, 1.8],
+    strokes: ['0.8,-3.4 2.2,-0.8', '-1,-3.4 -0.6,-0.6'],
+  },
+};
+
 const BODY: Drawing = {
-  farLegs: {
-    brush: 'dark',
-    width: [10, 7, 3.6, 4],
-    strokes: ['6,-24 4,-13 / -1,-2.6', '-25,-26 -25,-13 / -20,-2.6'],
+  farForeleg: { wash: 'hide', shape: '1,-22 1,-13 -2.6,-7 -4,-3 / 0,-2.6 / 2,-7 6.6,-12 11,-22' },
+  farHindLeg: {
+    wash: 'hide',
+    shape: '-31,-24 -28,-13 -24,-7 -22,-3 / -18,-3.4 / -20,-8 -21.6,-13 -17,-22',
   },
   barrel: {
     wash: 'hide',
     shape:
-      '-41,-34 -37,-44 -28,-48 -13,-46 1,-46.6 11,-49.6 19,-45 22,-32 17,-20 5,-17 -10,-14.4 -24,-18 -37,-23 -41,-34',
+      '-36,-40 -28,-45.6 -13,-43.6 1,-44.6 11,-47 18,-40 16,-19 5,-15 -10,-12 -23,-15.6 -34,-24 -36,-40',
   },
   ribs: {
     brush: 'sweep',
-    width: [8, 11, 10, 5],
-    from: '-17,-43 -21,-31 -17,-18',
-    to: '2,-44 2,-31 -1,-18',
+    width: [7, 12, 10, 3],
+    from: '-14,-40 -20,-28 -15,-15',
+    to: '3,-41 0,-29 2,-17',
     count: 3,
+  },
+  belly: { brush: 'scrub', width: 2.6, strokes: ['-26,-17 -10,-12 7,-15.6'] },
+  haunch: {
+    wash: 'darkHide',
+    shape:
+      '-25,-45.6 -34,-44.4 -41,-37 -42,-26 -39.6,-18 -41.6,-12.6 / -40,-7 -40,-2.6 / -35.6,-2.6 / -35.6,-8 -34,-13 -26,-21 -22,-33 -25,-45.6',
+  },
+  shoulder: {
+    wash: 'darkHide',
+    shape:
+      '7,-46 13,-47.6 21,-42 23,-30 20.6,-19 19.6,-12 19,-7 20,-2.6 / 15.6,-2.6 / 14.6,-8 13,-13 8,-22 5,-34 7,-46',
   },
   spine: {
     brush: 'blot',
-    width: [3, 6, 4, 6, 4],
-    strokes: ['-38,-41 -28,-45.4 -13,-44 1,-44.4 11,-47 20,-43'],
+    width: [2, 6, 3, 5, 7, 3],
+    strokes: ['-39,-38 -29,-43 -13,-42 1,-42.4 12,-44.6 21,-40'],
   },
-  haunch: {
+  muscles: {
     brush: 'blot',
-    width: [9, 16, 11, 4.6, 3.6, 4.2],
-    strokes: ['-31,-42 -32,-28 -37,-14 / -37,-2.6'],
+    width: [5, 11, 7, 2],
+    strokes: ['-28,-41 -29,-29 -37,-14', '11,-42 11,-29 17,-13'],
   },
-  shoulder: {
-    brush: 'blot',
-    width: [8, 13, 10, 5.4, 3.6, 4.2],
-    strokes: ['11,-44 12,-29 16,-13 / 17,-2.6'],
-  },
-  belly: { brush: 'scrub', width: 2.4, strokes: ['-26,-19 -10,-14.4 7,-17.6'] },
-  hooves: {
-    brush: 'jet',
-    width: [3.6, 3.2, 1.6],
-    strokes: ['-38,-1.4 -33.4,-0.4', '16,-1.4 20.6,-0.4', '-21,-2 -16.6,-1.2', '-2,-2 2,-1'],
-  },
+  hooves: { drawing: HOOF, at: '-37.8,0 17.8,0 -20,-0.8 -2,-0.4' },
   tail: {
     brush: 'wet',
-    width: [2.4, 1.4, 1, 3.2, 0.4],
-    strokes: ['-37,-43 -43,-38 -45,-28 -50,-17'],
+    width: [2.4, 1.3, 0.9, 1],
+    strokes: ['-37,-41 -43.6,-36 -45.4,-28 -48,-22'],
+  },
+  switch: {
+    brush: 'fold',
+    width: 1.6,
+    from: '-47,-24 -50,-19 -55,-16',
+    to: '-47,-24 -48,-18 -49,-12',
+    count: 4,
   },
 };
 
 /** He sits astride and plays a flute, his hat slung on his back. */
 const BOY: Drawing = {
-  hat: { drawing: STRAW_HAT, at: '-12,-24', tilt: -72, scale: 1.05 },
-  shin: { wash: 'skin', shape: '9,8 / 16,7 / 13,21 / 19,25 / 8,26 / 8,16 9,8' },
-  shinLine: { brush: 'fold', width: 1.3, strokes: ['16,8 13,21 / 19,25 / 8,26 / 8,12'] },
-  shorts: { wash: 'blueCloth', shape: '-10,-7 / 8,-8 15,-2 18,9 / 7,12 / 2,4 -9,2' },
-  shortsLine: { brush: 'fold', width: 1.6, strokes: ['8,-8 15,-2 18,9 / 7,12'] },
-  jacket: { wash: 'robe', shape: '-1,-34 -8,-29 -11,-17 -12,-5 / 0,-4 10,-7 / 9,-20 6,-32' },
+  hat: { drawing: STRAW_HAT, at: '-12,-23', tilt: -66, scale: 1.05 },
+  shin: { wash: 'skin', shape: '9,6 / 17,6 / 14,15 11,22 / 16,28 / 6,25 / 7,14 9,6' },
+  shorts: { wash: 'blueCloth', shape: '-12,-7 / 8,-9 16,-3 19,7 / 8,11 / 2,4 -11,2' },
+  shortsLine: { brush: 'fold', width: 1.8, strokes: ['7,-9 16,-3 19,7 / 8,11', '2,-3 8,1 10,7'] },
+  jacket: { wash: 'robe', shape: '0,-34 -8,-29 -12,-17 -14,-5 / 0,-4 10,-8 / 9,-20 7,-32' },
   jacketLine: {
     brush: 'fold',
-    width: 1.9,
-    strokes: ['-1,-34 -8,-29 -11,-17 -13,-5', '-12,-5 0,-4 10,-7 / 9,-18'],
-  },
-  head: { drawing: CHILD_HEAD, at: '2,-34', scale: 1.35, tilt: 6 },
-  arm: { wash: 'skin', shape: '2,-23 / 9,-22 18,-33 / 21,-30 / 11,-17 1,-18' },
-  armLines: {
-    brush: 'fold',
-    width: 1.3,
+    width: 2.2,
     strokes: [
-      '-1,-29 3,-23 9,-22 / 18,-33',
-      '-6,-23 1,-17.6 11,-17 / 21,-30',
-      '17,-23 23,-23 / 28,-30',
+      '0,-34 -8,-29 -12,-17 -15,-4',
+      '-13,-5 0,-4 10,-8',
+      '7,-32 9,-20 10,-8',
+      '-5,-17 -3,-7',
     ],
   },
-  flute: { brush: 'post', width: 1.7, strokes: ['4,-38.6 40,-27'] },
-  lantern: lanternHeldAt('10,-8', 1.3),
+  head: { drawing: CHILD_HEAD, at: '3,-33', scale: 1.35, tilt: 12 },
+  farArm: { brush: 'ochre', width: [4.4, 4, 2.8, 3.6], strokes: ['10,-26 21,-21 / 28,-28'] },
+  arm: { wash: 'skin', shape: '3,-23 / 10,-22 17,-32 20,-32 20,-28 11,-17 1,-18' },
+  armLines: {
+    brush: 'fold',
+    width: 1.4,
+    strokes: [
+      '0,-29 3,-23 10,-22 / 17,-32',
+      '-6,-24 1,-17.6 11,-17 20,-28',
+      '16,-20 22,-19 30,-28',
+    ],
+  },
+  flute: { brush: 'jet', width: [1.3, 1.1], strokes: ['7,-35.6 40,-26'] },
 };
 
 export const HERD_BOY: Drawing = {
+  lantern: { ...lanternPlantedAt('-27,-44', 0.6), stretch: -1 },
+  neck: { wash: 'hide', shape: '16,-45 26,-42.6 36,-44 / 38,-30 / 29,-24 19,-19' },
   ...BODY,
-  neck: { brush: 'blot', width: [19, 17, 13], strokes: ['19,-35 26,-37 33,-39'] },
-  head: { drawing: HEAD, at: '36,-47', tilt: -14, scale: 1.08 },
-  boy: { drawing: BOY, at: '-15,-47', scale: 0.56 },
+  creases: {
+    brush: 'sweep',
+    width: [4, 6, 2],
+    from: '22,-42 25,-32 22,-21',
+    to: '31,-42 33,-34 31,-26',
+    count: 3,
+  },
+  head: { drawing: HEAD, at: '36,-45', tilt: -20, scale: 1.08 },
+  boy: { drawing: BOY, at: '-14,-44.6', scale: 0.52 },
 };
 
 export const GRAZING_BUFFALO: Drawing = {
+  neck: { wash: 'hide', shape: '16,-46 28,-37 39,-25 / 33,-13 / 25,-16 18,-19' },
   ...BODY,
-  neck: { brush: 'blot', width: [20, 17, 12], strokes: ['17,-36 26,-30 33,-22'] },
-  head: { drawing: HEAD, at: '38,-24', tilt: 16, scale: 1.02 },
-  lantern: lanternPlantedAt('-62,0', 0.8),
+  creases: {
+    brush: 'sweep',
+    width: [4, 6, 2],
+    from: '24,-38 24,-28 20,-19',
+    to: '32,-30 31,-22 28,-16',
+    count: 3,
+  },
+  head: { drawing: HEAD, at: '38,-23', tilt: 12, scale: 1.02 },
+  lantern: lanternPlantedAt('-66,0', 0.6),
 };

@@ -47,9 +47,9 @@ const WING: Drawing = {
   },
   secondaries: {
     brush: 'quill',
-    width: 3.7,
+    width: 5,
     from: '-5,-21 -13,-23 -21,-23.5',
-    to: '-4,-1 -13,0 -22,3',
+    to: '-4,-4 -13,-3 -22,0',
     count: 8,
   },
   coverts: {

@@ -1,5 +1,5 @@
 import type { Drawing } from '../hand/drawing';
-import { lanternHeldAt } from '../lantern';
+import { lanternHeldAt, lanternPlantedAt } from '../lantern';
 import { HATTED_HEAD } from '../people/heads';
 
 const DONKEY: Drawing = {
@@ -63,5 +63,5 @@ export const PACK_DONKEY: Drawing = {
       '-21,-52 -5,-49 11,-52',
     ],
   },
-  lantern: lanternHeldAt('2,-80'),
+  lantern: lanternPlantedAt('-6,-62'),
 };

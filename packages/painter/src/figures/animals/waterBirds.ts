@@ -68,7 +68,7 @@ const GULL_BODY: Drawing = {
   outline: { brush: 'fold', width: 1.5, strokes: ['22,-1.5 16,-5 7,-3', '20,1 8,7 -8,7 -25,4'] },
   bill: { brush: 'vermilion', width: [3, 1], strokes: ['21,-1 29,1'] },
   eye: { brush: 'jet', width: [1.5, 1.5], strokes: ['17,-2 17.6,-2'] },
-  tail: { brush: 'quill', width: 3, strokes: ['-24,-1 -26,6'] },
+  tail: { brush: 'silver', width: [3, 6], strokes: ['-10,2 -26,2'] },
 };
 
 export const GLIDING_GULL: Drawing = {

@@ -29,7 +29,7 @@ const LUGSAIL: Drawing = {
     strokes: ['-22,-100 -33,-76 -39,-46 -38,-17', '11,-78 15,-46 13,-15'],
   },
   spars: { brush: 'line', width: 2, strokes: ['-24,-102 -6,-88 13,-77', '-40,-17 -12,-13 15,-15'] },
-  mast: { brush: 'fold', width: 2.3, strokes: ['0,0 0.5,-55 0,-108'] },
+  mast: { brush: 'fold', width: 2.3, strokes: ['0,6 0.5,-55 0,-108'] },
   pennant: {
     brush: 'vermilion',
     width: [3, 2.4, 0.4],
@@ -42,7 +42,7 @@ export const JUNK: Drawing = {
   sheets: { brush: 'thread', width: 0.5, from: '-26,-78 -43,-22', to: '-30,-36 -43,-22', count: 3 },
   foresail: { drawing: LUGSAIL, at: '35,-10', scale: 0.62, stretch: 0.9, tilt: 7 },
   mainsail: { drawing: LUGSAIL, at: '2,-12', scale: 0.95, stretch: 0.92 },
-  cabin: { drawing: AWNING, at: '-23,-11.5', scale: 0.7 },
+  cabin: { drawing: AWNING, at: '-23,-9.5', scale: 0.7 },
   lantern: lanternPlantedAt('-49,-20', 0.36),
   crew: { drawing: SCHOLAR, at: '19,-7', scale: 0.16 },
   hull: {

@@ -27,14 +27,14 @@ export const ARCH_BRIDGE: Drawing = {
   },
   leftCourses: {
     brush: 'masonry',
-    width: 0.5,
+    width: 1,
     from: '-26,-17 -17,-17',
     to: '-49,-3 -22,-3',
     count: 5,
   },
   rightCourses: {
     brush: 'masonry',
-    width: 0.5,
+    width: 1,
     from: '17,-17 26,-17',
     to: '22,-3 49,-3',
     count: 5,
@@ -53,14 +53,22 @@ export const ARCH_BRIDGE: Drawing = {
       '17.6,-6 21,-6.6',
     ],
   },
+  waterline: { brush: 'scrub', width: 2.4, strokes: ['-18,0.4 -54,1', '18,0.4 54,1'] },
+  creeper: {
+    brush: 'straw',
+    width: 1.1,
+    from: '-27,-18 -28,-13 -27,-7',
+    to: '-16,-26 -17,-21 -16,-15',
+    count: 7,
+  },
   outerRing: {
     brush: 'fine',
     width: 0.6,
     strokes: ['-21,0 -19,-13.4 -11,-23 0,-26 11,-23 19,-13.4 21,0'],
   },
   arch: {
-    brush: 'line',
-    width: 1.4,
+    brush: 'wet',
+    width: 1.7,
     strokes: ['1,-23 -9,-20.6 -16,-12 -18,1', '0,-23 9,-20.6 16,-12 18,1'],
   },
   parapet: {

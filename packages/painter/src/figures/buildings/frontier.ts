@@ -17,7 +17,7 @@ export const WATCHTOWER: Drawing = {
     width: 3.2,
     strokes: ['-35,-80 -38,-36 -44,8', '13,-78 16,10', '35,-80 38,-36 44,8'],
   },
-  loopholes: { drawing: WINDOW, at: '-21,-52 -1,-52', scale: 1.6, stretch: 0.65 },
+  loopholes: { drawing: WINDOW, at: '-26,-54 -11,-54 4,-54', scale: 1.4, stretch: 0.6 },
   battlements: { drawing: MERLON, at: '-29,-78 -10,-78 9,-78 28,-78', scale: 1.15 },
 };
 
@@ -31,8 +31,8 @@ export const GATE_TOWER: Drawing = {
   },
   courses: { brush: 'masonry', width: 1, from: '-44,-32 44,-32', to: '-49,-3 49,-3', count: 6 },
   corners: { brush: 'fold', width: 2.4, strokes: ['-44,-39 -46,-16 -51,4', '44,-39 46,-16 51,4'] },
-  gateway: { wash: 'hollow', shape: '-10,4 -10,-15 0,-25 10,-15 10,4' },
-  arch: { brush: 'line', width: 1.8, strokes: ['-11,3 -11,-15 0,-26 11,-15 11,3'] },
+  gateway: { wash: 'hollow', shape: '-10,2 -10,-14 -5,-22 5,-22 10,-14 10,2' },
+  arch: { brush: 'line', width: 1.8, strokes: ['-11,3 -11,-14 -5,-23 5,-23 11,-14 11,3'] },
   battlements: {
     drawing: MERLON,
     at: '-41,-38 -31,-38 -21,-38 -11,-38 -1,-38 9,-38 19,-38 29,-38 39,-38',

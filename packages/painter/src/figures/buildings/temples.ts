@@ -69,7 +69,7 @@ const GALLERY: Drawing = {
 };
 
 export const RIVER_TOWER: Drawing = {
-  terrace: { wash: 'stone', shape: '-40,3 / -36,-16 / 36,-16 / 40,3' },
+  terrace: { wash: 'rampart', shape: '-40,3 / -36,-16 / 36,-16 / 40,3' },
   courses: {
     brush: 'masonry',
     width: 0.7,
@@ -87,7 +87,7 @@ export const RIVER_TOWER: Drawing = {
     width: 7,
     strokes: ['31,-15 34,2', '-32,-15 -33,-3', '22,-15 23,-6'],
   },
-  gateway: { wash: 'hollow', shape: '-5,3 -5,-6 0,-11 5,-6 5,3' },
+  gateway: { wash: 'hollow', shape: '-5,1 -5,-6 -2.5,-10 2.5,-10 5,-6 5,1' },
   firstFloor: { drawing: GALLERY, at: '0,-16', scale: 0.66, stretch: 1.15 },
   firstRoof: { drawing: SKIRT_ROOF, at: '0,-33', scale: 0.7, stretch: 1.15 },
   secondFloor: { drawing: GALLERY, at: '0,-41.5', scale: 0.62 },

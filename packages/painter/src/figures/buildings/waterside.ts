@@ -31,8 +31,8 @@ const HUNG_NET: Drawing = {
   drops: {
     brush: 'thread',
     width: 0.5,
-    from: '-18,-46 -17,-28 -14,-11',
-    to: '17,-44 15,-26 12,-10',
+    from: '-17,-41 -18,-26 -14,-11',
+    to: '17,-39 17,-24 12,-10',
     count: 13,
   },
   gathers: {
@@ -61,7 +61,7 @@ export const DRYING_NETS: Drawing = {
 };
 
 export const FENCE: Drawing = {
-  stakes: { brush: 'fold', width: 1.3, from: '-49,1 -51,-19', to: '49,1 48,-17', count: 17 },
+  stakes: { brush: 'fold', width: 1.3, from: '-49,1 -51,-19', to: '49,1 48,-17', count: 12 },
   leaningStakes: { brush: 'fine', width: 1, from: '-48,0 -41,-17', to: '42,0 51,-16', count: 11 },
   rails: { brush: 'line', width: 1, strokes: ['-52,-12 -16,-10.4 18,-12 52,-10'] },
 };

@@ -5,9 +5,16 @@ import { type Hand, posed } from './hand';
 import { layPatch } from './patch';
 import { pathOf } from './trace';
 
+/** A boat has one lantern, not one more for each passenger. */
 function brushInset(hand: Hand, inset: Inset): void {
+  const leftOut = [...hand.leftOut, 'lantern'];
   through(inset.at ?? '0,0').forEach((origin, copy) => {
-    const dressed = { ...hand, robe: inset.robe ?? hand.robe, random: hand.random.fork(copy) };
+    const dressed = {
+      ...hand,
+      leftOut,
+      robe: inset.robe ?? hand.robe,
+      random: hand.random.fork(copy),
+    };
     brushDrawing(posed(dressed, origin, inset), inset.drawing);
   });
 }

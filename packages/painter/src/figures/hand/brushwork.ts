@@ -1,9 +1,12 @@
+import { type Brush, stroke } from '../../ink/brush';
+import { type Deposit, scaled, together } from '../../ink/deposit';
 import { near, pointBetween } from '../../ink/geometry';
-import { stroke } from '../../ink/brush';
 import { accentOn, inkOn } from '../../ink/marks';
 import { clamp, mix, smooth, times } from '../../ink/numbers';
+import { thirst } from '../../ink/paper';
 import { lengthOf, type Path, pointAlong, resample, shift } from '../../ink/path';
 import type { Pressure } from '../../ink/pressure';
+import { soak } from '../../ink/wash';
 import { BRUSHES, type FigureBrush } from './brushes';
 import type { Brushwork, Hatching } from './drawing';
 import type { Hand } from './hand';
@@ -13,7 +16,9 @@ import { pathOf } from './trace';
 const FINEST_LINE = 1.3;
 const CLOSEST_HATCHING = 3.2;
 /** How far each end of a stroke misses its mark, in units. */
-const SLIP = 0.3;
+const SLIP = 0.4;
+/** The share of a wet stroke's ink that blooms, and how far it can go in units. */
+const BLOOM = { share: 0.16, furthest: 0.9 };
 /** A large figure is not a small one enlarged: its outlines thicken by only this power of its scale. */
 const LINE_GROWTH = 0.86;
 
@@ -46,35 +51,60 @@ function inBreaths({ random }: Hand, path: Path, breath = Infinity): Path[] {
   });
 }
 
+/** Pale ink creeps out around a wet stroke, and stops at a feathered front. */
+function haloOn(deposit: Deposit, ink: number): Deposit {
+  return (index, amount) => {
+    const reached = smooth(0.08, 0.2, (amount / ink) * (1 + 0.7 * thirst[index]));
+    deposit(index, reached * ink * BLOOM.share);
+  };
+}
+
+function strokeOnDampPaper(
+  hand: Hand,
+  deposit: Deposit,
+  line: Path,
+  brush: Brush & FigureBrush,
+): void {
+  const reach = Math.min((brush.bloom ?? 0) * brush.width, BLOOM.furthest * hand.scale);
+  if (reach < 1) return stroke(hand.random, deposit, line, brush);
+  soak(haloOn(deposit, brush.ink), { radius: Math.round(reach), dampness: 0.58 }, (wet) =>
+    stroke(hand.random, together(wet, scaled(deposit, 1 - BLOOM.share)), line, brush),
+  );
+}
+
 export function brushLine(hand: Hand, path: Path, { brush: name, width }: Brushwork): void {
   const { sheet, random, scale } = hand;
   const brush: FigureBrush = BRUSHES[name];
+  const { whim = 0.2, wet = 0 } = brush;
   const deposit = brush.color ? accentOn(sheet, brush.color) : inkOn(sheet, brush.underSnow);
   const modelled = Array.isArray(width);
   const pixels = modelled ? Math.max(...width) * scale : width * scale ** LINE_GROWTH;
   for (const piece of inBreaths(hand, path, brush.breath)) {
-    stroke(random, deposit, slipped(hand, piece).map(hand.place), {
+    const weight = Math.exp(whim * random.between(-0.9, 0.6));
+    const loaded = {
       ...brush,
-      width: Math.max(FINEST_LINE, pixels),
-      ink: brush.ink * hand.tone * clamp(pixels / FINEST_LINE) * random.between(0.7, 1.2),
-      wet: (brush.wet ?? 0) * clamp(pixels / 9, 0.3, 1.2),
+      width: Math.max(FINEST_LINE, pixels * weight ** 0.3),
+      ink: brush.ink * hand.tone * clamp(pixels / FINEST_LINE) * weight,
+      wet: wet * clamp(pixels / 9, 0.3, 1.2),
       pressure: modelled ? pressureThrough(width) : brush.pressure,
-    });
+    };
+    strokeOnDampPaper(hand, deposit, slipped(hand, piece).map(hand.place), loaded);
   }
 }
 
 export function hatch(hand: Hand, hatching: Hatching): void {
   const { random } = hand;
+  const { whim = 0.2 }: FigureBrush = BRUSHES[hatching.brush];
   const [first, last] = [pathOf(hatching.from), pathOf(hatching.to)];
-  const span = lengthOf([pointAlong(first, 0.7), pointAlong(last, 0.7)]);
-  const count = Math.round(clamp((span * hand.scale) / CLOSEST_HATCHING + 1, 2, hatching.count));
+  const span = lengthOf([pointAlong(first, 0.7), pointAlong(last, 0.7)].map(hand.place));
+  const count = Math.round(clamp(span / CLOSEST_HATCHING + 1, 2, hatching.count));
   for (let rank = 0; rank < count; rank++) {
-    const across = clamp((rank + random.spread(0.16)) / (count - 1));
-    const [touch, lift] = [random.between(0, 0.08), random.between(0.88, 1)];
+    const across = clamp((rank + random.spread(0.3 * whim ** 1.5)) / (count - 1));
+    const [lateTouch, earlyLift] = times(2, () => random.between(0, 0.26 * whim ** 2));
     const path = times(13, (step) => {
-      const along = mix(touch, lift, step / 12);
+      const along = mix(lateTouch, 1 - earlyLift, step / 12);
       return pointBetween(pointAlong(first, along), pointAlong(last, along), across);
     });
-    brushLine(hand, shift(path, 0, random.spread(SLIP)), hatching);
+    brushLine(hand, shift(path, 0, random.spread(whim ** 2)), hatching);
   }
 }

@@ -37,7 +37,7 @@ export interface Hand {
 }
 
 /** How far the hand strays from a drawing. The parts stray together, so that they stay joined. */
-const FREEDOM = { swayUnits: 1.3, swayLength: 34, stretch: 0.03, tiltDegrees: 0.7 };
+const FREEDOM = { swayUnits: 1.7, swayLength: 36, stretch: 0.03, tiltDegrees: 0.7 };
 const TONE_AT_HORIZON = 0.35;
 
 function swayed(hand: Hand): Hand {

@@ -1,7 +1,8 @@
 import { type Deposit, into } from '../../ink/deposit';
 import { accentOn, bodyOn, inkOn, lampOn, landOn, snowOn } from '../../ink/marks';
-import { fractal } from '../../ink/noise';
+import { fractal, noise } from '../../ink/noise';
 import { clamp, mix, smooth } from '../../ink/numbers';
+import { tooth } from '../../ink/paper';
 import { type Path, shift } from '../../ink/path';
 import { boxAround, WIDTH } from '../../ink/plate';
 import { fillShape } from '../../ink/shape';
@@ -12,44 +13,75 @@ import { pathOf } from './trace';
 import { ROBES, type Wash, WASHES } from './washes';
 
 /** In units. */
-const PUDDLE_SIZE = 26;
+const PUDDLE_SIZE = 30;
 const SNOW_DEPTH = 2;
+/** How far colour misses its outline, in units. */
+const SPILL = 0.45;
 /** A wash creeps by this share of its shape's height, within limits in pixels. */
-const CREEP = { share: 0.035, least: 1, most: 3 };
+const CREEP = { share: 0.05, least: 1, most: 4 };
 
-interface Grading {
+/** One pass of ink or colour over a shape. */
+interface Flood {
   top: number;
   foot?: number;
+  bare?: number;
 }
 
-/** Floods a shape unevenly, so that it dries in puddles and creeps past its edge. */
-function flood(hand: Hand, deposit: Deposit, outline: Path, { top, foot = top }: Grading): void {
+/** Floods a shape unevenly: it dries in puddles, skips some paper and creeps past its edge. */
+function flood(
+  hand: Hand,
+  deposit: Deposit,
+  outline: Path,
+  { top, foot = top, bare }: Flood,
+): void {
   if (top + foot === 0) return;
   const box = boxAround(outline);
   const seed = hand.random.between(0, 8);
   const puddle = PUDDLE_SIZE * Math.max(1, hand.scale);
   const radius = Math.round(clamp((box.bottom - box.top) * CREEP.share, CREEP.least, CREEP.most));
+
+  function loadAt(index: number): number {
+    const [x, y] = [index % WIDTH, Math.floor(index / WIDTH)];
+    const pooling = fractal(x / puddle + seed, y / puddle + seed);
+    const streak = 0.5 + 0.6 * pooling + 0.16 * noise(x / 5 + y / 16, y / 34) + 0.1 * tooth[index];
+    const touched = bare ? mix(0.12, 1, smooth(bare - 0.07, bare + 0.07, streak)) : 1;
+    const pooled = Math.max(0, 0.85 + 0.7 * pooling + 0.3 * smooth(0.05, 0.15, pooling));
+    return touched * pooled * hand.tone * mix(top, foot, smooth(box.top, box.bottom, y));
+  }
+
   soak(deposit, { radius, dampness: 0.45 }, (wet) =>
-    fillShape((index, cover) => {
-      const [x, y] = [index % WIDTH, Math.floor(index / WIDTH)];
-      const pooling = fractal(x / puddle + seed, y / puddle + seed);
-      const load = 0.8 + 0.5 * pooling + 0.4 * smooth(-0.06, 0.06, pooling);
-      wet(index, cover * load * hand.tone * mix(top, foot, smooth(box.top, box.bottom, y)));
-    }, outline),
+    fillShape((index, cover) => wet(index, cover * loadAt(index)), outline),
   );
 }
 
-export function layPatch(hand: Hand, patch: Patch): void {
-  const { sheet } = hand;
-  const wash: Wash = patch.wash === 'robe' ? ROBES[hand.robe] : WASHES[patch.wash];
-  const { ink = 0, inkAtFoot, ochre = 0, indigo = 0, pigment } = wash;
-  const outline = pathOf(patch.shape).map(hand.place);
+/** Fades a deposit raggedly over the lowest third of a shape. */
+function lostAtFoot(deposit: Deposit, outline: Path): Deposit {
+  const { top, bottom } = boxAround(outline);
+  return (index, amount) => {
+    const [x, y] = [index % WIDTH, Math.floor(index / WIDTH)];
+    const above = ((bottom - y) / (bottom - top)) * (1 + fractal(x / 40, y / 40));
+    deposit(index, amount * smooth(0, 1 / 3, above));
+  };
+}
 
-  if (!wash.sheer) fillShape(wash.footing ? landOn(sheet) : bodyOn(sheet), outline);
-  if (pigment) flood(hand, accentOn(sheet, pigment.color), outline, { top: pigment.amount });
-  flood(hand, into(sheet.ochre), outline, { top: ochre });
-  flood(hand, into(sheet.indigo), outline, { top: indigo });
-  flood(hand, inkOn(sheet, wash.holdsSnow ? 0 : 1), outline, { top: ink, foot: inkAtFoot });
-  if (wash.holdsSnow) fillShape(snowOn(sheet), shift(outline, 0, -SNOW_DEPTH * hand.scale));
+export function layPatch(hand: Hand, patch: Patch): void {
+  const { sheet, random, scale } = hand;
+  const wash: Wash = patch.wash === 'robe' ? ROBES[hand.robe] : WASHES[patch.wash];
+  const { ink = 0, inkAtFoot, ochre = 0, indigo = 0, pigment, bare } = wash;
+  const outline = pathOf(patch.shape).map(hand.place);
+  const spilt = shift(outline, random.spread(SPILL * scale), random.spread(SPILL * scale));
+  const rooted = (deposit: Deposit): Deposit =>
+    wash.sinksIntoLand ? lostAtFoot(deposit, outline) : deposit;
+
+  if (!wash.sheer) fillShape(rooted(wash.footing ? landOn(sheet) : bodyOn(sheet)), outline);
+  if (pigment) flood(hand, accentOn(sheet, pigment.color), spilt, { top: pigment.amount, bare });
+  flood(hand, rooted(into(sheet.ochre)), spilt, { top: ochre, bare });
+  flood(hand, rooted(into(sheet.indigo)), spilt, { top: indigo });
+  flood(hand, rooted(inkOn(sheet, wash.holdsSnow ? 0 : 1)), outline, {
+    top: ink,
+    foot: inkAtFoot,
+    bare,
+  });
+  if (wash.holdsSnow) fillShape(snowOn(sheet), shift(outline, 0, -SNOW_DEPTH * scale));
   if (wash.litAtNight) fillShape(lampOn(sheet), outline);
 }

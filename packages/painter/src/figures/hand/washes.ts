@@ -7,6 +7,10 @@ export interface Wash {
   indigo?: number;
   /** A `#rrggbb` body colour, and how thickly it is laid. */
   pigment?: { color: string; amount: number };
+  /** How much paper the brush skips: a few streaks at 0.25, and half of it at 0.5. */
+  bare?: number;
+  /** Its foot is lost, so that it grows out of the land. */
+  sinksIntoLand?: boolean;
   /** What lies behind shows through it. */
   sheer?: boolean;
   /** People can stand on it. */
@@ -17,9 +21,9 @@ export interface Wash {
 
 export const ROBES = {
   white: { ink: 0.01, ochre: 0.03 },
-  red: { pigment: { color: '#b9472f', amount: 0.85 } },
-  blue: { pigment: { color: '#4d7086', amount: 0.55 } },
-  ochre: { pigment: { color: '#b98a55', amount: 0.45 } },
+  red: { ink: 0.06, pigment: { color: '#a8412c', amount: 0.75 }, bare: 0.25 },
+  blue: { pigment: { color: '#4a6675', amount: 0.42 }, bare: 0.3 },
+  ochre: { ink: 0.05, pigment: { color: '#a9835a', amount: 0.3 }, bare: 0.34 },
 } satisfies Record<string, Wash>;
 
 export type Robe = keyof typeof ROBES;
@@ -27,32 +31,38 @@ export type Robe = keyof typeof ROBES;
 export const WASHES = {
   paper: {},
   air: { ink: 0.1, inkAtFoot: 0 },
-  shadow: { ink: 0.24, inkAtFoot: 0.07, sheer: true },
-  gauze: { ink: 0.04, inkAtFoot: 0.2, ochre: 0.2, sheer: true },
+  shadow: { ink: 0.24, inkAtFoot: 0.05, bare: 0.33, sheer: true },
+  gauze: { ink: 0.04, inkAtFoot: 0.24, ochre: 0.1, bare: 0.35, sheer: true },
   hollow: { ink: 1.3, inkAtFoot: 0.45 },
   plaster: { ink: 0, inkAtFoot: 0.05 },
-  daub: { ink: 0.04, ochre: 0.13 },
-  templeWall: { ink: 0.12, inkAtFoot: 0, pigment: { color: '#cf9450', amount: 0.3 } },
-  stone: { ink: 0.08, inkAtFoot: 0.2, ochre: 0.14, indigo: 0.04 },
-  rampart: { ink: 0.08, inkAtFoot: 0.3, ochre: 0.36 },
-  paving: { ink: 0.05, ochre: 0.1, footing: true, holdsSnow: true },
-  planks: { ink: 0.12, ochre: 0.45, footing: true, holdsSnow: true },
-  timber: { ink: 0.18, ochre: 0.45 },
-  tile: { ink: 0.95, inkAtFoot: 0.4, indigo: 0.16, holdsSnow: true },
-  thatch: { ink: 0.16, inkAtFoot: 0.04, ochre: 0.55, holdsSnow: true },
-  matting: { ink: 0.5, inkAtFoot: 0.1, ochre: 0.45, holdsSnow: true },
-  deck: { ink: 0.1, ochre: 0.45, holdsSnow: true },
-  hull: { ink: 0.25, inkAtFoot: 0.75, ochre: 0.55 },
-  sail: { ink: 0.03, inkAtFoot: 0.08, ochre: 0.3, pigment: { color: '#b9774a', amount: 0.14 } },
-  window: { ink: 1.1, inkAtFoot: 0.55, litAtNight: true },
+  daub: { ink: 0.09, inkAtFoot: 0, ochre: 0.08, bare: 0.42 },
+  templeWall: { ink: 0.32, inkAtFoot: 0, pigment: { color: '#c08a50', amount: 0.17 }, bare: 0.36 },
+  stone: { ink: 0.14, inkAtFoot: 0.42, ochre: 0.15, indigo: 0.03, bare: 0.4 },
+  rampart: { ink: 0.16, inkAtFoot: 0.3, ochre: 0.24, bare: 0.38, sinksIntoLand: true },
+  paving: { ink: 0.08, ochre: 0.14, footing: true, holdsSnow: true },
+  planks: { ink: 0.16, ochre: 0.3, bare: 0.36, footing: true, holdsSnow: true },
+  timber: { ink: 0.22, ochre: 0.28, bare: 0.32 },
+  tile: { ink: 1, inkAtFoot: 0.3, indigo: 0.07, bare: 0.3, holdsSnow: true },
+  thatch: { ink: 0.26, inkAtFoot: 0.04, ochre: 0.33, bare: 0.36, holdsSnow: true },
+  matting: { ink: 0.6, inkAtFoot: 0.1, ochre: 0.28, bare: 0.34, holdsSnow: true },
+  deck: { ink: 0.08, ochre: 0.26, bare: 0.36, holdsSnow: true },
+  hull: { ink: 0.25, inkAtFoot: 0.8, ochre: 0.32, bare: 0.34 },
+  sail: {
+    ink: 0.1,
+    inkAtFoot: 0.03,
+    ochre: 0.17,
+    pigment: { color: '#a9714a', amount: 0.1 },
+    bare: 0.38,
+  },
+  window: { ink: 1.2, inkAtFoot: 0.55, litAtNight: true },
   room: { ink: 0.2, inkAtFoot: 0.05, litAtNight: true },
-  lantern: { pigment: { color: '#d4603a', amount: 0.75 }, litAtNight: true },
-  skin: { pigment: { color: '#d49c70', amount: 0.32 } },
+  lantern: { pigment: { color: '#c2562f', amount: 0.62 }, litAtNight: true },
+  skin: { pigment: { color: '#c39a72', amount: 0.27 } },
   redCloth: ROBES.red,
   blueCloth: ROBES.blue,
-  horn: { ink: 0.1, ochre: 0.2 },
-  hide: { ink: 0.95, inkAtFoot: 0.22, indigo: 0.05 },
-  darkHide: { ink: 1.5, inkAtFoot: 0.7 },
+  horn: { ink: 0.3, inkAtFoot: 0.14, ochre: 0.1, bare: 0.35 },
+  hide: { ink: 1.15, inkAtFoot: 0.3, indigo: 0.04 },
+  darkHide: { ink: 1.35, inkAtFoot: 1.1, bare: 0.16 },
 } satisfies Record<string, Wash>;
 
 /** A `robe` takes the colour that its scene gives it. */

@@ -23,8 +23,8 @@ export const CHILD_HEAD: Drawing = {
   skin: { wash: 'skin', shape: '-2,1 -5.5,-5 -2,-12 4,-11.5 6.8,-6 5,-1 2,1' },
   cheek: { brush: 'fold', width: 1, strokes: ['5.4,-10 6.8,-5.5 5,-1.2 1,0'] },
   hair: { brush: 'jet', width: [2.4, 5, 2.6], strokes: ['4.6,-11 -1.6,-10.6 -4.4,-4.5'] },
-  tufts: { brush: 'jet', width: [2.4, 4, 2], strokes: ['-3,-12 -5.4,-14.6', '2,-13 2.8,-15.6'] },
-  eye: { brush: 'jet', width: [0.9, 0.7], strokes: ['3.2,-6.2 4.4,-6'] },
+  tufts: { brush: 'jet', width: [2.4, 4, 2], strokes: ['-2,-12 -4.4,-15'] },
+  eye: { brush: 'jet', width: [0.7, 0.5], strokes: ['3.4,-6.2 4.2,-6'] },
 };
 
 /** Its origin is the middle of its brim. */

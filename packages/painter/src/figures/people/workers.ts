@@ -85,7 +85,7 @@ export const STOOPING_PICKER: Drawing = {
     strokes: ['24,-64 10,-66 -5,-58 -14,-38', '24,-52 14,-46 9,-36'],
   },
   belt: { brush: 'wet', width: 2.8, strokes: ['-7,-54 2,-46 11,-42'] },
-  basket: { drawing: BASKET, at: '5,-82', scale: 1.15, tilt: 32 },
+  basket: { drawing: BASKET, at: '5,-78', scale: 1.15, tilt: 32 },
   arms: {
     brush: 'dark',
     width: [7, 6, 2.6],
