@@ -1,13 +1,34 @@
 import type { Painters } from '../scenes/element';
+import { type Lotus, paintLotus } from './low/lotus';
 import { type Grass, paintGrass, paintReeds, type Reeds } from './low/reeds';
+import { paintShrubs, type Shrubs } from './low/shrubs';
+import { paintVines, type Vines } from './low/vines';
+import { type Bamboo, type BambooGrove, paintBamboo, paintBambooGrove } from './trees/bamboo';
 import { type Broadleaf, type OldTree, paintBroadleaf, paintOldTree } from './trees/broadleaf';
 import { type Fir, paintFir } from './trees/fir';
 import { type Grove, paintGrove } from './trees/grove';
 import { paintPine, paintTallPine, type Pine, type TallPine } from './trees/pine';
+import { type OldPlum, paintOldPlum, paintPlum, type Plum } from './trees/plum';
 import { type OldWillow, paintOldWillow, paintWillow, type Willow } from './trees/willow';
 
 export type PlantElement =
-  Pine | TallPine | Fir | Broadleaf | OldTree | Willow | OldWillow | Grove | Reeds | Grass;
+  | Pine
+  | TallPine
+  | Fir
+  | Broadleaf
+  | OldTree
+  | Willow
+  | OldWillow
+  | Grove
+  | Reeds
+  | Grass
+  | Plum
+  | OldPlum
+  | Bamboo
+  | BambooGrove
+  | Shrubs
+  | Vines
+  | Lotus;
 
 export const PLANT_PAINTERS: Painters<PlantElement> = {
   pine: paintPine,
@@ -20,4 +41,11 @@ export const PLANT_PAINTERS: Painters<PlantElement> = {
   grove: paintGrove,
   reeds: paintReeds,
   grass: paintGrass,
+  plum: paintPlum,
+  oldPlum: paintOldPlum,
+  bamboo: paintBamboo,
+  bambooGrove: paintBambooGrove,
+  shrubs: paintShrubs,
+  vines: paintVines,
+  lotus: paintLotus,
 };

@@ -2,8 +2,10 @@ import { type Deposit, veiled } from '../ink/deposit';
 import type { Point } from '../ink/geometry';
 import { inkOn, snowOn } from '../ink/marks';
 import { type Mist, mistVeil } from '../ink/mist';
+import { fractal } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
-import { PAGE } from '../ink/plate';
+import { pulp } from '../ink/paper';
+import { PAGE, WIDTH } from '../ink/plate';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
@@ -33,15 +35,23 @@ export interface Hand {
 const FARTHEST_TONE = 0.32;
 const SHADE_UNDER_SNOW = 0.55;
 
+/** No brush is loaded evenly for long: marks come richer here and more watery there. */
+export function mottled(deposit: Deposit): Deposit {
+  return (index, amount) => {
+    const load = fractal((index % WIDTH) / 70, index / WIDTH / 70);
+    deposit(index, amount * Math.exp(0.8 * load + 0.16 * pulp[index]));
+  };
+}
+
 export function handFor(sheet: Sheet, plant: PlantBase<string>, random: Random): Hand {
   const veil = plant.mist && mistVeil(random.fork('mist'), PAGE, plant.mist);
   const misted = (deposit: Deposit): Deposit => (veil ? veiled(deposit, veil) : deposit);
   return {
     sheet,
     random,
-    tone: plant.tone ?? mix(1, FARTHEST_TONE, smooth(0.1, 0.9, plant.distance)),
-    line: misted(inkOn(sheet)),
-    shade: misted(inkOn(sheet, SHADE_UNDER_SNOW)),
+    tone: plant.tone ?? mix(1, FARTHEST_TONE, smooth(0.05, 0.8, plant.distance)),
+    line: misted(mottled(inkOn(sheet))),
+    shade: misted(mottled(inkOn(sheet, SHADE_UNDER_SNOW))),
     snow: misted(snowOn(sheet)),
     misted,
   };

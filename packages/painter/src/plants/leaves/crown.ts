@@ -1,12 +1,14 @@
+import type { Deposit } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
+import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import { type Hand, leaveAir } from '../hand';
 import { spaced } from '../scatter';
 import { LEAF_MANNERS, type LeafManner } from './leafMarks';
-import { LEAFY_SEASONS, type LeafySeason, type Pigment, pigmentOf } from './pigments';
+import { LEAFY_SEASONS, type LeafySeason, pigmentOf } from './pigments';
 import { SPECIES, type Species } from './species';
 
 export interface Foliage {
@@ -22,6 +24,8 @@ interface Crown extends Foliage {
   tips: readonly Point[];
   /** The length of a leaf, in pixels. */
   leaf: number;
+  /** Every leafy season unless given. */
+  seasons?: readonly LeafySeason[];
 }
 
 interface Clump {
@@ -29,109 +33,111 @@ interface Clump {
   radius: number;
   /** From 0 at the back of the crown, where it is pale, to 1 at the front. */
   forward: number;
-  /** The clump is in leaf whenever the crown is fuller than this. */
-  lateness: number;
+  vigor: number;
 }
 
 /** A crown as it is in one season. */
 interface Dress {
   clumps: Clump[];
-  pigment: Pigment;
+  pigment: Deposit;
   manner: LeafManner;
   leaf: number;
-  depth: number;
-  wash: number;
+  ink: number;
 }
 
-/** `fullness` and `leaf` are shares of summer's. `depth` is of the colour, and `wash` its ink. */
+/** `fullness` and `leaf` are shares of the usual. `ink` is that of the nearest leaves. */
 const GROWTH = {
-  spring: { fullness: 0.85, leaf: 0.78, depth: 0.42, wash: 0.24 },
-  blossom: { fullness: 1, leaf: 1, depth: 0.42, wash: 0.26 },
-  summer: { fullness: 1, leaf: 1.08, depth: 0.72, wash: 0.26 },
-  autumn: { fullness: 0.85, leaf: 0.98, depth: 0.52, wash: 0.22 },
+  spring: { fullness: 0.75, leaf: 0.8, ink: 0.9 },
+  blossom: { fullness: 0.95, leaf: 1, ink: 0.75 },
+  summer: { fullness: 0.95, leaf: 1.08, ink: 1.5 },
+  autumn: { fullness: 0.8, leaf: 0.98, ink: 1 },
 };
 
 /** In leaves. */
-const CLUMP = { gap: 2.5, radius: 2.5 };
+const CLUMP = { gap: 2.1, radius: 2.1 };
+/** Clumps further forward than this hang in front of the wood. */
+const BEFORE_THE_WOOD = 0.58;
 
+/** Clumps gather into masses. They are listed from the most vigorous, which is the last to be bare. */
 function gatherClumps({ random }: Hand, { tips, leaf }: Crown): Clump[] {
   const seed = random.between(0, 99);
-  return spaced(tips, leaf * CLUMP.gap, 1.2).map((center) => {
-    const mass = noise(center.x / (leaf * 8) + seed, center.y / (leaf * 5));
+  const clumps = spaced(tips, leaf * CLUMP.gap, 1.2).map((center) => {
+    const mass = noise(center.x / (leaf * 7) + seed, center.y / (leaf * 4));
     return {
       center,
-      radius: leaf * CLUMP.radius * (random.between(0.75, 1.2) + 0.3 * mass),
-      forward: clamp(0.5 + 0.75 * mass + random.spread(0.16)),
-      lateness: clamp(random.between(0.15, 0.85) - 0.5 * mass, 0, 0.99),
+      radius: leaf * CLUMP.radius * (random.between(0.7, 1.2) + 0.5 * mass),
+      forward: clamp(0.45 + 0.75 * mass + random.spread(0.2)),
+      vigor: mass + random.spread(0.15),
     };
   });
+  return clumps.sort((first, second) => second.vigor - first.vigor);
 }
 
 function dressFor(hand: Hand, crown: Crown, clumps: Clump[], season: LeafySeason): Dress {
   const year = SPECIES[crown.species];
   const inFlower = season === 'spring' && year.flowers;
-  const { fullness, leaf, depth, wash } = GROWTH[inFlower ? 'blossom' : season];
+  const { fullness, leaf, ink } = GROWTH[inFlower ? 'blossom' : season];
   return {
-    clumps: clumps.filter((clump) => clump.lateness < fullness * (crown.fullness ?? 1)),
+    clumps: clumps.slice(0, Math.ceil(clumps.length * fullness * (crown.fullness ?? 1))),
     pigment: pigmentOf(hand, season, year[season]),
     manner: inFlower ? 'petals' : (crown.leaves ?? year.leaves),
     leaf: crown.leaf * leaf,
-    depth,
-    wash,
+    ink,
   };
 }
 
-/** Wet colour under the leaves binds them into masses. */
-function washCrown({ random }: Hand, { clumps, pigment, manner, leaf, depth, wash }: Dress): void {
-  const stretch = LEAF_MANNERS[manner].flatness;
-  soak(pigment(depth - 0.32), { radius: Math.ceil(leaf * 0.45), dampness: 0.62 }, (wet) => {
-    for (const { center, radius, forward } of clumps) {
-      dot(random, wet, near(random, center, leaf * 0.5), {
-        size: (radius * 2.1) / stretch,
-        ink: wash * mix(0.35, 1.3, forward),
-        angle: random.spread(0.2),
-        wet: leaf * 0.15,
-        stretch,
+/** Broad wet strokes under the leaves bind them into masses. */
+function washCrown({ random }: Hand, { clumps, pigment, manner, leaf, ink }: Dress): void {
+  const { flatness } = LEAF_MANNERS[manner];
+  soak(pigment, { radius: Math.ceil(leaf * 0.4), dampness: 0.55 }, (wet) => {
+    for (const { center, radius, forward } of [...clumps, ...clumps]) {
+      dot(random, wet, near(random, center, radius * 0.4, radius * 0.25), {
+        size: (radius * random.between(0.8, 1.7)) / flatness,
+        ink: Math.sqrt(ink) * mix(0.04, 0.2, forward),
+        angle: random.spread(0.3),
+        wet: leaf * 0.2,
+        stretch: flatness,
       });
     }
   });
 }
 
-/** One load of the brush makes a clump, from its heart outward, paling as it is spent. */
-function dotClump({ random }: Hand, dress: Dress, { center, radius, forward }: Clump): void {
-  const { mark, gap, flatness, deepen } = LEAF_MANNERS[dress.manner];
-  const depth = dress.depth + deepen + (forward - 0.5) * 0.62;
-  const tries = 2.4 * (radius / (dress.leaf * gap)) ** 2;
-  const scattered = times(tries, () =>
-    near(random, center, radius * 0.5, (radius * 0.5) / flatness),
+/** One load of the brush makes a clump, paling as it is spent. */
+function dotClump(random: Random, color: Deposit, dress: Dress, clump: Clump): void {
+  const { center, radius, forward } = clump;
+  const { mark, gap, flatness } = LEAF_MANNERS[dress.manner];
+  const scattered = times(1 + 1.2 * (radius / (dress.leaf * gap)) ** 2, () =>
+    near(random, center, radius * 0.52, (radius * 0.52) / flatness),
   );
   const spots = spaced(scattered, dress.leaf * gap, flatness / 1.4);
-  const accent = dress.pigment(1);
   spots.forEach((spot, turn) => {
-    const spent = turn / spots.length;
-    mark(random, spot, {
-      color: dress.pigment(depth + 0.12 - 0.26 * spent + random.spread(0.06)),
-      accent,
-      size: dress.leaf * random.between(0.75, 1.25) * (1.08 - 0.25 * spent),
-      ink: mix(0.5, 1.35, forward) * (1.1 - 0.5 * spent),
-    });
+    const size = dress.leaf * random.between(0.65, 1.25);
+    const ink = dress.ink * mix(0.28, 1.25, forward ** 1.4) * mix(1.25, 0.45, turn / spots.length);
+    mark(random, spot, { color, size, ink });
   });
 }
 
-/** Dresses a tree for each leafy season. `paintWood` is called between the far and near leaves. */
-export function paintCrown(hand: Hand, crown: Crown, paintWood: () => void): void {
+/** Far leaves are dotted into the wet wash and melt. Near ones wait until it is almost dry. */
+function dotLeaves({ random }: Hand, dress: Dress, rank: 'far' | 'near'): void {
+  const isNear = rank === 'near';
+  const clumps = dress.clumps.filter(({ forward }) => forward > BEFORE_THE_WOOD === isNear);
+  soak(dress.pigment, { radius: 2, dampness: isNear ? 0.25 : 0.48 }, (wet) => {
+    for (const clump of clumps) dotClump(random, wet, dress, clump);
+  });
+}
+
+/** Dresses a tree for its leafy seasons. `paintBare` is called between the far and near leaves. */
+export function paintCrown(hand: Hand, crown: Crown, paintBare: () => void): void {
+  const { seasons = LEAFY_SEASONS } = crown;
   const leafHand = { ...hand, random: hand.random.fork(hand.random.between(0, 1)) };
-  const clumps = gatherClumps(leafHand, crown).sort((far, close) => far.forward - close.forward);
-  const dresses = LEAFY_SEASONS.map((season) => dressFor(hand, crown, clumps, season));
-  const dotClumps = (isWanted: (clump: Clump) => boolean): void => {
-    for (const dress of dresses) {
-      for (const clump of dress.clumps.filter(isWanted)) dotClump(leafHand, dress, clump);
-    }
-  };
+  const clumps = gatherClumps(leafHand, crown);
+  const dresses = seasons.map((season) => dressFor(hand, crown, clumps, season));
   const centers = clumps.map((clump) => clump.center);
   leaveAir(hand, centers, crown.leaf * CLUMP.radius);
-  for (const dress of dresses) washCrown(leafHand, dress);
-  dotClumps((clump) => clump.forward < 0.55);
-  paintWood();
-  dotClumps((clump) => clump.forward >= 0.55);
+  for (const dress of dresses) {
+    washCrown(leafHand, dress);
+    dotLeaves(leafHand, dress, 'far');
+  }
+  paintBare();
+  for (const dress of dresses) dotLeaves(leafHand, dress, 'near');
 }

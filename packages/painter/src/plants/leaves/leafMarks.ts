@@ -9,22 +9,28 @@ import { fillShape } from '../../ink/shape';
 import { dab, dot } from '../../ink/touches';
 
 /** A brush loaded for one clump of leaves. */
-export interface Load {
+interface Load {
   color: Deposit;
-  /** The same hue at its inkiest, for outlines and the hearts of flowers. */
-  accent: Deposit;
   /** The length of a leaf, in pixels. */
   size: number;
   ink: number;
 }
 
 function pepperDot(random: Random, at: Point, { color, size, ink }: Load): void {
-  dot(random, color, at, { size: size * 0.55, ink, angle: 0.9 + random.spread(0.5), stretch: 1.3 });
+  const touch = { ink, angle: 0.8 + random.spread(0.5), stretch: random.between(1.1, 1.8) };
+  dot(random, color, at, { ...touch, size: size * random.between(0.32, 0.56) });
 }
 
 function flatDot(random: Random, at: Point, { color, size, ink }: Load): void {
   const length = size * random.between(0.9, 1.7);
-  dab(random, color, at, { angle: random.spread(0.09), length, width: size * 0.4, ink, wet: 0.6 });
+  dab(random, color, at, {
+    angle: random.spread(0.09),
+    length,
+    width: size * random.between(0.24, 0.42),
+    ink,
+    wet: 0.6,
+    dry: 0.2,
+  });
 }
 
 /** Three or four strokes that hang like the character 介. */
@@ -60,7 +66,7 @@ function starLeaf(random: Random, at: Point, { color, size, ink }: Load): void {
 }
 
 /** Leaves drawn round with a fine line and filled with colour. */
-function outlinedLeaves(random: Random, at: Point, { color, accent, size, ink }: Load): void {
+function outlinedLeaves(random: Random, at: Point, { color, size, ink }: Load): void {
   const tilt = DOWN + random.spread(0.4);
   for (const splay of [-1, 1, 0]) {
     const angle = tilt + splay + random.spread(0.12);
@@ -68,9 +74,9 @@ function outlinedLeaves(random: Random, at: Point, { color, accent, size, ink }:
     const [left, right] = [-0.6, 0.6].map((bulge) =>
       curve([at, toward(at, angle + bulge, size * 0.68), tip]),
     );
-    fillShape(color, [...left, ...[...right].reverse()], ink);
+    fillShape(color, [...left, ...[...right].reverse()], ink * 0.3);
     for (const edge of [left, right]) {
-      stroke(random, accent, edge, { width: 0.7 + size * 0.05, ink, pressure: PRESSURE.even });
+      stroke(random, color, edge, { width: 1 + size * 0.06, ink: 1 + ink * 1.4, pulse: 0.6 });
     }
   }
 }
@@ -78,24 +84,25 @@ function outlinedLeaves(random: Random, at: Point, { color, accent, size, ink }:
 function splash(random: Random, at: Point, { color, size, ink }: Load): void {
   dab(random, color, at, {
     angle: 0.25 + random.spread(0.4),
+    runOut: 0.45,
     length: size * random.between(0.8, 1.8),
     width: size * random.between(0.6, 1.5),
     ink: ink * 0.55,
-    wet: size * 0.13,
+    wet: size * 0.2,
     side: random.spread(0.5),
     pulse: 0.6,
   });
 }
 
-function petals(random: Random, at: Point, { color, accent, size, ink }: Load): void {
+function petals(random: Random, at: Point, { color, size, ink }: Load): void {
   const turn = random.between(0, 2 * Math.PI);
-  const count = random.pick([1, 2, 3, 5, 5]);
+  const count = random.pick([1, 1, 2, 3, 4]);
   times(count, (petal) => {
-    const angle = turn + (petal * 2 * Math.PI) / 5;
-    const touch = { size: size * 0.38, ink, angle, stretch: 1.15, wet: 0.2 };
+    const angle = turn + petal * 1.35 + random.spread(0.2);
+    const touch = { size: size * random.between(0.26, 0.46), ink, angle, stretch: 1.25 };
     dot(random, color, toward(at, angle, size * 0.26), touch);
   });
-  if (count > 2) dot(random, accent, at, { size: size * 0.16, ink, wet: 0, stretch: 1 });
+  if (count > 2) dot(random, color, at, { size: size * 0.16, ink: 2, wet: 0, stretch: 1 });
 }
 
 interface Manner {
@@ -104,19 +111,17 @@ interface Manner {
   gap: number;
   /** A clump's width over its height. */
   flatness: number;
-  /** Added to the depth of its colour. */
-  deepen: number;
 }
 
 /** The conventions for leaves. A tree keeps to one. */
 export const LEAF_MANNERS = {
-  pepper: { mark: pepperDot, gap: 0.52, flatness: 1.5, deepen: 0 },
-  flat: { mark: flatDot, gap: 0.62, flatness: 2.3, deepen: 0 },
-  hanging: { mark: hangingLeaves, gap: 1.15, flatness: 1.4, deepen: 0 },
-  star: { mark: starLeaf, gap: 0.95, flatness: 2, deepen: 0 },
-  outlined: { mark: outlinedLeaves, gap: 1.35, flatness: 1.4, deepen: -0.35 },
-  splashed: { mark: splash, gap: 1.05, flatness: 1.5, deepen: 0.05 },
-  petals: { mark: petals, gap: 0.78, flatness: 1.3, deepen: 0 },
+  pepper: { mark: pepperDot, gap: 0.36, flatness: 1.6 },
+  flat: { mark: flatDot, gap: 0.46, flatness: 2.4 },
+  hanging: { mark: hangingLeaves, gap: 0.72, flatness: 1.4 },
+  star: { mark: starLeaf, gap: 0.62, flatness: 2.1 },
+  outlined: { mark: outlinedLeaves, gap: 1.2, flatness: 1.3 },
+  splashed: { mark: splash, gap: 0.8, flatness: 1.5 },
+  petals: { mark: petals, gap: 0.52, flatness: 1.4 },
 } satisfies Record<string, Manner>;
 
 export type LeafManner = keyof typeof LEAF_MANNERS;

@@ -1,5 +1,5 @@
 import { stroke } from '../../ink/brush';
-import { type Deposit, into, scaled, together } from '../../ink/deposit';
+import { type Deposit, scaled } from '../../ink/deposit';
 import { near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
 import { clamp, times } from '../../ink/numbers';
 import { PRESSURE } from '../../ink/pressure';
@@ -11,7 +11,7 @@ import { spaced } from '../scatter';
 import { evergreenTint } from './pigments';
 
 /** In needles. Fans any closer clot into a black ball. */
-const FAN_GAP = 0.72;
+const FAN_GAP = 0.62;
 /** Half the width of a pad, in needles. */
 const PAD_REACH = 1.9;
 
@@ -20,7 +20,7 @@ export function fansOver(random: Random, ends: readonly Point[], needle: number)
   const hearts = ends.flatMap((end) => {
     const slant = random.spread(0.12);
     const reach = needle * PAD_REACH * random.between(0.6, 1.15);
-    return times(12, () => {
+    return times(16, () => {
       const across = random.between(-1, 1);
       const lift = (1 - across * across) * needle * random.between(-0.1, 0.8);
       return { x: end.x + across * reach, y: end.y + across * reach * slant - lift };
@@ -49,24 +49,18 @@ function drawFan(random: Random, deposit: Deposit, heart: Point, needle: number)
   });
 }
 
-/** What lies behind the wood: the season's colour, a breath of ink, and a pale rank of fans. */
+/** What lies behind the wood: a wash of ink and the season's colour, and a pale rank of fans. */
 export function washNeedles(hand: Hand, fans: readonly Point[], needle: number): void {
-  const { sheet, random, tone } = hand;
-  const coolInk = together(
-    scaled(hand.shade, 0.5 * tone),
-    hand.misted(scaled(into(sheet.indigo), 0.5)),
-  );
-  for (const deposit of [coolInk, evergreenTint(hand)]) {
-    soak(deposit, { radius: Math.ceil(needle * 0.22), dampness: 0.62 }, (wet) => {
-      for (const heart of fans) {
-        const touch = { size: needle * 1.1, ink: random.between(0.06, 0.3), stretch: 1.9, wet: 2 };
-        dot(random, wet, toward(heart, UP, needle * 0.35), touch);
-      }
-    });
-  }
-  for (const heart of fans.filter(() => random.chance(0.5))) {
-    const behind = near(random, toward(heart, UP, needle * 0.45), needle * 0.6, needle * 0.2);
-    drawFan(random, scaled(hand.shade, tone * 0.36), behind, needle);
+  const { random, tone } = hand;
+  soak(evergreenTint(hand), { radius: Math.ceil(needle * 0.18), dampness: 0.5 }, (wet) => {
+    for (const heart of fans) {
+      const touch = { size: needle * 0.85, ink: random.between(0.04, 0.3), stretch: 2.1, wet: 3 };
+      dot(random, wet, toward(heart, UP, needle * 0.25), touch);
+    }
+  });
+  for (const heart of fans.filter(() => random.chance(0.75))) {
+    const behind = near(random, toward(heart, UP, needle * 0.4), needle * 0.8, needle * 0.28);
+    drawFan(random, scaled(hand.shade, tone * 0.4), behind, needle);
   }
 }
 

@@ -1,10 +1,10 @@
 import type { Season } from '@mistleaf/almanac/solarTerms/season';
 
 import { mixColors } from '../../ink/color';
-import { type Deposit, scaled } from '../../ink/deposit';
+import { type Deposit, scaled, together } from '../../ink/deposit';
 import { foliageOn } from '../../ink/marks';
-import { clamp } from '../../ink/numbers';
-import type { Hand } from '../hand';
+import { clamp, times } from '../../ink/numbers';
+import { type Hand, mottled } from '../hand';
 
 /** One colour as a brush carries it: watered, pure, and with ink on the tip. */
 export interface Hue {
@@ -14,17 +14,17 @@ export interface Hue {
 }
 
 export const HUES = {
-  sprout: { pale: '#d3dc82', pure: '#9fbb4f', deep: '#4f7a3a' },
-  jade: { pale: '#8fb592', pure: '#41795c', deep: '#12291f' },
-  indigo: { pale: '#82a8a0', pure: '#35625e', deep: '#0e1b1d' },
-  gamboge: { pale: '#eed27f', pure: '#dba435', deep: '#85561e' },
-  ochre: { pale: '#dfb878', pure: '#b9772f', deep: '#4e2f1c' },
-  cinnabar: { pale: '#efb36e', pure: '#d4532c', deep: '#761c1a' },
-  rouge: { pale: '#f6c9cb', pure: '#e98499', deep: '#b02f52' },
-  shell: { pale: '#fae3dd', pure: '#f0b3b4', deep: '#c65e72' },
-  crimson: { pale: '#f0a3a2', pure: '#d33c48', deep: '#861528' },
-  wisteria: { pale: '#d9cbe6', pure: '#a48bc6', deep: '#5e4a8c' },
-  withered: { pale: '#b9a98e', pure: '#76644e', deep: '#26201b' },
+  sprout: { pale: '#c0c66e', pure: '#86a04c', deep: '#2c3f2a' },
+  jade: { pale: '#74937a', pure: '#3c5f4b', deep: '#0f1714' },
+  indigo: { pale: '#6c8b87', pure: '#324d4c', deep: '#0d1314' },
+  gamboge: { pale: '#dcbb68', pure: '#c08f34', deep: '#47331c' },
+  ochre: { pale: '#d0a86a', pure: '#a2672f', deep: '#2b1f18' },
+  cinnabar: { pale: '#e0a466', pure: '#c4502b', deep: '#521a16' },
+  rouge: { pale: '#eeb3b0', pure: '#dc7c88', deep: '#8e2a40' },
+  shell: { pale: '#f3cfc4', pure: '#e8a9a4', deep: '#a04856' },
+  crimson: { pale: '#e9948e', pure: '#cc3d42', deep: '#6c1220' },
+  wisteria: { pale: '#c6b6d6', pure: '#9480b4', deep: '#453a66' },
+  withered: { pale: '#a3937a', pure: '#5f5242', deep: '#171412' },
 } satisfies Record<string, Hue>;
 
 export const LEAFY_SEASONS = ['spring', 'summer', 'autumn'] as const;
@@ -38,20 +38,41 @@ export const GREEN_TO_GOLD: Record<LeafySeason, Hue> = {
   autumn: HUES.gamboge,
 };
 
-/** Gives a deposit for a depth of colour, from 0 watered to 1 inky. */
-export type Pigment = (depth: number) => Deposit;
+/** The weights of ink at which a mark shows a hue's pale and its deep. It is pure at about 0.65. */
+const INK_RANGE = { pale: 0.18, deep: 2.4 };
+const SHADES = 24;
+/** The grey that colours tend to, and the share of the way that they get by the horizon. */
+const HAZE = { color: '#7d8280', share: 0.4 };
 
-/** A hue that shows in one season only. Distance pales it less than it pales ink. */
-export function pigmentOf(hand: Hand, season: Season, { pale, pure, deep }: Hue): Pigment {
-  return (depth) => {
-    const share = clamp(depth) * 2;
-    const color = share < 1 ? mixColors(pale, pure, share) : mixColors(pure, deep, share - 1);
-    return hand.misted(scaled(foliageOn(hand.sheet, { [season]: color }), hand.tone ** 0.75));
+function shadeOf({ pale, pure, deep }: Hue, depth: number): string {
+  return depth < 0.5 ? mixColors(pale, pure, depth * 2) : mixColors(pure, deep, depth * 2 - 1);
+}
+
+/** A hue that shows in one season. Like real pigment, it deepens toward ink where it lies thick. */
+export function pigmentOf(hand: Hand, season: Season, hue: Hue): Deposit {
+  const { sheet } = hand;
+  const shades = times(SHADES + 1, (shade) => {
+    const color = mixColors(shadeOf(hue, shade / SHADES), HAZE.color, HAZE.share * sheet.distance);
+    return foliageOn(sheet, { [season]: color });
+  });
+  const range = Math.log(INK_RANGE.deep / INK_RANGE.pale);
+  const strength = hand.tone ** 0.75;
+  const pigment: Deposit = (index, amount) => {
+    if (!(amount > 0)) return;
+    const depth = clamp(Math.log(amount / INK_RANGE.pale) / range);
+    shades[Math.round(depth * SHADES)](index, amount * strength);
   };
+  return hand.misted(mottled(pigment));
 }
 
 /** The wash over needles: new growth, full depth, then the rust of those about to fall. */
 export function evergreenTint(hand: Hand): Deposit {
-  const colors = { spring: '#8dab4c', summer: '#2c6257', autumn: '#9c8440' };
-  return hand.misted(scaled(foliageOn(hand.sheet, colors), hand.tone));
+  const colors = { spring: '#8aa350', summer: '#335c50', autumn: '#a8813f' };
+  const tint = hand.misted(foliageOn(hand.sheet, colors));
+  return scaled(together(scaled(hand.shade, 0.5), tint), hand.tone);
+}
+
+/** White body colour, which hides whatever is behind a petal. */
+export function chalkOf(hand: Hand, season: Season): Deposit {
+  return hand.misted(foliageOn(hand.sheet, { [season]: '#fbf6ec' }));
 }

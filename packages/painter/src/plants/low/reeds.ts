@@ -24,13 +24,13 @@ export interface Grass extends PlantBase<'grass'>, Bed {}
 
 const BREEZE = 0.35;
 /** Coloured leaves on each reed, and blades in each tuft. */
-const NEW_GROWTH = { spring: 3, summer: 5, autumn: 3 };
+const NEW_GROWTH = { spring: 3, summer: 4, autumn: 2 };
 
 function growStem(random: Random, foot: Point, { height, wind = BREEZE }: Bed): Path {
   return bowed(foot, {
-    heading: UP + wind * 0.25 + random.spread(0.09),
+    heading: UP + wind * 0.25 + random.spread(0.13),
     bend: wind * random.between(0.4, 1.5) + random.spread(0.12),
-    length: height * random.between(0.45, 1),
+    length: height * random.between(0.3, 1),
   });
 }
 
@@ -59,7 +59,7 @@ function drawPlume(random: Random, deposit: Deposit, stem: Path): void {
       bend: Math.sign(Math.cos(heading)) * random.between(0.3, 1.4),
       length: length * random.between(0.6, 1.2),
     });
-    stroke(random, deposit, wisp, { width: 1 + length * 0.1, ink: 0.4, dry: 0.4, wet: 0.8 });
+    stroke(random, deposit, wisp, { width: 1 + length * 0.1, ink: 0.3, dry: 0.45, wet: 0.8 });
   });
 }
 
@@ -69,7 +69,9 @@ function brushReed(hand: Hand, stem: Path, strength: number): void {
   const width = 1.3 + lengthOf(stem) * 0.007;
   for (const season of LEAFY_SEASONS) {
     const pigment = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
-    times(NEW_GROWTH[season], () => drawReedLeaf(random, pigment(random.between(0.2, 0.75)), stem));
+    times(NEW_GROWTH[season], () =>
+      drawReedLeaf(random, scaled(pigment, 0.25 + strength * 0.45), stem),
+    );
   }
   stroke(random, ink, stem, { width, ink: 1, pressure: taper(0.35), dry: 0.2, pulse: 0.5 });
   times(random.between(1, 2.4), () => {
@@ -80,8 +82,8 @@ function brushReed(hand: Hand, stem: Path, strength: number): void {
     });
   });
   if (random.chance(0.4)) return;
-  drawPlume(random, pigmentOf(hand, 'autumn', HUES.ochre)(random.between(0.1, 0.55)), stem);
-  drawPlume(random, pigmentOf(hand, 'winter', HUES.withered)(random.between(0, 0.4)), stem);
+  drawPlume(random, pigmentOf(hand, 'autumn', HUES.ochre), stem);
+  drawPlume(random, pigmentOf(hand, 'winter', HUES.withered), stem);
 }
 
 export function paintReeds(sheet: Sheet, reeds: Reeds, random: Random): void {
@@ -111,7 +113,7 @@ export function paintGrass(sheet: Sheet, grass: Grass, random: Random): void {
   };
   for (const foot of feetOf(hand, grass)) {
     for (const season of LEAFY_SEASONS) {
-      const color = pigmentOf(hand, season, GREEN_TO_GOLD[season])(random.between(0.4, 0.75));
+      const color = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
       times(NEW_GROWTH[season] * 2, () => drawBlade(color, foot));
     }
     times(4, () => drawBlade(scaled(hand.line, hand.tone), foot));

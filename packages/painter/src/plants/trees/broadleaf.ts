@@ -3,6 +3,7 @@ import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { type Hand, handFor, type PlantBase } from '../hand';
 import { type Foliage, paintCrown } from '../leaves/crown';
+import { drapeVines } from '../low/vines';
 import type { Bark } from '../wood/bark';
 import { growBranches, HABITS } from '../wood/growth';
 import {
@@ -23,19 +24,22 @@ interface Shape extends Standing, Foliage {
 export interface Broadleaf extends PlantBase<'broadleaf'>, Shape {}
 
 /** An ancient tree with crab-claw twigs, drawn limb by limb. */
-export interface OldTree extends PlantBase<'oldTree'>, Drawn, Foliage {}
+export interface OldTree extends PlantBase<'oldTree'>, Drawn, Foliage {
+  /** Whether vines hang from the boughs that are drawn. */
+  vines?: boolean;
+}
 
 /** `girth` is a share of the height, and `kink` is in radians. */
 const TRUNKS: Record<keyof typeof HABITS, { girth: number; kink: number; bark: Bark }> = {
-  spreading: { girth: 0.062, kink: 0.3, bark: 'furrowed' },
-  upright: { girth: 0.045, kink: 0.17, bark: 'furrowed' },
-  sparse: { girth: 0.027, kink: 0.1, bark: 'smooth' },
+  spreading: { girth: 0.054, kink: 0.38, bark: 'furrowed' },
+  upright: { girth: 0.04, kink: 0.22, bark: 'furrowed' },
+  sparse: { girth: 0.026, kink: 0.15, bark: 'smooth' },
   crabClaw: { girth: 0.08, kink: 0.42, bark: 'furrowed' },
 };
 
 /** In pixels. Neither shrinks as fast as its tree, or a far tree would be dust. */
 function detailFor(height: number): { twig: number; leaf: number } {
-  return { twig: 13 + height * 0.028, leaf: 1.5 + Math.sqrt(height) * 0.5 };
+  return { twig: 10 + height * 0.022, leaf: 2 + Math.sqrt(height) * 0.46 };
 }
 
 export function brushBroadleaf(hand: Hand, tree: Shape): void {
@@ -45,7 +49,7 @@ export function brushBroadleaf(hand: Hand, tree: Shape): void {
   const trunk = standingTrunk(
     hand,
     { ...tree, height: height * 0.92 },
-    { girth: 1 + height * girth, kink },
+    { girth: height * girth, kink },
   );
   const branches = growBranches(hand.random, { trunk, habit: HABITS[habit], twig });
   const tips = [trunk, ...branches].map((limb) => pointAlong(limb.spine, 0.95));
@@ -64,4 +68,5 @@ export function paintOldTree(sheet: Sheet, tree: OldTree, random: Random): void 
   paintCrown(hand, { fullness: 0.45, ...tree, tips, leaf }, () =>
     paintTree(hand, trunk, branches, 'furrowed'),
   );
+  if (tree.vines) drapeVines(hand, boughs ?? []);
 }

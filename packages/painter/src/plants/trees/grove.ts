@@ -1,6 +1,7 @@
 import { stroke } from '../../ink/brush';
-import { type Deposit, scaled, together } from '../../ink/deposit';
-import { near, toward, UP } from '../../ink/geometry';
+import type { Deposit } from '../../ink/deposit';
+import { near, type Point, toward, UP } from '../../ink/geometry';
+import { noise } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
 import { pointAlong, shift } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
@@ -17,9 +18,10 @@ import type { Standing } from '../wood/trunk';
 import { brushBroadleaf } from './broadleaf';
 import { brushFir } from './fir';
 import { brushTallPine } from './pine';
+import { brushPlum } from './plum';
 import { brushWillow } from './willow';
 
-type GroveTree = Species | 'fir' | 'pine' | 'willow' | 'misty';
+type GroveTree = Species | 'fir' | 'pine' | 'willow' | 'plum' | 'misty';
 
 /** A wood in the middle distance, or a line of trees far off. */
 export interface Grove extends PlantBase<'grove'>, Stand {
@@ -27,7 +29,7 @@ export interface Grove extends PlantBase<'grove'>, Stand {
   trees?: GroveTree[];
 }
 
-const MIXED_WOOD: GroveTree[] = ['elm', 'fir', 'peach', 'misty', 'maple', 'apricot', 'fir'];
+const MIXED_WOOD: GroveTree[] = ['elm', 'misty', 'peach', 'fir', 'misty', 'apricot', 'maple'];
 
 /** An evergreen in the manner of Mi Fu: a stem under level blots that run together. */
 function brushMistyTree(hand: Hand, { foot, height, lean = 0 }: Standing): void {
@@ -47,11 +49,11 @@ function brushMistyTree(hand: Hand, { foot, height, lean = 0 }: Standing): void 
         dot(random, wet, blot, { ...touch, ink: ink * random.between(0.3, 1.3), stretch: 2.2 });
       }
     };
-  const haze = together(scaled(hand.shade, tone * 0.5), evergreenTint(hand));
+
   const stemBrush = { width: 1.4 + height * 0.03, ink: tone * 1.6, dry: 0.25, pulse: 0.6 };
-  soak(haze, { radius: Math.ceil(size * 0.7), dampness: 0.9 }, dotAll(2, 0.13));
+  soak(evergreenTint(hand), { radius: Math.ceil(size * 0.7), dampness: 0.9 }, dotAll(2, 0.13));
   stroke(random, hand.line, stem, { ...stemBrush, pressure: PRESSURE.axe });
-  soak(hand.line, { radius: 2, dampness: 0.5 }, dotAll(0.9, tone * 0.8));
+  soak(hand.line, { radius: 2, dampness: 0.35 }, dotAll(0.8, tone * 0.85));
   for (const blot of shift(blots, 0, -size * 0.6).filter(() => random.chance(0.45))) {
     dot(random, hand.snow, blot, { size: size * 0.8, ink: 1.3, stretch: 2.2 });
   }
@@ -62,25 +64,40 @@ function brushGroveTree(hand: Hand, tree: GroveTree, standing: Standing): void {
   if (tree === 'fir') return brushFir(hand, standing);
   if (tree === 'pine') return brushTallPine(hand, standing);
   if (tree === 'willow') return brushWillow(hand, standing);
+  if (tree === 'plum') return brushPlum(hand, standing);
   if (tree === 'misty') return brushMistyTree(hand, standing);
   brushBroadleaf(hand, {
     ...standing,
-    height: standing.height * 0.85,
+    height: standing.height * 0.9,
     species: tree,
     habit: random.pick(['spreading', 'upright']),
     leaves: random.pick(['pepper', 'pepper', 'flat', 'splashed']),
   });
 }
 
+/** The trees that are too deep in the wood to be told apart. */
+function washDepths(hand: Hand, feet: Point[], height: number): void {
+  const { random } = hand;
+  soak(evergreenTint(hand), { radius: Math.ceil(2 + height * 0.03), dampness: 0.7 }, (wet) => {
+    for (const foot of [...feet, ...feet, ...feet]) {
+      const center = near(random, toward(foot, UP, height * 0.32), height * 0.2, height * 0.12);
+      const size = height * random.between(0.12, 0.3);
+      dot(random, wet, center, { size, ink: random.between(0.06, 0.2), wet: 2.5, stretch: 1.9 });
+    }
+  });
+}
+
 /** The first trees are the palest, and so seem to stand behind the rest. */
 export function paintGrove(sheet: Sheet, grove: Grove, random: Random): void {
-  const { trees = MIXED_WOOD } = grove;
+  const { trees = MIXED_WOOD, height } = grove;
   const hand = handFor(sheet, grove, random);
-  feetOf(hand, grove).forEach((foot, turn) => {
-    const strength = mix(0.3, 1.05, (turn + 1) / grove.count);
+  const feet = feetOf(hand, grove);
+  washDepths(hand, feet, height);
+  feet.forEach((foot, turn) => {
+    const strength = mix(0.35, 1.15, (turn + 1) / grove.count);
     brushGroveTree(thinned(hand, strength), trees[turn % trees.length], {
       foot,
-      height: grove.height * random.between(0.55, 1),
+      height: height * (random.between(0.55, 0.92) + 0.2 * noise(foot.x / height, foot.y / 90)),
       lean: random.spread(0.07),
     });
   });

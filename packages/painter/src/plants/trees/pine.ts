@@ -5,6 +5,7 @@ import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';
 import { drawNeedles, fansOver, washNeedles } from '../leaves/needles';
+import { drapeVines } from '../low/vines';
 import { elbows, girthAt, type Limb, limbThrough } from '../wood/limb';
 import {
   type Drawn,
@@ -20,6 +21,8 @@ import {
 export interface Pine extends PlantBase<'pine'>, Drawn {
   /** A needle's length in pixels. Unless given, it suits the girth. */
   needle?: number;
+  /** Whether vines hang from its boughs. They bring it the colours of the year. */
+  vines?: boolean;
 }
 
 /** A straight pine with a high, flat crown. */
@@ -40,8 +43,8 @@ function reachOut(random: Random, parent: Limb, { along, length, droop }: Reach)
     heading: side > 0 ? droop : Math.PI - droop,
     turn: -side * (droop * 0.8 + 0.1),
     length: span,
-    runs: clamp(Math.round(span / 30), 3, 6),
-    kink: 0.55,
+    runs: clamp(Math.round(span / 22), 3, 7),
+    kink: 0.65,
   });
   const girth = Math.max(2, Math.min(girthAt(parent, along) * 0.65, 2 + span * 0.045));
   return limbThrough(joints, { girth, tipGirth: 1.3 });
@@ -64,13 +67,13 @@ function growBoughs(random: Random, trunk: Limb, reach: number): Limb[] {
 }
 
 function growTwigs(random: Random, bough: Limb, needle: number, from: number): Limb[] {
-  const count = Math.round((bough.length * (1 - from)) / (needle * 1.9));
+  const count = Math.round((bough.length * (1 - from)) / (needle * 1.35));
   return times(count, (turn) => {
     const along = mix(from, 0.95, (turn + random.between(0, 1)) / count);
     const outward = Math.cos(headingAlong(bough.spine, along)) < 0 ? -1 : 1;
     return reachOut(random, bough, {
       along,
-      length: needle * random.between(1.6, 3.4) * (random.chance(0.75) ? outward : -outward),
+      length: needle * random.between(1.6, 4.2) * (random.chance(0.75) ? outward : -outward),
       droop: random.chance(0.7) ? random.between(-1.2, -0.5) : random.between(0.6, 1.1),
     });
   });
@@ -93,7 +96,7 @@ function endOf({ spine }: Limb): Point {
 function brushPine(hand: Hand, trunk: Limb, boughs: Limb[], needle: number): void {
   const { random } = hand;
   const twigs = [
-    ...growTwigs(random, trunk, needle, 0.86),
+    ...growTwigs(random, trunk, needle, 0.84),
     ...boughs.flatMap((bough) => growTwigs(random, bough, needle, 0.35)),
   ];
   const ends = [trunk, ...boughs, ...twigs].map(endOf);
@@ -110,12 +113,13 @@ export function paintPine(sheet: Sheet, pine: Pine, random: Random): void {
   const boughs = pine.boughs
     ? drawnBoughs(hand, trunk, pine.boughs)
     : growBoughs(random, trunk, 0.32);
-  brushPine(hand, trunk, boughs, pine.needle ?? 3.7 * Math.sqrt(pine.girth));
+  brushPine(hand, trunk, boughs, pine.needle ?? 3.5 * Math.sqrt(pine.girth));
+  if (pine.vines) drapeVines(hand, boughs);
 }
 
 export function brushTallPine(hand: Hand, pine: Standing): void {
   const girth = 1.5 + pine.height * 0.036;
-  const trunk = standingTrunk(hand, pine, { girth, kink: 0.11, tipGirth: girth * 0.18 });
+  const trunk = standingTrunk(hand, pine, { girth, kink: 0.15, tipGirth: girth * 0.18 });
   brushPine(hand, trunk, growBoughs(hand.random, trunk, 0.25), 5 + pine.height * 0.021);
 }
 

@@ -44,14 +44,16 @@ interface Fall {
   floor: number;
 }
 
-/** `leaf` is a share of summer's length, and `gap` is in leaves. `wash` is ink. */
+/** `leaf` is a share of the usual length, and `gap` is in leaves. `wash` is ink. */
 const LEAFING = {
-  spring: { leaf: 0.72, gap: 0.75, depth: 0.5, wash: 0.15 },
-  summer: { leaf: 1.05, gap: 0.42, depth: 0.6, wash: 0.16 },
-  autumn: { leaf: 0.92, gap: 0.8, depth: 0.55, wash: 0.11 },
+  spring: { leaf: 0.7, gap: 0.95, ink: 0.95, wash: 0.085 },
+  summer: { leaf: 1.05, gap: 0.45, ink: 1.1, wash: 0.11 },
+  autumn: { leaf: 0.9, gap: 0.95, ink: 1.05, wash: 0.07 },
 };
 
 const WAND_STEPS = 36;
+/** In pixels. Wands within one gust sway together. */
+const GUST_SIZE = 230;
 
 /** Rods spring upward, and bow outward under the weight of their wands. */
 function throwRods(random: Random, parent: Limb, count: number, length: number): Limb[] {
@@ -64,7 +66,7 @@ function throwRods(random: Random, parent: Limb, count: number, length: number):
       turn: side * random.between(0.1, 0.7),
       length: length * (1.4 - along) * random.between(0.75, 1.2),
       runs: 4,
-      kink: 0.26,
+      kink: 0.36,
     });
     const girth = clamp(girthAt(parent, along) * 0.6, 1.8, 2 + length * 0.05);
     return limbThrough(joints, { girth, tipGirth: 1.3 });
@@ -74,15 +76,16 @@ function throwRods(random: Random, parent: Limb, count: number, length: number):
 /** A wand leaves its rod upward, arches over, and then hangs with the wind. */
 function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
   const room = (fall.floor - from.y) * random.between(0.7, 0.98);
-  const length = Math.min(room, fall.height * random.between(0.22, 0.68));
-  const arch = fall.height * random.between(0.015, 0.06);
-  const lift = side * random.between(1.3, 2.7);
+  const length = Math.min(room, fall.height * random.between(0.3, 0.66));
+  const arch = fall.height * random.between(0.008, 0.045);
+  const lift = side * random.between(1, 2.4);
+  const stray = random.spread(0.05);
   const path = [from];
   for (let step = 0; step < WAND_STEPS; step++) {
     const { x, y } = path[step];
     const along = step / WAND_STEPS;
-    const gust = noise((x * 3) / fall.height, (y * 3.5) / fall.height);
-    const blown = fall.wind * (0.15 + along * (1 + 0.6 * gust)) + 0.09 * gust;
+    const gust = noise(x / GUST_SIZE, y / GUST_SIZE);
+    const blown = fall.wind * along * (1.5 + gust) + 0.12 * gust + stray;
     const swing = mix(blown, lift, Math.exp(-(((along * length) / arch / 1.6) ** 1.3)));
     path.push(toward(path[step], DOWN - swing, length / WAND_STEPS));
   }
@@ -92,12 +95,13 @@ function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
 function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
   const outward = Math.cos(headingAlong(rod.spine, 0.9)) < 0 ? -1 : 1;
   const forward = random.between(0, 1);
+  const tress = { ...fall, height: fall.height * random.between(0.55, 1.1) };
   const bearing = Math.min(0.6, (fall.height * 0.12) / rod.length);
   return times(2.5 + fall.height / 330, (turn) => {
     const from = pointAlong(rod.spine, turn === 0 ? 1 : 1 - random.between(0, bearing));
     const side = turn === 0 || random.chance(0.72) ? outward : -outward;
     return {
-      path: letFall(random, from, side, fall),
+      path: letFall(random, from, side, tress),
       forward: clamp(forward + random.spread(0.2)),
     };
   });
@@ -105,25 +109,25 @@ function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
 
 function leafWands(hand: Hand, wands: Wand[], season: LeafySeason, summerLeaf: number): void {
   const { random } = hand;
-  const { gap, depth, wash } = LEAFING[season];
+  const { gap, ink, wash } = LEAFING[season];
   const leaf = summerLeaf * LEAFING[season].leaf;
   const pigment = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
-  soak(pigment(depth - 0.32), { radius: Math.ceil(summerLeaf * 0.4), dampness: 0.8 }, (wet) => {
+  soak(pigment, { radius: Math.ceil(summerLeaf * 0.35), dampness: 0.65 }, (wet) => {
     for (const { path } of wands) {
       const brush = { width: summerLeaf * 1.3, ink: wash * random.between(0.3, 1.2), pulse: 0.6 };
       stroke(random, wet, path.slice(3, -3), brush);
     }
   });
   for (const { path, forward } of wands) {
-    const color = pigment(depth + (forward - 0.5) * 0.7);
     times(lengthOf(path) / (leaf * gap), (turn) => {
       const along = random.between(0.1, 1);
       const from = pointAlong(path, along);
+      if (noise(from.x / (summerLeaf * 3), from.y / (summerLeaf * 4)) < -0.3) return;
       const hang = headingAlong(path, Math.max(along, 0.5));
-      const angle = hang + (turn % 2 ? 1 : -1) * random.between(0.12, 0.6);
-      stroke(random, color, [from, toward(from, angle, leaf * random.between(0.7, 1.3))], {
-        width: 1 + leaf * 0.16,
-        ink: mix(0.45, 1.2, forward) * random.between(0.6, 1.2),
+      const angle = hang + (turn % 2 ? 1 : -1) * random.between(0.08, 0.5);
+      stroke(random, pigment, [from, toward(from, angle, leaf * random.between(0.7, 1.3))], {
+        width: 1 + leaf * random.between(0.08, 0.16),
+        ink: ink * mix(0.3, 1.5, forward ** 2) * random.between(0.5, 1.3),
         pressure: PRESSURE.leaf,
       });
     });
@@ -135,7 +139,7 @@ function drawWand(
   { path, forward }: Wand,
   width: number,
 ): void {
-  const ink = tone * mix(0.3, 1.25, forward);
+  const ink = tone * mix(0.22, 1.15, forward ** 2);
   stroke(random, snow, shift(path.slice(0, 9), 0, -width * 1.4), { width: width * 2.2, ink: 1.4 });
   stroke(random, line, path, {
     width,
@@ -159,7 +163,7 @@ function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): vo
     .sort((far, close) => far.forward - close.forward);
   const paintWands = (some: Wand[]): void => {
     for (const wand of some) drawWand(hand, wand, 1.1 + height * 0.0011);
-    for (const season of LEAFY_SEASONS) leafWands(hand, some, season, Math.sqrt(height) * 0.68);
+    for (const season of LEAFY_SEASONS) leafWands(hand, some, season, Math.sqrt(height) * 0.62);
   };
   const behind = Math.round(wands.length * 0.75);
   const middles = wands.map(({ path }) => pointAlong(path, 0.4));
@@ -171,7 +175,7 @@ function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): vo
 
 export function brushWillow(hand: Hand, willow: Standing & Blown): void {
   const { height, wind = 0 } = willow;
-  const bearing = { girth: 1 + height * 0.065, kink: 0.3 };
+  const bearing = { girth: height * 0.06, kink: 0.36 };
   const trunk = standingTrunk(hand, { ...willow, height: height * 0.92 }, bearing);
   brushWeeping(hand, trunk, throwRods(hand.random, trunk, 4, height * 0.42), wind);
 }

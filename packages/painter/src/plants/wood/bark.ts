@@ -1,5 +1,5 @@
 import { stroke } from '../../ink/brush';
-import type { Point } from '../../ink/geometry';
+import { near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import { curve, type Path } from '../../ink/path';
@@ -17,15 +17,15 @@ interface Spot {
 function ovalOn(random: Random, limb: Limb, { along, across }: Spot, radius: number): Point[] {
   const start = random.between(0, 2 * Math.PI);
   const reach = (radius * girthAt(limb, along) * random.between(0.6, 0.95)) / limb.length;
-  return times(random.between(5, 8), (step) => {
+  return times(random.between(4, 8), (step) => {
     const angle = start + step * 0.85;
     const side = clamp(across + radius * Math.sin(angle), -1, 1);
-    return onLimb(limb, along + reach * Math.cos(angle), side);
+    return near(random, onLimb(limb, along + reach * Math.cos(angle), side), limb.girth * 0.015);
   });
 }
 
 function scale(random: Random, limb: Limb, spot: Spot): Path {
-  return ovalOn(random, limb, spot, random.between(0.2, 0.36));
+  return ovalOn(random, limb, spot, random.between(0.13, 0.32));
 }
 
 /** Furrows share one slow twist, so the trunk seems wrung like a rope. */
@@ -51,9 +51,9 @@ function ring(random: Random, limb: Limb, { along, across }: Spot): Path {
 
 /** `marks` are counted for each girth of length. `rub` is the ink of the dry brush over them. */
 export const BARKS = {
-  scaly: { mark: scale, marks: 10, rub: 0.5, ochre: 0.55 },
-  furrowed: { mark: furrow, marks: 5, rub: 0.55, ochre: 0.3 },
-  smooth: { mark: ring, marks: 1.8, rub: 0.35, ochre: 0.22 },
+  scaly: { mark: scale, marks: 13, rub: 0.62, ochre: 0.36 },
+  furrowed: { mark: furrow, marks: 5, rub: 0.65, ochre: 0.18 },
+  smooth: { mark: ring, marks: 1.8, rub: 0.45, ochre: 0.12 },
   blackened: { mark: furrow, marks: 3, rub: 1.7, ochre: 0.15 },
 };
 
@@ -69,8 +69,8 @@ export function paintBark(hand: Hand, limb: Limb, bark: Bark, upTo: number): voi
     stroke(random, hand.line, curve(mark(random, limb, { along, across })), {
       width: random.between(1.1, 1.7 + girthAt(limb, along) * 0.035),
       ink: tone * random.between(0.3, 1.4),
-      dry: 0.35,
-      pulse: 0.7,
+      dry: 0.45,
+      pulse: 0.9,
     });
   });
 }

@@ -25,8 +25,8 @@ export const HABITS = {
     clearTrunk: 0.3,
     boughs: 6,
     reach: 0.7,
-    fork: 0.9,
-    kink: 0.36,
+    fork: 1,
+    kink: 0.46,
     twigsSeek: UP,
     curl: 0.5,
   },
@@ -35,16 +35,16 @@ export const HABITS = {
     boughs: 8,
     reach: 0.42,
     fork: 0.85,
-    kink: 0.3,
+    kink: 0.38,
     twigsSeek: UP,
     curl: 0.6,
   },
   sparse: {
-    clearTrunk: 0.5,
+    clearTrunk: 0.42,
     boughs: 9,
-    reach: 0.25,
+    reach: 0.23,
     fork: 0.95,
-    kink: 0.28,
+    kink: 0.36,
     twigsSeek: UP,
     curl: 0.65,
   },
@@ -72,7 +72,7 @@ const TRIES_FOR_ROOM = 4;
 /** A branch is left out if more than this share of it would lie over other wood. */
 const MOST_CROWDING = 0.34;
 /** In pixels. */
-const FINEST = { girth: 2, tipGirth: 0.9 };
+const FINEST = { girth: 1.8, tipGirth: 0.8 };
 
 function cellOf({ twig }: Growth, { x, y }: Point): number {
   const cell = twig * 0.3;
@@ -101,15 +101,18 @@ function sprout({ random, habit, twig }: Growth, parent: Limb, bud: Bud): Limb {
   const isTwig = length < twig * 2;
   const turn = isTwig
     ? turnBetween(heading, habit.twigsSeek) * habit.curl
-    : turnBetween(heading, UP) * random.between(-0.15, 0.45);
+    : turnBetween(heading, UP) * random.between(-0.45, 0.4);
   const joints = elbows(random, pointAlong(parent.spine, along), {
     heading,
     turn,
     length,
-    runs: clamp(Math.round(2 + length / twig / 1.6), 3, 7),
-    kink: isTwig ? 0.14 : habit.kink,
+    runs: clamp(Math.round(2 + length / twig / 1.3), 3, 8),
+    kink: isTwig ? 0.24 : habit.kink,
   });
-  const girth = Math.max(FINEST.girth, Math.min(girthAt(parent, along) * 0.72, 1 + length * 0.055));
+  const girth = Math.max(
+    FINEST.girth,
+    Math.min(girthAt(parent, along) * 0.72, 0.8 + length * 0.055),
+  );
   return limbThrough(joints, { girth, tipGirth: FINEST.tipGirth });
 }
 
@@ -120,7 +123,7 @@ function branchOut(growth: Growth, parent: Limb, { clearTrunk, boughs, reach }: 
   const firstSide = random.sign();
   return times(boughs, (turn): Limb[] => {
     const height = (turn + random.between(0, 0.7)) / boughs;
-    const length = parent.length * reach * mix(1, 0.3, height) * random.between(0.7, 1.15);
+    const length = parent.length * reach * mix(1, 0.3, height) * random.between(0.5, 1.25);
     const bud = {
       along: mix(clearTrunk, 0.95, height),
       side: turn % 2 ? firstSide : -firstSide,

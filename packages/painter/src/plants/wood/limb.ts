@@ -21,7 +21,7 @@ export interface Limb extends Build {
 
 /** Thick wood turns in curves, and thin wood in elbows. */
 export function limbThrough(joints: Path, build: Build): Limb {
-  const spine = resample(curve(joints, clamp(build.girth / 110, 0.12, 0.25)), 3);
+  const spine = resample(curve(joints, clamp(build.girth / 150, 0.08, 0.25)), 3);
   return { ...build, spine, length: lengthOf(spine) };
 }
 
@@ -37,7 +37,7 @@ export function onLimb(limb: Limb, along: number, across: number): Point {
   const heading = headingOf(pointAlong(spine, along - step), pointAlong(spine, along + step));
   const place = (along * length) / (10 + limb.girth * 0.8);
   const flank = length + Math.sign(across) * 7;
-  const knob = 1 + 0.22 * noise(place, flank) + 0.09 * noise(place * 3.1, flank);
+  const knob = 1 + 0.3 * noise(place, flank) + 0.13 * noise(place * 3.1, flank);
   return toward(pointAlong(spine, along), heading + DOWN, (across * girth * knob) / 2);
 }
 

@@ -56,11 +56,13 @@ export function standingTrunk(hand: Hand, tree: Standing, bearing: Bearing): Lim
   const { girth, kink, tipGirth = 1.2 } = bearing;
   const course = { heading: UP + lean * 1.6, turn: -lean * 1.2, length: height, runs: 7, kink };
   const joints = elbows(hand.random, tree.foot, course);
-  return limbThrough(shift(joints, 0, 2 + girth * 0.4), { girth, tipGirth, flare: FLARE });
+  const knotted = roughen(hand.random, joints, { amount: 0.03 + kink * 0.3, grain: 30 + girth });
+  const flare = girth > LEAST_GIRTH.roots ? FLARE : 0;
+  return limbThrough(shift(knotted, 0, 2 + girth * 0.4), { girth, tipGirth, flare });
 }
 
 function gnarled({ random }: Hand, path: Path, girth: number): Path {
-  return roughen(random, path, { amount: 0.11, grain: 40 + girth });
+  return roughen(random, path, { amount: 0.16, grain: 22 + girth * 0.75 });
 }
 
 export function drawnTrunk(hand: Hand, { trunk, girth }: Drawn, tipGirth: number): Limb {
@@ -129,8 +131,8 @@ export function paintTree(hand: Hand, trunk: Limb, branches: Limb[], bark: Bark)
   const moss = 2.2 + Math.sqrt(trunk.girth) * 0.6;
   paintWood(hand, [...roots, ...branches, trunk], bark);
   if (trunk.girth > LEAST_GIRTH.knot) paintKnot(hand, trunk);
-  dotMoss(hand, trunk.spine[0], moss, Math.min(14, 2 + trunk.girth * 0.4));
-  times(trunk.girth / 7, () =>
+  dotMoss(hand, trunk.spine[0], moss, Math.min(14, trunk.girth * 0.5 - 2));
+  times(trunk.girth / 6 - 1, () =>
     dotMoss(hand, onLimb(trunk, random.between(0.05, 0.7), random.sign()), moss * 0.8, 2),
   );
 }

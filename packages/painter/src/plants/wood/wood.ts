@@ -6,7 +6,7 @@ import { clamp, mix, smooth, times } from '../../ink/numbers';
 import { headingAlong, pointAlong } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
 import { fillShape } from '../../ink/shape';
-import type { Hand } from '../hand';
+import { type Hand, mottled } from '../hand';
 import { type Bark, BARKS, paintBark } from './bark';
 import { girthAt, type Limb, onLimb } from './limb';
 
@@ -42,20 +42,21 @@ function drawThinWood({ random, line, tone }: Hand, limb: Limb): void {
   const entry = from > 0 ? 0.25 : 1;
   stroke(random, line, lineOn(limb, { from, to: 1 }, 0), {
     width,
-    ink: tone * (width > 3 ? random.between(1.5, 2.1) : random.between(0.8, 1.9)),
+    ink: tone * (width > 3 ? random.between(1.2, 1.9) : random.between(0.6, 1.7)),
     pressure: (along) =>
       (girthAt(limb, mix(from, 1, along)) / width) * mix(entry, 1, smooth(0, 0.3, along)),
-    dry: width > 4 ? 0.3 : 0.1,
+    dry: width > 4 ? 0.4 : 0.15,
     side: 0.35,
-    pulse: 0.45,
+    pulse: 0.6,
   });
 }
 
-function reserveBody({ sheet, misted }: Hand, limb: Limb, bark: Bark): void {
+function reserveBody({ sheet, misted, shade, tone }: Hand, limb: Limb, bark: Bark): void {
   const stretch = { from: 0, to: whereThinsTo(limb, GIRTHS.solid) };
   const outline = [...lineOn(limb, stretch, -1), ...lineOn(limb, stretch, 1).reverse()];
   fillShape(misted(bodyOn(sheet)), outline);
-  fillShape(misted(into(sheet.ochre)), outline, BARKS[bark].ochre);
+  fillShape(misted(mottled(into(sheet.ochre))), outline, BARKS[bark].ochre);
+  fillShape(shade, outline, 0.09 * tone);
 }
 
 /** A limb's outlined part, cut into overlapping stretches of about one breath of the brush. */
@@ -70,24 +71,17 @@ function breathsOf({ random }: Hand, limb: Limb): Stretch[] {
   return breaths;
 }
 
-/** A pale wash, then a dry brush down the shaded side, heavier as the wood thins. */
+/** A dry brush down the shaded side, heavier as the wood thins. */
 function shadeBody(hand: Hand, limb: Limb, bark: Bark): void {
   const { random, shade, tone } = hand;
-  stroke(random, shade, limb.spine, {
-    width: limb.girth,
-    ink: 0.17 * tone,
-    pressure: (along) => girthAt(limb, along) / limb.girth,
-    side: -0.8,
-    pulse: 0,
-    squareHead: true,
-  });
   for (const breath of [...breathsOf(hand, limb), ...breathsOf(hand, limb)]) {
     const girth = girthAt(limb, breath.to);
     const across = random.chance(0.72) ? 0.45 : -0.55;
     stroke(random, shade, lineOn(limb, breath, across), {
       width: girth * random.between(0.35, 0.62),
-      ink: tone * BARKS[bark].rub * random.between(0.3, 1.1) * (1 + smooth(22, 6, girth)),
-      dry: random.between(0.35, 0.7),
+      ink: tone * BARKS[bark].rub * random.between(0.25, 1.3) * (1 + smooth(22, 6, girth)),
+      dry: random.between(0.4, 0.8),
+      pulse: 0.6,
       side: -Math.sign(across) * 0.7,
     });
   }
@@ -105,10 +99,10 @@ function drawEdge(hand: Hand, limb: Limb, across: number, others: Limb[]): void 
     const weight = (2 + girthAt(limb, breath.to) * 0.07) * (1 + 0.18 * across);
     for (const run of runs.filter((points) => points.length > 1)) {
       stroke(random, line, run, {
-        width: weight * random.between(0.7, 1.3),
-        ink: tone * random.between(1.2, 2.4),
+        width: weight * random.between(0.55, 1.35),
+        ink: tone * random.between(0.7, 2.2),
         pressure: random.pick([PRESSURE.nail, PRESSURE.even]),
-        dry: 0.34,
+        dry: 0.42,
         pulse: 0.85,
       });
     }
@@ -117,17 +111,17 @@ function drawEdge(hand: Hand, limb: Limb, across: number, others: Limb[]): void 
 
 /** Snow lies deep on level wood, and slides off what is steep. */
 function heapSnow({ random, snow }: Hand, limb: Limb): void {
-  const depthAt = (along: number): number => Math.min(15, 3.5 + girthAt(limb, along) * 0.8);
+  const depthAt = (along: number): number => Math.min(12, 2.4 + girthAt(limb, along) * 0.75);
   const ridge = limb.spine.map((_, step) => {
     const along = step / (limb.spine.length - 1);
     const { x, y } = pointAlong(limb.spine, along);
-    return { x, y: y - girthAt(limb, along) * 0.36 - depthAt(along) * 0.5 };
+    return { x, y: y - girthAt(limb, along) * 0.42 - depthAt(along) * 0.5 };
   });
   const levelAt = (along: number): number =>
     smooth(0.25, 0.75, Math.abs(Math.cos(headingAlong(limb.spine, along))));
   const width = depthAt(0);
   const pressure = (along: number): number => (levelAt(along) * depthAt(along)) / width;
-  stroke(random, snow, ridge, { width, ink: 1.6, pressure, pulse: 0.5 });
+  stroke(random, snow, ridge, { width, ink: 1.5, pressure, pulse: 0.9, wet: 0.6, dry: 0.25 });
 }
 
 /** Paints limbs as one piece of wood. */

@@ -1,0 +1,115 @@
+import { stroke } from '../../ink/brush';
+import type { Deposit } from '../../ink/deposit';
+import { DOWN, near, type Point, toward } from '../../ink/geometry';
+import { headingAlong, type Path, shift } from '../../ink/path';
+import type { Pressure } from '../../ink/pressure';
+import type { Random } from '../../ink/random';
+import { bowed } from '../bowed';
+import type { Hand } from '../hand';
+import { turnBetween } from '../wood/limb';
+import { GREEN_TO_GOLD, LEAFY_SEASONS, pigmentOf } from './pigments';
+
+/** A leaf of a group: its angle from the group's heading, and its length and start in leaves. */
+interface Leaf {
+  splay: number;
+  length: number;
+  start: number;
+}
+
+/** Leaves are written in groups, like the characters 人, 个, 介 and 分. */
+const GROUPS: Leaf[][] = [
+  [
+    { splay: -0.3, length: 1, start: 0.04 },
+    { splay: 0.42, length: 0.78, start: 0.14 },
+  ],
+  [
+    { splay: 0, length: 1.1, start: 0.18 },
+    { splay: -0.6, length: 0.85, start: 0.04 },
+    { splay: 0.55, length: 0.78, start: 0.1 },
+  ],
+  [
+    { splay: -0.16, length: 1.05, start: 0.24 },
+    { splay: 0.22, length: 0.92, start: 0.32 },
+    { splay: -0.78, length: 0.8, start: 0.03 },
+    { splay: 0.74, length: 0.84, start: 0.08 },
+  ],
+  [
+    { splay: 0.08, length: 1.12, start: 0.15 },
+    { splay: -0.36, length: 0.9, start: 0.22 },
+    { splay: 0.52, length: 0.8, start: 0.05 },
+    { splay: -1.15, length: 0.55, start: 0.06 },
+  ],
+];
+
+/** A hidden tip, a quick press, and a long lift to a needle point. */
+const BLADE: Pressure = (along) => 0.03 + Math.sin(Math.PI * along ** 0.66) ** 1.25;
+
+/** One group of leaves at the end of a twig. */
+export interface Sprig {
+  at: Point;
+  heading: number;
+  /** The length of a leaf, in pixels. */
+  leaf: number;
+}
+
+function bladesOf(random: Random, { at, heading, leaf }: Sprig): Path[] {
+  const mirror = random.sign() * random.between(0.7, 1.1);
+  return random.pick(GROUPS).map(({ splay, length, start }) => {
+    const angle = heading + splay * mirror + random.spread(0.07);
+    return bowed(toward(at, angle, start * leaf), {
+      heading: angle,
+      bend: turnBetween(angle, DOWN) * 0.12 + random.spread(0.08),
+      length: leaf * length * random.between(0.85, 1.12),
+    });
+  });
+}
+
+function writeSprig(random: Random, deposit: Deposit, sprig: Sprig, ink: number): Path[] {
+  const blades = bladesOf(random, sprig);
+  for (const blade of blades) {
+    stroke(random, deposit, blade, {
+      width: 0.8 + sprig.leaf * random.between(0.115, 0.165),
+      ink: ink * random.between(0.75, 1.2),
+      pressure: BLADE,
+      side: random.spread(0.2),
+      runOut: random.between(0, 0.4),
+      pulse: 0.12,
+    });
+  }
+  return blades;
+}
+
+/** `share` is of the sprigs, each of which gains a coloured one beside it. */
+const NEW_LEAVES = {
+  spring: { share: 0.85, ink: 0.62 },
+  summer: { share: 1, ink: 0.72 },
+  autumn: { share: 0.65, ink: 0.6 },
+};
+
+/** The leaves that come and go with the year. They lie behind those in ink. */
+export function colorSprigs(hand: Hand, sprigs: Sprig[]): void {
+  const { random } = hand;
+  for (const season of LEAFY_SEASONS) {
+    const pigment = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
+    const { share, ink } = NEW_LEAVES[season];
+    for (const { at, heading, leaf } of sprigs.filter(() => random.chance(share))) {
+      const beside = {
+        at: near(random, at, leaf * 0.35),
+        heading: heading + random.spread(0.3),
+        leaf,
+      };
+      writeSprig(random, pigment, beside, ink * random.between(0.5, 1.4));
+    }
+  }
+}
+
+export function inkSprigs({ random, line, snow, tone }: Hand, sprigs: Sprig[]): void {
+  for (const sprig of sprigs) {
+    const depth = 1.5 + sprig.leaf * 0.12;
+    for (const blade of writeSprig(random, line, sprig, tone * random.between(1.1, 2.4))) {
+      const isLevel = Math.abs(Math.cos(headingAlong(blade, 0.4))) > 0.55;
+      const cap = shift(blade.slice(0, -2), 0, -depth * 0.65);
+      if (isLevel) stroke(random, snow, cap, { width: depth, ink: 1.4, pulse: 0.6, wet: 0.6 });
+    }
+  }
+}

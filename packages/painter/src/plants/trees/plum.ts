@@ -1,0 +1,130 @@
+import { near, type Point, UP } from '../../ink/geometry';
+import { noise } from '../../ink/noise';
+import { clamp, mix, times } from '../../ink/numbers';
+import { headingAlong, pointAlong } from '../../ink/path';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+import { bowed } from '../bowed';
+import { type Hand, handFor, type PlantBase } from '../hand';
+import { paintCrown } from '../leaves/crown';
+import { paintPlumBlossom, type PlumColor } from '../leaves/plumBlossom';
+import { spaced } from '../scatter';
+import { elbows, girthAt, type Limb, limbThrough, turnBetween } from '../wood/limb';
+import {
+  type Drawn,
+  drawnBoughs,
+  drawnTrunk,
+  onTheGround,
+  paintTree,
+  type Standing,
+  standingTrunk,
+} from '../wood/trunk';
+
+interface Flowering {
+  /** Pink unless given. */
+  blossom?: PlumColor;
+}
+
+/** It flowers in winter and spring, and is in leaf in summer and autumn. */
+export interface Plum extends PlantBase<'plum'>, Standing, Flowering {}
+
+/** A plum, or one branch of it, drawn limb by limb. */
+export interface OldPlum extends PlantBase<'oldPlum'>, Drawn, Flowering {
+  /** A flower's width in pixels. Unless given, it suits the tree. */
+  flower?: number;
+}
+
+/** Old wood turns back on itself in sharp elbows, like the character 女. */
+function growElbows(random: Random, parent: Limb, count: number, reach: number): Limb[] {
+  const firstSide = random.sign();
+  return times(count, (turn) => {
+    const along = mix(0.3, 0.88, (turn + random.between(0, 0.8)) / count);
+    const side = turn % 2 ? firstSide : -firstSide;
+    const heading = headingAlong(parent.spine, along) + side * random.between(0.7, 1.25);
+    const length = reach * (1.3 - along) * random.between(0.7, 1.3);
+    const course = { heading, turn: turnBetween(heading, UP) * 0.2, length, runs: 4, kink: 0.6 };
+    const girth = clamp(girthAt(parent, along) * 0.6, 1.8, 1.8 + length * 0.045);
+    return limbThrough(elbows(random, pointAlong(parent.spine, along), course), {
+      girth,
+      tipGirth: 1.4,
+    });
+  });
+}
+
+/** The year's shoots are straight as whips. Most are short thorns, and a few reach for the sky. */
+function growShoots(random: Random, parent: Limb, flower: number): Limb[] {
+  return times(parent.length / (flower * 2.8), () => {
+    const along = random.between(0.35, 1);
+    const sideways = headingAlong(parent.spine, along) + random.sign() * random.between(0.4, 1);
+    const vigor = random.between(0, 1) ** 2;
+    const shoot = bowed(pointAlong(parent.spine, along), {
+      heading: sideways + turnBetween(sideways, UP) * mix(0.1, 0.8, vigor),
+      bend: random.spread(0.18),
+      length: flower * mix(1.2, 8.5, vigor),
+    });
+    return limbThrough(shoot, { girth: 1.2 + flower * mix(0.06, 0.12, vigor), tipGirth: 0.8 });
+  });
+}
+
+/** Flowers crowd in some places and leave the wood bare in others. */
+function findSpurs(random: Random, limbs: Limb[], flower: number): Point[] {
+  const spurs = limbs.flatMap(({ spine, length }) =>
+    times((length / flower) * 1.3, () =>
+      near(random, pointAlong(spine, random.between(0.1, 0.92)), flower * 0.32),
+    ),
+  );
+  const isFavored = ({ x, y }: Point): boolean =>
+    random.chance(0.55 + 1.2 * noise(x / (flower * 5), y / (flower * 5)));
+  return spaced(spurs.filter(isFavored), flower * 0.72);
+}
+
+function brushPlumWood(
+  hand: Hand,
+  trunk: Limb,
+  boughs: Limb[],
+  plum: Flowering & { flower: number },
+): void {
+  const { random } = hand;
+  const { flower, blossom = 'pink' } = plum;
+  const branches = [trunk, ...boughs].flatMap((limb) =>
+    growElbows(random, limb, Math.round(clamp(limb.length / flower / 6, 1, 4)), flower * 7),
+  );
+  const shoots = [trunk, ...boughs, ...branches].flatMap((limb) =>
+    growShoots(random, limb, flower),
+  );
+  const young = [...branches, ...shoots];
+  const tips = young.map((limb) => pointAlong(limb.spine, 0.7));
+  const leaf = 3 + flower * 0.55;
+  paintCrown(
+    hand,
+    { species: 'parasol', seasons: ['summer', 'autumn'], fullness: 0.85, tips, leaf },
+    () => paintTree(hand, trunk, [...young, ...boughs], 'blackened'),
+  );
+  paintPlumBlossom(hand, { spurs: findSpurs(random, young, flower), size: flower, color: blossom });
+}
+
+function flowerFor(height: number): number {
+  return Math.sqrt(height) * 0.68;
+}
+
+export function brushPlum(hand: Hand, plum: Standing & Flowering): void {
+  const { height } = plum;
+  const trunk = standingTrunk(
+    hand,
+    { ...plum, height: height * 0.9 },
+    { girth: height * 0.06, kink: 0.6 },
+  );
+  const boughs = growElbows(hand.random, trunk, 3, height * 0.55);
+  brushPlumWood(hand, trunk, boughs, { ...plum, flower: flowerFor(height) });
+}
+
+export const paintPlum = onTheGround<Plum>(brushPlum);
+
+export function paintOldPlum(sheet: Sheet, plum: OldPlum, random: Random): void {
+  const hand = handFor(sheet, plum, random);
+  const trunk = drawnTrunk(hand, plum, 2.5);
+  const boughs = plum.boughs
+    ? drawnBoughs(hand, trunk, plum.boughs)
+    : growElbows(random, trunk, 3, trunk.length * 0.45);
+  brushPlumWood(hand, trunk, boughs, { flower: flowerFor(trunk.length), ...plum });
+}
