@@ -18,6 +18,7 @@ describe('matching', () => {
     ['café', 'CAFE'],
     ['dam gio', 'Đám giỗ'],
     ['strasse', 'Hauptstraße'],
+    ['thordur', 'Þórður'],
     ["mum's", 'Mum’s birthday'],
     ['ｙｏｇａ', 'Yoga'],
     ['생신', '할머니 생신'.normalize('NFD')],
