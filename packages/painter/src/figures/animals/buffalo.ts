@@ -24,6 +24,11 @@ const HORN: Drawing = {
   innerEdge: { brush: 'fold', width: 1, strokes: ['0,-2.8 -7,-3.2 -13,-4.8 -16,-8.6 -15,-14.6'] },
 };
 
+const EYE: Drawing = {
+  white: { wash: 'paper', shape: '-11,-4 1,-6 11,5 / -1,7 -11,-4' },
+  pupil: { brush: 'jet', width: [10, 10], strokes: ['0,-2 3,1'] },
+};
+
 /** Turned a little towards the viewer. Its origin is between the horns. */
 const HEAD: Drawing = {
   farHorn: { drawing: HORN, at: '2.4,0', stretch: -0.66, tilt: -10 },
@@ -36,18 +41,13 @@ const HEAD: Drawing = {
   brow: { brush: 'blot', width: [6, 6, 3.4], strokes: ['1,0 5,7 10,12.6'] },
   nostril: { brush: 'jet', width: [0.8, 1.7, 0.6], strokes: ['10.8,17 12.6,16.6 13.2,15'] },
   lip: { brush: 'fold', width: 1.5, strokes: ['13,12.6 15.6,16 14,19.6 9,20.6 6.6,18'] },
-  eyelid: { wash: 'paper', shape: '-1,6.4 1.2,5.8 3.2,8 / 0.8,8.4 -1,6.4' },
-  pupil: { brush: 'jet', width: [1.9, 1.9], strokes: ['0.9,6.6 1.5,7.1'] },
+  eye: { drawing: EYE, at: '1,7', scale: 0.2 },
   ear: { brush: 'quill', width: 5, strokes: ['-3.6,4.6 -9,6 -15,8.6'] },
   horn: { drawing: HORN, at: '-2,0' },
 };
 
 const HOOF: Drawing = {
-  toes: {
-    brush: 'wet',
-    width: [2.6, 2.8, 1.8],
-    strokes: ['0.8,-3.4 2.2,-0.8', '-1,-3.4 -0.6,-0.6'],
-  },
+  toes: { brush: 'jet', width: [8, 10, 7], strokes: ['4,-13 10,-2', '-5,-13 -3,-2'] },
 };
 
 const BODY: Drawing = {
@@ -89,7 +89,7 @@ const BODY: Drawing = {
     width: [5, 11, 7, 2],
     strokes: ['-28,-41 -29,-29 -37,-14', '11,-42 11,-29 17,-13'],
   },
-  hooves: { drawing: HOOF, at: '-37.8,0 17.8,0 -20,-0.8 -2,-0.4' },
+  hooves: { drawing: HOOF, at: '-37.8,0 17.8,0 -20,-0.8 -2,-0.4', scale: 0.25 },
   tail: {
     brush: 'wet',
     width: [2.4, 1.3, 0.9, 1],

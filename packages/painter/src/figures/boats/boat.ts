@@ -3,6 +3,7 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { brushDrawing } from '../hand/brushDrawing';
 import { type Figure, handFor } from '../hand/hand';
+import { RIPPLES } from './hulls';
 import { FAR_SAIL, JUNK } from './sailingBoats';
 import { ANGLERS_BOAT, AWNING_BOAT, FERRY, RAFT, SKIFF } from './smallBoats';
 
@@ -26,5 +27,6 @@ export interface Boat extends ElementBase<'boat'>, Figure {
 export function paintBoat(sheet: Sheet, boat: Boat, random: Random): void {
   const hand = handFor(sheet, boat, random);
   const leftOut = [...hand.leftOut, boat.moored ? 'crew' : 'mooring'];
-  brushDrawing({ ...hand, leftOut }, BOATS[boat.form]);
+  const water = { drawing: RIPPLES, stretch: random.sign() * random.between(0.85, 1.2) };
+  brushDrawing({ ...hand, leftOut }, { water, ...BOATS[boat.form] });
 }

@@ -1,7 +1,7 @@
 import type { Drawing } from '../hand/drawing';
 import { lanternPlantedAt } from '../lantern';
 import { SCHOLAR } from '../people/scholars';
-import { AWNING, MOORING, RIPPLES } from './hulls';
+import { AWNING, MOORING } from './hulls';
 
 /** A battened lugsail on its mast, 100 units tall. */
 const LUGSAIL: Drawing = {
@@ -38,7 +38,6 @@ const LUGSAIL: Drawing = {
 };
 
 export const JUNK: Drawing = {
-  water: { drawing: RIPPLES },
   sheets: { brush: 'thread', width: 0.5, from: '-26,-78 -43,-22', to: '-30,-36 -43,-22', count: 3 },
   foresail: { drawing: LUGSAIL, at: '35,-10', scale: 0.62, stretch: 0.9, tilt: 7 },
   mainsail: { drawing: LUGSAIL, at: '2,-12', scale: 0.95, stretch: 0.92 },

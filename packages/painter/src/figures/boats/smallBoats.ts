@@ -3,10 +3,9 @@ import type { Drawing } from '../hand/drawing';
 import { lanternPlantedAt } from '../lantern';
 import { LISTENER, SCHOLAR } from '../people/scholars';
 import { ANGLER, POLER } from '../people/workers';
-import { AWNING, FAR_SIDE, MOORING, NEAR_SIDE, RIPPLES } from './hulls';
+import { AWNING, FAR_SIDE, MOORING, NEAR_SIDE } from './hulls';
 
 export const SKIFF: Drawing = {
-  water: { drawing: RIPPLES },
   inside: { drawing: FAR_SIDE },
   lantern: lanternPlantedAt('38,-8', 0.42),
   crew: { drawing: LISTENER, at: '-10,-5', scale: 0.42 },
@@ -21,7 +20,6 @@ const BOATMAN_AND_GUEST: Drawing = {
 };
 
 export const AWNING_BOAT: Drawing = {
-  water: { drawing: RIPPLES },
   inside: { drawing: FAR_SIDE },
   awning: { drawing: AWNING, at: '-6,-5' },
   lantern: lanternPlantedAt('44,-10', 0.38),
@@ -31,7 +29,6 @@ export const AWNING_BOAT: Drawing = {
 };
 
 export const ANGLERS_BOAT: Drawing = {
-  water: { drawing: RIPPLES },
   inside: { drawing: FAR_SIDE, scale: 0.8, stretch: 1.25 },
   lantern: lanternPlantedAt('-2,-5', 0.45),
   awning: { drawing: AWNING, at: '-19,-4.5', scale: 0.8, stretch: 0.9 },
@@ -49,7 +46,6 @@ const FERRY_PARTY: Drawing = {
 
 /** A flat punt with a thatched shelter. */
 export const FERRY: Drawing = {
-  water: { drawing: RIPPLES },
   inside: { drawing: FAR_SIDE, scale: 0.85, stretch: 1.18 },
   farPosts: { brush: 'fine', width: 0.9, strokes: ['-17,-27 -17,-8', '13,-27 13,-8'] },
   lantern: lanternPlantedAt('42,-8', 0.45),
@@ -77,7 +73,6 @@ export const FERRY: Drawing = {
 };
 
 export const RAFT: Drawing = {
-  water: { drawing: RIPPLES },
   deck: { wash: 'deck', shape: '-45,-6 0,-5.4 32,-6 47,-11 / 52,-7 / 36,-0.6 0,0.6 -51,0' },
   canes: {
     brush: 'line',

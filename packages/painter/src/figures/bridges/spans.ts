@@ -3,12 +3,24 @@ import { lanternPlantedAt } from '../lantern';
 
 // A bridge is 100 units long, and its origin is on the water under its middle.
 
-export const ARCH_BRIDGE: Drawing = {
-  reflection: {
+const PIER_REFLECTION: Drawing = {
+  ripples: {
     brush: 'water',
-    width: 4,
-    strokes: ['-20,1 -18,10 -10,17 -2,19', '20,1 18,10 11,16', '-50,2.4 -20,3', '20,3 50,2'],
+    width: 3.6,
+    strokes: [
+      '18,2 52,2',
+      '17,5.4 44,5',
+      '16,9 36,9',
+      '13,13 29,13',
+      '8,17 23,16.6',
+      '-2,20.6 15,20',
+    ],
   },
+};
+
+export const ARCH_BRIDGE: Drawing = {
+  reflection: { drawing: PIER_REFLECTION },
+  otherReflection: { drawing: PIER_REFLECTION, stretch: -1 },
   farParapet: {
     brush: 'fine',
     width: 0.6,
@@ -105,7 +117,11 @@ export const ARCH_BRIDGE: Drawing = {
 
 /** One span, 100 units from pier to pier. */
 const SPAN: Drawing = {
-  reflection: { brush: 'water', width: 13, strokes: ['-42,3 -36,22 -16,36', '42,3 36,22 18,34'] },
+  reflection: {
+    brush: 'water',
+    width: 11,
+    strokes: ['-62,6 -32,6', '32,6 62,6', '-54,19 -24,19', '26,20 56,20', '-34,33 34,33'],
+  },
   vault: { wash: 'hollow', shape: '-35,0 -29,-26 -12,-41 8,-42 / -10,-33 -20,-19 -23,-2' },
   face: {
     wash: 'stone',

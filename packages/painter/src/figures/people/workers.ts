@@ -43,7 +43,7 @@ const BASKET: Drawing = {
 
 export const POLER: Drawing = {
   ...LEANING_BODY,
-  pole: { brush: 'post', width: 2, strokes: ['50,-128 23,-58 -14,34'] },
+  pole: { brush: 'post', width: 2, strokes: ['50,-122 23,-58 -24,42'] },
   arms: {
     brush: 'dark',
     width: [7, 6, 3],
