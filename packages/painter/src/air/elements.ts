@@ -1,6 +1,12 @@
 import type { Painters } from '../scenes/element';
+import { type Cloud, type CloudSea, paintCloud, paintCloudSea } from './clouds';
 import { type Haze, type MistBand, paintHaze, paintMist } from './mist';
 
-export type AirElement = MistBand | Haze;
+export type AirElement = MistBand | Haze | Cloud | CloudSea;
 
-export const AIR_PAINTERS: Painters<AirElement> = { mist: paintMist, haze: paintHaze };
+export const AIR_PAINTERS: Painters<AirElement> = {
+  mist: paintMist,
+  haze: paintHaze,
+  cloud: paintCloud,
+  cloudSea: paintCloudSea,
+};

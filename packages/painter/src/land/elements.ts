@@ -1,17 +1,42 @@
 import type { Painters } from '../scenes/element';
+import { type Fields, paintFields } from './farms/fields';
+import { paintTeaHill, type TeaHill } from './farms/teaHill';
+import { paintTerraces, type Terraces } from './farms/terraces';
 import { type Bank, paintBank } from './hills/bank';
+import { type DottedHill, paintDottedHill } from './hills/dottedHill';
 import { type FarRange, paintFarRange } from './hills/farRange';
+import { paintWetPeak, type WetPeak } from './hills/wetPeak';
 import type { Rock } from './rock/element';
 import { paintRock } from './rock/rock';
 import { paintSandbar, type Sandbar } from './sandbar';
 import { paintStones, type Stones } from './stones';
+import { type Causeway, type Footpath, paintCauseway, paintFootpath } from './ways';
 
-export type LandElement = Rock | FarRange | Bank | Sandbar | Stones;
+export type LandElement =
+  | Rock
+  | FarRange
+  | WetPeak
+  | DottedHill
+  | Bank
+  | Sandbar
+  | Stones
+  | Terraces
+  | TeaHill
+  | Fields
+  | Footpath
+  | Causeway;
 
 export const LAND_PAINTERS: Painters<LandElement> = {
   rock: paintRock,
   farRange: paintFarRange,
+  wetPeak: paintWetPeak,
+  dottedHill: paintDottedHill,
   bank: paintBank,
   sandbar: paintSandbar,
   stones: paintStones,
+  terraces: paintTerraces,
+  teaHill: paintTeaHill,
+  fields: paintFields,
+  path: paintFootpath,
+  causeway: paintCauseway,
 };

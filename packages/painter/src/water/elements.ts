@@ -1,9 +1,24 @@
 import type { Painters } from '../scenes/element';
+import { type Cascade, paintCascade } from './cascade';
+import { type Current, paintCurrent } from './current';
+import { paintSurf, type Surf } from './foam';
+import { paintReflection, type Reflection } from './reflection';
+import { paintRiver, type River } from './river';
+import { paintSea, type Sea } from './sea';
 import { paintRipples, paintStillWater, type Ripples, type StillWater } from './stillWater';
+import { type Breaker, paintBreaker } from './waves';
 
-export type WaterElement = StillWater | Ripples;
+export type WaterElement =
+  StillWater | Ripples | Reflection | Current | River | Cascade | Sea | Breaker | Surf;
 
 export const WATER_PAINTERS: Painters<WaterElement> = {
   stillWater: paintStillWater,
   ripples: paintRipples,
+  reflection: paintReflection,
+  current: paintCurrent,
+  river: paintRiver,
+  cascade: paintCascade,
+  sea: paintSea,
+  breaker: paintBreaker,
+  surf: paintSurf,
 };

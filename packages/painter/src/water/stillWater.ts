@@ -29,8 +29,10 @@ export interface Ripples extends ElementBase<'ripples'> {
   swell?: number;
 }
 
+const BELOW_PAGE = HEIGHT + 100;
+
 /** Marks a band of the page as water, except where land already stands in it. */
-export function markWater(sheet: Sheet, top: number, bottom: number): void {
+export function markWater(sheet: Sheet, top: number, bottom = BELOW_PAGE): void {
   const water = waterOn(sheet);
   eachPixel(growBox({ ...PAGE, top, bottom }, 40), (index, x, y) => {
     const level = y + 24 * fractal(x / 420, y / 40);
@@ -40,7 +42,7 @@ export function markWater(sheet: Sheet, top: number, bottom: number): void {
 }
 
 export function paintStillWater(sheet: Sheet, water: StillWater, random: Random): void {
-  const { top, bottom = HEIGHT + 100, wash = 1 } = water;
+  const { top, bottom = BELOW_PAGE, wash = 1 } = water;
   markWater(sheet, top, bottom);
   const pale = together(into(sheet.ink), into(sheet.snowInk), scaled(into(sheet.indigo), 0.5));
   for (let count = (wash * (bottom - top)) / 36; count > 0; count--) {
