@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { TYPE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+
+export type Tone = 'ink' | 'softInk' | 'accent' | 'onAccent' | 'red';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+const LARGEST_TEXT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  centered,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      style={[TYPE[variant], { color: palette[tone] }, centered && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { makeDay, partsOf, type Day } from '@mistleaf/almanac/days/day';
+import { monthGrid, stepMonth } from '@mistleaf/almanac/days/ranges';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { longDate, monthAndYear } from '../../locales/dateWords';
+import { en } from '../../locales/en';
+import { useFormats } from '../../locales/useFormats';
+import { Button } from '../Button';
+import type { FieldProps } from '../choice';
+import { Dialog } from '../dialogs/Dialog';
+import { IconButton } from '../IconButton';
+import { WeekdayHeads } from '../WeekdayHeads';
+import { MonthChooser } from './MonthChooser';
+import { CELL_HEIGHT, CellRow, PickerCell } from './PickerCell';
+
+interface Props extends FieldProps<Day> {
+  onClose: () => void;
+}
+
+export function DateDialog({ label, value, onChange, onClose }: Props): ReactElement {
+  const { weekStart } = useFormats();
+  const [shown, setShown] = useState(value);
+  const [choosingMonth, setChoosingMonth] = useState(false);
+  const { previousMonth, nextMonth } = en.common.pickers;
+
+  function showMonth(year: number, month: number): void {
+    setShown(makeDay(year, month, 1));
+    setChoosingMonth(false);
+  }
+
+  function pick(day: Day): void {
+    onClose();
+    onChange(day);
+  }
+
+  if (choosingMonth) {
+    return (
+      <Dialog title={label} onClose={onClose}>
+        <MonthChooser around={shown} onChoose={showMonth} />
+      </Dialog>
+    );
+  }
+
+  return (
+    <Dialog title={label} onClose={onClose}>
+      <View style={styles.monthBar}>
+        <IconButton
+          icon={ChevronLeft}
+          label={previousMonth}
+          onPress={() => setShown(stepMonth(shown, -1))}
+        />
+        <Button
+          look="plain"
+          icon={ChevronDown}
+          label={monthAndYear(shown)}
+          onPress={() => setChoosingMonth(true)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={nextMonth}
+          onPress={() => setShown(stepMonth(shown, 1))}
+        />
+      </View>
+      <WeekdayHeads />
+      <ScrollView contentContainerStyle={styles.sixWeeks}>
+        {monthGrid(shown, weekStart).map((week) => (
+          <CellRow key={week[0]}>
+            {week.map((day) => (
+              <PickerCell
+                key={day}
+                text={`${partsOf(day).dayOfMonth}`}
+                label={longDate(day)}
+                chosen={day === value}
+                faint={partsOf(day).month !== partsOf(shown).month}
+                onPress={() => pick(day)}
+              />
+            ))}
+          </CellRow>
+        ))}
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthBar: { flexDirection: 'row', justifyContent: 'space-between' },
+  // Keeps the arrows still as the months change.
+  sixWeeks: { height: 6 * CELL_HEIGHT },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../theme/tokens';
+import { themedStyles } from '../../theme/usePalette';
+import { Text } from '../Text';
+
+interface Props {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** Full-width rows on one surface. */
+export function Group({ title, footnote, children }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      {title ? <GroupTitle title={title} /> : null}
+      <View style={styles.surface}>
+        <View style={styles.rows}>{children}</View>
+      </View>
+      {footnote ? (
+        <Text variant="small" tone="softInk" style={styles.caption}>
+          {footnote}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function GroupTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="caption" tone="softInk" style={useStyles().caption}>
+      {title}
+    </Text>
+  );
+}
+
+/** Each row draws one along its top. */
+export function Hairline(): ReactElement {
+  return <View style={useStyles().hairline} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  surface: {
+    overflow: 'hidden',
+    backgroundColor: palette.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  // Lifts the first row's hairline out of sight.
+  rows: { marginTop: -1 },
+  hairline: {
+    position: 'absolute',
+    top: 0,
+    left: SPACE.l,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: palette.line,
+  },
+  caption: { paddingHorizontal: SPACE.l, paddingVertical: 6 },
+}));

@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { SIZE, SPACE, TYPE } from '../../theme/tokens';
+import { themedStyles, usePalette } from '../../theme/usePalette';
+import type { FieldProps } from '../choice';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+import { Hairline } from './Group';
+
+interface Props
+  extends
+    FieldProps<string>,
+    Omit<TextInputProps, 'value' | 'onChange' | 'onFocus' | 'onBlur' | 'style'> {
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A text field with its label above it and its error below. */
+export function TextRow({ label, error, onChange, ...input }: Props): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.row}>
+      <Hairline />
+      <Text aria-hidden variant="small" tone={focused ? 'accent' : 'softInk'}>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        onChangeText={onChange}
+        placeholderTextColor={palette.softInk}
+        cursorColor={palette.accent}
+        keyboardAppearance={palette.dark ? 'dark' : 'light'}
+        {...input}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, input.multiline && styles.multiline]}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    paddingHorizontal: SPACE.l,
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.xs,
+    backgroundColor: palette.surface,
+  },
+  input: {
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    color: palette.ink,
+    minHeight: SIZE.touch - 4,
+    marginTop: -SPACE.xs,
+    paddingHorizontal: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: SPACE.m, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,52 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Wind from 'lucide-react-native/icons/wind';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Action } from '../../components/Button';
+import { Icon, type IconShape } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Text, type Tone } from '../../components/Text';
+import { en } from '../../locales/en';
+import { useAppNavigation } from '../../routes/routes';
+import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
+
+interface Props extends Action {
+  icon?: IconShape;
+  tone?: Tone;
+  /** A mark to show in place of an icon. */
+  children?: ReactNode;
+}
+
+export function PageLink({ label, onPress, icon, tone, children }: Props): ReactElement {
+  return (
+    <Tappable onPress={onPress} style={styles.link}>
+      {icon ? <Icon shape={icon} tone={tone} size={SIZE.smallIcon} /> : children}
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function CalmLink(): ReactElement {
+  const navigation = useAppNavigation();
+  return <PageLink icon={Wind} label={en.today.calm} onPress={() => navigation.navigate('Calm')} />;
+}
+
+export function MonthLink(): ReactElement {
+  const navigation = useAppNavigation();
+  const open = (): void =>
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { view: 'month' } });
+  return <PageLink icon={CalendarDays} label={en.today.month} onPress={open} />;
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: SIZE.touch - 4,
+    paddingHorizontal: SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+  },
+});

@@ -1,0 +1,73 @@
+import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
+import type { Look } from '@mistleaf/almanac/paintings/look';
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Painting } from '../../../components/painting/Painting';
+import { Hairline } from '../../../components/rows/Group';
+import type { Size } from '../../../components/useMeasuredSize';
+import { useOnShow } from '../../../state/useStores';
+import { PlanList } from '../PlanList';
+import type { DayFacts } from '../useDayFacts';
+import { Caption } from './Caption';
+
+/** In points: the room kept under the painting for the caption, and for the first plan. */
+const CAPTION_HEIGHT = 100;
+const FIRST_PLAN_HEIGHT = 44;
+
+const SETTLE = { duration: 1100, easing: Easing.inOut(Easing.cubic) };
+
+interface Props {
+  facts: DayFacts;
+  plans: AgendaItem[];
+  look: Look;
+  page: Size;
+}
+
+/**
+ * What lies under the sheet. The painting fills the whole page until the sheet has gone, then draws
+ * back to uncover its caption, so that no words ever lie on its foreground.
+ */
+export function Beneath({ facts, plans, look, page }: Props): ReactElement {
+  const { torn, paintingId } = facts.page;
+  const onShow = useOnShow();
+  const height = page.height - CAPTION_HEIGHT - (plans.length > 0 ? FIRST_PLAN_HEIGHT : 0);
+  const extraScale = page.height / height - 1;
+  const filling = useSharedValue(torn ? 0 : 1);
+
+  useEffect(() => {
+    filling.set(torn ? withTiming(0, SETTLE) : 1);
+  }, [filling, torn]);
+
+  const zoom = useAnimatedStyle(() => ({ transform: [{ scale: 1 + extraScale * filling.get() }] }));
+
+  return (
+    <ScrollView aria-hidden={!torn} scrollEnabled={torn} bounces={false}>
+      <Animated.View style={[styles.painting, zoom]}>
+        <Painting
+          paintingId={paintingId}
+          look={look}
+          size={{ width: page.width, height }}
+          moving={onShow && torn}
+        />
+      </Animated.View>
+      {torn ? <Caption facts={facts} /> : <View style={{ height: page.height - height }} />}
+      {torn && plans.length > 0 ? (
+        <View>
+          <Hairline />
+          <PlanList day={facts.day} plans={plans} />
+        </View>
+      ) : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  painting: { zIndex: 1, transformOrigin: 'top' },
+});

@@ -1,0 +1,147 @@
+import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
+import Soup from 'lucide-react-native/icons/soup';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph } from '../../../components/Glyph';
+import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { longDate, monthName, weekdayName } from '../../../locales/dateWords';
+import { en } from '../../../locales/en';
+import { dotted } from '../../../locales/en/common';
+import { lunarLabel } from '../../../locales/lunarWords';
+import { TERM_NAMES } from '../../../locales/termNames';
+import { useAppNavigation } from '../../../routes/routes';
+import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
+import { usePalette } from '../../../theme/usePalette';
+import { CalmLink, MonthLink, PageLink } from '../PageLink';
+import type { DayFacts } from '../useDayFacts';
+import { useWeatherWords } from '../useWeatherWords';
+
+/** The mount below the painting, which keeps the sheet's facts and links in reach. */
+export function Caption({ facts }: { facts: DayFacts }): ReactElement {
+  const palette = usePalette();
+  const navigation = useAppNavigation();
+  const { day, character } = facts;
+  const traced = facts.page.characterDone;
+  return (
+    <View>
+      <View style={styles.facts}>
+        <DateLines facts={facts} />
+        <WeatherLines />
+      </View>
+      <View style={styles.links}>
+        <CalmLink />
+        <PageLink
+          label={traced ? en.today.traced : en.today.trace}
+          onPress={() => navigation.navigate('Character', { day })}
+        >
+          <Glyph glyph={character.glyph} size={20} color={traced ? palette.red : palette.ink} />
+        </PageLink>
+        <PageLink
+          icon={Soup}
+          label={en.today.tips}
+          onPress={() => navigation.navigate('TermTips')}
+        />
+        <MonthLink />
+      </View>
+    </View>
+  );
+}
+
+function DateLines({
+  facts: { day, lunar, term, holiday, red },
+}: {
+  facts: DayFacts;
+}): ReactElement {
+  const { month, dayOfMonth } = partsOf(day);
+  const tone = red ? 'red' : 'ink';
+  return (
+    <>
+      <Text
+        role="heading"
+        aria-label={longDate(day)}
+        variant="display"
+        tone={tone}
+        allowFontScaling={false}
+        style={styles.numeral}
+      >
+        {dayOfMonth}
+      </Text>
+      <View style={styles.date}>
+        <Text variant="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.names}>
+          {dotted(monthName(month), weekdayName(weekdayOf(day)))}
+        </Text>
+        <Text variant="small" tone="softInk">
+          {dotted(lunar && lunarLabel(lunar), TERM_NAMES[term.longitude].english)}
+        </Text>
+        {holiday ? (
+          <Text variant="small" tone={tone}>
+            {holiday}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+function WeatherLines(): ReactElement {
+  const navigation = useAppNavigation();
+  const { icon, title, note, label } = useWeatherWords();
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={() => navigation.navigate('Place')}
+      style={styles.weather}
+    >
+      <View style={styles.reading}>
+        <Icon shape={icon} size={SIZE.smallIcon} />
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.weatherText}
+        >
+          {title}
+        </Text>
+      </View>
+      <Text
+        variant="small"
+        tone="softInk"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.weatherText}
+      >
+        {note}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingTop: SPACE.s,
+  },
+  numeral: { fontSize: 44, lineHeight: 64, marginTop: -12, marginBottom: -6 },
+  date: { flex: 1 },
+  names: { fontSize: 15, lineHeight: 22 },
+  weather: {
+    maxWidth: '38%',
+    minHeight: SIZE.touch - 4,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  reading: {
+    maxWidth: '100%',
+    minHeight: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  weatherText: { flexShrink: 1, textAlign: 'right' },
+  links: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.m },
+});

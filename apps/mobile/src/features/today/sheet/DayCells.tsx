@@ -1,0 +1,113 @@
+import { daysBetween } from '@mistleaf/almanac/days/day';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph } from '../../../components/Glyph';
+import { Icon } from '../../../components/Icon';
+import { Seal } from '../../../components/Seal';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { en } from '../../../locales/en';
+import { TERM_NAMES } from '../../../locales/termNames';
+import { useAppNavigation } from '../../../routes/routes';
+import { MATERIALS } from '../../../theme/palettes';
+import { SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
+import { themedStyles, usePalette } from '../../../theme/usePalette';
+import type { DayFacts } from '../useDayFacts';
+import { useWeatherWords } from '../useWeatherWords';
+
+const PICTURE_SIZE = 44;
+
+/** The solar term, the weather and the character of the day, side by side. */
+export function DayCells({
+  facts: { day, term, character, page },
+}: {
+  facts: DayFacts;
+}): ReactElement {
+  const styles = useStyles();
+  const { ink } = usePalette();
+  const navigation = useAppNavigation();
+  const { icon, ...weather } = useWeatherWords();
+  const termName = TERM_NAMES[term.longitude];
+  const termNote = en.today.dayOfTerm(
+    daysBetween(term.from, day) + 1,
+    daysBetween(term.from, term.to) + 1,
+  );
+  return (
+    <View style={styles.cells}>
+      <Cell
+        title={termName.english}
+        note={termNote}
+        onPress={() => navigation.navigate('TermTips')}
+      >
+        <Seal text={termName.chinese} glyphSize={16} />
+      </Cell>
+      <View style={styles.divider} />
+      <Cell {...weather} onPress={() => navigation.navigate('Place')}>
+        <Icon shape={icon} size={32} />
+      </Cell>
+      <View style={styles.divider} />
+      <Cell
+        title={character.pinyin}
+        note={page.characterDone ? en.today.traced : character.meaning}
+        onPress={() => navigation.navigate('Character', { day })}
+      >
+        <View style={[styles.square, page.characterDone && styles.sealed]}>
+          <Glyph
+            glyph={character.glyph}
+            size={PICTURE_SIZE - 8}
+            color={page.characterDone ? MATERIALS.sealPaper : ink}
+          />
+        </View>
+      </Cell>
+    </View>
+  );
+}
+
+interface CellProps {
+  title: string;
+  note: string;
+  label?: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function Cell({ title, note, label, onPress, children }: CellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.cell}>
+      <View style={styles.picture}>{children}</View>
+      <Text variant="label" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="small" tone="softInk" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+        {note}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  cells: {
+    flexDirection: 'row',
+    marginHorizontal: SPACE.m,
+    paddingVertical: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.softInk,
+  },
+  divider: { width: 1, backgroundColor: palette.line },
+  cell: { flex: 1, alignItems: 'center' },
+  picture: { height: PICTURE_SIZE, justifyContent: 'center', marginBottom: SPACE.xs },
+  title: { fontSize: 13, lineHeight: 18 },
+  square: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 2,
+    borderColor: MATERIALS.sealRed,
+  },
+  sealed: { backgroundColor: MATERIALS.sealRed },
+}));

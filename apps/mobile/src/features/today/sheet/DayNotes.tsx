@@ -1,0 +1,60 @@
+import { sunTimesOn } from '@mistleaf/almanac/sky/sun';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { dotted } from '../../../locales/en/common';
+import { animalYear, lunarLabel } from '../../../locales/lunarWords';
+import { sunLabel } from '../../../locales/skyWords';
+import { useFormats } from '../../../locales/useFormats';
+import { useSettings } from '../../../state/useStores';
+import { useLiveLook } from '../../../state/useWeather';
+import { SPACE } from '../../../theme/tokens';
+import type { DayFacts } from '../useDayFacts';
+import { MoonDisc } from './MoonDisc';
+
+/** The small print under the weekday: the holiday, the moon and the sun. */
+export function DayNotes({
+  facts: { day, lunar, holiday, red },
+}: {
+  facts: DayFacts;
+}): ReactElement {
+  const { location, lunarCalendar } = useSettings();
+  const { moonPhase } = useLiveLook();
+  const formats = useFormats();
+  const sun = useMemo(() => location && sunTimesOn(day, location), [day, location]);
+  return (
+    <View style={styles.notes}>
+      {holiday ? (
+        <Text variant="label" tone={red ? 'red' : 'ink'} centered>
+          {holiday}
+        </Text>
+      ) : null}
+      {lunar ? (
+        <View style={styles.lunar}>
+          <MoonDisc phase={moonPhase} />
+          <Text variant="caption" centered style={styles.shrinking}>
+            {dotted(lunarLabel(lunar), animalYear(lunar.year, lunarCalendar))}
+          </Text>
+        </View>
+      ) : null}
+      {sun ? (
+        <Text variant="small" tone="softInk" centered>
+          {sunLabel(sun, formats)}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: {
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: SPACE.m,
+    paddingTop: 2,
+    paddingBottom: SPACE.m,
+  },
+  lunar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinking: { flexShrink: 1 },
+});

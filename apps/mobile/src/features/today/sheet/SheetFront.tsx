@@ -1,0 +1,66 @@
+import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { en } from '../../../locales/en';
+import { withOpacity } from '../../../theme/color';
+import { SPACE } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/usePalette';
+import { CalmLink, MonthLink } from '../PageLink';
+import { PlanList } from '../PlanList';
+import type { DayFacts } from '../useDayFacts';
+import { DateBlock } from './DateBlock';
+import { DayCells } from './DayCells';
+import { DayNotes } from './DayNotes';
+import { Grain, PrintedFrame } from './Paper';
+
+interface Props {
+  facts: DayFacts;
+  plans: AgendaItem[];
+  numeralSize: number;
+}
+
+export function SheetFront({ facts, plans, numeralSize }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.sheet}>
+      <Grain />
+      <PrintedFrame>
+        <ScrollView contentContainerStyle={styles.print}>
+          <DateBlock facts={facts} numeralSize={numeralSize} />
+          <DayNotes facts={facts} />
+          <DayCells facts={facts} />
+          <PlanList day={facts.day} plans={plans} />
+        </ScrollView>
+        <View style={styles.foot}>
+          <CalmLink />
+          <MonthLink />
+          <Text
+            aria-hidden
+            variant="small"
+            tone="softInk"
+            allowFontScaling={false}
+            style={styles.hint}
+          >
+            {en.today.pullHint}
+          </Text>
+        </View>
+      </PrintedFrame>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // Thin paper: the painting shows through it very faintly.
+  sheet: { flex: 1, backgroundColor: withOpacity(palette.surface, palette.dark ? 0.975 : 0.955) },
+  print: { flexGrow: 1 },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingLeft: SPACE.m,
+    paddingRight: 48,
+  },
+  hint: { flex: 1, textAlign: 'right' },
+}));

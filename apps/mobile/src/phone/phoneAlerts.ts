@@ -1,0 +1,3 @@
+import type { AlertScheduler } from '../services/alertScheduler';
+
+export const phoneAlerts: AlertScheduler = { onOpen: () => () => {} };

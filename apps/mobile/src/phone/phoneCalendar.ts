@@ -1,0 +1,3 @@
+import type { PhoneCalendar } from '../services/phoneCalendar';
+
+export const phoneCalendar: PhoneCalendar = {};

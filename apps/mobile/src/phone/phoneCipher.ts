@@ -1,0 +1,3 @@
+import type { Cipher } from '../services/cipher';
+
+export const phoneCipher: Cipher = {};

@@ -1,0 +1,3 @@
+import type { HomeScreen } from '../services/homeScreen';
+
+export const phoneHomeScreen: HomeScreen = {};

@@ -1,0 +1,37 @@
+import { lookAt } from '@mistleaf/almanac/dailyPage/lookAt';
+import type { Look } from '@mistleaf/almanac/paintings/look';
+import { useEffect, useMemo } from 'react';
+
+import { useInFront, useNow, useSettings, useStores, useTable, useToday } from './useStores';
+import { outlookOf, type Outlook } from './weather';
+
+/** How often an open app looks whether its forecast has gone stale. */
+const CHECK_EVERY_MS = 10 * 60_000;
+
+export function useOutlook(): Outlook {
+  const forecasts = useTable('forecasts');
+  const { location } = useSettings();
+  const today = useToday();
+  return useMemo(() => outlookOf(forecasts, location, today), [forecasts, location, today]);
+}
+
+/** The season, weather, light and moon of this minute. */
+export function useLiveLook(): Look {
+  const now = useNow();
+  const { location } = useSettings();
+  const { condition } = useOutlook();
+  return useMemo(() => lookAt(now, location, condition), [now, location, condition]);
+}
+
+export function useWeatherRefresh(): void {
+  const { refreshWeather } = useStores();
+  const { location } = useSettings();
+  const inFront = useInFront();
+
+  useEffect(() => {
+    if (!inFront || !location) return;
+    void refreshWeather();
+    const timer = setInterval(refreshWeather, CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [refreshWeather, location, inFront]);
+}

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { passTime } from './launchApp';
+
+/** Taps the control with this name, and lets what it started finish. */
+export async function tap(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await passTime(0);
+}
+
+export async function openTab(name) {
+  await tap(name, 'tab');
+}
+
+/** Replaces the text of the field with this label. */
+export async function fillIn(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await passTime(0);
+}
+
+/** Leaves the app, and comes back when the clock shows `now`. */
+export async function comeBackAt(phone, now) {
+  act(() => phone.foreground.set(false));
+  jest.setSystemTime(new Date(now));
+  act(() => phone.foreground.set(true));
+  await passTime(0);
+}
+
+/** Pulls the page's corner up and left by a share of the page's width, and lets the sheet settle. */
+export async function pullCorner(share, ending = State.END) {
+  const each = (-share * Dimensions.get('window').width) / Math.SQRT2;
+  const pulled = { translationX: each, translationY: each };
+  act(() => {
+    fireGestureHandler(getByGestureTestId('page-corner'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, ...pulled },
+      { state: ending, ...pulled },
+    ]);
+  });
+  await passTime(1000);
+}

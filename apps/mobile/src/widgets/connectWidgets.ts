@@ -1,0 +1,3 @@
+import type { Stores } from '../state/stores';
+
+export function connectWidgets(_stores: Stores): void {}

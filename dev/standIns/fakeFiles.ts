@@ -1,0 +1,5 @@
+import type { Files } from '@mistleaf/mobile/src/services/files';
+
+export function fakeFiles(): Files {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HomeScreen } from '@mistleaf/mobile/src/services/homeScreen';
+
+export function fakeHomeScreen(): HomeScreen {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhoneCalendar } from '@mistleaf/mobile/src/services/phoneCalendar';
+
+export function fakePhoneCalendar(): PhoneCalendar {
+  return {};
+}

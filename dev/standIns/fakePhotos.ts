@@ -1,0 +1,5 @@
+import type { Photos } from '@mistleaf/mobile/src/services/photos';
+
+export function fakePhotos(): Photos {
+  return {};
+}

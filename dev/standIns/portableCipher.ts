@@ -1,0 +1,5 @@
+import type { Cipher } from '@mistleaf/mobile/src/services/cipher';
+
+export function portableCipher(): Cipher {
+  return {};
+}
