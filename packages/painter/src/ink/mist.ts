@@ -1,6 +1,7 @@
 import { fractal } from './noise';
 import { smooth } from './numbers';
 import { type Box, boxAround, type Plate, softPlateOf } from './plate';
+import type { Random } from './random';
 
 /** A soft oval, in pixels: a cloud, a pool of ink, a place for emphasis. */
 export interface Blot {

@@ -99,3 +99,25 @@ function softRow(box: Box, valueAt: (x: number) => number, spacing: number): Flo
   }
   return row;
 }
+
+/** Anything fainter cannot be seen. */
+const FAINTEST_MARK = 0.004;
+
+/** The box around everything on a plate, unless it is blank. */
+export function boxOfMarks(plate: Plate): Box | undefined {
+  const box = { left: WIDTH, top: HEIGHT, right: 0, bottom: 0 };
+  for (let index = 0; index < plate.length; index++) {
+    if (plate[index] > FAINTEST_MARK) stretchBox(box, index);
+  }
+  return box.right > 0 ? box : undefined;
+}
+
+/** Widens a box, in place, to hold one more pixel. */
+export function stretchBox(box: Box, index: number): void {
+  const y = (index / WIDTH) | 0;
+  const x = index - y * WIDTH;
+  if (x < box.left) box.left = x;
+  if (x >= box.right) box.right = x + 1;
+  if (y < box.top) box.top = y;
+  if (y >= box.bottom) box.bottom = y + 1;
+}

@@ -11,6 +11,7 @@ import {
   indexAt,
   newPlate,
   type Plate,
+  stretchBox,
   WIDTH,
 } from './plate';
 import type { Random } from './random';
@@ -90,13 +91,8 @@ const cleanPools: Plate[] = [];
 function fillPool(pool: Plate, paint: (wet: Deposit) => void): Box {
   const box = { left: WIDTH, top: HEIGHT, right: 0, bottom: 0 };
   paint((index, amount) => {
-    const y = (index / WIDTH) | 0;
-    const x = index - y * WIDTH;
     pool[index] += amount;
-    if (x < box.left) box.left = x;
-    if (x >= box.right) box.right = x + 1;
-    if (y < box.top) box.top = y;
-    if (y >= box.bottom) box.bottom = y + 1;
+    stretchBox(box, index);
   });
   return box;
 }

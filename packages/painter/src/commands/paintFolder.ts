@@ -1,0 +1,25 @@
+import { imageSetOf } from '../layers/encoding';
+import { SHARED_RECIPES } from '../layers/shared/sharedRecipes';
+import { loadScene, paintingsCalled, sceneFileOf } from '../scenes/findScene';
+import { bytesIn, SHARED, writeImages, writeLayout } from '../shipping/assets';
+import { writeManifests } from '../shipping/manifests';
+import { paintArtwork } from './paintArtwork';
+
+async function shipPainting(name: string): Promise<void> {
+  const scene = await loadScene(sceneFileOf(paintingsCalled(name)[0]));
+  if (scene.name !== name) throw new Error(`The scene of ${name} calls itself "${scene.name}"`);
+  const { images, layout } = paintArtwork(scene);
+  await writeImages(name, images);
+  writeLayout(name, layout);
+}
+
+const [folder] = process.argv.slice(2);
+if (folder === SHARED) {
+  await writeImages(SHARED, imageSetOf(SHARED_RECIPES));
+} else {
+  await shipPainting(folder);
+}
+writeManifests();
+console.log(
+  `${folder}: ${Math.round(bytesIn(folder) / 1000)} KB in ${process.uptime().toFixed(1)} s`,
+);

@@ -1,0 +1,83 @@
+import { PALETTE } from '@mistleaf/almanac/paintings/palette';
+
+import { blur } from '../../ink/blur';
+import { stroke } from '../../ink/brush';
+import { type Coat, newCoat, ontoCoat } from '../../ink/color';
+import type { Deposit } from '../../ink/deposit';
+import type { Point } from '../../ink/geometry';
+import { noise } from '../../ink/noise';
+import { clamp, mix, smooth, times } from '../../ink/numbers';
+import { boxOfMarks, eachPixel, growBox, HEIGHT, indexAt, newPlate } from '../../ink/plate';
+import type { Random } from '../../ink/random';
+import type { Sheet } from '../../ink/sheet';
+
+/** From the widest glow to the closest. `gain` lets a small lantern glow nearly like a window. */
+const LAMP_GLOWS = [
+  { color: '#f09a48', radius: 44, gain: 70, ink: 0.17 },
+  { color: '#ffb04e', radius: 11, gain: 7, ink: 0.42 },
+];
+const FLAME = { color: '#ffdc8e', ink: 1.7 };
+/** A lamp's reflection fades to a third over `length` pixels. */
+const REFLECTION = { color: '#ffc468', length: 80, ink: 0.9 };
+const GLINT_COUNT = 300;
+
+function onOpenWater(deposit: Deposit, { water, ink }: Sheet): Deposit {
+  return (index, amount) =>
+    deposit(index, amount * clamp(water[index]) * Math.exp(-2 * ink[index]));
+}
+
+/** Lit windows and lanterns, with their glow in the air and their streaks on the water. */
+export function lamplight(sheet: Sheet): Coat {
+  const coat = newCoat();
+  const lit = boxOfMarks(sheet.lamps);
+  if (!lit) return coat;
+  const box = growBox(lit, REFLECTION.length * 3);
+
+  for (const { color, radius, gain, ink } of LAMP_GLOWS) {
+    const spread = blur(sheet.lamps, box, radius);
+    const rounded = blur(spread, box, radius / 2);
+    const glow = ontoCoat(coat, color);
+    eachPixel(box, (index) => glow(index, ink * (1 - Math.exp(-gain * rounded[index]))));
+  }
+
+  const source = blur(sheet.lamps, box, 7);
+  const fallen = newPlate();
+  const streak = onOpenWater(ontoCoat(coat, REFLECTION.color), sheet);
+  const flame = ontoCoat(coat, FLAME.color);
+  eachPixel(box, (index, x, y) => {
+    const above = fallen[indexAt(x, y - 1)] * (1 - 1 / REFLECTION.length);
+    fallen[index] = Math.max(clamp(source[index] * 2), above);
+    if (fallen[index] > 0.03) {
+      streak(
+        index,
+        REFLECTION.ink * (fallen[index] - 0.03) * smooth(-0.1, 0.4, noise(x / 26, y / 4.3)),
+      );
+    }
+    flame(index, FLAME.ink * sheet.lamps[index]);
+  });
+  return coat;
+}
+
+/** The moon's path on the water: level glints, wider and further apart as they come nearer. */
+export function moonlight(sheet: Sheet, moon: Point, random: Random): Coat {
+  const coat = newCoat();
+  const glint = onOpenWater(ontoCoat(coat, PALETTE.moonlight), sheet);
+  times(GLINT_COUNT, () => {
+    const closeness = random.between(0, 1) ** 1.3;
+    const y = mix(moon.y + 200, HEIGHT, closeness);
+    const stray = random.spread(1);
+    const x = moon.x + stray * mix(22, 70, closeness);
+    const reach = random.between(12, 46) * mix(0.7, 1.4, closeness);
+    const path = [
+      { x: x - reach, y },
+      { x: x + reach, y: y + random.spread(1) },
+    ];
+    stroke(random, glint, path, {
+      width: random.between(2, 5) * mix(0.8, 1.4, closeness),
+      ink: random.between(0.15, 0.7) * Math.exp(-0.4 * stray * stray) * mix(1, 0.55, closeness),
+      dry: 0.3,
+      pulse: 0.6,
+    });
+  });
+  return coat;
+}

@@ -1,0 +1,44 @@
+import { rgbOf } from '../../ink/color';
+import { fractal } from '../../ink/noise';
+import { clamp, mix, smooth } from '../../ink/numbers';
+import { ALPHA, type Picture, pictureOf } from '../picture';
+import { SOFT } from '../soft';
+
+interface Band {
+  color: string;
+  cover: number;
+}
+
+/** Evenly spaced from the top of the painting to its foot. */
+export const TWILIGHTS = {
+  dawn: [
+    { color: '#16345e', cover: 0.6 },
+    { color: '#2c4874', cover: 0.33 },
+    { color: '#5c5c84', cover: 0.04 },
+    { color: '#34588c', cover: 0.08 },
+    { color: '#14345c', cover: 0.22 },
+  ],
+  dusk: [
+    { color: '#1c2040', cover: 0.62 },
+    { color: '#4c3044', cover: 0.35 },
+    { color: '#a04824', cover: 0.06 },
+    { color: '#5c3434', cover: 0.1 },
+    { color: '#1c1830', cover: 0.26 },
+  ],
+} satisfies Record<string, Band[]>;
+
+/** Bands of colour run together on wet paper. */
+export function twilightPicture(bands: Band[]): Picture {
+  const colors = bands.map(({ color }) => rgbOf(color));
+  const last = bands.length - 1;
+  return pictureOf(SOFT, (pixel, _, x, y) => {
+    const height = y / SOFT.bottom;
+    const streak = 0.1 * fractal(x / 190, (y + x * 0.07) / 26) * smooth(0.7, 0.3, height);
+    const place = clamp(height + streak) * last;
+    const upper = Math.min(last - 1, Math.floor(place));
+    for (let channel = 0; channel < 3; channel++) {
+      pixel[channel] = mix(colors[upper][channel], colors[upper + 1][channel], place - upper);
+    }
+    pixel[ALPHA] = 255 * mix(bands[upper].cover, bands[upper + 1].cover, place - upper);
+  });
+}

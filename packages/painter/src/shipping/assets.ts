@@ -1,0 +1,87 @@
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import type { ImageLayer } from '@mistleaf/almanac/paintings/layer';
+import type { Layout } from '@mistleaf/almanac/paintings/layout';
+import sharp from 'sharp';
+
+import type { ImageSet } from '../layers/encoding';
+import { fromSharp, type Picture } from '../layers/picture';
+
+export const PROJECT = fileURLToPath(new URL('../../../..', import.meta.url));
+const ASSETS = path.join(PROJECT, 'apps/mobile/assets/paintings');
+
+/** The folder of the images that all paintings use. Each painting's folder has its name. */
+export const SHARED = 'shared';
+
+const EXTENSION = '.webp';
+const LAYOUT_DECIMALS = 5;
+
+export function imagePath(folder: string, name: string): string {
+  return path.join(ASSETS, folder, name + EXTENSION);
+}
+
+export function layerPath(paintingName: string, { set, name }: ImageLayer): string {
+  return imagePath(set === 'own' ? paintingName : SHARED, name);
+}
+
+export function readImage(file: string): Promise<Picture> {
+  return fromSharp(sharp(file));
+}
+
+function layoutPath(folder: string): string {
+  return path.join(ASSETS, folder, 'layout.json');
+}
+
+export function imageNamesIn(folder: string): string[] {
+  if (!existsSync(path.join(ASSETS, folder))) return [];
+  return readdirSync(path.join(ASSETS, folder))
+    .filter((file) => file.endsWith(EXTENSION))
+    .map((file) => path.basename(file, EXTENSION))
+    .sort();
+}
+
+/** Whoever reads the file meanwhile sees the old one or the new one, whole. */
+export function writeAtomically(file: string, content: string | Buffer): void {
+  const draft = `${file}.${process.pid}.draft`;
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(draft, content);
+  renameSync(draft, file);
+}
+
+/** Makes all the images, and only then replaces those in the folder. */
+export async function writeImages(folder: string, { names, webp }: ImageSet): Promise<void> {
+  const files = new Map<string, Buffer>();
+  for (const name of names) files.set(name, await webp(name));
+  for (const [name, file] of files) writeAtomically(imagePath(folder, name), file);
+  for (const name of imageNamesIn(folder)) {
+    if (!files.has(name)) rmSync(imagePath(folder, name));
+  }
+}
+
+export function writeLayout(folder: string, layout: Layout): void {
+  const rounded = (_: string, value: unknown): unknown =>
+    typeof value === 'number' ? Number(value.toFixed(LAYOUT_DECIMALS)) : value;
+  writeAtomically(layoutPath(folder), `${JSON.stringify(layout, rounded)}\n`);
+}
+
+/** A painting's layout, once it has been painted. */
+export function readLayout(folder: string): Layout | undefined {
+  if (!existsSync(layoutPath(folder))) return undefined;
+  return JSON.parse(readFileSync(layoutPath(folder), 'utf8'));
+}
+
+export function bytesIn(folder: string): number {
+  const sizes = imageNamesIn(folder).map((name) => statSync(imagePath(folder, name)).size);
+  return sizes.reduce((sum, size) => sum + size, 0);
+}
