@@ -1,3 +1,4 @@
+import { ToolsScreen } from '../../features/tools/ToolsScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const tools: ScreenTable = {};
+export const tools: ScreenTable = { Tools: ToolsScreen };
