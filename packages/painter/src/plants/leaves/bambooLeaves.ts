@@ -68,7 +68,7 @@ function writeSprig(random: Random, deposit: Deposit, sprig: Sprig, ink: number)
   const blades = bladesOf(random, sprig);
   for (const blade of blades) {
     stroke(random, deposit, blade, {
-      width: 0.8 + sprig.leaf * random.between(0.115, 0.165),
+      width: 0.8 + sprig.leaf * random.between(0.1, 0.15),
       ink: ink * random.between(0.75, 1.2),
       pressure: BLADE,
       side: random.spread(0.2),

@@ -20,8 +20,8 @@ interface Palette {
 
 /** `flowers` is the share of the spurs in use, and `open` the share of those past the bud. */
 const FLOWERING = {
-  winter: { flowers: 0.5, open: 0.55, haze: 0 },
-  spring: { flowers: 1, open: 0.85, haze: 0.075 },
+  winter: { flowers: 0.72, open: 0.58, haze: 0 },
+  spring: { flowers: 1, open: 0.85, haze: 0.06 },
 };
 
 const PETALS: Record<PlumColor, Record<keyof typeof FLOWERING, Hue>> = {

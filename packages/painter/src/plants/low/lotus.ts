@@ -39,7 +39,7 @@ const YEAR = {
 };
 
 /** One flower, or its pod, to this many leaves. */
-const LEAVES_TO_A_FLOWER = 2.2;
+const LEAVES_TO_A_FLOWER = 2.6;
 
 function growStalk(random: Random, foot: Point, length: number, wind: number): Path {
   const heading = UP + wind * 0.3 + random.spread(0.14);
@@ -63,8 +63,8 @@ function drawStalk(random: Random, pigment: Deposit, { stalk, radius, ink }: Pla
 
 function raiseLeaf(random: Random, pigment: Deposit, plant: Plant): void {
   const { stalk, radius, ink } = plant;
-  const tilt = turnBetween(UP, headingAlong(stalk, 1)) * 0.7;
-  const openness = random.between(0.32, 0.72);
+  const tilt = turnBetween(UP, headingAlong(stalk, 1)) * 0.7 + random.spread(0.18);
+  const openness = random.between(0.22, 0.62);
   drawStalk(random, pigment, { ...plant, stalk: stalk.slice(0, -1) });
   splashLeaf(random, pigment, { center: pointAlong(stalk, 1), radius, openness, tilt }, ink);
 }
@@ -73,11 +73,11 @@ function raiseLeaf(random: Random, pigment: Deposit, plant: Plant): void {
 function breakLeaf(random: Random, pigment: Deposit, plant: Plant): void {
   const standing = plant.stalk.slice(0, -1);
   const snap = pointAlong(standing, 1);
-  const keepsLeaf = random.chance(0.6);
+  const keepsLeaf = random.chance(0.5);
   const fall = lengthOf(standing) * (keepsLeaf ? random.between(0.1, 0.3) : random.between(0.5, 1));
   const end = toward(snap, DOWN + random.sign() * random.between(0.4, 0.9), fall);
   drawStalk(random, pigment, { ...plant, stalk: [...standing, end] });
-  if (keepsLeaf) hangLeaf(random, pigment, end, plant.radius);
+  if (keepsLeaf) hangLeaf(random, pigment, end, plant.radius * random.between(0.6, 1));
 }
 
 function paintLeaves(hand: Hand, plants: Plant[], season: Season): void {
@@ -103,11 +103,17 @@ function paintLeaves(hand: Hand, plants: Plant[], season: Season): void {
 function paintFlower(hand: Hand, plant: Plant): void {
   const { random } = hand;
   drawStalk(random, pigmentOf(hand, 'summer', HUES.jade), plant);
-  drawLotusFlower(hand, pointAlong(plant.stalk, 1), plant.radius * 0.72);
+  drawLotusFlower(hand, pointAlong(plant.stalk, 1), plant.radius * random.between(0.5, 0.72));
+  const nod = {
+    heading: headingAlong(plant.stalk, 1),
+    bend: random.spread(1.1),
+    length: plant.radius * 0.4,
+  };
+  const neck = bowed(pointAlong(plant.stalk, 1), nod);
   for (const season of ['autumn', 'winter'] as const) {
     const pigment = pigmentOf(hand, season, HUES.withered);
-    drawStalk(random, pigment, plant);
-    drawPod(random, pigment, plant.stalk, plant.radius * 0.3);
+    drawStalk(random, pigment, { ...plant, stalk: [...plant.stalk, ...neck] });
+    drawPod(random, pigment, neck, plant.radius * random.between(0.2, 0.3));
   }
 }
 
@@ -116,13 +122,13 @@ export function paintLotus(sheet: Sheet, lotus: Lotus, random: Random): void {
   const hand = handFor(sheet, lotus, random);
   const feet = feetOf(hand, lotus).map((foot) => near(random, foot, 0, height * 0.03));
   const plants = feet.map((foot, turn) => ({
-    stalk: growStalk(random, foot, height * random.between(0.25, 0.85), wind),
-    radius: height * random.between(0.17, 0.3),
+    stalk: growStalk(random, foot, height * random.between(0.2, 0.9), wind),
+    radius: height * random.between(0.14, 0.29),
     ink: mix(0.45, 1.6, ((turn + 1) / count) ** 2),
   }));
   for (const season of SEASONS) paintLeaves(hand, plants, season);
   for (const foot of feet.slice(0, Math.ceil(count / LEAVES_TO_A_FLOWER))) {
-    const stalk = growStalk(random, foot, height * random.between(0.6, 0.95), wind * 0.6);
+    const stalk = growStalk(random, foot, height * random.between(0.5, 1), wind * 0.6);
     paintFlower(hand, { stalk, radius: height * 0.2, ink: 0.8 });
   }
 }

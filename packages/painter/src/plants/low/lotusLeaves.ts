@@ -24,7 +24,7 @@ export interface Disc {
 
 function onDisc({ center, radius, openness, tilt }: Disc, angle: number, share: number): Point {
   const ripple = noise(Math.cos(angle) * 1.6 + center.x, Math.sin(angle) * 1.6 + center.y);
-  const reach = radius * share * (1 + 0.24 * ripple * share);
+  const reach = radius * share * (1 + 0.34 * ripple * share);
   const sag = radius * openness * 0.3 * share * share * (1 + ripple);
   const beside = toward(center, tilt, Math.cos(angle) * reach);
   return toward(beside, tilt + DOWN, Math.sin(angle) * reach * openness + sag);
@@ -41,7 +41,7 @@ const VEINS = 11;
 export function splashLeaf(random: Random, pigment: Deposit, disc: Disc, ink: number): void {
   const { radius, openness } = disc;
   const heavySide = random.between(0, 2 * Math.PI);
-  soak(pigment, { radius: Math.ceil(radius * 0.03), dampness: 0.42 }, (wet) => {
+  soak(pigment, { radius: Math.ceil(radius * 0.03), dampness: 0.5 }, (wet) => {
     fillShape(
       wet,
       times(40, (step) => onDisc(disc, (step * Math.PI) / 20, 0.92)),
@@ -49,11 +49,13 @@ export function splashLeaf(random: Random, pigment: Deposit, disc: Disc, ink: nu
     );
     times(SWEEPS, (sweep) => {
       const angle = ((sweep + random.spread(0.25)) * 2 * Math.PI) / SWEEPS;
-      stroke(random, wet, ribOf(disc, angle, random.between(0.8, 0.92), 0.12), {
+      stroke(random, wet, ribOf(disc, angle, random.between(0.88, 1.06), 0.1), {
         width: radius * mix(openness, 1, Math.abs(Math.sin(angle))) * random.between(0.32, 0.5),
-        ink: ink * random.between(0.3, 0.75) * (1 + 0.6 * Math.cos(angle - heavySide)),
+        ink: ink * random.between(0.22, 0.7) * (1 + 0.7 * Math.cos(angle - heavySide)),
         pressure: taper(0.2),
         side: random.spread(0.45),
+        squareHead: random.chance(0.7),
+        dry: random.between(0, 0.4),
         wet: radius * 0.015,
         runOut: random.between(0.1, 0.7),
       });

@@ -14,6 +14,7 @@ import { type Hand, handFor, type PlantBase, thinned } from '../hand';
 import { colorSprigs, inkSprigs, type Sprig } from '../leaves/bambooLeaves';
 import { evergreenTint } from '../leaves/pigments';
 import { feetOf, type Stand } from '../scatter';
+import { turnBetween } from '../wood/limb';
 
 interface Clump extends Stand {
   /** Radians that the tops are bowed, about -0.6 to 0.6; positive to the right. Leaves stream too. */
@@ -96,29 +97,46 @@ function growTwigs(random: Random, culm: Path, joints: number[], wind: number): 
     });
 }
 
-/** In still air leaves hang, and in wind they stream. */
-function sprigsOn(random: Random, twig: Path, leaf: number, wind: number): Sprig[] {
-  return times(0.6 + (lengthOf(twig) / leaf) * random.between(0.6, 1.6), (turn) => {
-    const along = turn === 0 ? 1 : random.between(0.35, 1);
-    const outward = Math.cos(headingAlong(twig, along)) * random.between(0.3, 1.3);
-    return {
-      at: near(random, pointAlong(twig, along), turn === 0 ? 0 : leaf * 0.14),
-      heading: DOWN - clamp(outward + wind * 2, -1.5, 1.5) + random.spread(0.18),
-      leaf: leaf * random.between(0.7, 1.15),
-    };
+/** Each twig forks into finer ones. */
+function forkTwig(random: Random, twig: Path, leaf: number): Path[] {
+  const count = Math.round((lengthOf(twig) / leaf) * random.between(0.6, 1.5));
+  const forks = times(count, (turn) => {
+    const along = mix(0.3, 0.85, turn / count);
+    const splay = (turn % 2 ? 1 : -1) * random.between(0.4, 0.9);
+    const heading = headingAlong(twig, along) + splay;
+    const length = leaf * random.between(0.4, 1.1);
+    return bowed(pointAlong(twig, along), {
+      heading,
+      bend: turnBetween(heading, DOWN) * 0.2,
+      length,
+    });
   });
+  return [twig, ...forks];
+}
+
+/** In still air leaves hang, and in wind they stream. Young ones still point along their twig. */
+function sprigOn(random: Random, twig: Path, leaf: number, wind: number): Sprig {
+  const at = pointAlong(twig, 1);
+  const onward = headingAlong(twig, 1);
+  if (random.chance(0.16)) return { at, heading: onward, leaf: leaf * 0.65 };
+  const outward = Math.cos(onward) * random.between(0.3, 1.3);
+  const heading = DOWN - clamp(outward + wind * 2.4, -1.5, 1.5) + random.spread(0.18);
+  return { at, heading, leaf: leaf * random.between(0.75, 1.2) };
 }
 
 /** Pale culms stand behind, and the darkest in front. */
 export function paintBamboo(sheet: Sheet, bamboo: Bamboo, random: Random): void {
   const { wind = 0, count, height } = bamboo;
+  const leaf = 12 + height * 0.046;
   const clumpHand = handFor(sheet, bamboo, random);
   feetOf(clumpHand, bamboo).forEach((foot, turn) => {
     const hand = thinned(clumpHand, mix(0.16, 1, ((turn + 1) / count) ** 2));
     const culm = growCulm(random, foot, bamboo);
     const joints = jointsOf(random);
-    const twigs = growTwigs(random, culm, joints, wind);
-    const sprigs = twigs.flatMap((twig) => sprigsOn(random, twig, 12 + height * 0.046, wind));
+    const twigs = growTwigs(random, culm, joints, wind).flatMap((twig) =>
+      forkTwig(random, twig, leaf),
+    );
+    const sprigs = twigs.map((twig) => sprigOn(random, twig, leaf, wind));
     const brush = { width: 1.2 + height * 0.0016, ink: hand.tone * 1.6, pressure: taper(0.35) };
     colorSprigs(hand, sprigs);
     drawCulm(hand, culm, joints);
@@ -127,17 +145,15 @@ export function paintBamboo(sheet: Sheet, bamboo: Bamboo, random: Random): void 
   });
 }
 
+/** Tiers of small leaves, which droop away from the culm. */
 function plumeOn(random: Random, culm: Path, leaf: number, wind: number): Sprig[] {
-  const height = lengthOf(culm);
-  const tufts = times(6, () => random.between(0.45, 1));
-  return times((height / leaf) * 1.5, () => {
-    const along = random.pick(tufts);
-    return {
-      at: near(random, pointAlong(culm, along), height * mix(0.1, 0.03, along), leaf * 0.4),
-      heading: DOWN - wind * 2.5 + random.spread(0.45),
-      leaf: leaf * random.between(0.7, 1.15),
-    };
-  });
+  const tiers = times(9, (tier) => mix(0.34, 1, (tier + random.between(0, 1)) / 9));
+  return growTwigs(random, culm, tiers, wind).flatMap((twig) =>
+    times(1 + (lengthOf(twig) / leaf) * 1.2, () => ({
+      ...sprigOn(random, twig, leaf, wind),
+      at: near(random, pointAlong(twig, random.between(0.2, 1)), leaf * 0.3),
+    })),
+  );
 }
 
 export function paintBambooGrove(sheet: Sheet, grove: BambooGrove, random: Random): void {
@@ -147,7 +163,7 @@ export function paintBambooGrove(sheet: Sheet, grove: BambooGrove, random: Rando
   const culms = feetOf(groveHand, grove).map((foot) => growCulm(random, foot, { ...grove, wind }));
   const plumes = culms.map((culm) => plumeOn(random, culm, leaf, wind));
   soak(evergreenTint(groveHand), { radius: Math.ceil(leaf * 0.5), dampness: 0.75 }, (wet) => {
-    for (const { at } of plumes.flat()) dot(random, wet, at, { size: leaf * 1.7, ink: 0.04 });
+    for (const { at } of plumes.flat()) dot(random, wet, at, { size: leaf * 1.7, ink: 0.025 });
   });
   culms.forEach((culm, turn) => {
     const hand = thinned(groveHand, mix(0.16, 0.8, ((turn + 1) / count) ** 2));

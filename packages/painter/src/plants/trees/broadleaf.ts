@@ -39,7 +39,7 @@ const TRUNKS: Record<keyof typeof HABITS, { girth: number; kink: number; bark: B
 
 /** In pixels. Neither shrinks as fast as its tree, or a far tree would be dust. */
 function detailFor(height: number): { twig: number; leaf: number } {
-  return { twig: 10 + height * 0.022, leaf: 2 + Math.sqrt(height) * 0.46 };
+  return { twig: 2 + Math.sqrt(height) * 0.86, leaf: 3.2 + Math.sqrt(height) * 0.42 };
 }
 
 export function brushBroadleaf(hand: Hand, tree: Shape): void {

@@ -78,11 +78,11 @@ function brushGroveTree(hand: Hand, tree: GroveTree, standing: Standing): void {
 /** The trees that are too deep in the wood to be told apart. */
 function washDepths(hand: Hand, feet: Point[], height: number): void {
   const { random } = hand;
-  soak(evergreenTint(hand), { radius: Math.ceil(2 + height * 0.03), dampness: 0.7 }, (wet) => {
-    for (const foot of [...feet, ...feet, ...feet]) {
-      const center = near(random, toward(foot, UP, height * 0.32), height * 0.2, height * 0.12);
-      const size = height * random.between(0.12, 0.3);
-      dot(random, wet, center, { size, ink: random.between(0.06, 0.2), wet: 2.5, stretch: 1.9 });
+  soak(evergreenTint(hand), { radius: Math.ceil(2 + height * 0.015), dampness: 0.5 }, (wet) => {
+    for (const foot of times(8, () => feet).flat()) {
+      const center = near(random, toward(foot, UP, height * 0.36), height * 0.17, height * 0.13);
+      const size = Math.sqrt(height) * random.between(0.7, 1.6);
+      dot(random, wet, center, { size, ink: random.between(0.05, 0.2), wet: 2, stretch: 2.1 });
     }
   });
 }
@@ -97,7 +97,7 @@ export function paintGrove(sheet: Sheet, grove: Grove, random: Random): void {
     const strength = mix(0.35, 1.15, (turn + 1) / grove.count);
     brushGroveTree(thinned(hand, strength), trees[turn % trees.length], {
       foot,
-      height: height * (random.between(0.55, 0.92) + 0.2 * noise(foot.x / height, foot.y / 90)),
+      height: height * (random.between(0.6, 1) + 0.2 * noise(foot.x / height, foot.y / 90)),
       lean: random.spread(0.07),
     });
   });

@@ -53,14 +53,14 @@ function growElbows(random: Random, parent: Limb, count: number, reach: number):
 
 /** The year's shoots are straight as whips. Most are short thorns, and a few reach for the sky. */
 function growShoots(random: Random, parent: Limb, flower: number): Limb[] {
-  return times(parent.length / (flower * 2.8), () => {
+  return times(parent.length / (flower * 2.5), () => {
     const along = random.between(0.35, 1);
     const sideways = headingAlong(parent.spine, along) + random.sign() * random.between(0.4, 1);
     const vigor = random.between(0, 1) ** 2;
     const shoot = bowed(pointAlong(parent.spine, along), {
       heading: sideways + turnBetween(sideways, UP) * mix(0.1, 0.8, vigor),
       bend: random.spread(0.18),
-      length: flower * mix(1.2, 8.5, vigor),
+      length: Math.min(parent.length, flower * mix(1.2, 8.5, vigor)),
     });
     return limbThrough(shoot, { girth: 1.2 + flower * mix(0.06, 0.12, vigor), tipGirth: 0.8 });
   });
@@ -69,12 +69,12 @@ function growShoots(random: Random, parent: Limb, flower: number): Limb[] {
 /** Flowers crowd in some places and leave the wood bare in others. */
 function findSpurs(random: Random, limbs: Limb[], flower: number): Point[] {
   const spurs = limbs.flatMap(({ spine, length }) =>
-    times((length / flower) * 1.3, () =>
-      near(random, pointAlong(spine, random.between(0.1, 0.92)), flower * 0.32),
+    times((length / flower) * 1.9, () =>
+      near(random, pointAlong(spine, random.between(0.2, 0.95)), flower * 0.32),
     ),
   );
   const isFavored = ({ x, y }: Point): boolean =>
-    random.chance(0.55 + 1.2 * noise(x / (flower * 5), y / (flower * 5)));
+    random.chance(0.62 + 1.2 * noise(x / (flower * 5), y / (flower * 5)));
   return spaced(spurs.filter(isFavored), flower * 0.72);
 }
 
@@ -87,17 +87,20 @@ function brushPlumWood(
   const { random } = hand;
   const { flower, blossom = 'pink' } = plum;
   const branches = [trunk, ...boughs].flatMap((limb) =>
-    growElbows(random, limb, Math.round(clamp(limb.length / flower / 6, 1, 4)), flower * 7),
+    growElbows(
+      random,
+      limb,
+      Math.round(clamp(limb.length / flower / 4.5, 2, 5)),
+      flower * 4 + limb.length * 0.18,
+    ),
   );
-  const shoots = [trunk, ...boughs, ...branches].flatMap((limb) =>
-    growShoots(random, limb, flower),
-  );
+  const shoots = [...boughs, ...branches].flatMap((limb) => growShoots(random, limb, flower));
   const young = [...branches, ...shoots];
-  const tips = young.map((limb) => pointAlong(limb.spine, 0.7));
+  const tips = young.map((limb) => pointAlong(limb.spine, 0.85));
   const leaf = 3 + flower * 0.55;
   paintCrown(
     hand,
-    { species: 'parasol', seasons: ['summer', 'autumn'], fullness: 0.85, tips, leaf },
+    { species: 'peach', seasons: ['summer', 'autumn'], fullness: 0.9, tips, leaf },
     () => paintTree(hand, trunk, [...young, ...boughs], 'blackened'),
   );
   paintPlumBlossom(hand, { spurs: findSpurs(random, young, flower), size: flower, color: blossom });

@@ -46,12 +46,12 @@ interface Fall {
 
 /** `leaf` is a share of the usual length, and `gap` is in leaves. `wash` is ink. */
 const LEAFING = {
-  spring: { leaf: 0.7, gap: 0.95, ink: 0.95, wash: 0.085 },
+  spring: { leaf: 0.75, gap: 0.7, ink: 1, wash: 0.085 },
   summer: { leaf: 1.05, gap: 0.45, ink: 1.1, wash: 0.11 },
-  autumn: { leaf: 0.9, gap: 0.95, ink: 1.05, wash: 0.07 },
+  autumn: { leaf: 0.9, gap: 0.75, ink: 1.05, wash: 0.07 },
 };
 
-const WAND_STEPS = 36;
+const WAND_STEPS = 60;
 /** In pixels. Wands within one gust sway together. */
 const GUST_SIZE = 230;
 
@@ -77,7 +77,7 @@ function throwRods(random: Random, parent: Limb, count: number, length: number):
 function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
   const room = (fall.floor - from.y) * random.between(0.7, 0.98);
   const length = Math.min(room, fall.height * random.between(0.3, 0.66));
-  const arch = fall.height * random.between(0.008, 0.045);
+  const arch = fall.height * random.between(0.018, 0.06);
   const lift = side * random.between(1, 2.4);
   const stray = random.spread(0.05);
   const path = [from];
@@ -96,7 +96,7 @@ function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
   const outward = Math.cos(headingAlong(rod.spine, 0.9)) < 0 ? -1 : 1;
   const forward = random.between(0, 1);
   const tress = { ...fall, height: fall.height * random.between(0.55, 1.1) };
-  const bearing = Math.min(0.6, (fall.height * 0.12) / rod.length);
+  const bearing = Math.min(0.75, (fall.height * 0.16) / rod.length);
   return times(2.5 + fall.height / 330, (turn) => {
     const from = pointAlong(rod.spine, turn === 0 ? 1 : 1 - random.between(0, bearing));
     const side = turn === 0 || random.chance(0.72) ? outward : -outward;
@@ -115,7 +115,7 @@ function leafWands(hand: Hand, wands: Wand[], season: LeafySeason, summerLeaf: n
   soak(pigment, { radius: Math.ceil(summerLeaf * 0.35), dampness: 0.65 }, (wet) => {
     for (const { path } of wands) {
       const brush = { width: summerLeaf * 1.3, ink: wash * random.between(0.3, 1.2), pulse: 0.6 };
-      stroke(random, wet, path.slice(3, -3), brush);
+      stroke(random, wet, path.slice(6, -4), brush);
     }
   });
   for (const { path, forward } of wands) {
@@ -140,7 +140,7 @@ function drawWand(
   width: number,
 ): void {
   const ink = tone * mix(0.22, 1.15, forward ** 2);
-  stroke(random, snow, shift(path.slice(0, 9), 0, -width * 1.4), { width: width * 2.2, ink: 1.4 });
+  stroke(random, snow, shift(path.slice(0, 13), 0, -width * 1.4), { width: width * 2.2, ink: 1.4 });
   stroke(random, line, path, {
     width,
     ink,
@@ -156,7 +156,7 @@ function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): vo
   const floor = trunk.spine[0].y;
   const height = trunk.length * 1.1;
   const rods = boughs.flatMap((bough) =>
-    throwRods(random, bough, Math.round(clamp(bough.length / 80, 1, 5)), height * 0.13),
+    throwRods(random, bough, Math.round(clamp(bough.length / 75, 2, 6)), height * 0.13),
   );
   const wands = [trunk, ...boughs, ...rods]
     .flatMap((rod) => hangWands(random, rod, { height, wind, floor }))

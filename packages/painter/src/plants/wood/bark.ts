@@ -51,8 +51,8 @@ function ring(random: Random, limb: Limb, { along, across }: Spot): Path {
 
 /** `marks` are counted for each girth of length. `rub` is the ink of the dry brush over them. */
 export const BARKS = {
-  scaly: { mark: scale, marks: 13, rub: 0.62, ochre: 0.36 },
-  furrowed: { mark: furrow, marks: 5, rub: 0.65, ochre: 0.18 },
+  scaly: { mark: scale, marks: 17, rub: 0.75, ochre: 0.3 },
+  furrowed: { mark: furrow, marks: 5, rub: 0.8, ochre: 0.18 },
   smooth: { mark: ring, marks: 1.8, rub: 0.45, ochre: 0.12 },
   blackened: { mark: furrow, marks: 3, rub: 1.7, ochre: 0.15 },
 };
@@ -63,13 +63,13 @@ export type Bark = keyof typeof BARKS;
 export function paintBark(hand: Hand, limb: Limb, bark: Bark, upTo: number): void {
   const { random, tone } = hand;
   const { mark, marks } = BARKS[bark];
-  times((marks * limb.length * upTo) / Math.max(20, girthAt(limb, upTo / 2)), () => {
+  times((marks * limb.length * upTo) / clamp(girthAt(limb, upTo / 2), 20, 30), () => {
     const along = random.between(0, upTo);
     const across = (random.chance(0.62) ? 1 : -1) * 0.85 * random.between(0, 1) ** 0.6;
     stroke(random, hand.line, curve(mark(random, limb, { along, across })), {
       width: random.between(1.1, 1.7 + girthAt(limb, along) * 0.035),
-      ink: tone * random.between(0.3, 1.4),
-      dry: 0.45,
+      ink: tone * random.between(0.35, 1.5),
+      dry: 0.3,
       pulse: 0.9,
     });
   });

@@ -150,12 +150,12 @@ interface Frame {
 export function growBranches(random: Random, { trunk, boughs, habit, twig }: Frame): Limb[] {
   const growth = { random, habit, twig, taken: new Set<number>() };
   for (const limb of [trunk, ...(boughs ?? [])]) takeRoom(growth, limb);
-  const summit = { clearTrunk: 0.68, boughs: 5, reach: 0.2 };
+  const summit = { clearTrunk: 0.7, boughs: 6, reach: 0.22 };
   const branches = [...(boughs ?? []), ...branchOut(growth, trunk, boughs ? summit : habit)];
   for (let next = 0; next < branches.length; next++) {
     const size = branches[next].length / twig;
     if (size < 1.15) continue;
-    const forks = { clearTrunk: 0.3, boughs: Math.round(clamp(size * 0.95, 1, 6)), reach: 0.52 };
+    const forks = { clearTrunk: 0.3, boughs: Math.round(clamp(size * 1.1, 1, 7)), reach: 0.52 };
     branches.push(...branchOut(growth, branches[next], forks));
   }
   return branches;

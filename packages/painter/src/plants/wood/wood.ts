@@ -74,13 +74,13 @@ function breathsOf({ random }: Hand, limb: Limb): Stretch[] {
 /** A dry brush down the shaded side, heavier as the wood thins. */
 function shadeBody(hand: Hand, limb: Limb, bark: Bark): void {
   const { random, shade, tone } = hand;
-  for (const breath of [...breathsOf(hand, limb), ...breathsOf(hand, limb)]) {
+  for (const breath of times(3, () => breathsOf(hand, limb)).flat()) {
     const girth = girthAt(limb, breath.to);
-    const across = random.chance(0.72) ? 0.45 : -0.55;
+    const across = random.pick([0.5, 0.5, 0.2, -0.2, -0.55]);
     stroke(random, shade, lineOn(limb, breath, across), {
       width: girth * random.between(0.35, 0.62),
-      ink: tone * BARKS[bark].rub * random.between(0.25, 1.3) * (1 + smooth(22, 6, girth)),
-      dry: random.between(0.4, 0.8),
+      ink: tone * BARKS[bark].rub * random.between(0.2, 1.05) * (1 + smooth(22, 6, girth)),
+      dry: random.between(0.35, 0.8),
       pulse: 0.6,
       side: -Math.sign(across) * 0.7,
     });
