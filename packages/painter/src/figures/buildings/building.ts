@@ -14,7 +14,7 @@ import {
 } from './houses';
 import { THATCHED_PAVILION, TILED_PAVILION, TWO_TIER_PAVILION } from './pavilions';
 import { FAR_PAGODA, GREAT_HALL, HALL, PAGODA, RIVER_TOWER } from './temples';
-import { DRYING_NETS, FENCE, GATE, JETTY } from './waterside';
+import { DRYING_NETS, FENCE, GATE, JETTY, QUAY } from './waterside';
 
 const BUILDINGS = {
   cottage: COTTAGE,
@@ -38,7 +38,10 @@ const BUILDINGS = {
   gate: GATE,
   nets: DRYING_NETS,
   jetty: JETTY,
+  quay: QUAY,
 };
+
+const STANDING_IN_WATER = [STILT_HOUSE, JETTY, QUAY];
 
 /** Its size is its width, or for a pagoda or the river tower its height. */
 export interface Building extends ElementBase<'building'>, StandingFigure {
@@ -46,6 +49,6 @@ export interface Building extends ElementBase<'building'>, StandingFigure {
 }
 
 export function paintBuilding(sheet: Sheet, building: Building, random: Random): void {
-  const inWater = building.form === 'stiltHouse' || building.form === 'jetty';
-  stand(sheet, { settles: !inWater, ...building }, random, BUILDINGS[building.form]);
+  const drawing = BUILDINGS[building.form];
+  stand(sheet, { settles: !STANDING_IN_WATER.includes(drawing), ...building }, random, drawing);
 }

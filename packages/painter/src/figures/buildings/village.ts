@@ -2,6 +2,7 @@ import type { Path } from '../../ink/path';
 import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
+import type { Part } from '../hand/drawing';
 import { stand, type StandingFigure } from '../standing';
 import { COTTAGE, LONG_HOUSE, STEPPED_HOUSE, TALL_HOUSE, TILED_HOUSE } from './houses';
 
@@ -10,6 +11,13 @@ const STREETS = {
   tiled: [TILED_HOUSE, LONG_HOUSE, TALL_HOUSE, TILED_HOUSE, STEPPED_HOUSE, LONG_HOUSE],
   thatched: [COTTAGE],
   mixed: [COTTAGE, TILED_HOUSE, COTTAGE, LONG_HOUSE],
+};
+
+/** Wet ink dropped behind a house. It ties the houses together, and makes their walls shine. */
+const SHADE: Part = {
+  brush: 'sweep',
+  width: [14, 30, 24, 8],
+  strokes: ['10,-22 -30,-20 -66,-9', '-10,-24 30,-22 68,-11'],
 };
 
 export interface Village
@@ -28,6 +36,6 @@ export function paintVillage(sheet: Sheet, village: Village, random: Random): vo
     const size = village.size * own.between(0.85, 1.1);
     const drawing = street[(first + number) % street.length];
     const house = { drawing, stretch: own.sign() * own.between(0.88, 1.18) };
-    stand(sheet, { ...village, at, size }, own, { house });
+    stand(sheet, { ...village, at, size }, own, { shade: SHADE, house });
   }
 }

@@ -75,3 +75,15 @@ export const GATE: Drawing = {
   roof: { drawing: THATCHED_ROOF, at: '0,-28', scale: 0.36 },
   lantern: { drawing: LANTERN, at: '17,-28', scale: 0.6 },
 };
+
+/** A stone embankment, with steps down to the water at its origin. Houses can stand on it. */
+export const QUAY: Drawing = {
+  face: { wash: 'stone', shape: '-50,0 / -50,-9 / 0,-9 50,-9 / 50,0 / 0,0 -50,0' },
+  damp: { brush: 'sweep', width: [3, 6, 5, 2], strokes: ['-50,-3 8,-3', '50,-3 26,-3'] },
+  courses: { brush: 'masonry', width: 1, strokes: ['-50,-6 50,-6', '-50,-3 50,-3'] },
+  pavement: { wash: 'paving', shape: '-50,-9 / -49,-11 / 0,-11 49,-11 / 50,-9 / 0,-9 -50,-9' },
+  kerb: { brush: 'line', width: 1.1, strokes: ['-52,-9 0,-9 52,-9'] },
+  steps: { brush: 'post', width: 0.9, from: '8,-8 19,-8', to: '16,-1.4 28,-1.4', count: 4 },
+  waterline: { brush: 'wet', width: 1.8, strokes: ['-52,0 -20,0.4 14,0', '52,0 24,0.4'] },
+  lantern: lanternPlantedAt('4,-10', 0.45),
+};

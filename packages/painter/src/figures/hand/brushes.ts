@@ -39,7 +39,7 @@ export const BRUSHES = {
   water: { ink: 0.14, pressure: swell, dry: 0.3, wet: 1.6, pulse: 0.8, bloom: 0.3 },
   ripple: { ink: 0.42, pressure: swell, dry: 0.38, pulse: 0.8, whim: 1 },
   ochre: { ink: 0.45, color: '#c08f5e', wet: 0.5 },
-  vermilion: { ink: 0.6, color: '#a2452e', dry: 0.36, whim: 0.5 },
+  vermilion: { ink: 0.8, color: '#a8412a', dry: 0.33, whim: 0.5 },
   crimson: { ink: 1.6, color: '#b93220', wet: 0.5, pulse: 0.1 },
 } satisfies Record<string, FigureBrush>;
 

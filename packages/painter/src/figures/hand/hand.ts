@@ -69,7 +69,7 @@ export function handFor(sheet: Sheet, figure: Figure, random: Random): Hand {
     random,
     place: (point) => point,
     scale: 1,
-    tone: figure.tone ?? mix(1, TONE_AT_HORIZON, smooth(0.25, 1, sheet.distance)),
+    tone: figure.tone ?? mix(1, TONE_AT_HORIZON, smooth(0.3, 1, sheet.distance)),
     robe: figure.robe ?? 'white',
     leftOut: figure.lantern ? [] : ['lantern'],
   };

@@ -19,6 +19,11 @@ export const SCHOLAR_HEAD: Drawing = {
   beard: { brush: 'fold', width: 1.7, strokes: ['4.8,-2.4 6.6,1.5 6.4,7'] },
 };
 
+export const SHAVEN_HEAD: Drawing = {
+  ...FACE,
+  crown: { brush: 'fold', width: 1.4, strokes: ['-2,-1 -4.6,-7 -1,-12.4 4.6,-11'] },
+};
+
 export const CHILD_HEAD: Drawing = {
   skin: { wash: 'skin', shape: '-2,1 -5.5,-5 -2,-12 4,-11.5 6.8,-6 5,-1 2,1' },
   cheek: { brush: 'fold', width: 1, strokes: ['5.4,-10 6.8,-5.5 5,-1.2 1,0'] },

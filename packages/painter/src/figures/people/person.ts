@@ -3,7 +3,7 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
 import { ATTENDANT, LISTENER, READER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
-import { ANGLER, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
+import { ANGLER, MONK, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
 
 const PEOPLE = {
   scholar: SCHOLAR,
@@ -14,6 +14,7 @@ const PEOPLE = {
   reader: READER,
   angler: ANGLER,
   porter: PORTER,
+  monk: MONK,
   teaPicker: TEA_PICKER,
   stoopingPicker: STOOPING_PICKER,
 };

@@ -1,6 +1,6 @@
 import type { Drawing } from '../hand/drawing';
 import { LANTERN, lanternHeldAt, lanternPlantedAt } from '../lantern';
-import { HATTED_HEAD } from './heads';
+import { HATTED_HEAD, SHAVEN_HEAD } from './heads';
 
 const STRIDING_LEGS: Drawing = {
   shins: {
@@ -51,8 +51,7 @@ export const POLER: Drawing = {
   },
 };
 
-export const PORTER: Drawing = {
-  ...LEANING_BODY,
+const CARRYING_POLE: Drawing = {
   yoke: { brush: 'post', width: 2.2, strokes: ['-40,-66 -18,-73 4,-74 28,-72 50,-64'] },
   arm: { brush: 'dark', width: [7, 6, 3], strokes: ['5,-68 16,-59 25,-71'] },
   ropes: {
@@ -62,6 +61,33 @@ export const PORTER: Drawing = {
   },
   baskets: { drawing: BASKET, at: '-36,-36 45,-34', scale: 1.1 },
   lantern: { drawing: LANTERN, at: '55,-64' },
+};
+
+export const PORTER: Drawing = { ...LEANING_BODY, ...CARRYING_POLE };
+
+export const MONK: Drawing = {
+  sandals: { brush: 'jet', width: 3, strokes: ['9,-2 19,-1', '-19,-4 -12,0'] },
+  robe: {
+    wash: 'robe',
+    shape: '5,-79 -6,-73 -12,-54 -14,-28 -23,-7 / -4,-4 15,-6 / 12,-28 13,-50 16,-66 13,-77',
+  },
+  shade: { brush: 'grey', width: 7, strokes: ['-1,-71 -7,-50 -8,-28 -15,-8'] },
+  outline: {
+    brush: 'fold',
+    width: 2.5,
+    strokes: [
+      '5,-79 -6,-73 -12,-54 -14,-28 -25,-6',
+      '15,-68 13,-48 12,-28 16,-5',
+      '-23,-7 -4,-4 15,-6',
+    ],
+  },
+  folds: {
+    brush: 'fine',
+    width: 1.3,
+    strokes: ['11,-56 2,-42 -12,-36', '10,-44 2,-26 -13,-18', '5,-24 5,-7'],
+  },
+  head: { drawing: SHAVEN_HEAD, at: '10,-78', tilt: 8, scale: 1.15 },
+  ...CARRYING_POLE,
 };
 
 export const TEA_PICKER: Drawing = {
