@@ -1,6 +1,6 @@
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, near, type Point, toward } from '../../ink/geometry';
+import { DOWN, type Point, toward } from '../../ink/geometry';
 import { headingAlong, type Path, shift } from '../../ink/path';
 import type { Pressure } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
@@ -82,8 +82,8 @@ function writeSprig(random: Random, deposit: Deposit, sprig: Sprig, ink: number)
 /** `share` is of the sprigs, each of which gains a coloured one beside it. */
 const NEW_LEAVES = {
   spring: { share: 0.85, ink: 0.62 },
-  summer: { share: 1, ink: 0.72 },
-  autumn: { share: 0.65, ink: 0.6 },
+  summer: { share: 1, ink: 0.85 },
+  autumn: { share: 0.85, ink: 0.66 },
 };
 
 /** The leaves that come and go with the year. They lie behind those in ink. */
@@ -94,8 +94,8 @@ export function colorSprigs(hand: Hand, sprigs: Sprig[]): void {
     const { share, ink } = NEW_LEAVES[season];
     for (const { at, heading, leaf } of sprigs.filter(() => random.chance(share))) {
       const beside = {
-        at: near(random, at, leaf * 0.35),
-        heading: heading + random.spread(0.3),
+        at: toward(at, heading + random.spread(1), leaf * random.between(0.1, 0.45)),
+        heading: heading + random.spread(0.35),
         leaf,
       };
       writeSprig(random, pigment, beside, ink * random.between(0.5, 1.4));

@@ -9,7 +9,7 @@ import { type Hand, leaveAir } from '../hand';
 import { spaced } from '../scatter';
 import { LEAF_MANNERS, type LeafManner } from './leafMarks';
 import { LEAFY_SEASONS, type LeafySeason, pigmentOf } from './pigments';
-import { SPECIES, type Species } from './species';
+import { type Species, SPECIES } from './species';
 
 export interface Foliage {
   /** It sets the colours of the year. */
@@ -45,12 +45,12 @@ interface Dress {
   ink: number;
 }
 
-/** `fullness` and `leaf` are shares of the usual. `ink` is that of the nearest leaves. */
+/** `ink` is that of the nearest leaves. The rest are shares of the usual. */
 const GROWTH = {
-  spring: { fullness: 0.75, leaf: 0.8, ink: 0.9 },
-  blossom: { fullness: 0.95, leaf: 1, ink: 0.75 },
-  summer: { fullness: 0.95, leaf: 1.08, ink: 1.5 },
-  autumn: { fullness: 0.8, leaf: 0.98, ink: 1 },
+  spring: { fullness: 0.8, swell: 1, leaf: 0.8, ink: 0.95 },
+  blossom: { fullness: 1, swell: 1.12, leaf: 1, ink: 0.8 },
+  summer: { fullness: 1, swell: 1.25, leaf: 1.08, ink: 1.5 },
+  autumn: { fullness: 0.85, swell: 1.12, leaf: 0.98, ink: 1.1 },
 };
 
 /** In leaves. */
@@ -76,9 +76,10 @@ function gatherClumps({ random }: Hand, { tips, leaf }: Crown): Clump[] {
 function dressFor(hand: Hand, crown: Crown, clumps: Clump[], season: LeafySeason): Dress {
   const year = SPECIES[crown.species];
   const inFlower = season === 'spring' && year.flowers;
-  const { fullness, leaf, ink } = GROWTH[inFlower ? 'blossom' : season];
+  const { fullness, swell, leaf, ink } = GROWTH[inFlower ? 'blossom' : season];
+  const inLeaf = clumps.slice(0, Math.ceil(clumps.length * fullness * (crown.fullness ?? 1)));
   return {
-    clumps: clumps.slice(0, Math.ceil(clumps.length * fullness * (crown.fullness ?? 1))),
+    clumps: inLeaf.map((clump) => ({ ...clump, radius: clump.radius * swell })),
     pigment: pigmentOf(hand, season, year[season]),
     manner: inFlower ? 'petals' : (crown.leaves ?? year.leaves),
     leaf: crown.leaf * leaf,
@@ -102,6 +103,15 @@ function washCrown({ random }: Hand, { clumps, pigment, manner, leaf, ink }: Dre
   });
 }
 
+/** A breath of ink stands for the twigs that are too fine to draw, and gives a bare crown body. */
+function hazeTwigs({ random, shade, tone }: Hand, clumps: Clump[], leaf: number): void {
+  soak(shade, { radius: Math.ceil(leaf * 0.6), dampness: 0.8 }, (wet) => {
+    for (const { center, radius, forward } of clumps) {
+      dot(random, wet, center, { size: radius * 1.3, ink: tone * 0.085 * forward, wet: 2 });
+    }
+  });
+}
+
 /** One load of the brush makes a clump, paling as it is spent. */
 function dotClump(random: Random, color: Deposit, dress: Dress, clump: Clump): void {
   const { center, radius, forward } = clump;
@@ -121,7 +131,7 @@ function dotClump(random: Random, color: Deposit, dress: Dress, clump: Clump): v
 function dotLeaves({ random }: Hand, dress: Dress, rank: 'far' | 'near'): void {
   const isNear = rank === 'near';
   const clumps = dress.clumps.filter(({ forward }) => forward > BEFORE_THE_WOOD === isNear);
-  soak(dress.pigment, { radius: 2, dampness: isNear ? 0.25 : 0.48 }, (wet) => {
+  soak(dress.pigment, { radius: 2, dampness: isNear ? 0.08 : 0.32 }, (wet) => {
     for (const clump of clumps) dotClump(random, wet, dress, clump);
   });
 }
@@ -134,6 +144,7 @@ export function paintCrown(hand: Hand, crown: Crown, paintBare: () => void): voi
   const dresses = seasons.map((season) => dressFor(hand, crown, clumps, season));
   const centers = clumps.map((clump) => clump.center);
   leaveAir(hand, centers, crown.leaf * CLUMP.radius);
+  hazeTwigs(leafHand, clumps, crown.leaf);
   for (const dress of dresses) {
     washCrown(leafHand, dress);
     dotLeaves(leafHand, dress, 'far');

@@ -14,10 +14,10 @@ export interface Hue {
 }
 
 export const HUES = {
-  sprout: { pale: '#c0c66e', pure: '#86a04c', deep: '#2c3f2a' },
+  sprout: { pale: '#b5bd78', pure: '#7c9557', deep: '#222f24' },
   jade: { pale: '#74937a', pure: '#3c5f4b', deep: '#0f1714' },
   indigo: { pale: '#6c8b87', pure: '#324d4c', deep: '#0d1314' },
-  gamboge: { pale: '#dcbb68', pure: '#c08f34', deep: '#47331c' },
+  gamboge: { pale: '#dbb060', pure: '#c2872c', deep: '#47331c' },
   ochre: { pale: '#d0a86a', pure: '#a2672f', deep: '#2b1f18' },
   cinnabar: { pale: '#e0a466', pure: '#c4502b', deep: '#521a16' },
   rouge: { pale: '#eeb3b0', pure: '#dc7c88', deep: '#8e2a40' },
@@ -67,7 +67,7 @@ export function pigmentOf(hand: Hand, season: Season, hue: Hue): Deposit {
 
 /** The wash over needles: new growth, full depth, then the rust of those about to fall. */
 export function evergreenTint(hand: Hand): Deposit {
-  const colors = { spring: '#8aa350', summer: '#335c50', autumn: '#a8813f' };
+  const colors = { spring: '#869d5e', summer: '#335c50', autumn: '#a8813f' };
   const tint = hand.misted(foliageOn(hand.sheet, colors));
   return scaled(together(scaled(hand.shade, 0.5), tint), hand.tone);
 }

@@ -100,10 +100,10 @@ function paintLeaves(hand: Hand, plants: Plant[], season: Season): void {
   }
 }
 
-function paintFlower(hand: Hand, plant: Plant): void {
+/** It holds a flower in summer, and then nods under the pod. */
+function paintFlowerStalk(hand: Hand, plant: Plant): void {
   const { random } = hand;
   drawStalk(random, pigmentOf(hand, 'summer', HUES.jade), plant);
-  drawLotusFlower(hand, pointAlong(plant.stalk, 1), plant.radius * random.between(0.5, 0.72));
   const nod = {
     heading: headingAlong(plant.stalk, 1),
     bend: random.spread(1.1),
@@ -126,9 +126,13 @@ export function paintLotus(sheet: Sheet, lotus: Lotus, random: Random): void {
     radius: height * random.between(0.14, 0.29),
     ink: mix(0.45, 1.6, ((turn + 1) / count) ** 2),
   }));
+  const flowers = feet.slice(0, Math.ceil(count / LEAVES_TO_A_FLOWER)).map((foot) => ({
+    stalk: growStalk(random, foot, height * random.between(0.5, 1), wind * 0.6),
+    radius: height * random.between(0.16, 0.22),
+    ink: 0.8,
+  }));
+  for (const flower of flowers) paintFlowerStalk(hand, flower);
   for (const season of SEASONS) paintLeaves(hand, plants, season);
-  for (const foot of feet.slice(0, Math.ceil(count / LEAVES_TO_A_FLOWER))) {
-    const stalk = growStalk(random, foot, height * random.between(0.5, 1), wind * 0.6);
-    paintFlower(hand, { stalk, radius: height * 0.2, ink: 0.8 });
-  }
+  for (const { stalk, radius } of flowers)
+    drawLotusFlower(hand, pointAlong(stalk, 1), radius * 0.68);
 }

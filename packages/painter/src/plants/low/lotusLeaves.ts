@@ -7,7 +7,7 @@ import type { Path } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
-import { dab } from '../../ink/touches';
+import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import { bowed } from '../bowed';
 
@@ -44,17 +44,17 @@ export function splashLeaf(random: Random, pigment: Deposit, disc: Disc, ink: nu
   soak(pigment, { radius: Math.ceil(radius * 0.03), dampness: 0.5 }, (wet) => {
     fillShape(
       wet,
-      times(40, (step) => onDisc(disc, (step * Math.PI) / 20, 0.92)),
-      ink * 0.16,
+      times(40, (step) => onDisc(disc, (step * Math.PI) / 20, 1.02)),
+      ink * 0.2,
     );
     times(SWEEPS, (sweep) => {
       const angle = ((sweep + random.spread(0.25)) * 2 * Math.PI) / SWEEPS;
-      stroke(random, wet, ribOf(disc, angle, random.between(0.88, 1.06), 0.1), {
+      stroke(random, wet, ribOf(disc, angle, random.between(0.9, 0.98), 0.1), {
         width: radius * mix(openness, 1, Math.abs(Math.sin(angle))) * random.between(0.32, 0.5),
         ink: ink * random.between(0.22, 0.7) * (1 + 0.7 * Math.cos(angle - heavySide)),
         pressure: taper(0.2),
-        side: random.spread(0.45),
-        squareHead: random.chance(0.7),
+        side: random.spread(0.3),
+        squareHead: random.chance(0.75),
         dry: random.between(0, 0.4),
         wet: radius * 0.015,
         runOut: random.between(0.1, 0.7),
@@ -90,10 +90,6 @@ export function hangLeaf(random: Random, pigment: Deposit, top: Point, size: num
 
 /** A young leaf lying on the water. */
 export function floatLeaf(random: Random, pigment: Deposit, center: Point, size: number): void {
-  const touch = { angle: random.spread(0.04), length: size, width: size * 0.26, wet: 1, side: 0.5 };
-  dab(random, pigment, center, {
-    ...touch,
-    ink: random.between(0.25, 0.9),
-    pressure: PRESSURE.swell,
-  });
+  const touch = { angle: random.spread(0.04), size: size * 0.24, stretch: 4, wet: 1.2 };
+  dot(random, pigment, center, { ...touch, ink: random.between(0.2, 0.8) });
 }

@@ -1,6 +1,8 @@
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, headingOf, near, type Point, toward, UP } from '../../ink/geometry';
+import { bodyOn } from '../../ink/marks';
+import { noise } from '../../ink/noise';
 import { clamp, mix, smooth, times } from '../../ink/numbers';
 import { curve, headingAlong, lengthOf, type Path, pointAlong, resample } from '../../ink/path';
 import { WIDTH } from '../../ink/plate';
@@ -13,34 +15,35 @@ import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase, thinned } from '../hand';
 import { colorSprigs, inkSprigs, type Sprig } from '../leaves/bambooLeaves';
 import { evergreenTint } from '../leaves/pigments';
-import { feetOf, type Stand } from '../scatter';
+import { feetOf, groundNear, type Stand } from '../scatter';
 import { turnBetween } from '../wood/limb';
 
-interface Clump extends Stand {
-  /** Radians that the tops are bowed, about -0.6 to 0.6; positive to the right. Leaves stream too. */
+/** Near bamboo, with every joint and leaf written. */
+export interface Bamboo extends PlantBase<'bamboo'> {
+  /** Three or four points each, from foot to tip. The first is the palest, and the last black. */
+  culms: Path[];
+  /** How hard the leaves stream, about -0.6 to 0.6; positive to the right. */
   wind?: number;
-  /** Radians that the whole clump leans; positive to the right. */
-  lean?: number;
 }
 
-/** Near bamboo, with every joint and leaf written. Its count is of culms. */
-export interface Bamboo extends PlantBase<'bamboo'>, Clump {}
-
 /** Bamboo from afar: fine stems under nodding plumes. */
-export interface BambooGrove extends PlantBase<'bambooGrove'>, Clump {}
+export interface BambooGrove extends PlantBase<'bambooGrove'>, Stand {
+  /** Radians that the tops are bowed; positive to the right. */
+  wind?: number;
+}
 
 const JOINTS = 13;
 /** The share of a culm that is bare of twigs. */
-const BARE_CULM = 0.42;
+const BARE_CULM = 0.4;
 
-function growCulm(random: Random, foot: Point, { height, wind = 0, lean = 0 }: Clump): Path {
+function growCulm(random: Random, foot: Point, height: number, wind: number): Path {
   const splay = random.spread(0.07);
-  const culm = bowed(foot, {
-    heading: UP + lean + splay + wind * 0.15,
-    bend: (wind + splay * 2.5 + lean) * random.between(0.7, 1.3),
-    length: height * random.between(0.6, 1),
+  const vigor = 0.9 + 0.4 * noise((foot.x * 2) / height, height);
+  return bowed(foot, {
+    heading: UP + splay + wind * 0.25,
+    bend: wind * 2 + splay * 2.5 + random.spread(0.25),
+    length: height * vigor * random.between(0.6, 1),
   });
-  return resample(curve(culm), 4);
 }
 
 /** Joints are close at the foot and the tip, and far apart between. */
@@ -61,15 +64,19 @@ function stoppedAt(deposit: Deposit, stop: Point, heading: number): Deposit {
 
 const KNUCKLED: Pressure = (along) => 0.82 + 0.26 * Math.abs(2 * along - 1) ** 6;
 
-function drawCulm({ random, line, tone }: Hand, culm: Path, joints: number[]): void {
+function drawCulm({ sheet, random, line, misted, tone }: Hand, culm: Path, joints: number[]): void {
   const girth = 1 + lengthOf(culm) * 0.0125;
   joints.slice(1).forEach((along, below) => {
     const width = girth * mix(1, 0.14, along ** 1.5);
     const [from, to] = [pointAlong(culm, joints[below]), pointAlong(culm, along)];
     const heading = headingOf(from, to);
-    const ink = stoppedAt(line, toward(to, heading, -1 - width * 0.14), heading);
+    const stop = toward(to, heading, -1 - width * 0.14);
+    const [body, ink] = [misted(bodyOn(sheet)), line].map((deposit) =>
+      stoppedAt(deposit, stop, heading),
+    );
     const brush = { width, pressure: KNUCKLED, side: 0.3, pulse: 0.06, squareHead: true };
-    stroke(random, ink, [from, to], { ...brush, ink: tone * 0.3 });
+    stroke(random, body, [from, to], { ...brush, width: width * 0.85, ink: 1 });
+    stroke(random, ink, [from, to], { ...brush, ink: 0.06 + tone * 0.3 });
     stroke(random, ink, [from, to], {
       ...brush,
       ink: tone * mix(0.6, 1.4, along),
@@ -99,7 +106,7 @@ function growTwigs(random: Random, culm: Path, joints: number[], wind: number): 
 
 /** Each twig forks into finer ones. */
 function forkTwig(random: Random, twig: Path, leaf: number): Path[] {
-  const count = Math.round((lengthOf(twig) / leaf) * random.between(0.6, 1.5));
+  const count = Math.round((lengthOf(twig) / leaf) * random.between(0.8, 1.7));
   const forks = times(count, (turn) => {
     const along = mix(0.3, 0.85, turn / count);
     const splay = (turn % 2 ? 1 : -1) * random.between(0.4, 0.9);
@@ -124,14 +131,15 @@ function sprigOn(random: Random, twig: Path, leaf: number, wind: number): Sprig 
   return { at, heading, leaf: leaf * random.between(0.75, 1.2) };
 }
 
-/** Pale culms stand behind, and the darkest in front. */
-export function paintBamboo(sheet: Sheet, bamboo: Bamboo, random: Random): void {
-  const { wind = 0, count, height } = bamboo;
-  const leaf = 12 + height * 0.046;
-  const clumpHand = handFor(sheet, bamboo, random);
-  feetOf(clumpHand, bamboo).forEach((foot, turn) => {
-    const hand = thinned(clumpHand, mix(0.16, 1, ((turn + 1) / count) ** 2));
-    const culm = growCulm(random, foot, bamboo);
+export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): void {
+  const { wind = 0, culms } = bamboo;
+  const height = Math.max(...culms.map(lengthOf));
+  const leaf = 20 + height * 0.042;
+  culms.forEach(([foot, ...rest], turn) => {
+    const random = clumpRandom.fork(turn);
+    const strength = mix(0.14, 1, ((turn + 1) / culms.length) ** 2.5);
+    const hand = thinned(handFor(sheet, bamboo, random), strength);
+    const culm = resample(curve([groundNear(sheet, foot), ...rest], 0.3, 3), 4);
     const joints = jointsOf(random);
     const twigs = growTwigs(random, culm, joints, wind).flatMap((twig) =>
       forkTwig(random, twig, leaf),
@@ -147,7 +155,7 @@ export function paintBamboo(sheet: Sheet, bamboo: Bamboo, random: Random): void 
 
 /** Tiers of small leaves, which droop away from the culm. */
 function plumeOn(random: Random, culm: Path, leaf: number, wind: number): Sprig[] {
-  const tiers = times(9, (tier) => mix(0.34, 1, (tier + random.between(0, 1)) / 9));
+  const tiers = times(9, (tier) => mix(BARE_CULM - 0.1, 1, (tier + random.between(0, 1)) / 9));
   return growTwigs(random, culm, tiers, wind).flatMap((twig) =>
     times(1 + (lengthOf(twig) / leaf) * 1.2, () => ({
       ...sprigOn(random, twig, leaf, wind),
@@ -160,7 +168,7 @@ export function paintBambooGrove(sheet: Sheet, grove: BambooGrove, random: Rando
   const { wind = 0.2, count, height } = grove;
   const groveHand = handFor(sheet, grove, random);
   const leaf = Math.sqrt(height) * 1.05;
-  const culms = feetOf(groveHand, grove).map((foot) => growCulm(random, foot, { ...grove, wind }));
+  const culms = feetOf(groveHand, grove).map((foot) => growCulm(random, foot, height, wind));
   const plumes = culms.map((culm) => plumeOn(random, culm, leaf, wind));
   soak(evergreenTint(groveHand), { radius: Math.ceil(leaf * 0.5), dampness: 0.75 }, (wet) => {
     for (const { at } of plumes.flat()) dot(random, wet, at, { size: leaf * 1.7, ink: 0.025 });

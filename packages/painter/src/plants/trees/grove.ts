@@ -36,10 +36,10 @@ function brushMistyTree(hand: Hand, { foot, height, lean = 0 }: Standing): void 
   const { random, tone } = hand;
   const course = { heading: UP + lean, turn: -lean, length: height * 0.92, runs: 4, kink: 0.12 };
   const stem = elbows(random, foot, course);
-  const size = Math.sqrt(height) * 0.62;
-  const blots = times(10 + height * 0.3, () => {
-    const along = random.between(0.36, 1);
-    return near(random, pointAlong(stem, along), height * mix(0.21, 0.04, along), size * 0.4);
+  const size = 1.5 + Math.sqrt(height) * 0.5;
+  const blots = times(14 + height * 0.35, () => {
+    const along = random.between(0.25, 1);
+    return near(random, pointAlong(stem, along), height * mix(0.25, 0.05, along), size * 0.4);
   });
   const dotAll =
     (scale: number, ink: number) =>
@@ -50,7 +50,7 @@ function brushMistyTree(hand: Hand, { foot, height, lean = 0 }: Standing): void 
       }
     };
 
-  const stemBrush = { width: 1.4 + height * 0.03, ink: tone * 1.6, dry: 0.25, pulse: 0.6 };
+  const stemBrush = { width: 1 + height * 0.028, ink: tone * 1.6, dry: 0.25, pulse: 0.6 };
   soak(evergreenTint(hand), { radius: Math.ceil(size * 0.7), dampness: 0.9 }, dotAll(2, 0.13));
   stroke(random, hand.line, stem, { ...stemBrush, pressure: PRESSURE.axe });
   soak(hand.line, { radius: 2, dampness: 0.35 }, dotAll(0.8, tone * 0.85));
@@ -82,7 +82,7 @@ function washDepths(hand: Hand, feet: Point[], height: number): void {
     for (const foot of times(8, () => feet).flat()) {
       const center = near(random, toward(foot, UP, height * 0.36), height * 0.17, height * 0.13);
       const size = Math.sqrt(height) * random.between(0.7, 1.6);
-      dot(random, wet, center, { size, ink: random.between(0.05, 0.2), wet: 2, stretch: 2.1 });
+      dot(random, wet, center, { size, ink: random.between(0.08, 0.28), wet: 2, stretch: 2.1 });
     }
   });
 }
@@ -97,7 +97,7 @@ export function paintGrove(sheet: Sheet, grove: Grove, random: Random): void {
     const strength = mix(0.35, 1.15, (turn + 1) / grove.count);
     brushGroveTree(thinned(hand, strength), trees[turn % trees.length], {
       foot,
-      height: height * (random.between(0.6, 1) + 0.2 * noise(foot.x / height, foot.y / 90)),
+      height: height * (random.between(0.55, 0.95) + 0.35 * noise(foot.x / height, foot.y / 90)),
       lean: random.spread(0.07),
     });
   });

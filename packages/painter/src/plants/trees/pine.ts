@@ -1,4 +1,3 @@
-import type { Point } from '../../ink/geometry';
 import { clamp, mix, times } from '../../ink/numbers';
 import { headingAlong, pointAlong } from '../../ink/path';
 import type { Random } from '../../ink/random';
@@ -89,17 +88,13 @@ function deadStubs(random: Random, trunk: Limb): Limb[] {
   );
 }
 
-function endOf({ spine }: Limb): Point {
-  return pointAlong(spine, 0.97);
-}
-
 function brushPine(hand: Hand, trunk: Limb, boughs: Limb[], needle: number): void {
   const { random } = hand;
   const twigs = [
     ...growTwigs(random, trunk, needle, 0.84),
     ...boughs.flatMap((bough) => growTwigs(random, bough, needle, 0.35)),
   ];
-  const ends = [trunk, ...boughs, ...twigs].map(endOf);
+  const ends = [trunk, ...boughs, ...twigs].map(({ spine }) => pointAlong(spine, 0.97));
   const fans = fansOver(random, ends, needle);
   leaveAir(hand, ends, needle * 2.2);
   washNeedles(hand, fans, needle);

@@ -9,7 +9,7 @@ import { type Hand, handFor, type PlantBase } from '../hand';
 import { paintCrown } from '../leaves/crown';
 import { paintPlumBlossom, type PlumColor } from '../leaves/plumBlossom';
 import { spaced } from '../scatter';
-import { elbows, girthAt, type Limb, limbThrough, turnBetween } from '../wood/limb';
+import { elbows, endOf, girthAt, type Limb, limbThrough, turnBetween } from '../wood/limb';
 import {
   type Drawn,
   drawnBoughs,
@@ -94,16 +94,23 @@ function brushPlumWood(
       flower * 4 + limb.length * 0.18,
     ),
   );
-  const shoots = [...boughs, ...branches].flatMap((limb) => growShoots(random, limb, flower));
+  const ends = [trunk, ...boughs].map((limb) => endOf(limb, flower * 7));
+  const shoots = [...boughs, ...ends, ...branches].flatMap((limb) =>
+    growShoots(random, limb, flower),
+  );
   const young = [...branches, ...shoots];
-  const tips = young.map((limb) => pointAlong(limb.spine, 0.85));
+  const tips = [...young, ...ends].map((limb) => pointAlong(limb.spine, 0.85));
   const leaf = 3 + flower * 0.55;
   paintCrown(
     hand,
     { species: 'peach', seasons: ['summer', 'autumn'], fullness: 0.9, tips, leaf },
     () => paintTree(hand, trunk, [...young, ...boughs], 'blackened'),
   );
-  paintPlumBlossom(hand, { spurs: findSpurs(random, young, flower), size: flower, color: blossom });
+  paintPlumBlossom(hand, {
+    spurs: findSpurs(random, [...young, ...ends], flower),
+    size: flower,
+    color: blossom,
+  });
 }
 
 function flowerFor(height: number): number {

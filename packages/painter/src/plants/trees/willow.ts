@@ -9,7 +9,7 @@ import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';
 import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';
 import { GREEN_TO_GOLD, LEAFY_SEASONS, type LeafySeason, pigmentOf } from '../leaves/pigments';
-import { elbows, girthAt, type Limb, limbThrough } from '../wood/limb';
+import { elbows, endOf, girthAt, type Limb, limbThrough } from '../wood/limb';
 import {
   type Drawn,
   drawnBoughs,
@@ -46,7 +46,7 @@ interface Fall {
 
 /** `leaf` is a share of the usual length, and `gap` is in leaves. `wash` is ink. */
 const LEAFING = {
-  spring: { leaf: 0.75, gap: 0.7, ink: 1, wash: 0.085 },
+  spring: { leaf: 0.75, gap: 0.65, ink: 1.1, wash: 0.075 },
   summer: { leaf: 1.05, gap: 0.45, ink: 1.1, wash: 0.11 },
   autumn: { leaf: 0.9, gap: 0.75, ink: 1.05, wash: 0.07 },
 };
@@ -97,7 +97,7 @@ function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
   const forward = random.between(0, 1);
   const tress = { ...fall, height: fall.height * random.between(0.55, 1.1) };
   const bearing = Math.min(0.75, (fall.height * 0.16) / rod.length);
-  return times(2.5 + fall.height / 330, (turn) => {
+  return times(Math.min(5, 3 + fall.height / 450), (turn) => {
     const from = pointAlong(rod.spine, turn === 0 ? 1 : 1 - random.between(0, bearing));
     const side = turn === 0 || random.chance(0.72) ? outward : -outward;
     return {
@@ -158,12 +158,13 @@ function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): vo
   const rods = boughs.flatMap((bough) =>
     throwRods(random, bough, Math.round(clamp(bough.length / 75, 2, 6)), height * 0.13),
   );
+  rods.push(...throwRods(random, endOf(trunk, height * 0.2), 3, height * 0.09));
   const wands = [trunk, ...boughs, ...rods]
     .flatMap((rod) => hangWands(random, rod, { height, wind, floor }))
     .sort((far, close) => far.forward - close.forward);
   const paintWands = (some: Wand[]): void => {
-    for (const wand of some) drawWand(hand, wand, 1.1 + height * 0.0011);
-    for (const season of LEAFY_SEASONS) leafWands(hand, some, season, Math.sqrt(height) * 0.62);
+    for (const wand of some) drawWand(hand, wand, Math.min(2.3, 1.1 + height * 0.0011));
+    for (const season of LEAFY_SEASONS) leafWands(hand, some, season, 5 + Math.sqrt(height) * 0.45);
   };
   const behind = Math.round(wands.length * 0.75);
   const middles = wands.map(({ path }) => pointAlong(path, 0.4));

@@ -138,6 +138,10 @@ function branchOut(growth: Growth, parent: Limb, { clearTrunk, boughs, reach }: 
   }).flat();
 }
 
+const UPPER_BOUGHS: Branching = { clearTrunk: 0.7, boughs: 6, reach: 0.22 };
+/** Without these last forks a tree ends in a spike. */
+const SUMMIT: Branching = { clearTrunk: 0.9, boughs: 3, reach: 0.1 };
+
 interface Frame {
   trunk: Limb;
   /** Boughs that are already placed. Without them the trunk grows its own. */
@@ -150,8 +154,12 @@ interface Frame {
 export function growBranches(random: Random, { trunk, boughs, habit, twig }: Frame): Limb[] {
   const growth = { random, habit, twig, taken: new Set<number>() };
   for (const limb of [trunk, ...(boughs ?? [])]) takeRoom(growth, limb);
-  const summit = { clearTrunk: 0.7, boughs: 6, reach: 0.22 };
-  const branches = [...(boughs ?? []), ...branchOut(growth, trunk, boughs ? summit : habit)];
+
+  const branches = [
+    ...(boughs ?? []),
+    ...branchOut(growth, trunk, boughs ? UPPER_BOUGHS : habit),
+    ...branchOut(growth, trunk, SUMMIT),
+  ];
   for (let next = 0; next < branches.length; next++) {
     const size = branches[next].length / twig;
     if (size < 1.15) continue;

@@ -25,6 +25,13 @@ export function limbThrough(joints: Path, build: Build): Limb {
   return { ...build, spine, length: lengthOf(spine) };
 }
 
+/** The young wood at a limb's end, `length` pixels long. */
+export function endOf(limb: Limb, length: number): Limb {
+  const share = clamp(length / limb.length);
+  const build = { girth: girthAt(limb, 1 - share), tipGirth: limb.tipGirth };
+  return limbThrough(limb.spine.slice(-Math.ceil(limb.spine.length * share) - 1), build);
+}
+
 export function girthAt({ girth, tipGirth, flare = 0, length }: Limb, along: number): number {
   return mix(girth, tipGirth, clamp(along)) * (1 + flare * Math.exp((-along * length) / girth));
 }
