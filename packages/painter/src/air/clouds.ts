@@ -34,9 +34,10 @@ const EDGE = 0.47;
 function thicknessOf(blots: Blot[], seed: number): (x: number, y: number) => number {
   const size = blots[0].radiusY;
   return (x, y) => {
-    const heads = Math.abs(noise(x / (size * 2.6) + seed, y / (size * 1.7)));
-    const curls = Math.abs(noise(x / (size * 0.95), y / (size * 0.7) + seed));
-    const lift = size * (0.8 * heads + 0.34 * curls - 0.3 + 0.3 * fractal(x / 170, y / 110 + seed));
+    const heads = Math.abs(noise(x / (size * 2.4) + seed, y / (size * 3.5)));
+    const curls = Math.abs(noise(x / (size * 0.85), y / (size * 1.1) + seed));
+    const lift =
+      size * (0.95 * heads + 0.42 * curls - 0.35 + 0.3 * fractal(x / 170, y / 110 + seed));
     return blotsAt(blots, x + 70 * fractal(x / 200 + seed, y / 90), y + lift);
   };
 }
@@ -57,14 +58,14 @@ function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): vo
   );
   const white = mistOn(sheet);
   eachPixel(box, (index) => {
-    if (thickness[index] < 0.01) return;
+    if (thickness[index] < 0.004) return;
     const softness = mix(0.45, 0.09, crowns[index]);
     const cover = smooth(
       EDGE - softness,
       EDGE + softness,
-      thickness[index] * (1 + 0.06 * thirst[index]),
+      thickness[index] * (1 + 0.1 * thirst[index]),
     );
-    const shadow = crowns[index] * smooth(0.1, 0.75, Math.sqrt(thickness[index]));
+    const shadow = crowns[index] * smooth(0.25, 0.85, thickness[index] ** 0.25);
     shadows[index] = Math.max(shadows[index], shadow) * (1 - cover);
     white(index, cover);
   });

@@ -17,7 +17,7 @@ export interface Station extends Point {
 }
 
 /** Level ground shows this share of its depth on the page. */
-export const GROUND_SQUASH = 0.38;
+export const GROUND_SQUASH = 0.32;
 
 export function stationsOf({ course, farWidth, nearWidth }: Ribbon, spacing: number): Station[] {
   return resample(curve(course, 0.25, 3), spacing).map(({ x, y }, step, all) => ({

@@ -1,12 +1,13 @@
 import { stroke } from '../ink/brush';
-import type { Deposit } from '../ink/deposit';
+import { into, scaled, together } from '../ink/deposit';
 import { near, type Point, pointBetween } from '../ink/geometry';
 import { inkOn, landOn } from '../ink/marks';
-import { clamp, times } from '../ink/numbers';
+import { times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, shift } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
+import { soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
 import { drawInBreaths } from './brushwork';
 import { dotMoss } from './scrub';
@@ -38,19 +39,31 @@ function tongueOf(
   );
 }
 
-function sandOn(sheet: Sheet, ink: number, grassy: number): Deposit {
-  const [land, pen] = [landOn(sheet), inkOn(sheet, 0.1)];
-  return (index, amount) => {
-    const cover = clamp(amount * 2.2) * 0.85;
-    land(index, cover);
-    pen(index, amount * ink * (0.1 + 0.22 * grassy));
-    sheet.ochre[index] += cover * (0.2 - 0.1 * grassy);
-    sheet.turf[index] += cover * grassy;
-  };
+function layTongue(
+  sheet: Sheet,
+  random: Random,
+  tongue: Path,
+  width: number,
+  sandbar: Sandbar,
+): void {
+  const { from, to, grassy = 0.7 } = sandbar;
+  const { ink } = touchAt(sandbar);
+  const brush = { width, pulse: 0.25, pressure: PRESSURE.leaf };
+  const side = Math.sign(from.x - to.x) * 0.9;
+  stroke(random, landOn(sheet), tongue, { ...brush, ink: 0.85 });
+  const sand = together(
+    scaled(inkOn(sheet, 0.15), ink * (0.14 + 0.36 * grassy)),
+    scaled(into(sheet.ochre), 0.34 - 0.2 * grassy),
+    scaled(into(sheet.turf), 0.7 * grassy),
+  );
+  soak(sand, { radius: 3, dampness: 0.5 }, (wet) => {
+    stroke(random, wet, tongue, { ...brush, ink: 1, wet: 1.5, dry: 0.3, side });
+  });
+  stroke(random, inkOn(sheet, 0.4), tongue, { ...brush, ink: 0.4 * ink, dry: 0.8, side });
 }
 
 export function paintSandbar(sheet: Sheet, sandbar: Sandbar, random: Random): void {
-  const { from, to, thickness, grassy = 0.7 } = sandbar;
+  const { thickness, grassy = 0.7 } = sandbar;
   const { ink, scale } = touchAt(sandbar);
   const lesser = times(LESSER_TONGUES, () => {
     const end = random.between(0.35, 1);
@@ -63,16 +76,7 @@ export function paintSandbar(sheet: Sheet, sandbar: Sandbar, random: Random): vo
   const pen = inkOn(sheet, 0.8);
   for (const tongue of farToNear) {
     const width = thickness * random.between(0.9, 1.3);
-    const side = Math.sign(from.x - to.x) * 0.6;
-    stroke(random, sandOn(sheet, ink, grassy), tongue, {
-      width,
-      ink: 1,
-      wet: 1.2,
-      dry: 0.15,
-      side,
-      pulse: 0.25,
-      pressure: PRESSURE.leaf,
-    });
+    layTongue(sheet, random, tongue, width, sandbar);
     const shore = resample(tongue, 8).map(({ x, y }, step, all) => ({
       x,
       y: y + 0.46 * width * PRESSURE.leaf(step / all.length),

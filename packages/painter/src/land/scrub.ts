@@ -9,6 +9,7 @@ import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
+import { HUES } from '../plants/leaves/pigments';
 
 /** Something small that grows on the land. */
 interface Growth {
@@ -64,15 +65,13 @@ export function drawRidgePine(
 
 /** Neighbours flower and turn together, so colour lies on a hillside in drifts. */
 export function scrubColors(random: Random, { x, y }: Point): SeasonColors {
-  const drift = clamp(0.5 + noise(x / 150, y / 110) + random.spread(0.15));
-  const shade = random.between(0, 1);
+  const drift = clamp(0.45 + noise(x / 150, y / 110) + random.spread(0.15));
+  const depth = random.between(0, 1);
+  const blossom = drift < 0.6 ? HUES.rouge : HUES.sprout;
   return {
-    spring:
-      drift < 0.55
-        ? mixColors('#e58fa3', '#f6c6cf', shade)
-        : mixColors('#86ad52', '#b9cc6e', shade),
-    summer: mixColors('#1f4a44', '#4c7c52', shade),
-    autumn: mixColors('#bb3d26', '#df9a34', drift),
+    spring: mixColors(blossom.pale, blossom.pure, depth),
+    summer: mixColors(HUES.jade.pure, HUES.indigo.deep, depth * 0.6),
+    autumn: mixColors(HUES.cinnabar.pure, HUES.gamboge.pure, drift ** 2),
   };
 }
 
@@ -84,13 +83,14 @@ export function paintBush(sheet: Sheet, random: Random, foot: Point, { size, ink
   for (let twigs = 3; twigs > 0; twigs--) {
     const fork = near(random, pointBetween(foot, head, 0.45), size * 0.06);
     stroke(random, pen, [foot, fork, near(random, head, size * 0.25, size * 0.12)], twig);
+    dotMoss(random, pen, near(random, head, size * 0.2), { size: 2 + size / 14, ink, count: 3 });
   }
   const leaves = foliageOn(sheet, scrubColors(random, foot));
   dot(random, leaves, head, { size: size * 0.55, ink: 0.16 * ink, wet: 2.5 });
-  for (let count = size * 0.9; count > 0; count--) {
-    dot(random, leaves, near(random, head, size * 0.3, size * 0.17), {
-      size: random.between(2.4, 3.4 + size / 14),
-      ink: ink * random.between(0.4, 1.3),
+  for (let count = size * 0.8; count > 0; count--) {
+    dot(random, leaves, near(random, head, size * 0.34, size * 0.2), {
+      size: random.between(2, 3 + size / 14),
+      ink: ink * random.between(0.25, 1.1),
       angle: random.spread(0.6),
       wet: 0.3,
       stretch: 1.3,

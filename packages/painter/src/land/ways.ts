@@ -1,17 +1,19 @@
 import { stroke } from '../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
-import { DOWN, near } from '../ink/geometry';
+import { near } from '../ink/geometry';
 import { inkOn, landOn } from '../ink/marks';
 import { type Mist, mistVeil } from '../ink/mist';
 import { type Path, pointAlong, resample, roughen, shift } from '../ink/path';
 import { boxAround } from '../ink/plate';
-import { PRESSURE } from '../ink/pressure';
+import { PRESSURE, taper } from '../ink/pressure';
 import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { layShallows } from '../water/shallows';
-import { drawInBreaths, hangCuts } from './brushwork';
+import { drawInBreaths } from './brushwork';
+import { type FoldStyle, paintFold } from './hills/fold';
+import { humpRidge } from './hills/lobe';
 import { laneOf, type Ribbon, type Station, stationsOf } from './ribbon';
 import { dotMoss } from './scrub';
 import { type Touch, touchAt } from './touch';
@@ -32,9 +34,9 @@ export interface Causeway extends ElementBase<'causeway'>, Way {}
 /** In pixels. */
 const STATION_SPACING = 4;
 
-/** The height of a step, and of a causeway's side, as shares of the way's width. */
+/** The height of a step, and of a causeway's mounds, as shares of the way's width. */
 const RISER = 0.2;
-const EMBANKMENT = 0.2;
+const MOUND_HEIGHT = 0.36;
 
 function vergesOf(random: Random, stations: readonly Station[]): Path[] {
   return [-0.5, 0.5].map((offset) =>
@@ -42,18 +44,13 @@ function vergesOf(random: Random, stations: readonly Station[]): Path[] {
   );
 }
 
-function earthOn(sheet: Sheet, turf: number): Deposit {
-  return together(
-    landOn(sheet),
-    scaled(inkOn(sheet, 0), 0.04),
-    scaled(into(sheet.ochre), 0.12),
-    scaled(into(sheet.turf), turf),
-  );
+function earthOn(sheet: Sheet): Deposit {
+  return together(landOn(sheet), scaled(inkOn(sheet, 0), 0.04), scaled(into(sheet.ochre), 0.12));
 }
 
 function drawVerge(random: Random, pen: Deposit, verge: Path, { ink, scale }: Touch): void {
   drawInBreaths(random, pen, verge, { width: 12 * scale, ink: 0.3 * ink, dry: 0.5 });
-  drawInBreaths(random, pen, verge, { width: 3.4 * scale, ink: 1.4 * ink, dry: 0.38 });
+  drawInBreaths(random, pen, verge, { width: 3.4 * scale, ink: 1.1 * ink, dry: 0.55 });
   for (let count = verge.length / 8; count > 0; count--) {
     const share = random.between(0, 1);
     dotMoss(random, pen, pointAlong(verge, share), {
@@ -74,8 +71,8 @@ function cutSteps(random: Random, pen: Deposit, stations: readonly Station[], in
     );
     stroke(random, pen, tread, {
       width: 1.4 + width / 26,
-      ink: ink * random.between(0.8, 1.6),
-      dry: 0.3,
+      ink: ink * random.between(0.4, 1.4),
+      dry: 0.4,
       pulse: 0.7,
       pressure: PRESSURE.even,
     });
@@ -94,49 +91,59 @@ export function paintFootpath(sheet: Sheet, path: Footpath, random: Random): voi
   const stations = stationsOf(path, STATION_SPACING);
   const [left, right] = vergesOf(random, stations);
   const pen = veiled(inkOn(sheet, 0.7), veil);
-  fillShape(veiled(earthOn(sheet, 0), veil), [...left, ...right.toReversed()], 0.94);
+  fillShape(veiled(earthOn(sheet), veil), [...left, ...right.toReversed()], 0.88);
   if (path.steps) cutSteps(random, pen, stations, touch.ink);
   for (const verge of [left, right]) drawVerge(random, pen, verge, touch);
 }
 
-/** The side of a causeway under one verge. Its top hides whichever side faces away. */
-function paintEmbankment(sheet: Sheet, random: Random, verge: Path, causeway: Causeway): void {
-  const { ink, scale } = touchAt(causeway);
-  const stations = stationsOf(causeway, STATION_SPACING);
-  const foot = verge.map(({ x, y }, step) => {
-    const { width } = stations[Math.floor((step / verge.length) * stations.length)];
-    return { x, y: y + width * EMBANKMENT * random.between(0.85, 1.15) };
-  });
-  for (const { x, y } of resample(foot, 150)) {
-    layShallows(sheet, random, {
-      from: x - 150,
-      to: x + 150,
-      y,
-      depth: 20 * scale,
-      ink: 0.07 * ink,
-    });
-  }
-  const pen = inkOn(sheet, 0.8);
-  fillShape(together(earthOn(sheet, 0.6), scaled(pen, 0.18 * ink)), [
-    ...verge,
-    ...foot.toReversed(),
-  ]);
-  for (let step = 0; step < verge.length - 3; step += 3) {
-    const cuts = { width: 20, length: foot[step].y - verge[step].y, angle: DOWN, ink: 0.7 * ink };
-    hangCuts(random, pen, verge.slice(step, step + 4), cuts);
-  }
-  drawInBreaths(random, pen, foot, { width: 3.4 * scale, ink: 1.3 * ink, dry: 0.35 });
+function nextMound(stations: readonly Station[], step: number): number {
+  const { x, y, width } = stations[step];
+  const next = stations.findIndex(
+    (station, later) =>
+      later > step && Math.hypot(station.x - x, (station.y - y) * 5) > 24 + width * 0.7,
+  );
+  return next < 0 ? stations.length : next;
 }
 
+/** A chain of low mounds, from far to near, with a trodden track along their backs. */
 export function paintCauseway(sheet: Sheet, causeway: Causeway, random: Random): void {
   const stations = stationsOf(causeway, STATION_SPACING);
-  const [left, right] = vergesOf(random, stations);
-  for (const verge of [left, right]) paintEmbankment(sheet, random, verge, causeway);
-  fillShape(earthOn(sheet, 0.6), [...left, ...right.toReversed()]);
-  fillShape(
-    earthOn(sheet, 0),
-    [...laneOf(stations, -0.22), ...laneOf(stations, 0.22).toReversed()],
-    0.8,
-  );
-  for (const verge of [left, right]) drawVerge(random, inkOn(sheet, 0.6), verge, touchAt(causeway));
+  const nearest = touchAt(causeway);
+  for (let step = 0; step < stations.length;) {
+    const { x, y, width } = stations[step];
+    const size = Math.sqrt(width / causeway.nearWidth);
+    const mound = {
+      summit: { x, y: y - width * 0.1 },
+      width: (70 + width * 1.9) * random.between(0.8, 1.3),
+      height: 6 + width * MOUND_HEIGHT,
+      blunt: 0.4,
+    };
+    const style: FoldStyle = {
+      grain: 'earth',
+      ink: nearest.ink * size,
+      scale: nearest.scale * size,
+      moss: 1.2,
+      grounded: true,
+    };
+    layShallows(sheet, random, {
+      from: x - mound.width * 0.8,
+      to: x + mound.width * 0.8,
+      y: mound.summit.y + mound.height,
+      depth: width * 0.25,
+      ink: 0.08 * style.ink,
+    });
+    paintFold(sheet, random, humpRidge(random, mound), {
+      ...style,
+      open: stations[Math.max(0, step - 3)].x < x ? 0 : 1,
+    });
+    step = nextMound(stations, step);
+  }
+  const track = {
+    width: causeway.nearWidth * 0.14,
+    ink: 0.8,
+    pressure: taper(causeway.farWidth / causeway.nearWidth),
+    wet: 2,
+    dry: 0.2,
+  };
+  stroke(random, veiled(earthOn(sheet), sheet.solid), stations.toReversed(), track);
 }

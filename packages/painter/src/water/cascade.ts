@@ -1,82 +1,111 @@
 import { stroke } from '../ink/brush';
-import { near, UP } from '../ink/geometry';
+import { near, type Point, UP } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
-import { smooth, times } from '../ink/numbers';
-import { curve, lengthOf, pointAlong } from '../ink/path';
-import { boxAround, eachPixel, growBox, WIDTH } from '../ink/plate';
-import { taper } from '../ink/pressure';
+import { times } from '../ink/numbers';
+import { curve, type Path, pointAlong, resample, through } from '../ink/path';
+import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
+import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
-import { paintFold } from '../land/hills/fold';
+import { type FoldStyle, paintFold } from '../land/hills/fold';
 import { humpRidge } from '../land/hills/lobe';
-import { type Touch, touchAt } from '../land/touch';
+import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { type Fall, fallingWater } from './falls';
-import { paintFoam } from './foam';
+import { type Facing, paintFoam, signOf } from './foam';
 
-/** A spring close at hand, spilling between two stones. List several, upstream first. */
-export interface Cascade extends ElementBase<'cascade'>, Fall {}
-
-/** Darkens the bed, and then reserves the water, through which it shows in threads. */
-function spill(
-  sheet: Sheet,
-  random: Random,
-  { course, lipWidth, footWidth }: Fall,
-  ink: number,
-): void {
-  const box = boxAround(course, footWidth);
-  const foot = pointAlong(course, 1).y;
-  const pen = inkOn(sheet);
-  const bed = {
-    width: lipWidth * 0.9,
-    ink: 0.9 * ink,
-    pressure: taper(footWidth / lipWidth),
-    pulse: 0,
-    squareHead: true,
-  };
-  stroke(
-    random,
-    (index, amount) =>
-      pen(index, amount * smooth(foot, foot - lengthOf(course) * 0.4, index / WIDTH)),
-    curve(course),
-    bed,
-  );
-  const [white, water] = [mistOn(sheet), fallingWater(random, [{ course, lipWidth, footWidth }])];
-  eachPixel(growBox(box, footWidth * 1.5), (index) => white(index, water[index]));
+/** A spring close at hand, spilling over a sill between stones. List several, upstream first. */
+export interface Cascade extends ElementBase<'cascade'> {
+  /** The middle of the sill. */
+  lip: Point;
+  /** Both in pixels. */
+  width: number;
+  drop: number;
+  /** The side towards which it leaps. */
+  facing: Facing;
 }
 
-function flankWithStones(
-  sheet: Sheet,
-  random: Random,
-  { course, lipWidth }: Fall,
-  touch: Touch,
-): void {
-  const [lip, foot] = [course[0], pointAlong(course, 1)];
-  for (const side of [-1, 1]) {
-    const rise = (foot.y - lip.y) * random.between(0.25, 0.55);
-    const height = rise + (foot.y - lip.y) * random.between(0.75, 1.05);
-    const width = height * random.between(1.1, 1.7);
-    const summit = { x: lip.x + side * (lipWidth / 2 + width * 0.33), y: lip.y - rise };
-    const style = { ...touch, grain: 'stony', moss: 1.8, grounded: true } as const;
-    paintFold(sheet, random, humpRidge(random, { summit, width, height, blunt: 0.9 }), style);
+/** The water's path about the lip, in drops: a glide, and then the leap. */
+const LEAP = through('-0.5,-0.2 -0.2,-0.14 0.04,-0.02 0.2,0.35 0.3,1');
+
+/** A thread of water, from -0.5 of the width at the left to 0.5 at the right. */
+function threadOf({ lip, width, drop, facing }: Cascade, offset: number): Path {
+  const leap = LEAP.map(({ x, y }) => ({
+    x: lip.x + signOf(facing) * x * drop + offset * width * (1 + 0.2 * y),
+    y: lip.y + y * drop + width * 0.035 * Math.sin(offset * 9 + lip.x),
+  }));
+  return resample(curve(leap), 4);
+}
+
+/** Bare paper, with dark gaps where the wet sill shows between its ribbons. */
+function spill(sheet: Sheet, random: Random, cascade: Cascade): void {
+  const { ink } = touchAt(cascade);
+  const pen = inkOn(sheet);
+  fillShape(mistOn(sheet), [...threadOf(cascade, -0.5), ...threadOf(cascade, 0.5).toReversed()]);
+  for (let offset = -0.5; offset < 0.5; offset += random.between(14, 44) / cascade.width) {
+    const thread = threadOf(cascade, offset);
+    const gap = thread.slice(
+      thread.length * random.between(0.36, 0.48),
+      thread.length * random.between(0.7, 1),
+    );
+    stroke(random, pen, gap, {
+      width: random.between(14, 28),
+      ink: 0.13 * ink,
+      wet: 2,
+      dry: 0.3,
+      runOut: 0.6,
+    });
+    stroke(random, pen, gap, {
+      width: random.between(3, 12),
+      ink: ink * random.between(0.4, 1.4),
+      pressure: PRESSURE.leaf,
+      dry: 0.2,
+      runOut: 0.7,
+    });
+  }
+  for (let count = cascade.width / 7; count > 0; count--) {
+    const thread = threadOf(cascade, random.between(-0.5, 0.5));
+    const drawn = thread.slice(
+      thread.length * random.between(0, 0.3),
+      thread.length * random.between(0.5, 0.95),
+    );
+    stroke(random, pen, drawn, {
+      width: random.between(1.3, 2.6),
+      ink: ink * random.between(0.15, 0.5),
+      dry: 0.3,
+    });
+  }
+}
+
+function flankWithStones(sheet: Sheet, random: Random, cascade: Cascade): void {
+  const style: FoldStyle = { ...touchAt(cascade), grain: 'stony', moss: 1.8, grounded: true };
+  for (const along of [0.1, 0.55]) {
+    for (const side of [-1, 1]) {
+      const edge = pointAlong(threadOf(cascade, side / 2), along + 0.25);
+      const height = cascade.drop * random.between(0.55, 1) * (1.1 - along * 0.6);
+      const width = height * random.between(1.4, 2.1);
+      const summit = { x: edge.x + side * width * 0.24, y: edge.y - height * 0.45 };
+      paintFold(
+        sheet,
+        random,
+        humpRidge(random, { summit, width, height, blunt: 0.85, skew: side * 0.4 }),
+        style,
+      );
+    }
   }
 }
 
 export function paintCascade(sheet: Sheet, cascade: Cascade, random: Random): void {
-  const { course, footWidth } = cascade;
-  const touch = touchAt(cascade);
-  const foot = pointAlong(course, 1);
-  spill(sheet, random, cascade, touch.ink);
-  flankWithStones(sheet, random, cascade, touch);
-  const claws = times(9, () => {
-    const offset = random.between(-0.65, 0.65);
-    const root = near(random, { x: foot.x + offset * footWidth, y: foot.y + 6 }, 5);
+  spill(sheet, random, cascade);
+  flankWithStones(sheet, random, cascade);
+  const claws = times(4 + cascade.width / 18, () => {
+    const offset = random.between(-0.5, 0.5);
+    const root = near(random, pointAlong(threadOf(cascade, offset), 1), 6);
     return {
       root,
-      angle: UP + offset * 1.6,
-      length: random.between(14, 26) + footWidth * 0.1,
+      angle: UP + offset * 1.8,
+      length: random.between(16, 28) + cascade.drop * 0.06,
       curl: Math.sign(offset),
     };
   });
-  paintFoam(sheet, random, claws, touch.ink * 0.7);
+  paintFoam(sheet, random, claws, touchAt(cascade).ink * 0.6);
 }

@@ -16,7 +16,7 @@ export interface Current extends ElementBase<'current'>, Ribbon {
 
 /** Both in pixels along the course. */
 const STATION_SPACING = 6;
-const SKEIN_SPACING = 44;
+const SKEIN_SPACING = 70;
 
 export function drawFlow(
   random: Random,
@@ -26,7 +26,7 @@ export function drawFlow(
 ): void {
   const stations = stationsOf(ribbon, STATION_SPACING);
   for (let skeins = (stations.length * STATION_SPACING) / SKEIN_SPACING; skeins > 0; skeins--) {
-    const share = random.between(0, 0.95) ** 0.8;
+    const share = random.between(0, 0.95) ** 0.55;
     const size = mix(0.5, 1, share) * scale;
     const offset = random.between(-0.42, 0.36);
     const gap = (15 * size) / stations[Math.floor(share * stations.length)].width;
@@ -42,7 +42,7 @@ export function drawFlow(
         stroke(random, pen, path, { width: 22 * size, ink: 0.05 * ink, wet: 3, dry: 0.35 });
       stroke(random, pen, path, {
         width: random.between(1.5, 2.8) * size,
-        ink: ink * random.between(0.25, 0.7),
+        ink: ink * random.between(0.2, 0.55),
         dry: 0.28,
         pulse: 0.6,
       });

@@ -35,7 +35,7 @@ export interface Claw {
 }
 
 const FINGER_STEPS = 9;
-const FINGERTIP = 0.38;
+const FINGERTIP = 0.55;
 
 export function signOf(facing: Facing): number {
   return facing === 'right' ? 1 : -1;
@@ -44,9 +44,9 @@ export function signOf(facing: Facing): number {
 function fingerOf(random: Random, { root, angle, length, curl }: Claw, fan: number): Path {
   const path = [root];
   const stride = (length * random.between(0.7, 1.15) * (1 - 0.2 * fan)) / FINGER_STEPS;
-  const hook = random.between(1.5, 2.6);
+  const hook = random.between(2, 3.6);
   for (let step = 0; step < FINGER_STEPS; step++) {
-    const turn = fan * 0.75 + hook * (step / FINGER_STEPS) ** 2.4;
+    const turn = fan * 0.6 + hook * (step / FINGER_STEPS) ** 2.4;
     path.push(toward(path[step], angle + curl * turn, stride));
   }
   return curve(path, 0.25, 1);
@@ -54,7 +54,7 @@ function fingerOf(random: Random, { root, angle, length, curl }: Claw, fan: numb
 
 /** Bare paper, with a line along its back and round its tip. The root stays open. */
 function paintFinger(sheet: Sheet, random: Random, finger: Path, claw: Claw, ink: number): void {
-  const width = claw.length * 0.3;
+  const width = claw.length * 0.22;
   const pressure = taper(FINGERTIP);
   stroke(random, mistOn(sheet), finger, { width, ink: 2, pressure, pulse: 0.1 });
   const edge = (side: number): Point[] =>
@@ -69,8 +69,8 @@ function paintFinger(sheet: Sheet, random: Random, finger: Path, claw: Claw, ink
     .reverse();
   const line = {
     width: 1.3 + claw.length / 45,
-    ink: ink * random.between(0.5, 1.1),
-    dry: 0.2,
+    ink: ink * random.between(0.35, 0.95),
+    dry: 0.25,
     pulse: 0.6,
   };
   stroke(random, inkOn(sheet), curve([...back, tip, ...under], 0.25, 1), line);
@@ -99,8 +99,8 @@ export function paintFoam(sheet: Sheet, random: Random, claws: readonly Claw[], 
       fingerOf(random, claw, (2 * finger) / (count - 1) - 1),
     );
     for (const finger of fingers) paintFinger(sheet, random, finger, claw, ink);
-    dot(random, white, root, { size: length * 0.55, ink: 1, wet: length * 0.1 });
-    for (let flecks = 4; flecks > 0; flecks--) {
+    dot(random, white, root, { size: length * 0.6, ink: 0.9, wet: length * 0.16 });
+    for (let flecks = 6; flecks > 0; flecks--) {
       const fleck = near(random, toward(root, angle + claw.curl * 0.4, length * 1.2), length * 0.3);
       dot(random, white, fleck, {
         size: random.between(2, 3 + length / 14),

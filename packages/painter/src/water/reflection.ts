@@ -2,7 +2,7 @@ import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
 import { into } from '../ink/deposit';
 import { fractal, noise } from '../ink/noise';
-import { clamp, smooth } from '../ink/numbers';
+import { smooth } from '../ink/numbers';
 import {
   type Box,
   eachPixel,

@@ -2,7 +2,7 @@ import { stroke } from '../ink/brush';
 import { veiled } from '../ink/deposit';
 import { near, type Point, toward } from '../ink/geometry';
 import { inkOn, landOn, reserveOn, waterOn } from '../ink/marks';
-import { fractal, noise } from '../ink/noise';
+import { fractal, kinked, noise } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
 import { curve, type Path, shift } from '../ink/path';
 import {
@@ -26,7 +26,7 @@ import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 import { drawFlow } from './current';
 
-/** A river or brook winding over level ground. It paints its own low banks, which fade outward. */
+/** A river or brook between its own low banks. Run its near end off the page, or behind land. */
 export interface River extends ElementBase<'river'>, Ribbon {
   /** How far the banks spread at the near end, in pixels. */
   bankWidth?: number;
@@ -61,7 +61,7 @@ function digChannel(random: Random, river: River): Channel {
       const away = Math.sqrt((x - station.x) ** 2 + ((y - station.y) / GROUND_SQUASH) ** 2);
       inset = Math.max(inset, station.width / 2 - away);
     }
-    const spits = noise(x / 260 + seed, y / 34) + 0.3 * noise(x / 60, y / 14 + seed);
+    const spits = kinked(x / 300 + seed, y / 26) + 0.2 * noise(x / 60, y / 14 + seed);
     return inset + spits * sizeAt(y) ** 2 * Math.min(60, nearWidth * 0.16);
   });
   const banks = plateOf(box, (index, x, y) => {
@@ -118,6 +118,13 @@ function shorePoints(random: Random, { box, insets }: Channel): Point[] {
   return points;
 }
 
+/** A level drag of the brush, somewhere inland of a point. */
+function dragNear(random: Random, point: Point, size: number): Path {
+  const middle = near(random, point, 110 * size, 34 * size);
+  const slope = random.spread(0.05);
+  return [-1, 1].map((end) => toward(middle, slope, end * size * random.between(70, 190)));
+}
+
 function paintBanks(
   sheet: Sheet,
   random: Random,
@@ -135,24 +142,30 @@ function paintBanks(
       stroke(random, wet, path, {
         width: random.between(18, 50) * size,
         ink: ink * size * random.between(0.1, 0.4),
-        wet: 1.5,
-        dry: 0.2,
+        wet: 2,
+        dry: 0.35,
+        side: 0.5,
       });
+      for (let drags = 3; drags > 0; drags--) {
+        stroke(random, wet, dragNear(random, path[0], size), {
+          width: random.between(20, 60) * size,
+          ink: ink * size * random.between(0.04, 0.16),
+          wet: 2.5,
+          dry: 0.3,
+          side: -0.7,
+        });
+      }
     }
   });
   const pen = inkOn(sheet, 0.8);
   for (const { path, size } of stretches) {
-    const inland = near(random, path[0], 70 * size, 26 * size);
-    const drag = [-1, 1].map((end) =>
-      toward(inland, random.spread(0.05), end * size * random.between(40, 130)),
-    );
-    stroke(random, onBanks, drag, {
-      width: random.between(6, 24) * size,
-      ink: ink * random.between(0.1, 0.35),
-      dry: random.between(0.3, 0.75),
+    stroke(random, onBanks, dragNear(random, path[0], size), {
+      width: random.between(14, 40) * size,
+      ink: ink * size * random.between(0.2, 0.6),
+      dry: random.between(0.7, 0.95),
     });
-    if (random.chance(0.75))
-      drawInBreaths(random, pen, path, { width: 5 * size, ink: 1.7 * ink * size, dry: 0.32 });
+    if (random.chance(0.55))
+      drawInBreaths(random, pen, path, { width: 5 * size, ink: 1.5 * ink * size, dry: 0.42 });
     if (random.chance(0.5))
       drawInBreaths(random, onBanks, shift(path, 0, -13 * size), {
         width: 3.4 * size,

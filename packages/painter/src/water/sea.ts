@@ -35,7 +35,7 @@ function washSea(sheet: Sheet, random: Random, { horizon, calms = [], ink = 1 }:
       smooth(-lost, lost, y - horizon) * Math.max(0, depth) * (1 - clamp(blotsAt(calms, x, y)))
     );
   });
-  pourTone(sheet, random, tone, box, { ink: 0.11 * ink, indigo: 0.14 * ink });
+  pourTone(sheet, random, tone, box, { ink: 0.11 * ink, indigo: 0.07 * ink });
 }
 
 /** Ranks of waves, from the horizon forward. */
@@ -49,9 +49,14 @@ function wavesOf(random: Random, { horizon, swell, facing }: Sea): Wave[] {
       x < WIDTH + length / 2;
       x += length * random.between(0.6, 1)
     ) {
-      const size = random.between(0.65, 1.3);
+      const size = random.between(0.6, 1.2) * (1 + 0.5 * noise(x / 300, y / 170));
       const heave = usual * (0.7 * noise(x / 420, y / 160) + random.spread(0.12));
-      waves.push({ at: { x, y: y + heave }, width: length * size, height: usual * size, facing });
+      waves.push({
+        at: { x, y: y + heave },
+        width: length * random.between(0.8, 1.3),
+        height: usual * size,
+        facing,
+      });
     }
     y += 7 + usual * 0.85;
   }

@@ -4,7 +4,7 @@ import { near, type Point, pointBetween } from '../ink/geometry';
 import { inkOn, reserveOn, waterOn } from '../ink/marks';
 import { noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
-import { curve, headingAlong, type Path, pointAlong, resample, through } from '../ink/path';
+import { curve, headingAlong, type Path, pointAlong, resample, shift, through } from '../ink/path';
 import { WIDTH } from '../ink/plate';
 import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
@@ -54,7 +54,7 @@ function place(path: Path, { at, width, height, facing }: Wave): Point[] {
   }));
   return resample(curve(placed, 0.25, 3), 6).map(({ x, y }) => ({
     x,
-    y: y + height * 0.07 * noise((x * 7) / width, (y * 1.5) / height),
+    y: y + Math.min(height * 0.2, 12 + height * 0.04) * noise((x * 7) / width, (y * 0.8) / height),
   }));
 }
 
@@ -70,7 +70,7 @@ function ribOf(wave: Wave, share: number): Point[] {
 function clearWater(sheet: Sheet, shape: Path, { at, height }: Wave): void {
   const [reserve, water] = [reserveOn(sheet), waterOn(sheet)];
   fillShape((index, cover) => {
-    const amount = cover * smooth(0, height * 0.3, at.y - index / WIDTH);
+    const amount = cover * smooth(-10, Math.min(20, height * 0.3), at.y - index / WIDTH);
     reserve(index, amount);
     water(index, amount);
   }, shape);
@@ -116,8 +116,8 @@ export function paintSwell(sheet: Sheet, random: Random, wave: Wave, ink: number
   const width = 1.3 + height / 26;
   stroke(random, pen, crest, {
     width: width * 1.2,
-    ink: ink * random.between(0.7, 1.2),
-    dry: 0.25,
+    ink: ink * random.between(0.5, 1.3),
+    dry: 0.38,
     pulse: 0.7,
   });
   const count = Math.min(7, height / 7);
@@ -134,9 +134,9 @@ export function paintSwell(sheet: Sheet, random: Random, wave: Wave, ink: number
       pulse: 0.6,
     });
   }
-  if (height < WHITECAP_HEIGHT || random.chance(0.55)) return;
-  const cap = crest.slice(crest.length * 0.44, crest.length * 0.6);
-  paintFoam(sheet, random, crestClaws(random, cap, wave, height * 0.62), ink);
+  if (height < WHITECAP_HEIGHT || random.chance(0.7)) return;
+  const cap = crest.slice(crest.length * 0.36, crest.length * 0.66);
+  paintFoam(sheet, random, crestClaws(random, cap, wave, 14 + height * 0.25), ink);
 }
 
 function washBreaker(sheet: Sheet, random: Random, wave: Wave, ink: number): void {
@@ -158,14 +158,14 @@ export function paintBreaker(sheet: Sheet, breaker: Breaker, random: Random): vo
   const back = ribOf(breaker, 0);
   clearWater(sheet, [...back, ...ribOf(breaker, 1).reverse()], breaker);
   washBreaker(sheet, random, breaker, ink);
-  const count = Math.round(width / 22);
+  const count = Math.round(width / 30);
   for (let line = 0; line <= count; line++) {
     const rib = ribOf(breaker, (line + random.spread(0.2)) / count).reverse();
     const weight = line % 5 === 0 ? 1.6 : random.between(0.6, 1);
     const brush = {
       width: (1.6 + height / 200) * weight,
-      ink: 0.6 * ink * weight,
-      dry: 0.28,
+      ink: 0.55 * ink * weight,
+      dry: 0.42,
       pulse: 0.7,
     };
     stroke(
@@ -175,10 +175,10 @@ export function paintBreaker(sheet: Sheet, breaker: Breaker, random: Random): vo
       brush,
     );
   }
-  const length = 16 + height * 0.16;
-  const claws = times(3, (tier) => {
-    const rib = ribOf(breaker, tier * 0.3);
-    return crestClaws(random, rib.slice(rib.length * (0.55 + 0.09 * tier)), breaker, length);
+  const length = 22 + height * 0.08;
+  const claws = times(5, (tier) => {
+    const rib = ribOf(breaker, tier * 0.17);
+    return crestClaws(random, rib.slice(rib.length * (0.5 + 0.07 * tier)), breaker, length);
   });
   const lip = pointAlong(back, 1);
   const tumble = [lip, ...place(through('0.48,-0.78 0.54,-0.66 0.55,-0.55'), breaker)];
@@ -186,7 +186,14 @@ export function paintBreaker(sheet: Sheet, breaker: Breaker, random: Random): vo
     sheet,
     random,
     [
-      ...crestClaws(random, tumble, breaker, length).reverse(),
+      ...[0, 1].flatMap((rank) =>
+        crestClaws(
+          random,
+          shift(tumble, -signOf(breaker.facing) * rank * length * 0.6, 0),
+          breaker,
+          length * 0.8,
+        ).reverse(),
+      ),
       ...claws.flatMap((tier) => tier.reverse()),
     ],
     ink,

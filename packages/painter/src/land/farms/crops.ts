@@ -1,6 +1,7 @@
 import type { Deposit } from '../../ink/deposit';
 import { inkOn } from '../../ink/marks';
 import { fractal } from '../../ink/noise';
+import { tooth } from '../../ink/paper';
 import { WIDTH } from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
@@ -8,8 +9,8 @@ import type { Sheet } from '../../ink/sheet';
 /** Densities of ink and pigment, and the share of the season's colour. */
 const PLOTS = {
   flooded: { ink: 0.01, indigo: 0.05, ochre: 0, turf: 0 },
-  sprouting: { ink: 0.02, indigo: 0, ochre: 0.03, turf: 0.35 },
-  lush: { ink: 0.07, indigo: 0.02, ochre: 0, turf: 0.8 },
+  sprouting: { ink: 0.02, indigo: 0, ochre: 0.03, turf: 0.25 },
+  lush: { ink: 0.1, indigo: 0.02, ochre: 0, turf: 0.55 },
   ripe: { ink: 0.02, indigo: 0, ochre: 0.2, turf: 0.4 },
 };
 
@@ -20,7 +21,11 @@ export function cropOn(sheet: Sheet, random: Random): Deposit {
   const pen = inkOn(sheet, 0.3);
   return (index, amount) => {
     const load =
-      amount * Math.max(0, 0.85 + fractal((index % WIDTH) / 240 + seed, index / WIDTH / 36));
+      amount *
+      Math.max(
+        0,
+        0.8 + 1.4 * fractal((index % WIDTH) / 260 + seed, index / WIDTH / 30) + 0.2 * tooth[index],
+      );
     pen(index, load * plot.ink);
     sheet.indigo[index] += load * plot.indigo;
     sheet.ochre[index] += load * plot.ochre;

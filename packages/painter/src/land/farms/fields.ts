@@ -1,11 +1,11 @@
 import { stroke } from '../../ink/brush';
-import { type Deposit, together } from '../../ink/deposit';
+import { type Deposit, together, veiled } from '../../ink/deposit';
 import { near, type Point, pointBetween } from '../../ink/geometry';
 import { inkOn, landOn } from '../../ink/marks';
-import { noise } from '../../ink/noise';
-import { mix, times } from '../../ink/numbers';
-import { type Path, pointAlong } from '../../ink/path';
-import { WIDTH } from '../../ink/plate';
+import { fractal, noise } from '../../ink/noise';
+import { mix, smooth, times } from '../../ink/numbers';
+import { curve, type Path, pointAlong } from '../../ink/path';
+import { boxAround, softPlateOf, WIDTH } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
@@ -19,7 +19,7 @@ import { cropOn } from './crops';
 
 /** Level paddies between low dykes, dwindling into the distance. */
 export interface Fields extends ElementBase<'fields'> {
-  /** Closed. Plots are laid wherever their middle falls inside it. */
+  /** Closed. The plots fade away towards it. */
   outline: Path;
   /** The width of one of the nearest plots, in pixels. */
   plotWidth: number;
@@ -37,6 +37,9 @@ interface Plot {
 const FORESHORTENING = 0.24;
 const FURTHEST_SIZE = 0.4;
 
+/** In pixels. */
+const FADING_EDGE = 70;
+
 function edgeOf(from: number, to: number, level: number, sway: number): Point[] {
   return times(9, (step) => {
     const x = mix(from, to, step / 8);
@@ -49,7 +52,7 @@ function edgeOf(from: number, to: number, level: number, sway: number): Point[] 
 
 function layOutPlots(random: Random, { outline, plotWidth }: Fields): Plot[] {
   const [top, bottom] = [topOf(outline), bottomOf(outline)];
-  const sway = plotWidth * 0.09;
+  const sway = plotWidth * 0.14;
   const plots: Plot[] = [];
   for (let level = top; level < bottom;) {
     const size = mix(FURTHEST_SIZE, 1, (level - top) / (bottom - top));
@@ -59,7 +62,7 @@ function layOutPlots(random: Random, { outline, plotWidth }: Fields): Plot[] {
       const right = left + plotWidth * size * random.between(0.6, 1.6);
       const back = edgeOf(left, right, level, sway);
       const front = edgeOf(splayed(left), splayed(right), level + depth, sway);
-      if (insideBy(outline, (left + right) / 2, level + depth / 2) > 0)
+      if (insideBy(outline, (left + right) / 2, level + depth / 2) > -plotWidth / 3)
         plots.push({ back, front, size });
       left = right;
     }
@@ -96,16 +99,23 @@ function plantSeedlings(
 export function paintFields(sheet: Sheet, fields: Fields, random: Random): void {
   const plots = layOutPlots(random, fields);
   const nearest = touchAt(fields);
+  const veil = softPlateOf(boxAround(fields.outline, 40), (x, y) =>
+    smooth(0, FADING_EDGE, insideBy(fields.outline, x, y) * (1 + fractal(x / 260, y / 70))),
+  );
   for (const { back, front } of plots) {
-    fillShape(together(landOn(sheet), cropOn(sheet, random)), [...back, ...front.toReversed()]);
+    fillShape(veiled(together(landOn(sheet), cropOn(sheet, random)), veil), [
+      ...back,
+      ...front.toReversed(),
+    ]);
   }
-  const pen = inkOn(sheet, 0.7);
+  const pen = veiled(inkOn(sheet, 0.7), veil);
   for (const plot of plots) {
     const [ink, scale] = [nearest.ink * plot.size, nearest.scale * Math.sqrt(plot.size)];
-    for (const dyke of [plot.front, [plot.back[0], plot.front[0]]]) {
+    const bend = near(random, pointBetween(plot.back[0], plot.front[0], 0.5), 16 * scale, 0);
+    for (const dyke of [plot.front, curve([plot.back[0], bend, plot.front[0]])]) {
       stroke(random, pen, dyke, {
-        width: 10 * scale,
-        ink: 0.24 * ink,
+        width: 13 * scale,
+        ink: random.between(0.15, 0.55) * ink,
         wet: 1.2,
         dry: 0.35,
         pulse: 0.8,
@@ -117,6 +127,6 @@ export function paintFields(sheet: Sheet, fields: Fields, random: Random): void 
       ink: 1.6 * ink,
       count: random.between(0, 8),
     });
-    if (random.chance(0.4)) plantSeedlings(random, pen, plot, { ink, scale });
+    if (random.chance(0.4 * plot.size)) plantSeedlings(random, pen, plot, { ink, scale });
   }
 }

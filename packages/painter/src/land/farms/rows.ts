@@ -5,8 +5,8 @@ import type { Random } from '../../ink/random';
 import type { Lobe } from '../hills/lobe';
 
 /** How far a level row bellies towards us, and swings round spurs, as shares of its width. */
-const BELLY = 0.085;
-const SWING = 0.05;
+const BELLY = 0.07;
+const SWING = 0.075;
 
 /** Level lines round a hill, about `spacing` pixels apart, from the top down. Each runs rightward. */
 export function levelRows(random: Random, lobe: Lobe, spacing: number): Path[] {
@@ -15,7 +15,9 @@ export function levelRows(random: Random, lobe: Lobe, spacing: number): Path[] {
   for (let drop = spacing * 0.4; drop < lobe.height;) {
     const level = lobe.top + drop;
     const [left, right] = lobe.flanks.map(
-      (flank) => (flank.find(({ y }) => y >= level) ?? pointAlong(flank, 1)).x,
+      (flank) =>
+        (flank.find(({ y }) => y >= level) ?? pointAlong(flank, 1)).x +
+        random.spread(spacing * 0.3),
     );
     const width = Math.min(right - left, 1000);
     const count = Math.ceil((right - left) / 8) + 4;
@@ -23,7 +25,7 @@ export function levelRows(random: Random, lobe: Lobe, spacing: number): Path[] {
       const around = (Math.PI * step) / count;
       const x = mix(left, right, (1 - Math.cos(around)) / 2);
       const spur =
-        noise((x + level * 0.4) / 270 + seed, level / 520) +
+        noise((x + level * 0.4) / 240 + seed, level / 420) +
         0.14 * noise(x / 90, level / 60 + seed);
       return { x, y: level + Math.sin(around) * width * (BELLY + SWING * spur) };
     });

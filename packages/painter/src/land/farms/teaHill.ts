@@ -2,6 +2,8 @@ import { stroke } from '../../ink/brush';
 import { into, scaled, together, veiled } from '../../ink/deposit';
 import { near } from '../../ink/geometry';
 import { foliageOn, inkOn, snowOn } from '../../ink/marks';
+import { noise } from '../../ink/noise';
+import { clamp } from '../../ink/numbers';
 import { type Path, resample, shift } from '../../ink/path';
 import { indexAt, type Plate } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
@@ -28,20 +30,21 @@ interface Hedge {
 }
 
 /** Tea is evergreen, so only its tips change. */
-const TIPS = { spring: '#a9c75c', summer: '#4f8552', autumn: '#a79a45' };
+const TIPS = { spring: '#a9c75c', summer: '#4a7355', autumn: '#a79a45' };
 
 function paintHedge(sheet: Sheet, random: Random, { path, height, ink }: Hedge, body: Plate): void {
   const wash = together(
     inkOn(sheet, 0.5),
     scaled(into(sheet.indigo), 0.3),
-    scaled(into(sheet.turf), 0.6),
+    scaled(into(sheet.turf), 0.4),
   );
   const [pen, tips] = [inkOn(sheet, 0.8), foliageOn(sheet, TIPS)];
   for (const { x, y } of resample(path, height * 0.55)) {
-    const strength = ink * body[indexAt(x, y + height / 2)];
+    const vigor = clamp(0.8 + 1.1 * noise(x / 190, y / 150), 0.15, 1.3);
+    const strength = ink * vigor * body[indexAt(x, y + height / 2)];
     if (strength < 0.02) continue;
     dot(random, wash, near(random, { x, y }, height * 0.08), {
-      size: height * random.between(0.8, 1.15),
+      size: height * random.between(0.65, 1.25),
       ink: strength * random.between(0.12, 0.3),
       wet: 1.6,
       stretch: 1.3,

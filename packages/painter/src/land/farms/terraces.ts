@@ -2,8 +2,10 @@ import { stroke } from '../../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
 import { type Mist, mistVeil } from '../../ink/mist';
+import { noise } from '../../ink/noise';
+import { mix, smooth } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, shift } from '../../ink/path';
-import { boxAround } from '../../ink/plate';
+import { boxAround, indexAt, softPlateOf } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
@@ -37,8 +39,8 @@ function drawWall(
   const band = { width: height, pressure: PRESSURE.even, pulse: 0.7, side: 0.6 };
   stroke(random, pen, shift(lip, 0, height / 2), {
     ...band,
-    ink: ink * random.between(0.2, 0.5),
-    wet: 1.2,
+    ink: ink * random.between(0.35, 0.8),
+    wet: 2,
     dry: 0.3,
   });
   for (let count = length / 9; count > 0; count--) {
@@ -50,7 +52,7 @@ function drawWall(
       dry: 0.55,
     });
   }
-  drawInBreaths(random, pen, lip, { width: 4 * scale, ink: 1.7 * ink });
+  drawInBreaths(random, pen, lip, { width: 4 * scale, ink: 1.4 * ink, dry: 0.35 });
   for (let count = length / 260; count > 0; count--) {
     dotMoss(random, pen, pointAlong(lip, random.between(0, 1)), {
       size: 6.5 * scale,
@@ -62,9 +64,18 @@ function drawWall(
 
 export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random): void {
   const { ridge, step } = terraces;
-  const veil = mistVeil(random, boxAround(ridge, 200), terraces);
+  const box = boxAround(ridge, 200);
+  const veil = mistVeil(random, box, terraces);
   const lips = levelRows(random, lobeOf(resample(curve(ridge), 3)), step);
-  const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.ochre), 0.2)), veil);
+  // The walls are dark in the gullies and all but lost on the spurs, or they read as stripes.
+  const seed = random.between(0, 200);
+  const shade = softPlateOf(
+    box,
+    (x, y) =>
+      veil[indexAt(x, y)] *
+      mix(0.2, 1.5, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
+  );
+  const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.turf), 0.8)), shade);
   for (const lip of lips.toReversed()) {
     const [left, right] = [lip[0], pointAlong(lip, 1)];
     const back = {

@@ -32,13 +32,14 @@ const GOLDEN_STEP = 0.618;
 function lesserRidge(random: Random, parent: Lobe, place: Place, style: FoldStyle): Path {
   const summit = pointOnLobe(parent, place);
   const room = Math.max(20, pointOnLobe(parent, { ...place, down: 1 }).y - summit.y);
-  const share = 0.25 + 0.5 * random.between(0, 1) ** 1.6;
+  const share = 0.3 + 0.5 * random.between(0, 1) ** 1.6;
   const { blunt } = GRAINS[style.grain];
   const height = style.grounded
-    ? room + random.between(4, 26) * style.scale
+    ? room + (4 + 34 * place.down) * style.scale
     : Math.min(room, parent.height * share * 1.3);
-  const width = Math.max(height * mix(3, 1.4, blunt), parent.width * share);
-  return humpRidge(random, { summit, width: Math.min(width, parent.width), height, blunt });
+  const width = Math.min(parent.width, Math.max(height * mix(6, 1.8, blunt), parent.width * share));
+  const skew = (style.open === 0 ? 1 : -1) * random.between(0.1, 0.45);
+  return humpRidge(random, { summit, width, height, blunt, skew });
 }
 
 function plantBushes(
@@ -88,11 +89,17 @@ export function paintBank(sheet: Sheet, bank: Bank, random: Random): void {
     const stream = random.fork(fold);
     const across = mix(0.12, 0.88, (start + fold * GOLDEN_STEP) % 1);
     const down = mix(0.12, 0.72, (fold + stream.between(0, 1)) / folds);
+    const outward = pointOnLobe(parent, { across, down }).x - parent.flanks[0][0].x;
+    const lesser: FoldStyle = {
+      ...style,
+      ink: style.ink * stream.between(0.8, 1.2),
+      open: outward > 0 ? 0 : 1,
+    };
     const lobe = paintFold(
       sheet,
       stream,
-      lesserRidge(stream, parent, { across, down }, style),
-      style,
+      lesserRidge(stream, parent, { across, down }, lesser),
+      lesser,
     );
     plantBushes(sheet, stream, lobe, style, bushes * 0.6);
   }

@@ -28,7 +28,7 @@ export interface Raised {
 export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughness: number): Raised {
   const lobe = lobeOf(
     resample(
-      curve(roughen(random, curve(hill.ridge, 0.2, 1), { amount: roughness, grain: 22 })),
+      curve(roughen(random, curve(hill.ridge, 0.16, 1), { amount: roughness, grain: 22 })),
       3,
     ),
   );
@@ -44,7 +44,7 @@ export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughnes
       cover * veil[index] * smooth(0, melting, foot - y - melting * 0.3 * (0.7 + drift));
     land(index, Math.min(cover, body[index] * 1.3));
     sheet.indigo[index] += 0.07 * body[index];
-    sheet.turf[index] += body[index] ** 2 * (0.55 + 0.5 * drift) * (1.15 - 0.7 * sheet.distance);
+    sheet.turf[index] += body[index] ** 2 * (0.5 + 0.6 * drift) * (1.15 - 0.7 * sheet.distance);
   }, lobe.ridge);
   return { lobe, body };
 }

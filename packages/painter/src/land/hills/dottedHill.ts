@@ -38,17 +38,17 @@ const COATS = [
     ink: 0.32,
     scatter: 23,
     reach: 0.75,
-    area: 620,
+    area: 760,
     radius: 3,
     dampness: 0.48,
     underSnow: 0.2,
   },
   {
     size: 11,
-    ink: 0.9,
+    ink: 0.8,
     scatter: 12,
     reach: 0.55,
-    area: 1100,
+    area: 1600,
     radius: 2,
     dampness: 0.36,
     underSnow: 0.7,
@@ -68,7 +68,7 @@ function spursOf(random: Random, lobe: Lobe): Path[] {
     );
     return resample(roughen(random, resample(run, 70), { amount: 0.3, grain: 40 }), 4);
   });
-  return [...lobe.flanks, ...lobe.flanks, ...inner];
+  return [...lobe.flanks, ...inner];
 }
 
 /** A dot is weighted by the hill but never clipped to it: dots must break the skyline. */

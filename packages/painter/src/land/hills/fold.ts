@@ -3,7 +3,7 @@ import { type Deposit, veiled } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
 import { fractal, noise } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
-import { curve, lengthOf, type Path, pointAlong, resample, roughen } from '../../ink/path';
+import { curve, lengthOf, type Path, pointAlong, resample, roughen, shift } from '../../ink/path';
 import { indexAt, newPlate, type Plate, WIDTH } from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
@@ -13,7 +13,7 @@ import { drawInBreaths } from '../brushwork';
 import { dotMoss } from '../scrub';
 import type { Touch } from '../touch';
 import { type GrainName, GRAINS } from './grains';
-import { footAt, type Lobe, lobeOf, runDown, shadedPlace } from './lobe';
+import { followForm, footAt, type Lobe, lobeOf } from './lobe';
 
 export interface FoldStyle extends Touch {
   grain: GrainName;
@@ -21,6 +21,8 @@ export interface FoldStyle extends Touch {
   moss: number;
   /** Stands on a drawn waterline, instead of melting into what is below. */
   grounded: boolean;
+  /** The flank, left or right, that is left undrawn and melts into the land behind. */
+  open?: 0 | 1;
   /** What the mist lets through, if there is any. */
   veil?: Plate;
 }
@@ -65,6 +67,7 @@ function surfaceOf(sheet: Sheet, lobe: Lobe): Deposit {
     const [x, y] = [index % WIDTH, index / WIDTH];
     const down = (y - lobe.top) / lobe.height + 0.5 * fractal(x / 70, y / 40);
     pen(index, amount * body[index]);
+    sheet.turf[index] += Math.min(amount, 0.3) * body[index];
     sheet.snowInk[index] += 0.7 * amount * body[index] * smooth(0.55, 0.75, down);
   };
 }
@@ -90,7 +93,7 @@ function washFace(
       });
     for (let count = 2 + (width * height) / (broadBrush(lobe) * 190); count > 0; count--) {
       const length = random.between(0.2, 0.6) * Math.max(height, width * 0.6);
-      stroke(random, wet, runDown(lobe, shadedPlace(random, 0.7), length, random.spread(0.1)), {
+      stroke(random, wet, followForm(random, lobe, length), {
         width: broadBrush(lobe) * random.between(0.4, 1.4),
         ink: ink * (0.06 + 0.42 * random.between(0, 1) ** 3),
         wet: 1.8,
@@ -103,17 +106,12 @@ function washFace(
 }
 
 function rubFace(random: Random, surface: Deposit, lobe: Lobe, { ink, scale }: Touch): void {
-  for (let count = 1 + (lobe.width * lobe.height) / 5000; count > 0; count--) {
-    const path = runDown(
-      lobe,
-      shadedPlace(random, 0.8),
-      random.between(30, 90) * scale,
-      random.spread(0.12),
-    );
+  for (let count = 1 + (lobe.width * lobe.height) / 3200; count > 0; count--) {
+    const path = followForm(random, lobe, random.between(40, 130) * scale);
     stroke(random, surface, path, {
       width: random.between(10, 30) * scale,
-      ink: ink * random.between(0.15, 0.5),
-      dry: random.between(0.6, 0.85),
+      ink: ink * random.between(0.2, 0.65),
+      dry: random.between(0.7, 0.95),
       side: random.spread(0.3),
     });
   }
@@ -122,9 +120,18 @@ function rubFace(random: Random, surface: Deposit, lobe: Lobe, { ink, scale }: T
 function drawEdges(sheet: Sheet, random: Random, lobe: Lobe, foot: Path, style: FoldStyle): void {
   const { ink, scale, grounded } = style;
   const pen = penOf(sheet, style, 0.7);
-  for (const flank of lobe.flanks) {
-    const drawn = flank.slice(0, flank.length * (grounded ? 1 : random.between(0.5, 0.8)));
-    drawInBreaths(random, pen, drawn, { width: 5.2 * scale, ink: 2.1 * ink, dry: 0.3 });
+  const reach = grounded ? 1 : random.between(0.5, 0.8);
+  for (const [side, flank] of lobe.flanks.entries()) {
+    const drawn = flank.slice(
+      0,
+      flank.length * (side === style.open ? random.between(0.2, 0.5) : reach),
+    );
+    drawInBreaths(random, pen, drawn, { width: 5 * scale, ink: 1.7 * ink, dry: 0.42 });
+    drawInBreaths(random, pen, shift(drawn, 0, 5 * scale), {
+      width: 13 * scale,
+      ink: 0.4 * ink,
+      dry: 0.66,
+    });
   }
   if (grounded) drawInBreaths(random, pen, foot, { width: 3 * scale, ink: 0.9 * ink, dry: 0.42 });
   for (let count = (style.moss * lengthOf(lobe.ridge)) / 200; count > 0.5; count--) {
@@ -144,9 +151,17 @@ function tint(sheet: Sheet, lobe: Lobe, style: FoldStyle, index: number): void {
   const [x, y] = [index % WIDTH, index / WIDTH];
   const low = smooth(0.1, 1, (y - lobe.top) / lobe.height + 0.5 * noise(x / 90, y / 60));
   const strength = body[index] * Math.min(1, Math.sqrt(style.ink));
-  sheet.ochre[index] += strength * (0.04 + 0.13 * low);
+  sheet.ochre[index] += strength * (0.06 + 0.14 * low);
   sheet.indigo[index] += strength * 0.03 * (1 - low);
-  sheet.turf[index] += strength * GRAINS[style.grain].turf * (0.9 - 0.7 * low);
+  sheet.turf[index] += strength * GRAINS[style.grain].turf * (0.75 - 0.65 * low);
+}
+
+/** 1 where the fold is solid, falling to 0 where it melts away. */
+function firmnessAt(lobe: Lobe, { grounded, open }: FoldStyle, x: number, y: number): number {
+  const standing = grounded ? 1 : smooth(0, lobe.height * 0.5, footAt(lobe, x) - y);
+  if (open === undefined) return standing;
+  const lost = lobe.flanks[open];
+  return standing * smooth(pointAlong(lost, 1).x, lost[0].x, x);
 }
 
 /** One fold of land in front of what is there: hollow, wash, texture, outline, moss. */
@@ -162,8 +177,7 @@ export function paintFold(sheet: Sheet, random: Random, sketch: Path, style: Fol
   shadeHollow(sheet, random, lobe, style);
   const land = landOn(sheet);
   fillShape((index, cover) => {
-    const above = footAt(lobe, index % WIDTH) - index / WIDTH;
-    const standing = style.grounded ? 1 : smooth(0, lobe.height * 0.5, above);
+    const standing = firmnessAt(lobe, style, index % WIDTH, index / WIDTH);
     body[index] = cover * standing * (style.veil?.[index] ?? 1);
     land(index, Math.min(cover * standing, body[index] * 2));
     tint(sheet, lobe, style, index);

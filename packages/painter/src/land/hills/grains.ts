@@ -1,48 +1,28 @@
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, near } from '../../ink/geometry';
-import { resample, roughen, shift } from '../../ink/path';
+import { curve, resample, roughen, shift } from '../../ink/path';
 import type { Random } from '../../ink/random';
 import { axeCut } from '../../ink/touches';
 import { drawInBreaths, hangCuts } from '../brushwork';
 import type { Touch } from '../touch';
-import { type Lobe, pointOnLobe, runDown, shadedPlace } from './lobe';
+import { followForm, type Lobe, pointOnLobe } from './lobe';
 
 type Texture = (random: Random, deposit: Deposit, lobe: Lobe, touch: Touch) => void;
 
-/** Bundles of long, slack threads that follow the flanks. */
+/** Bundles of long, slack threads. */
 const combHemp: Texture = (random, deposit, lobe, { ink, scale }) => {
-  for (let count = 1 + (lobe.width * lobe.height) / (1900 * scale); count > 0; count--) {
-    const flank = lobe.flanks[random.chance(0.6) ? 1 : 0];
-    const from = Math.floor(random.between(0, 0.7) * flank.length);
-    const sunk = random.between(0.05, 0.8) ** 1.5 * lobe.height;
-    const place = shadedPlace(random, 0.8);
-    for (let thread = random.between(2, 4); thread > 0; thread--) {
-      const length = random.between(50, 150) * scale;
-      const alongFlank = shift(
-        flank.slice(from, from + 3 + length / 3),
-        random.spread(9),
-        sunk + thread * 7 * scale,
-      );
-      const downFace = runDown(
-        lobe,
-        { ...place, across: place.across + random.spread(9 / lobe.width) },
-        length,
-        random.spread(0.04),
-      );
-      const path = lobe.width > lobe.height * 1.6 ? alongFlank : downFace;
-      stroke(
-        random,
-        deposit,
-        resample(path, 14).map((point) => near(random, point, 0.9)),
-        {
-          width: random.between(1.8, 4.6) * scale,
-          ink: ink * random.between(0.15, 0.65),
-          dry: random.between(0.25, 0.55),
-          runOut: 0.2,
-          pulse: 0.6,
-        },
-      );
+  for (let count = 1 + (lobe.width * lobe.height) / (2600 * scale); count > 0; count--) {
+    const bundle = resample(followForm(random, lobe, random.between(60, 170) * scale), 22);
+    for (let thread = random.between(1, 4); thread > 0; thread--) {
+      const path = shift(bundle, random.spread(10), thread * 6 * scale);
+      stroke(random, deposit, curve(path.map((point) => near(random, point, 1.8))), {
+        width: random.between(1.8, 5) * scale,
+        ink: ink * random.between(0.15, 0.65),
+        dry: random.between(0.35, 0.62),
+        runOut: 0.2,
+        pulse: 0.8,
+      });
     }
   }
 };
@@ -107,18 +87,18 @@ interface Grain {
   rounding: number;
   /** 0 makes its folds cones and 1 makes them blocks. */
   blunt: number;
-  /** Amounts of wash and of the season's colour, 0 to 1. */
+  /** Amounts of wash and of the season's colour, where 1 is plenty. */
   wash: number;
   turf: number;
 }
 
 export const GRAINS = {
   /** Soft, grassy slopes. */
-  earth: { texture: combHemp, run: 44, rounding: 0.25, blunt: 0.35, wash: 0.9, turf: 1 },
+  earth: { texture: combHemp, run: 30, rounding: 0.22, blunt: 0.25, wash: 1.15, turf: 0.8 },
   /** Spare, dry shelves of stone. */
-  dry: { texture: foldRibbons, run: 36, rounding: 0.08, blunt: 0.85, wash: 0.5, turf: 0.7 },
+  dry: { texture: foldRibbons, run: 36, rounding: 0.08, blunt: 0.85, wash: 0.5, turf: 0.5 },
   /** Hard stone, darkly cut. */
-  stony: { texture: cleave, run: 38, rounding: 0.06, blunt: 0.8, wash: 1, turf: 0.6 },
+  stony: { texture: cleave, run: 38, rounding: 0.06, blunt: 0.8, wash: 1, turf: 0.45 },
 } satisfies Record<string, Grain>;
 
 export type GrainName = keyof typeof GRAINS;

@@ -1,6 +1,6 @@
 import { distanceBetween, type Point, pointBetween } from '../../ink/geometry';
 import { clamp, mix, times } from '../../ink/numbers';
-import { curve, type Path, pointAlong } from '../../ink/path';
+import { curve, type Path, pointAlong, resample, shift } from '../../ink/path';
 import type { Random } from '../../ink/random';
 import { topOf } from '../outline';
 
@@ -91,28 +91,40 @@ export function shadedPlace(random: Random, lowest: number): Place {
   return { across, down: random.between(0.02, lowest) };
 }
 
+/** A stroke that follows the form: down a steep lobe, or along the slope of a low one. */
+export function followForm(random: Random, lobe: Lobe, length: number): Path {
+  if (lobe.width < lobe.height * 1.8)
+    return runDown(lobe, shadedPlace(random, 0.75), length, random.spread(0.08));
+  const flank = lobe.flanks[random.chance(lobe.flanks[0].length / lobe.ridge.length) ? 0 : 1];
+  const from = Math.floor(random.between(0, 0.75) * flank.length);
+  const sunk = random.between(0.08, 0.85) * (footAt(lobe, flank[from].x) - flank[from].y);
+  return curve(resample(shift(flank.slice(from, from + 3 + length / 3), 0, sunk), 30));
+}
+
 interface Hump {
   summit: Point;
   width: number;
   height: number;
   /** 0 is a cone and 1 a block. */
   blunt: number;
+  /** -1 to 1: above 0, the right flank is the long, gentle one. */
+  skew?: number;
 }
 
-/** A lopsided ridge with a ledge or two. */
-export function humpRidge(random: Random, { summit, width, height, blunt }: Hump): Path {
-  const skew = random.spread(0.25);
+/** A lopsided ridge with a shoulder or two. */
+export function humpRidge(random: Random, hump: Hump): Path {
+  const { summit, width, height, blunt, skew = random.sign() * random.between(0.15, 0.5) } = hump;
   function flank(side: number): Point[] {
     const reach = (side * width * (1 + side * skew)) / 2;
     const fullness = mix(1, 0.3, blunt) * random.between(0.8, 1.2);
     const points: Point[] = [];
-    for (let down = random.between(0.03, 0.08); down < 0.9; down += random.between(0.16, 0.32)) {
+    for (let down = random.between(0.03, 0.08); down < 0.9; down += random.between(0.16, 0.36)) {
       points.push({
-        x: summit.x + reach * (down ** fullness + random.spread(0.05)),
+        x: summit.x + reach * (down ** fullness + random.between(-0.05, 0.13)),
         y: summit.y + down * height,
       });
     }
-    return [...points, { x: summit.x + reach, y: summit.y + height }];
+    return [...points, { x: summit.x + reach * 1.05, y: summit.y + height }];
   }
   return [...flank(-1).reverse(), summit, ...flank(1)];
 }

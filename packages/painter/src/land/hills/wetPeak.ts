@@ -21,7 +21,7 @@ import { type Lobe, pointOnLobe, runDown, shadedPlace } from './lobe';
 export interface WetPeak extends ElementBase<'wetPeak'>, BonelessHill {}
 
 /** Pixels of the peak's width for each sweep. */
-const SWEEP_SPACING = 18;
+const SWEEP_SPACING = 22;
 
 function sweep(random: Random, wet: Deposit, lobe: Lobe, ink: number): void {
   fillShape(wet, lobe.ridge, 0.12 * ink);
@@ -35,7 +35,7 @@ function sweep(random: Random, wet: Deposit, lobe: Lobe, ink: number): void {
     );
     stroke(random, wet, path, {
       width: random.between(35, 85),
-      ink: ink * random.between(0.12, 0.45),
+      ink: ink * random.between(0.1, 0.38),
       pressure: PRESSURE.nail,
       side: random.chance(0.7) ? 0.9 : -0.9,
       wet: 2,
@@ -46,7 +46,7 @@ function sweep(random: Random, wet: Deposit, lobe: Lobe, ink: number): void {
 }
 
 function dropInk(random: Random, wet: Deposit, lobe: Lobe, ink: number): void {
-  for (let drops = (lobe.width * lobe.height) / 11_000; drops > 0; drops--) {
+  for (let drops = (lobe.width * lobe.height) / 13_000; drops > 0; drops--) {
     const center = pointOnLobe(lobe, {
       ...shadedPlace(random, 1),
       down: 0.7 * random.between(0, 1) ** 1.8,

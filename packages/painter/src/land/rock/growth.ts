@@ -62,13 +62,29 @@ export function plantPines(sheet: Sheet, plan: Plan, random: Random): void {
   }
 }
 
+/** A thicket hides where each fall comes from. */
+export function hideSources(sheet: Sheet, { rock }: Plan, random: Random): void {
+  for (const { course, lipWidth } of rock.falls ?? []) {
+    for (let count = 5 + lipWidth / 10; count > 0; count--) {
+      const foot = near(
+        random,
+        { x: course[0].x + random.sign() * lipWidth * 0.5, y: course[0].y + 12 },
+        10,
+        7,
+      );
+      dotMoss(random, inkOn(sheet), foot, { size: 6, ink: 1.6 * rock.ink, count: 7 });
+      paintBush(sheet, random, foot, { size: random.between(18, 30), ink: rock.ink });
+    }
+  }
+}
+
 export function plantBushes(sheet: Sheet, plan: Plan, random: Random): void {
   const { bushes, line, ink } = plan.rock;
   const seed = random.between(0, 200);
   const odds = (spot: Spot): number =>
-    footholdAt(plan, spot) * smooth(-0.05, 0.3, noise(spot.x / 120 + seed, spot.y / 120));
-  for (const spot of scatter(random, plan, 150 / bushes, odds)) {
-    for (let count = random.between(0.5, 3); count > 0; count--) {
+    footholdAt(plan, spot) * smooth(-0.2, 0.3, noise(spot.x / 120 + seed, spot.y / 120));
+  for (const spot of scatter(random, plan, 170 / bushes, odds)) {
+    for (let count = random.between(0.5, 2); count > 0; count--) {
       const foot = near(random, { x: spot.x, y: spot.y + 6 }, 9, 4);
       if (plan.relief.crag[indexAt(foot.x, foot.y)] === PART.air) continue;
       const size = (10 + line * 4) * random.between(0.7, 1.3);

@@ -88,7 +88,8 @@ export const HANDS = {
   /** Ma Yuan: tilted slabs, hewn with the side of the brush. */
   axeCut: {
     ...USUAL,
-    cragSize: 115,
+    cragSize: 88,
+    buds: 3,
     tall: 2.2,
     lean: 0.3,
     blocky: 0.9,
@@ -96,7 +97,8 @@ export const HANDS = {
     wash: 0.75,
     splashed: 0.2,
     axe: 1.6,
-    rubbing: 0.3,
+    hemp: 0.3,
+    rubbing: 0.6,
     moss: 0.35,
   },
   /** Pools of ink and indigo run together, with little drawing. */
@@ -155,7 +157,7 @@ export const HANDS = {
   /** Squat stones at our feet, in a heavy line. */
   boulders: {
     ...USUAL,
-    cragSize: 105,
+    cragSize: 90,
     tall: 0.95,
     lean: 0.3,
     blocky: 0.9,

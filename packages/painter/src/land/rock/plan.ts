@@ -58,7 +58,7 @@ function visibility(random: Random, rock: StyledRock, { box, gully }: Relief): P
 
 /** The same for every pixel of a crag, -1 to 1. */
 function temperOf(crag: number): number {
-  return Math.sin(crag * 12.9);
+  return ((crag * 1.236) % 2) - 1;
 }
 
 /** Whole crags that stand forward are left bare, so that the ink gathers between them. */
@@ -130,7 +130,7 @@ export function planRock(random: Random, rock: StyledRock): Plan {
     const mood = 1 + 0.9 * fractal(x / 330 + seed, y / 380 - seed);
     const stone = form[index] * mood + emphasis[index] * (0.22 + 1.6 * form[index]);
     const wetted = smooth(0, 0.2, spray[index]) * (0.5 + form[index]);
-    return Math.max(0.02, stone * (1 - 0.85 * quiet[index]) + wetted) * seen[index];
+    return Math.max(0.055 * mood, stone * (1 - 0.75 * quiet[index]) + wetted) * seen[index];
   });
   const scale = Math.sqrt(rock.cragSize / 80);
   return { rock, relief, creases: traceCreases(relief), scale, seen, quiet, water, spray, tone };

@@ -11,7 +11,7 @@ import { layShallows } from '../../water/shallows';
 import { PART } from './block';
 import { layContours } from './contours';
 import type { Rock } from './element';
-import { layMoss, plantBushes, plantPines } from './growth';
+import { hideSources, layMoss, plantBushes, plantPines } from './growth';
 import { HANDS, PALE } from './hands';
 import { type Plan, planRock } from './plan';
 import { layTextures } from './textures';
@@ -101,11 +101,11 @@ function printColor(sheet: Sheet, plan: Plan, work: Brushwork, random: Random): 
     if (shown === 0) return;
     const shade = Math.min(work.wash[index], 1.3) * Math.max(0, 1.2 - warmth[index]);
     const growth = Math.min(verdure[index], 0.6) + Math.min(1, work.splashes[index] * 2);
-    const brow = 0.7 * (1 - descent[index]) ** 2 + 0.35 * Math.max(0, up[index]);
+    const brow = 0.55 * (1 - descent[index]) ** 2 + 0.25 * Math.max(0, up[index]);
     sheet.ochre[index] += rock.ochre * warmth[index] * (0.7 + work.wash[index]) * shown;
     sheet.indigo[index] += rock.indigo * shown * (shade + growth);
     const turf = clamp(
-      0.15 + 1.5 * growth + brow + 0.5 * shade - 0.4 * patches[index] - 0.25 * quiet[index],
+      0.05 + growth + brow * (1 - 0.55 * quiet[index]) + 0.7 * shade - 0.4 * patches[index],
     );
     sheet.turf[index] += shown * turf * smooth(-0.2, 0.9, rock.ink);
   });
@@ -167,6 +167,7 @@ export function paintRock(sheet: Sheet, element: Rock, random: Random): void {
   printSkirt(sheet, plan, aura, random.fork('skirt'));
   printInk(sheet, plan, work);
   printColor(sheet, plan, work, random.fork('color'));
+  hideSources(sheet, plan, random.fork('sources'));
   plantPines(sheet, plan, random.fork('pines'));
   plantBushes(sheet, plan, random.fork('bushes'));
 }

@@ -8,7 +8,8 @@ import { indexAt, newPlate, type Plate } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
-import { hangCuts } from '../brushwork';
+import { bleed } from '../../ink/wash';
+import { drawInBreaths, hangCuts } from '../brushwork';
 import { fallLine, onCrag, scatter, type Spot } from './gestures';
 import type { Textures } from './hands';
 import type { Plan } from './plan';
@@ -23,7 +24,7 @@ function shadedSpots(random: Random, plan: Plan, area: number): Iterable<Spot> {
     plan,
     area,
     ({ index }) =>
-      0.05 * seen[index] ** 2 * (1 - 0.8 * quiet[index]) * Math.sign(tone[index]) +
+      0.05 * seen[index] ** 2 * (1 - 0.5 * quiet[index]) * Math.sign(tone[index]) +
       clamp(tone[index], 0, 0.5),
   );
 }
@@ -76,17 +77,20 @@ const axe: Texture = (random, plan, plate, amount) => {
   const wrist = rock.lean >= 0 ? 1 : -1;
   const angle = DOWN + wrist * 0.42;
   const ledges = creases.filter((crease) => Math.abs(crease[0].x - pointAlong(crease, 1).x) > 24);
-  const cracks = Array.from(shadedSpots(random, plan, (4200 * scale) / amount), (spot) => [
+  const cracks = Array.from(shadedSpots(random, plan, (3000 * scale) / amount), (spot) => [
     spot,
     toward(spot, angle - wrist * random.between(0.8, 1.2), random.between(25, 70) * scale),
   ]);
   for (const brow of [...ledges, ...cracks]) {
     const middle = pointAlong(brow, 0.5);
     const index = indexAt(middle.x, middle.y);
-    if (!random.chance(amount * 0.6 * (1 - 0.6 * quiet[index]))) continue;
+    if (plan.tone[index] === 0 || !random.chance(amount * 0.7 * (1 - 0.5 * quiet[index]))) continue;
     const length = random.between(45, 85) * scale * Math.min(1.2, Math.sqrt(rock.tall / 1.6));
     const cuts = { width: 26 * scale, length, angle, ink: 1 - 0.4 * quiet[index] };
-    hangCuts(random, onCrag(random, plan, index, plate), brow, cuts);
+    const deposit = onCrag(random, plan, index, plate);
+    hangCuts(random, deposit, brow, cuts);
+    if (random.chance(0.5))
+      drawInBreaths(random, deposit, brow, { width: rock.line * 0.7, ink: 1.6, dry: 0.35 });
   }
 };
 
@@ -160,5 +164,6 @@ export function layTextures(random: Random, plan: Plan): Plate {
     const amount = plan.rock[name];
     if (amount) lay(random.fork(name), plan, plate, amount);
   }
+  bleed(random, plate, plan.relief.box, { radius: 2, dampness: plan.rock.dampness * 0.5 });
   return plate;
 }
