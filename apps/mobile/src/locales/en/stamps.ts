@@ -1,1 +1,32 @@
-export const stamps = {};
+export const stamps = {
+  title: 'Stamp',
+  clear: 'Clear stamp',
+  named: (name: string): string => `${name} stamp`,
+  /** At index `stampId - 1`. */
+  names: [
+    'Love',
+    'Big day',
+    'Done',
+    'Birthday',
+    'Gift',
+    'Tea',
+    'Meal',
+    'Drinks',
+    'Travel',
+    'Hike',
+    'Home',
+    'Work',
+    'Study',
+    'Payday',
+    'Shopping',
+    'Doctor',
+    'Medicine',
+    'Exercise',
+    'Cycle',
+    'Music',
+    'Pet',
+    'Garden',
+    'Day off',
+    'Rest',
+  ],
+};
