@@ -15,6 +15,12 @@ const SHORTEST_RUN_DAYS = 3;
 /** Further than any run of days off reaches across New Year. */
 const MARGIN_DAYS = 21;
 
+/** The days whose holidays bear on a year's long weekends. */
+export function yearWithMargins(year: number): DayRange {
+  const { from, to } = yearOf(year);
+  return { from: addDays(from, -MARGIN_DAYS), to: addDays(to, MARGIN_DAYS) };
+}
+
 export function hasHolidaysIn(year: number, holidays: readonly Holiday[]): boolean {
   const range = yearOf(year);
   return holidays.some(({ date }) => isWithin(date, range));
@@ -22,7 +28,7 @@ export function hasHolidaysIn(year: number, holidays: readonly Holiday[]): boole
 
 /**
  * The runs of three or more days off that touch the year, or its plain weekends if it has no holiday
- * data. Hand in the neighbouring years' holidays too, for the runs that cross New Year.
+ * data. Hand in the holidays of `yearWithMargins(year)`, for the runs that cross New Year.
  */
 export function longWeekendsOf(
   year: number,
@@ -30,8 +36,9 @@ export function longWeekendsOf(
   { bridge }: { bridge: boolean } = { bridge: false },
 ): LongWeekend[] {
   const { from, to } = yearOf(year);
-  const searched = { from: addDays(from, -MARGIN_DAYS), to: addDays(to, MARGIN_DAYS) };
-  const runs = rangesOff(searched, holidays).map((range) => runOver(range, null, holidays));
+  const runs = rangesOff(yearWithMargins(year), holidays).map((range) =>
+    runOver(range, null, holidays),
+  );
   const touchesYear = (run: DayRange): boolean => run.from <= to && from <= run.to;
   if (!hasHolidaysIn(year, holidays)) return runs.filter(touchesYear);
 

@@ -1,0 +1,63 @@
+import { partsOf, type Day } from '@mistleaf/almanac/days/day';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TabProps } from '../../routes/routes';
+import { useServices } from '../../state/useStores';
+import { SIZE } from '../../theme/tokens';
+import { themedStyles } from '../../theme/usePalette';
+import { DaySheet } from './DaySheet';
+import { MonthView } from './month/MonthView';
+import { WeatherStrip } from './month/WeatherStrip';
+import { OverlayNotice } from './OverlayNotice';
+import { PeriodBar } from './PeriodBar';
+import { SwipeToStep } from './SwipeToStep';
+import { usePeriod } from './usePeriod';
+import { ViewBar } from './ViewBar';
+import { WeekView } from './week/WeekView';
+import { YearKey } from './year/YearKey';
+import { YearView } from './year/YearView';
+
+export function CalendarScreen({ route }: TabProps<'Calendar'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { AdBanner, haptics } = useServices();
+  const period = usePeriod(route.params);
+  const { view, range } = period;
+  const [heldDay, setHeldDay] = useState<Day | null>(null);
+
+  const hold = useCallback(
+    (day: Day) => {
+      haptics.tick();
+      setHeldDay(day);
+    },
+    [haptics],
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.column}>
+        <PeriodBar period={period} />
+        <ViewBar view={view} onChange={period.setView} />
+        <OverlayNotice />
+        {view === 'month' ? <WeatherStrip /> : null}
+        <SwipeToStep onStep={period.step}>
+          {view === 'month' ? <MonthView month={range} onHold={hold} /> : null}
+          {view === 'week' ? <WeekView key={range.from} week={range} onHold={hold} /> : null}
+          {view === 'year' ? (
+            <YearView year={partsOf(range.from).year} onOpen={(day) => period.show('month', day)} />
+          ) : null}
+        </SwipeToStep>
+        {view === 'year' ? <YearKey /> : null}
+        <AdBanner />
+      </View>
+      {heldDay ? <DaySheet day={heldDay} onClose={() => setHeldDay(null)} /> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: palette.background },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column, overflow: 'hidden' },
+}));

@@ -1,0 +1,38 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { en } from '../../locales/en';
+import { useAppNavigation } from '../../routes/routes';
+import { FONT, SIZE } from '../../theme/tokens';
+import { TightText } from './TightText';
+
+export function LongWeekendsLink({ text }: { text: string }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Tappable
+      aria-label={en.calendar.findLongWeekends}
+      onPress={() => navigation.navigate('LongWeekends')}
+      style={styles.link}
+    >
+      <TightText variant="small" tone="accent" style={styles.text}>
+        {text}
+      </TightText>
+      <Icon shape={ChevronRight} tone="accent" size={SIZE.smallIcon} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minWidth: SIZE.touch,
+    minHeight: SIZE.touch - 4,
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  text: { fontFamily: FONT.strong },
+});

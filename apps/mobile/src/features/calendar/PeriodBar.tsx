@@ -1,0 +1,86 @@
+import { makeDay, partsOf } from '@mistleaf/almanac/days/day';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Dialog } from '../../components/dialogs/Dialog';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { MonthChooser } from '../../components/pickers/MonthChooser';
+import { Tappable } from '../../components/Tappable';
+import { en } from '../../locales/en';
+import { SIZE, SPACE } from '../../theme/tokens';
+import { monthsLabel } from './periods';
+import { TightText } from './TightText';
+import type { Period } from './usePeriod';
+
+/** On a narrower screen, "September 2027" in display type would not fit beside the arrows. */
+const DISPLAY_TYPE_FROM_WIDTH = 375;
+
+export function PeriodBar({ period }: { period: Period }): ReactElement {
+  const { view, day, show, showToday, step } = period;
+  const [choosing, setChoosing] = useState(false);
+
+  function choose(year: number, month: number): void {
+    setChoosing(false);
+    show(view === 'week' ? 'week' : 'month', makeDay(year, month, 1));
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Title period={period} onPress={() => setChoosing(true)} />
+      <IconButton icon={ChevronLeft} label={en.calendar.previous[view]} onPress={() => step(-1)} />
+      <Tappable aria-label={en.calendar.goToToday} onPress={showToday} style={styles.today}>
+        <TightText variant="label" tone="accent">
+          {en.dates.today}
+        </TightText>
+      </Tappable>
+      <IconButton icon={ChevronRight} label={en.calendar.next[view]} onPress={() => step(1)} />
+      {choosing ? (
+        <Dialog title={en.calendar.goToMonth} onClose={() => setChoosing(false)}>
+          <MonthChooser around={day} onChoose={choose} />
+        </Dialog>
+      ) : null}
+    </View>
+  );
+}
+
+function Title({ period, onPress }: { period: Period; onPress: () => void }): ReactElement {
+  const roomy = useWindowDimensions().width >= DISPLAY_TYPE_FROM_WIDTH;
+  const year = `${partsOf(period.range.to).year}`;
+  const months = period.view === 'year' ? null : monthsLabel(period.range);
+  return (
+    <Tappable
+      aria-label={months ? `${months} ${year}` : year}
+      aria-live="polite"
+      accessibilityHint={en.calendar.goToMonth}
+      onPress={onPress}
+      style={styles.title}
+    >
+      <View style={styles.words}>
+        <TightText variant={roomy ? 'display' : 'heading'} style={styles.name}>
+          {months ?? year}
+        </TightText>
+        {months ? (
+          <TightText variant={roomy ? 'caption' : 'small'} tone="softInk">
+            {year}
+          </TightText>
+        ) : null}
+      </View>
+      <View style={styles.caret}>
+        <Icon shape={ChevronDown} tone="softInk" size={SPACE.m} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: SPACE.m },
+  words: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  caret: { marginTop: SPACE.s },
+  name: { flexShrink: 1 },
+  today: { minWidth: SIZE.touch - 4, alignItems: 'center', justifyContent: 'center' },
+});

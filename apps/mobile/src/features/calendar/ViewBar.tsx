@@ -1,0 +1,97 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DoubleRule } from '../../components/DoubleRule';
+import { IconButton } from '../../components/IconButton';
+import { Tappable } from '../../components/Tappable';
+import { en } from '../../locales/en';
+import { useAppNavigation, type CalendarView } from '../../routes/routes';
+import { SIZE, SPACE } from '../../theme/tokens';
+import { themedStyles } from '../../theme/usePalette';
+import { SettingChip } from './SettingChip';
+import { TightText } from './TightText';
+
+const VIEWS: CalendarView[] = ['month', 'week', 'year'];
+
+interface Props {
+  view: CalendarView;
+  onChange: (view: CalendarView) => void;
+}
+
+/** The three views and the calendar's actions. */
+export function ViewBar({ view, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <View>
+      <View style={styles.bar}>
+        <ViewChoice view={view} onChange={onChange} />
+        {view === 'month' ? (
+          <SettingChip
+            setting="showEventTitles"
+            label={en.calendar.events}
+            hint={en.calendar.eventsHint}
+          />
+        ) : null}
+        <IconButton
+          icon={Search}
+          label={en.search.title}
+          onPress={() => navigation.navigate('Search')}
+        />
+        <IconButton
+          icon={Plus}
+          label={en.calendar.quickAdd}
+          onPress={() => navigation.navigate('QuickAdd')}
+        />
+      </View>
+      <DoubleRule />
+    </View>
+  );
+}
+
+function ViewChoice({ view, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={en.calendar.view} style={styles.views}>
+      {VIEWS.map((each) => (
+        <Tappable
+          key={each}
+          role="radio"
+          aria-checked={each === view}
+          onPress={() => onChange(each)}
+          style={styles.view}
+        >
+          <TightText
+            variant={each === view ? 'label' : 'caption'}
+            tone={each === view ? 'ink' : 'softInk'}
+          >
+            {en.calendar.views[each]}
+          </TightText>
+          {each === view ? <View style={styles.marker} /> : null}
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { flexDirection: 'row', paddingLeft: SPACE.xs },
+  views: { flex: 1, flexDirection: 'row' },
+  view: {
+    flexShrink: 1,
+    minWidth: SIZE.touch - 4,
+    paddingHorizontal: SPACE.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  marker: {
+    position: 'absolute',
+    bottom: 0,
+    left: SPACE.s,
+    right: SPACE.s,
+    height: 3,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,91 @@
+import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
+import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
+import type { Day } from '@mistleaf/almanac/days/day';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StampMark } from '../../../components/stamps/StampMark';
+import { holidayLabel } from '../../../locales/dayNoteWords';
+import { en } from '../../../locales/en';
+import { blend } from '../../../theme/color';
+import { themedStyles } from '../../../theme/usePalette';
+import { DayButton } from '../DayButton';
+import { dayLabel } from '../dayLabel';
+import { TightText } from '../TightText';
+import { CellDate } from './CellDate';
+import { CELL, fitCell, type CellLayout } from './cellLayout';
+import { PlanDots, PlanTitles } from './CellPlans';
+
+export interface GridDay {
+  notes: DayNotes;
+  plans: AgendaItem[];
+  /** False for the days of the months before and after. */
+  inMonth: boolean;
+  isToday: boolean;
+}
+
+interface Props extends GridDay {
+  layout: CellLayout;
+  showTitles: boolean;
+  onHold: (day: Day) => void;
+}
+
+export function DayCell({ plans, layout, showTitles, onHold, ...date }: Props): ReactElement {
+  const styles = useStyles();
+  const { notes, inMonth, isToday } = date;
+  const holiday = holidayLabel(notes);
+  const { holidayLines, shownCount } = fitCell(layout, {
+    planCount: plans.length,
+    showTitles,
+    hasHoliday: holiday !== '',
+    hasStamp: notes.stampId !== null,
+  });
+  const Plans = showTitles ? PlanTitles : PlanDots;
+
+  return (
+    <DayButton
+      day={notes.day}
+      aria-label={dayLabel(notes, plans, isToday)}
+      onHold={onHold}
+      style={[styles.cell, !inMonth && styles.outside, isToday && styles.today]}
+    >
+      <CellDate {...date} roomy={layout.roomy} />
+      {holidayLines > 0 ? (
+        <TightText
+          tone={notes.red ? 'red' : 'softInk'}
+          centered
+          numberOfLines={holidayLines}
+          style={styles.holiday}
+        >
+          {holiday}
+        </TightText>
+      ) : null}
+      {shownCount > 0 ? <Plans plans={plans.slice(0, shownCount)} /> : null}
+      {shownCount < plans.length ? (
+        <TightText variant="label" tone="softInk" centered={layout.roomy} style={styles.more}>
+          {en.calendar.plus(plans.length - shownCount)}
+        </TightText>
+      ) : null}
+      {notes.stampId ? (
+        <View style={layout.roomy ? styles.stampAtHead : styles.stampAtFoot}>
+          <StampMark stampId={notes.stampId} size={CELL.stamp} />
+        </View>
+      ) : null}
+    </DayButton>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  cell: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: blend(palette.line, palette.surface, 0.55),
+  },
+  outside: { backgroundColor: palette.background },
+  today: { backgroundColor: palette.accentWash },
+  holiday: { fontSize: 9, lineHeight: CELL.line, letterSpacing: -0.2 },
+  more: { fontSize: 9, lineHeight: CELL.more, paddingHorizontal: 3 },
+  stampAtHead: { position: 'absolute', top: 3, right: 0.5 },
+  stampAtFoot: { position: 'absolute', bottom: 0, right: 1 },
+}));

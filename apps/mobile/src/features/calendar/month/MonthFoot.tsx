@@ -1,0 +1,37 @@
+import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { en } from '../../../locales/en';
+import { TERM_NAMES } from '../../../locales/termNames';
+import { FONT, SPACE } from '../../../theme/tokens';
+import { LongWeekendsLink } from '../LongWeekendsLink';
+import { TightText } from '../TightText';
+
+/** A footnote that puts the month's two solar terms into English. */
+export function MonthFoot({ notes }: { notes: DayNotes[] }): ReactElement {
+  const terms = notes.flatMap(({ newTerm }) => (newTerm === null ? [] : [TERM_NAMES[newTerm]]));
+  return (
+    <View style={styles.foot}>
+      <View aria-hidden>
+        {terms.map(({ chinese, english }) => (
+          <View key={english} style={styles.term}>
+            <TightText variant="small" tone="accent" style={styles.chinese}>
+              {chinese}
+            </TightText>
+            <TightText variant="small" tone="softInk">
+              {english}
+            </TightText>
+          </View>
+        ))}
+      </View>
+      <LongWeekendsLink text={en.longWeekends.title} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.m },
+  term: { flexDirection: 'row', gap: 6 },
+  chinese: { fontFamily: FONT.serif },
+});

@@ -1,0 +1,65 @@
+import type { Day } from '@mistleaf/almanac/days/day';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { numberRows } from '../../../components/pickers/PickerCell';
+import { useMeasuredSize } from '../../../components/useMeasuredSize';
+import { WeekdayHeads } from '../../../components/WeekdayHeads';
+import { useSettings } from '../../../state/useStores';
+import { SIZE } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/usePalette';
+import { cellLayoutFor } from './cellLayout';
+import { DayCell, type GridDay } from './DayCell';
+
+/** Enough for the numeral and two lines. With less room than this, the page scrolls. */
+const LEAST_WEEK_HEIGHT = SIZE.touch - 2;
+
+interface Props {
+  days: GridDay[];
+  onHold: (day: Day) => void;
+}
+
+export const MonthGrid = memo(function MonthGrid({ days, onHold }: Props): ReactElement {
+  const styles = useStyles();
+  const { showEventTitles } = useSettings();
+  const { fontScale } = useWindowDimensions();
+  const [size, measure] = useMeasuredSize();
+  const weeks = numberRows(0, days.length, 7);
+  const layout = cellLayoutFor(size.width / 7, size.height / weeks.length, fontScale);
+  return (
+    <View style={styles.sheet}>
+      <WeekdayHeads />
+      <View onLayout={measure} style={[styles.weeks, { height: weeks.length * LEAST_WEEK_HEIGHT }]}>
+        {weeks.map((places) => (
+          <View key={places[0]} style={styles.week}>
+            {places.map((place) => (
+              <DayCell
+                key={place}
+                {...days[place]}
+                layout={layout}
+                showTitles={showEventTitles}
+                onHold={onHold}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  sheet: {
+    flexGrow: 1,
+    backgroundColor: palette.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  weeks: { flexGrow: 1 },
+  week: {
+    flex: 1,
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+}));

@@ -1,0 +1,92 @@
+import { weekdayOf } from '@mistleaf/almanac/days/day';
+import { FORECAST_DAYS } from '@mistleaf/almanac/weather/forecast';
+import type { WeatherDay } from '@mistleaf/almanac/weather/weatherDay';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { WEATHER_ICONS } from '../../../components/weatherIcons';
+import { shortWeekdayName, weekdayAndDate } from '../../../locales/dateWords';
+import { en } from '../../../locales/en';
+import { dotted } from '../../../locales/en/common';
+import { updatedLabel } from '../../../locales/skyWords';
+import { useFormats } from '../../../locales/useFormats';
+import { useSettings, useToday } from '../../../state/useStores';
+import { useOutlook } from '../../../state/useWeather';
+import { SIZE, SPACE } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/usePalette';
+import { TightText } from '../TightText';
+
+/** On a shorter screen the strip leaves out the lows, to give the month their room. */
+const LOWS_FROM_HEIGHT = 700;
+
+export function WeatherStrip(): ReactElement | null {
+  const styles = useStyles();
+  const formats = useFormats();
+  const today = useToday();
+  const { location } = useSettings();
+  const { days, updatedAt } = useOutlook();
+  const showLow = useWindowDimensions().height >= LOWS_FROM_HEIGHT;
+  if (!updatedAt) return null;
+  return (
+    <View style={[styles.strip, showLow && styles.roomy]}>
+      <View style={styles.days}>
+        {days.slice(0, FORECAST_DAYS).map((weather) => (
+          <DayWeather
+            key={weather.date}
+            weather={weather}
+            isToday={weather.date === today}
+            showLow={showLow}
+          />
+        ))}
+      </View>
+      <TightText tone="softInk" style={styles.source}>
+        {dotted(location?.label, updatedLabel(updatedAt, today, formats))}
+      </TightText>
+    </View>
+  );
+}
+
+interface DayProps {
+  weather: WeatherDay;
+  isToday: boolean;
+  showLow: boolean;
+}
+
+function DayWeather({ weather, isToday, showLow }: DayProps): ReactElement {
+  const styles = useStyles();
+  const { temperature, temperatureRange } = useFormats();
+  const { date, condition, tMin, tMax } = weather;
+  const label = [weekdayAndDate(date), en.sky.conditions[condition], temperatureRange(weather)];
+  return (
+    <View accessible role="img" aria-label={label.join(', ')} style={styles.day}>
+      <TightText
+        variant={isToday ? 'label' : 'small'}
+        tone={isToday ? 'accent' : 'softInk'}
+        style={styles.figure}
+      >
+        {shortWeekdayName(weekdayOf(date))}
+      </TightText>
+      <Icon
+        shape={WEATHER_ICONS[condition]}
+        tone={isToday ? 'accent' : 'ink'}
+        size={SIZE.smallIcon}
+      />
+      <TightText style={styles.figure}>{temperature(tMax)}</TightText>
+      {showLow ? (
+        <TightText tone="softInk" style={styles.figure}>
+          {temperature(tMin)}
+        </TightText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  strip: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+  roomy: { paddingTop: SPACE.xs, paddingBottom: 2, gap: 2 },
+  days: { flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center' },
+  figure: { fontSize: 10, lineHeight: 13 },
+  source: { fontSize: 9, lineHeight: 11, paddingHorizontal: SPACE.m, textAlign: 'right' },
+}));

@@ -1,0 +1,49 @@
+import { makeDay, type Day } from '@mistleaf/almanac/days/day';
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { numberRows } from '../../../components/pickers/PickerCell';
+import { SIZE, SPACE } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/usePalette';
+import { SmallMonth } from './SmallMonth';
+import { useYearMarks } from './useYearMarks';
+
+/** With less width than this, or larger text, two months to a row keep the figures readable. */
+const THREE_COLUMNS_FROM_WIDTH = 340;
+
+interface Props {
+  year: number;
+  onOpen: (firstDay: Day) => void;
+}
+
+export function YearView({ year, onOpen }: Props): ReactElement {
+  const styles = useStyles();
+  const marks = useYearMarks(year);
+  const window = useWindowDimensions();
+  const pageWidth = Math.min(window.width, SIZE.column);
+  const columns = pageWidth / window.fontScale >= THREE_COLUMNS_FROM_WIDTH ? 3 : 2;
+  const width = (pageWidth - (columns + 1) * SPACE.m) / columns;
+  return (
+    <ScrollView style={styles.sheet} contentContainerStyle={styles.page}>
+      {numberRows(1, 12, columns).map((months) => (
+        <View key={months[0]} style={styles.row}>
+          {months.map((month) => (
+            <SmallMonth
+              key={month}
+              firstDay={makeDay(year, month, 1)}
+              marks={marks}
+              width={width}
+              onOpen={onOpen}
+            />
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  sheet: { backgroundColor: palette.surface },
+  page: { flexGrow: 1, justifyContent: 'space-around', paddingTop: SPACE.s },
+  row: { flexDirection: 'row', justifyContent: 'space-evenly' },
+}));

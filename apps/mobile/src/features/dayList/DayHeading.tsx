@@ -1,0 +1,93 @@
+import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
+import { partsOf, weekdayOf, type Day } from '@mistleaf/almanac/days/day';
+import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DayForecast } from '../../components/DayForecast';
+import { DoubleRule } from '../../components/DoubleRule';
+import { StampMark } from '../../components/stamps/StampMark';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { longDate, weekdayName } from '../../locales/dateWords';
+import { holidayLabel, stampName } from '../../locales/dayNoteWords';
+import { en } from '../../locales/en';
+import { dotted } from '../../locales/en/common';
+import { lunarLabel } from '../../locales/lunarWords';
+import { TERM_NAMES } from '../../locales/termNames';
+import { useAppNavigation } from '../../routes/routes';
+import { useDayNotes } from '../../state/useDayNotes';
+import { useOutlook } from '../../state/useWeather';
+import { SIZE, SPACE } from '../../theme/tokens';
+
+function termLabel({ day, newTerm }: DayNotes): string {
+  const { english } = TERM_NAMES[termOn(day).longitude];
+  return newTerm === null ? english : en.calendar.termBegins(english);
+}
+
+export function DayHeading({ day }: { day: Day }): ReactElement {
+  const [notes] = useDayNotes({ from: day, to: day });
+  const weather = useOutlook().days.find(({ date }) => date === day);
+  const holiday = holidayLabel(notes);
+  const tone = notes.red ? 'red' : 'ink';
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Text
+          role="heading"
+          aria-label={longDate(day)}
+          variant="display"
+          tone={tone}
+          centered
+          allowFontScaling={false}
+          style={styles.numeral}
+        >
+          {partsOf(day).dayOfMonth}
+        </Text>
+        <View style={styles.notes}>
+          <Text variant="heading" tone={tone}>
+            {weekdayName(weekdayOf(day))}
+          </Text>
+          {holiday ? (
+            <Text variant="label" tone={tone}>
+              {holiday}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="softInk">
+            {dotted(notes.lunar && lunarLabel(notes.lunar), termLabel(notes))}
+          </Text>
+          {weather ? <DayForecast weather={weather} /> : null}
+        </View>
+        {notes.stampId ? <DayStamp day={day} stampId={notes.stampId} /> : null}
+      </View>
+      <DoubleRule />
+    </View>
+  );
+}
+
+function DayStamp({ day, stampId }: { day: Day; stampId: number }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Tappable
+      aria-label={en.stamps.named(stampName(stampId))}
+      onPress={() => navigation.navigate('StampPicker', { day })}
+      style={styles.stamp}
+    >
+      <StampMark stampId={stampId} size={SIZE.touch - 4} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: 112,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    padding: SPACE.l,
+  },
+  numeral: { minWidth: 68, fontSize: 60, lineHeight: 72 },
+  notes: { flex: 1, gap: 2 },
+  // A seal is never pressed quite straight.
+  stamp: { transform: [{ rotate: '-4deg' }] },
+});

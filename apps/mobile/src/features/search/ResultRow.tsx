@@ -1,0 +1,63 @@
+import { timePart } from '@mistleaf/almanac/days/wallClock';
+import { isRepeating } from '@mistleaf/almanac/repeats/repeatRule';
+import type { SearchResult } from '@mistleaf/almanac/search/searchEntries';
+import { isDone } from '@mistleaf/almanac/todos/dueDays';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Table2 from 'lucide-react-native/icons/table-2';
+import { memo, type ReactElement } from 'react';
+
+import { LinkRow } from '../../components/rows/LinkRow';
+import { mediumDate } from '../../locales/dateWords';
+import { en } from '../../locales/en';
+import { dotted } from '../../locales/en/common';
+import type { Formats } from '../../locales/formats';
+import { useFormats } from '../../locales/useFormats';
+import { useAppNavigation, type Navigation } from '../../routes/routes';
+
+const ICONS = { event: CalendarDays, todo: SquareCheck, class: Table2 };
+
+export const ResultRow = memo(function ResultRow({
+  result,
+}: {
+  result: SearchResult;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const date = result.day ? mediumDate(result.day) : en.search.undated;
+  return (
+    <LinkRow
+      icon={ICONS[result.kind]}
+      label={result.title}
+      detail={dotted(date, detailOf(result, formats))}
+      onPress={() => open(navigation, result)}
+    />
+  );
+});
+
+function detailOf(result: SearchResult, formats: Formats): string {
+  switch (result.kind) {
+    case 'event': {
+      const { allDay, start, repeat } = result.event;
+      return dotted(
+        !allDay && formats.time(timePart(start)),
+        isRepeating(repeat) && en.search.repeats,
+      );
+    }
+    case 'todo':
+      return isDone(result.todo, result.day) ? en.common.done : en.search.todo;
+    case 'class':
+      return dotted(result.timetable.name, result.slot.room, result.slot.teacher);
+  }
+}
+
+function open(navigation: Navigation, result: SearchResult): void {
+  switch (result.kind) {
+    case 'event':
+      return navigation.navigate('EventEditor', { eventId: result.event.id, day: result.day });
+    case 'todo':
+      return navigation.navigate('TodoEditor', { todoId: result.todo.id, day: result.day });
+    case 'class':
+      return navigation.navigate('TimetableEditor', { timetableId: result.timetable.id });
+  }
+}

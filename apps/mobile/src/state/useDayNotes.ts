@@ -1,0 +1,17 @@
+import { notesOn, type DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
+import { daysIn, type DayRange } from '@mistleaf/almanac/days/ranges';
+import { useMemo } from 'react';
+
+import { useHolidays } from './useHolidays';
+import { useSettings, useTable } from './useStores';
+
+/** The lunar date, term, holidays and stamp of each day of a range, in order. */
+export function useDayNotes({ from, to }: DayRange): DayNotes[] {
+  const { lunarCalendar } = useSettings();
+  const holidays = useHolidays({ from, to });
+  const stamps = useTable('stamps');
+  return useMemo(
+    () => daysIn({ from, to }).map((day) => notesOn(day, { lunarCalendar, holidays, stamps })),
+    [from, to, lunarCalendar, holidays, stamps],
+  );
+}
