@@ -14,6 +14,24 @@ export interface Lesson {
   period: Period;
 }
 
+/** The slots of either week that are stored for a weekday and period. */
+export function slotsInCell(
+  timetable: Timetable,
+  slots: readonly ClassSlot[],
+  cell: Cell,
+): ClassSlot[] {
+  return slots.filter(
+    (slot) =>
+      slot.periodIndex === cell.periodIndex &&
+      slot.weekday === cell.weekday &&
+      slot.timetableId === timetable.id,
+  );
+}
+
+export function slotsOf(timetable: Timetable, slots: readonly ClassSlot[]): ClassSlot[] {
+  return slots.filter((slot) => slot.timetableId === timetable.id);
+}
+
 /** A slot for one week wins over a slot for both. With two-week mode off, every week is A. */
 export function slotInCell(
   timetable: Timetable,
@@ -21,12 +39,7 @@ export function slotInCell(
   cell: Cell,
 ): ClassSlot | undefined {
   const week = timetable.twoWeek ? cell.week : 'A';
-  const inCell = slots.filter(
-    (slot) =>
-      slot.periodIndex === cell.periodIndex &&
-      slot.weekday === cell.weekday &&
-      slot.timetableId === timetable.id,
-  );
+  const inCell = slotsInCell(timetable, slots, cell);
   return inCell.find((slot) => slot.week === week) ?? inCell.find((slot) => slot.week === 'both');
 }
 

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { inZone } from '../testing/inZone';
 import { aSlot, aTimetable } from '../testing/records';
 import { classesOn } from './classes';
+import { classesAhead } from './classesAhead';
 import { periodOverlapping } from './periods';
 import { anchorFor, weekLetter } from './weekLetter';
 
@@ -76,5 +77,36 @@ describe('periods', () => {
 
   it('do not overlap their own old times', () => {
     expect(periodOverlapping({ index: 0, start: '09:10', end: '09:55' }, periods)).toBeUndefined();
+  });
+});
+
+describe('the classes ahead', () => {
+  const slots = [aSlot(), aSlot({ subject: 'Art', periodIndex: 1 })];
+  const aheadAt = (time, timetables = [aTimetable()], all = slots) =>
+    classesAhead(timetables, all, '2027-01-04', time).map(
+      ({ when, slot }) => `${when} ${slot.subject}`,
+    );
+
+  it.each([
+    ['08:59', ['next Maths', 'later Art']],
+    ['09:00', ['now Maths', 'next Art']],
+    ['09:45', ['next Art']],
+    ['10:45', []],
+  ])('at %s are %j', (time, expected) => {
+    expect(aheadAt(time)).toEqual(expected);
+  });
+
+  it('merge several timetables by clock time', () => {
+    const club = aTimetable({
+      id: 'club',
+      order: 1,
+      periods: [{ index: 0, start: '09:50', end: '10:20' }],
+    });
+    const all = [...slots, aSlot({ subject: 'Chess', timetableId: 'club' })];
+    expect(aheadAt('09:30', [aTimetable(), club], all)).toEqual([
+      'now Maths',
+      'next Chess',
+      'later Art',
+    ]);
   });
 });

@@ -1,7 +1,14 @@
 import { daysBetween, MONDAY, type Day } from '../days/day';
-import { weekOf } from '../days/ranges';
+import { weekdaysFrom, weekOf } from '../days/ranges';
 
 export type WeekLetter = 'A' | 'B';
+
+/** The letter changes on Monday, so a timetable's week starts there whatever the settings say. */
+export const TIMETABLE_WEEKDAYS = weekdaysFrom(MONDAY);
+
+export function otherWeek(week: WeekLetter): WeekLetter {
+  return week === 'A' ? 'B' : 'A';
+}
 
 /** Week A is the seven days from the anchor. The letters alternate before it and after it. */
 export function weekLetter(day: Day, anchorA: Day): WeekLetter {

@@ -1,0 +1,57 @@
+import type { ClassSlot } from '@mistleaf/almanac/timetables/timetable';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Tappable } from '../../../components/Tappable';
+import { weekdayName } from '../../../locales/dateWords';
+import { en } from '../../../locales/en';
+import { classGround } from '../../../theme/classGround';
+import { RADIUS } from '../../../theme/tokens';
+import { themedStyles, usePalette } from '../../../theme/usePalette';
+import { GridText } from './GridText';
+import { GRID } from './measures';
+
+interface Props {
+  weekday: number;
+  periodNumber: number;
+  slot: ClassSlot | undefined;
+  onPress: () => void;
+}
+
+export function ClassCell({ weekday, periodNumber, slot, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const contents = slot ? [slot.subject, slot.room, slot.teacher] : [en.timetables.grid.free];
+  const label = [weekdayName(weekday), en.timetables.period(periodNumber), ...contents]
+    .filter(Boolean)
+    .join(', ');
+
+  if (!slot)
+    return <Tappable aria-label={label} onPress={onPress} style={[styles.cell, styles.free]} />;
+
+  const backgroundColor = classGround(palette, slot.color);
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={[styles.cell, { backgroundColor }]}>
+      <GridText strong text={slot.subject} lines={2} />
+      <GridText text={slot.room} />
+      <GridText text={slot.teacher} />
+    </Tappable>
+  );
+}
+
+const MARGIN = 1;
+
+const useStyles = themedStyles((palette) => ({
+  cell: {
+    height: GRID.rowHeight - 2 * MARGIN,
+    margin: MARGIN,
+    paddingHorizontal: 2,
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+  },
+  free: {
+    backgroundColor: palette.surface,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+}));
