@@ -48,6 +48,7 @@ export const JUNK: Drawing = {
     wash: 'hull',
     shape: '-51,-23 -34,-14 0,-9 30,-10 51,-17 / 45,-7 36,0.5 / 0,1.4 -37,0.5 / -46,-9 -51,-23',
   },
+  grain: { brush: 'drag', width: 10, strokes: ['-47,-16 -33,-7 -4,-4 30,-5', '47,-12 32,-5 0,-3'] },
   bilge: {
     brush: 'wet',
     width: 4.4,

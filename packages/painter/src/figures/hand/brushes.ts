@@ -24,6 +24,7 @@ export const BRUSHES = {
   thread: { ink: 0.45, pressure: even, dry: 0.33, pulse: 0.4, whim: 0.5 },
   masonry: { ink: 0.5, pressure: swell, dry: 0.56, pulse: 0.6, breath: 14, whim: 1 },
   scrub: { ink: 0.85, pressure: swell, dry: 0.6, pulse: 0.9, breath: 30, whim: 0.8 },
+  drag: { ink: 0.85, pressure: swell, dry: 0.5, runOut: 0.25, side: 0.5, pulse: 0.4 },
   straw: { ink: 0.6, pressure: nail, dry: 0.42, pulse: 0.6, underSnow: 0.05, whim: 1 },
   tiles: { ink: 0.5, pressure: even, dry: 0.36, wet: 1, side: 0.6, underSnow: 0.03, whim: 1 },
   damp: { ink: 0.2, pressure: nail, dry: 0.4, wet: 1, underSnow: 0, whim: 1 },

@@ -1,5 +1,5 @@
 import type { Point } from '../../ink/geometry';
-import { noise } from '../../ink/noise';
+import { kinked } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
@@ -37,7 +37,7 @@ export interface Hand {
 }
 
 /** How far the hand strays from a drawing. The parts stray together, so that they stay joined. */
-const FREEDOM = { swayUnits: 1.7, swayLength: 36, stretch: 0.03, tiltDegrees: 0.7 };
+const FREEDOM = { swayUnits: 0.9, swayLength: 19, stretch: 0.03, tiltDegrees: 0.7 };
 const TONE_AT_HORIZON = 0.35;
 
 function swayed(hand: Hand): Hand {
@@ -45,8 +45,8 @@ function swayed(hand: Hand): Hand {
   const { swayUnits, swayLength } = FREEDOM;
   const place = ({ x, y }: Point): Point =>
     hand.place({
-      x: x + swayUnits * noise(x / swayLength + seed, y / swayLength),
-      y: y + swayUnits * noise(x / swayLength, y / swayLength + seed) * 0.7,
+      x: x + swayUnits * kinked(x / swayLength + seed, y / swayLength),
+      y: y + swayUnits * kinked(x / swayLength, y / swayLength + seed) * 0.7,
     });
   return { ...hand, place };
 }

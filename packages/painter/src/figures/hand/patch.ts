@@ -67,7 +67,7 @@ function lostAtFoot(deposit: Deposit, outline: Path): Deposit {
 export function layPatch(hand: Hand, patch: Patch): void {
   const { sheet, random, scale } = hand;
   const wash: Wash = patch.wash === 'robe' ? ROBES[hand.robe] : WASHES[patch.wash];
-  const { ink = 0, inkAtFoot, ochre = 0, indigo = 0, pigment, bare } = wash;
+  const { ink = 0, inkAtFoot, inkInSnow = 0, ochre = 0, indigo = 0, pigment, bare } = wash;
   const outline = pathOf(patch.shape).map(hand.place);
   const spilt = shift(outline, random.spread(SPILL * scale), random.spread(SPILL * scale));
   const rooted = (deposit: Deposit): Deposit =>
@@ -82,6 +82,7 @@ export function layPatch(hand: Hand, patch: Patch): void {
     foot: inkAtFoot,
     bare,
   });
+  flood(hand, into(sheet.snowInk), outline, { top: inkInSnow, foot: inkInSnow / 3 });
   if (wash.holdsSnow) fillShape(snowOn(sheet), shift(outline, 0, -SNOW_DEPTH * scale));
   if (wash.litAtNight) fillShape(lampOn(sheet), outline);
 }

@@ -16,6 +16,8 @@ export interface Wash {
   /** People can stand on it. */
   footing?: boolean;
   holdsSnow?: boolean;
+  /** Ink that is added in snow alone, so that a wall is greyer than its roof. */
+  inkInSnow?: number;
   litAtNight?: boolean;
 }
 
@@ -34,19 +36,19 @@ export const WASHES = {
   shadow: { ink: 0.24, inkAtFoot: 0.05, bare: 0.33, sheer: true },
   gauze: { ink: 0.04, inkAtFoot: 0.24, ochre: 0.1, bare: 0.35, sheer: true },
   hollow: { ink: 1.3, inkAtFoot: 0.45 },
-  plaster: { ink: 0, inkAtFoot: 0.06, bare: 0.5 },
-  daub: { ink: 0.09, inkAtFoot: 0, ochre: 0.08, bare: 0.42 },
+  plaster: { ink: 0, inkAtFoot: 0.06, inkInSnow: 0.26, bare: 0.5 },
+  daub: { ink: 0.09, inkAtFoot: 0, inkInSnow: 0.2, ochre: 0.14, bare: 0.42 },
   templeWall: { ink: 0.3, inkAtFoot: 0, pigment: { color: '#c47f42', amount: 0.3 }, bare: 0.3 },
   stone: { ink: 0.14, inkAtFoot: 0.42, ochre: 0.15, indigo: 0.03, bare: 0.4 },
-  rampart: { ink: 0.16, inkAtFoot: 0.3, ochre: 0.24, bare: 0.38, sinksIntoLand: true },
+  rampart: { ink: 0.16, inkAtFoot: 0.3, ochre: 0.38, bare: 0.38, sinksIntoLand: true },
   paving: { ink: 0.08, ochre: 0.14, footing: true, holdsSnow: true },
-  planks: { ink: 0.16, ochre: 0.3, bare: 0.36, footing: true, holdsSnow: true },
+  planks: { ink: 0.16, ochre: 0.45, bare: 0.36, footing: true, holdsSnow: true },
   timber: { ink: 0.22, ochre: 0.28, bare: 0.32 },
   tile: { ink: 1.6, inkAtFoot: 0.6, indigo: 0.1, bare: 0.27, holdsSnow: true },
-  thatch: { ink: 0.32, inkAtFoot: 0.06, ochre: 0.42, bare: 0.34, holdsSnow: true },
-  matting: { ink: 0.95, inkAtFoot: 0.2, ochre: 0.3, bare: 0.32, holdsSnow: true },
-  deck: { ink: 0.08, ochre: 0.26, bare: 0.36, holdsSnow: true },
-  hull: { ink: 0.35, inkAtFoot: 1, ochre: 0.36, bare: 0.32 },
+  thatch: { ink: 0.32, inkAtFoot: 0.06, ochre: 0.6, bare: 0.34, holdsSnow: true },
+  matting: { ink: 0.7, inkAtFoot: 0.05, ochre: 0.4, bare: 0.36, holdsSnow: true },
+  deck: { ink: 0.08, ochre: 0.45, bare: 0.36, holdsSnow: true },
+  hull: { ink: 0.1, inkAtFoot: 0.45, ochre: 0.45, bare: 0.38 },
   sail: {
     ink: 0.1,
     inkAtFoot: 0.03,

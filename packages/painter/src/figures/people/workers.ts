@@ -41,14 +41,37 @@ const BASKET: Drawing = {
   load: { brush: 'wet', width: 4.4, strokes: ['-11,0 0,-1.5 11,0'] },
 };
 
+/** Its origin is the middle of its hem. */
+const STRAW_CAPE: Drawing = {
+  cape: { wash: 'thatch', shape: '0,-45 -14,-37 -22,-20 -29,-1 / -8,1 12,-2 / 17,-20 10,-41' },
+  shade: { brush: 'grey', width: 9, strokes: ['-7,-37 -15,-20 -19,-3'] },
+  skirt: {
+    brush: 'fold',
+    width: 1.7,
+    from: '-19,-24 -25,-11 -34,1',
+    to: '10,-22 12,-11 12,3',
+    count: 9,
+  },
+  shoulders: {
+    brush: 'straw',
+    width: 2,
+    from: '-4,-43 -17,-34 -28,-18',
+    to: '8,-41 15,-31 20,-18',
+    count: 10,
+  },
+  back: { brush: 'fold', width: 2.8, strokes: ['-1,-45 -15,-37 -27,-20'] },
+  head: { drawing: HATTED_HEAD, at: '5,-40', tilt: 8, scale: 1.3 },
+};
+
 export const POLER: Drawing = {
-  ...LEANING_BODY,
-  pole: { brush: 'post', width: 2, strokes: ['50,-122 23,-58 -24,42'] },
+  ...STRIDING_LEGS,
   arms: {
     brush: 'dark',
-    width: [7, 6, 3],
-    strokes: ['5,-69 11,-56 22,-56', '13,-71 23,-71 30,-77'],
+    width: [8, 7, 3],
+    strokes: ['10,-62 20,-48 30,-50', '18,-66 30,-64 39,-70'],
   },
+  body: { drawing: STRAW_CAPE, at: '4,-31', scale: 0.9, stretch: 0.9, tilt: 10 },
+  pole: { brush: 'post', width: 2, strokes: ['62,-122 30,-51 -20,46'] },
 };
 
 const CARRYING_POLE: Drawing = {
@@ -126,23 +149,6 @@ export const ANGLER: Drawing = {
   rod: { brush: 'fold', width: 2.1, strokes: ['12,-18 60,-46 104,-60 136,-59'] },
   line: { brush: 'thread', width: 0.8, strokes: ['134,-59 136,-20 135,22'] },
   knees: { brush: 'dark', width: [10, 9, 4], strokes: ['4,-8 19,-19 / 23,-2'] },
-  cape: { wash: 'thatch', shape: '0,-45 -14,-37 -22,-20 -29,-1 / -8,1 12,-2 / 17,-20 10,-41' },
-  shade: { brush: 'grey', width: 9, strokes: ['-7,-37 -15,-20 -19,-3'] },
-  skirt: {
-    brush: 'fold',
-    width: 1.7,
-    from: '-19,-24 -25,-11 -33,0',
-    to: '10,-22 12,-11 12,0',
-    count: 9,
-  },
-  shoulders: {
-    brush: 'straw',
-    width: 2,
-    from: '-4,-43 -17,-34 -27,-19',
-    to: '8,-41 15,-31 19,-20',
-    count: 10,
-  },
-  back: { brush: 'fold', width: 2.4, strokes: ['-1,-45 -15,-37 -26,-21'] },
-  head: { drawing: HATTED_HEAD, at: '5,-40', tilt: 8, scale: 1.3 },
+  ...STRAW_CAPE,
   lantern: lanternPlantedAt('-52,0'),
 };
