@@ -20,6 +20,9 @@ const ORDINAL = `\\d{1,2}${SUFFIX}`;
 const YEAR = '(?:(?:, ?|[ -])(?<year>(?:19|20|21)\\d\\d))?';
 // "room 12 dec 20" is December 20, but in "on 20 dec 10 guests" the month already has its day.
 const NO_DAY_BEFORE = `(?<!(?:^|${WORD_START}(?:on|${WEEKDAY}) )${DAY} |\\d${SUFFIX} of )`;
+// So it has in "party 20 dec 10 guests", where the second number counts something.
+const COUNTED = `(?!${WEEKDAY}${WORD_END})(?:[a-z]+[^\\Wsu]s|people|children|km|birthday|anniversary)`;
+const NO_COUNT_AFTER = `(?!(?<=${WORD_START}${NOT_A_LABEL}${DAY} )${MONTH}\\.? ${DAY} ${COUNTED}${WORD_END})`;
 
 // The dash in "dec 20 - 3rd birthday" only sets the title apart.
 const NOT_A_TITLE = `(?!(?<=\\d) - ${ORDINAL} [a-z])`;
@@ -32,7 +35,7 @@ const ISO_DATE = phrase(
 );
 const MONTH_FIRST = phrase(
   LEAD_IN,
-  `${NO_DAY_BEFORE}(?<month>${MONTH})\\.? ?(?:the )?(?<day>${DAY})`,
+  `${NO_DAY_BEFORE}${NO_COUNT_AFTER}(?<month>${MONTH})\\.? ?(?:the )?(?<day>${DAY})`,
   `(?:${NOT_A_TITLE}${UP_TO}(?:the )?(?<lastDay>${DAY})(?! (?:of )?${MONTH}${WORD_END}))?`,
   YEAR,
 );

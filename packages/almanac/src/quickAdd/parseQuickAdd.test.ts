@@ -78,6 +78,17 @@ describe('a date', () => {
     expect(parse(`${words} party`)).toEqual(allDay('party', day));
   });
 
+  it.each([
+    ['party 20 dec 10 guests', 'party 10 guests'],
+    ['dinner 20th December 4 people', 'dinner 4 people'],
+    ['Mina 20 dec 10th birthday', 'Mina 10th birthday'],
+    ['room 12 dec 20 interviews', 'room 12 interviews'],
+    ['Apollo 13 dec 20 with Sam', 'Apollo 13 with Sam'],
+    ['Year 7 dec 20 class', 'Year 7 class'],
+  ])('tells the day from the other number beside the month in "%s"', (text, title) => {
+    expect(parse(text)).toEqual(allDay(title, '2027-12-20'));
+  });
+
   it('takes a lone ordinal for the next such day of a month', () => {
     expect(parse('rent on the 1st')).toEqual(allDay('rent', '2027-02-01'));
   });
