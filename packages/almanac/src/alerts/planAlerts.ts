@@ -6,10 +6,10 @@ import { seriesOf } from '../events/occurrences';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { compareText } from '../records/compareText';
 import { repeatDays } from '../repeats/repeatDays';
+import { alertId } from './alertId';
 import { alertLeadsOf } from './alertLeads';
 
 export interface PlannedAlert {
-  /** The same in every plan, for one alert of one occurrence. */
   id: string;
   fireAt: Date;
   event: CalendarEvent;
@@ -67,7 +67,7 @@ function alertsWithin(
     const range = startDaysFiringBetween(now, end, minutesBefore);
     for (const event of events) {
       for (const day of repeatDays(seriesOf(event), range, lunarCalendar)) {
-        const id = `${event.id}:${day}:${minutesBefore}`;
+        const id = alertId(event.id, day, minutesBefore);
         alerts.push({ id, fireAt: fireTime(event, day, minutesBefore), event, day, minutesBefore });
       }
     }

@@ -6,6 +6,10 @@ import { IdSchema, NoteSchema, TitleSchema } from '../records/fields';
 import { PigmentSchema } from '../records/pigment';
 import { RepeatRuleSchema } from '../repeats/repeatRule';
 
+export const DATE_MODES = ['solar', 'lunar'] as const;
+
+export const EVENT_KINDS = ['normal', 'birthday', 'memorial'] as const;
+
 export const LONGEST_ALERT_LEAD_MINUTES = 28 * MINUTES_PER_DAY;
 
 const EventAlertSchema = v.object({
@@ -17,7 +21,7 @@ const EventAlertSchema = v.object({
 const sharedFields = {
   id: IdSchema,
   title: TitleSchema,
-  dateMode: v.picklist(['solar', 'lunar']),
+  dateMode: v.picklist(DATE_MODES),
   lunarMonth: v.nullable(integerBetween(1, 12)),
   lunarDay: v.nullable(integerBetween(1, 30)),
   lunarLeap: v.boolean(),
@@ -26,7 +30,7 @@ const sharedFields = {
   alert2: EventAlertSchema,
   note: NoteSchema,
   color: PigmentSchema,
-  kind: v.picklist(['normal', 'birthday', 'memorial']),
+  kind: v.picklist(EVENT_KINDS),
   createdAt: InstantSchema,
   updatedAt: InstantSchema,
 };
@@ -50,3 +54,5 @@ export type CalendarEvent = v.InferOutput<typeof EventSchema>;
 export type EventAlert = CalendarEvent['alert1'];
 
 export type EventKind = CalendarEvent['kind'];
+
+export type DateMode = CalendarEvent['dateMode'];

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { addDays } from '../days/day';
+import { dayPart } from '../days/wallClock';
+import { ruleMoved } from '../repeats/rulePattern';
 import { anEvent, aRepeat } from '../testing/records';
 import { anySolarSeries } from '../testing/solarSeries';
 import { deleteFromSeries } from './deleteFromSeries';
@@ -14,8 +16,10 @@ const context = { lunarCalendar: 'chinese', now: new Date('2027-02-01T00:00Z'), 
 
 const remove = (series, day, scope) => deleteFromSeries(series, { ...context, day, scope });
 
+/** As in the editor, the rule moves with the start unless the changes name one. */
 function edit(series, day, scope, changes) {
-  const edited = { ...occurrenceOn(series, day), ...changes };
+  const repeat = series.repeat && ruleMoved(series.repeat, day, dayPart(changes.start ?? day));
+  const edited = { ...occurrenceOn(series, day), repeat, ...changes };
   return editSeries(series, edited, { ...context, day, scope }).save;
 }
 
@@ -107,6 +111,11 @@ describe('moving the date', () => {
     ['all', ['03-02', '03-09', '03-16', '03-30']],
   ])('of %s keeps a deleted date deleted and the last date in', (scope, days) => {
     expect(monthDaysOf(edit(mondays, '2027-03-15', scope, at('2027-03-16T18:00')))).toEqual(days);
+  });
+
+  it('keeps the old weekdays if the edit names them', () => {
+    const changes = { ...at('2027-03-16T18:00'), repeat: mondays.repeat };
+    expect(datesOf(edit(mondays, '2027-03-15', 'all', changes))).toEqual(datesOf([mondays]));
   });
 
   it('of a monthly series gives every month the new day, whatever its length', () => {

@@ -37,3 +37,9 @@ export function latestDay(series: Series, day: Day, calendar: LunarCalendar): Da
     if (days.length > 0 || reach >= daysGone) return days.at(-1) ?? null;
   }
 }
+
+/** The one day that stands for a series in a list: its next, or its last if it is over. */
+export function nextOrLastDay(series: Series, today: Day, calendar: LunarCalendar): Day {
+  const next = nextDays(series, today, 1, calendar).at(0);
+  return next ?? latestDay(series, today, calendar) ?? series.firstDay;
+}

@@ -28,6 +28,14 @@ export type RepeatType = RepeatRule['type'];
 
 export type RepeatingRule = RepeatRule & { type: Exclude<RepeatType, 'none'> };
 
+export const NO_REPEAT: RepeatRule = {
+  type: 'none',
+  interval: 1,
+  weekdays: [],
+  until: null,
+  exceptions: [],
+};
+
 export function isRepeating(repeat: RepeatRule | null | undefined): repeat is RepeatingRule {
   return !!repeat && repeat.type !== 'none';
 }

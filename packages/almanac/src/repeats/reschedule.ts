@@ -1,9 +1,9 @@
-import { addDays, daysBetween, laterOf, weekdayOf, type Day } from '../days/day';
-import { monthOf } from '../days/ranges';
+import { addDays, daysBetween, laterOf, type Day } from '../days/day';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { latestDay } from './nearestDays';
 import { patternDays } from './patternDays';
 import type { RepeatRule, RepeatType } from './repeatRule';
+import { ruleMoved, samePattern } from './rulePattern';
 import type { Series } from './series';
 
 type RuledSeries = Series & { repeat: RepeatRule };
@@ -38,18 +38,14 @@ export function reschedule(edit: Edit): RuledSeries {
   const { before, after, day, since, lunarCalendar } = edit;
   const exceptions = before.repeat.exceptions.filter((exception) => exception >= since);
   const edited = { ...after, repeat: { ...after.repeat, exceptions } };
-  const keepsPattern = samePattern(before.repeat, after.repeat);
 
   if (after.firstDay === day) {
-    const firstDay = keepsPattern ? before.firstDay : day;
+    const firstDay = samePattern(before.repeat, after.repeat) ? before.firstDay : day;
     return startingFrom({ ...edited, firstDay }, since, day, lunarCalendar);
   }
 
   const movedRule = ruleMoved(before.repeat, day, after.firstDay);
-  if (keepsPattern || samePattern(movedRule, after.repeat)) {
-    const { type, weekdays } = movedRule;
-    return movedWhole({ ...edited, repeat: { ...edited.repeat, type, weekdays } }, edit);
-  }
+  if (samePattern(movedRule, after.repeat)) return movedWhole(edited, edit);
 
   const repeat = {
     ...edited.repeat,
@@ -58,23 +54,6 @@ export function reschedule(edit: Edit): RuledSeries {
   };
   const from = since === day ? after.firstDay : since;
   return startingFrom({ ...edited, repeat }, from, after.firstDay, lunarCalendar);
-}
-
-function samePattern(one: RepeatRule, other: RepeatRule): boolean {
-  return (
-    one.type === other.type &&
-    one.interval === other.interval &&
-    [...one.weekdays].sort().join() === [...other.weekdays].sort().join()
-  );
-}
-
-/** The rule that falls on `to` as this one falls on `from`. */
-function ruleMoved(repeat: RepeatRule, from: Day, to: Day): RepeatRule {
-  if (repeat.type === 'lastDayOfMonth' && to !== monthOf(to).to) {
-    return { ...repeat, type: 'monthly' };
-  }
-  const turn = weekdayOf(to) - weekdayOf(from) + 7;
-  return { ...repeat, weekdays: repeat.weekdays.map((weekday) => (weekday + turn) % 7) };
 }
 
 /** An end date that the user left alone stretches, so that a move drops no occurrence. */

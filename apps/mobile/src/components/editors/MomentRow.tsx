@@ -1,0 +1,81 @@
+import type { Day } from '@mistleaf/almanac/days/day';
+import { dayPart, timePart, type Time, type WallClock } from '@mistleaf/almanac/days/wallClock';
+import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dateIn } from '../../locales/dayWords';
+import { useFormats } from '../../locales/useFormats';
+import { SPACE } from '../../theme/tokens';
+import { DayDialog } from '../pickers/DayDialog';
+import { TimeDialog } from '../pickers/TimeDialog';
+import { FieldError } from '../rows/FieldError';
+import { Hairline } from '../rows/Group';
+import { Text } from '../Text';
+import { PickerChip } from './PickerChip';
+
+interface Props {
+  labels: { row: string; day: string; time: string };
+  value: Day | WallClock;
+  /** Null for the solar calendar. */
+  calendar: LunarCalendar | null;
+  error?: string;
+  onChangeDay: (day: Day) => void;
+  onChangeTime: (time: Time) => void;
+}
+
+/** A day, and beside it a time if the value has one. */
+export function MomentRow(props: Props): ReactElement {
+  const { labels, value, calendar, error, onChangeDay, onChangeTime } = props;
+  const formats = useFormats();
+  const day = dayPart(value);
+  const time = timePart(value);
+  return (
+    <View style={styles.row}>
+      <Hairline />
+      <View style={styles.line}>
+        <Text style={styles.label}>{labels.row}</Text>
+        <PickerChip
+          label={labels.day}
+          value={dateIn(calendar, day)}
+          renderDialog={(close) => (
+            <DayDialog
+              label={labels.day}
+              value={day}
+              calendar={calendar}
+              onChange={onChangeDay}
+              onClose={close}
+            />
+          )}
+        />
+        {time ? (
+          <PickerChip
+            label={labels.time}
+            value={formats.time(time)}
+            renderDialog={(close) => (
+              <TimeDialog
+                label={labels.time}
+                value={time}
+                onChange={onChangeTime}
+                onClose={close}
+              />
+            )}
+          />
+        ) : null}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+  label: { flexGrow: 1 },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { en } from '../../locales/en';
+import type { FieldProps } from '../choice';
+import { TextRow } from '../rows/TextRow';
+
+interface Props extends Omit<FieldProps<string>, 'label'> {
+  error?: string;
+  autoFocus?: boolean;
+}
+
+/** It has no `maxLength`, which would cut a pasted title short without a word. */
+export function TitleRow(props: Props): ReactElement {
+  return <TextRow label={en.editors.title} enterKeyHint="done" {...props} />;
+}

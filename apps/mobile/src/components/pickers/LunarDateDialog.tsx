@@ -1,0 +1,109 @@
+import type { Day } from '@mistleaf/almanac/days/day';
+import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { dateSpan } from '../../locales/dateWords';
+import { en } from '../../locales/en';
+import { dotted } from '../../locales/en/common';
+import { animalYear } from '../../locales/lunarWords';
+import { SPACE } from '../../theme/tokens';
+import { Button } from '../Button';
+import type { FieldProps } from '../choice';
+import { Dialog } from '../dialogs/Dialog';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { CellGrid } from './CellGrid';
+import { LunarMonthChooser } from './LunarMonthChooser';
+import { lunarMonthAround, monthsBeside, type ShownMonth } from './lunarMonths';
+import { PickerCell } from './PickerCell';
+
+interface Props extends FieldProps<Day> {
+  firstMonth: ShownMonth;
+  calendar: LunarCalendar;
+  onClose: () => void;
+}
+
+/** Picks a day by its lunar year, month and day. It offers only dates that exist. */
+export function LunarDateDialog(props: Props): ReactElement {
+  const { label, value, onChange, firstMonth, calendar, onClose } = props;
+  const [shown, setShown] = useState(firstMonth);
+  const [choosingMonth, setChoosingMonth] = useState(false);
+  const { previous, next } = monthsBeside(shown, calendar);
+  const solarSpan = dateSpan({ from: shown.days[0], to: shown.days[shown.days.length - 1] });
+  const words = en.editors.lunar;
+
+  function show(month: ShownMonth | null): void {
+    if (month) setShown(month);
+    setChoosingMonth(false);
+  }
+
+  function pick(day: Day): void {
+    onClose();
+    onChange(day);
+  }
+
+  if (choosingMonth) {
+    return (
+      <Dialog title={label} onClose={onClose}>
+        <LunarMonthChooser
+          firstYear={shown.year}
+          calendar={calendar}
+          onChoose={(firstDay) => show(lunarMonthAround(firstDay, calendar))}
+        />
+      </Dialog>
+    );
+  }
+
+  return (
+    <Dialog title={label} onClose={onClose}>
+      <View style={styles.monthBar}>
+        <IconButton
+          icon={ChevronLeft}
+          label={en.common.pickers.previousMonth}
+          disabled={!previous}
+          onPress={() => show(previous)}
+        />
+        <View style={styles.monthName}>
+          <Button
+            look="plain"
+            icon={ChevronDown}
+            label={words.inYear(words.month(shown.month, shown.leap), shown.year)}
+            onPress={() => setChoosingMonth(true)}
+          />
+        </View>
+        <IconButton
+          icon={ChevronRight}
+          label={en.common.pickers.nextMonth}
+          disabled={!next}
+          onPress={() => show(next)}
+        />
+      </View>
+      <Text variant="small" tone="softInk" centered>
+        {dotted(animalYear(shown.year, calendar), solarSpan)}
+      </Text>
+      <ScrollView contentContainerStyle={styles.days}>
+        <CellGrid columns={5}>
+          {shown.days.map((day, index) => (
+            <PickerCell
+              key={day}
+              text={`${index + 1}`}
+              label={words.day(index + 1)}
+              chosen={day === value}
+              onPress={() => pick(day)}
+            />
+          ))}
+        </CellGrid>
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthBar: { flexDirection: 'row', alignItems: 'center' },
+  monthName: { flex: 1 },
+  days: { padding: SPACE.s },
+});

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { FieldProps } from '../choice';
+import { CELL_HEIGHT, CellRow, numberRows, PickerCell } from './PickerCell';
+
+/** 1900 to 2100, the years that have lunar dates. */
+const YEAR_ROWS = numberRows(1900, 201, 3);
+const VISIBLE_ROWS = 4.5;
+
+export function YearList({ value, onChange }: Omit<FieldProps<number>, 'label'>): ReactElement {
+  const [firstRow] = useState(YEAR_ROWS.findIndex((row) => row.includes(value)) - 2);
+  return (
+    <FlatList
+      data={YEAR_ROWS}
+      style={styles.years}
+      initialScrollIndex={Math.max(0, firstRow)}
+      getItemLayout={(_, index) => ({ index, length: CELL_HEIGHT, offset: index * CELL_HEIGHT })}
+      renderItem={({ item: row }) => (
+        <CellRow>
+          {row.map((year) => (
+            <PickerCell
+              key={year}
+              text={`${year}`}
+              chosen={year === value}
+              onPress={() => onChange(year)}
+            />
+          ))}
+        </CellRow>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ years: { height: VISIBLE_ROWS * CELL_HEIGHT } });

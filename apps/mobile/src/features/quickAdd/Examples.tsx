@@ -1,0 +1,35 @@
+import { dayPart, timePart } from '@mistleaf/almanac/days/wallClock';
+import { parseQuickAdd, type QuickAdd } from '@mistleaf/almanac/quickAdd/parseQuickAdd';
+import type { ReactElement } from 'react';
+
+import { Group } from '../../components/rows/Group';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { dateSpan, weekdayAndDate } from '../../locales/dateWords';
+import { en } from '../../locales/en';
+import { dotted } from '../../locales/en/common';
+import type { Formats } from '../../locales/formats';
+import { useFormats } from '../../locales/useFormats';
+import { useNow } from '../../state/useStores';
+
+/** Lines to try, each with what it would be read as. */
+export function Examples({ onPick }: { onPick: (text: string) => void }): ReactElement {
+  const formats = useFormats();
+  const now = useNow();
+  return (
+    <Group title={en.quickAdd.examplesTitle} footnote={en.quickAdd.examplesNote}>
+      {en.quickAdd.examples.map((text) => (
+        <LinkRow
+          key={text}
+          label={text}
+          detail={readingLabel(parseQuickAdd(text, now), formats)}
+          onPress={() => onPick(text)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+function readingLabel({ allDay, start, end }: QuickAdd, formats: Formats): string {
+  if (allDay) return dotted(dateSpan({ from: start, to: end }), en.agenda.allDay);
+  return dotted(weekdayAndDate(dayPart(start)), formats.timeSpan(timePart(start), timePart(end)));
+}

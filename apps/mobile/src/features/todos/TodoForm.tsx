@@ -1,0 +1,95 @@
+import { SOLAR_REPEATS } from '@mistleaf/almanac/repeats/repeatChoice';
+import { isRepeating } from '@mistleaf/almanac/repeats/repeatRule';
+import { isDonePerDate } from '@mistleaf/almanac/todos/dueDays';
+import { PRIORITIES, type Todo } from '@mistleaf/almanac/todos/todo';
+import { withDue, type TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { optionsOf } from '../../components/choice';
+import { RepeatRows } from '../../components/editors/RepeatRows';
+import { TitleRow } from '../../components/editors/TitleRow';
+import { Inset, Page } from '../../components/Page';
+import { ChoiceRow } from '../../components/rows/ChoiceRow';
+import { DateRow } from '../../components/rows/DateRow';
+import { Group } from '../../components/rows/Group';
+import { SwitchRow } from '../../components/rows/SwitchRow';
+import { shortDate } from '../../locales/dateWords';
+import { en } from '../../locales/en';
+import { useTodoEditor } from './useTodoEditor';
+
+interface Props {
+  todo: Todo;
+  isNew: boolean;
+  opened: TodoDraft;
+}
+
+const words = en.editors.todo;
+
+export function TodoForm({ todo, isNew, opened }: Props): ReactElement {
+  const { draft, change, errorOf, placeOf, scrollRef, save, remove } = useTodoEditor(todo, opened);
+  const seriesNote = isDonePerDate(todo) ? words.seriesNote : undefined;
+  const repeats = draft.hasDue && isRepeating(draft.repeat);
+
+  return (
+    <Page
+      title={isNew ? words.newTitle : words.editTitle}
+      right={<Button look="plain" label={en.common.save} onPress={save} />}
+      scrollRef={scrollRef}
+    >
+      <Group>
+        <TitleRow
+          value={draft.title}
+          error={errorOf('title')}
+          autoFocus={isNew}
+          onChange={(title) => change({ title })}
+        />
+        <ChoiceRow
+          label={words.priority}
+          options={optionsOf(PRIORITIES, words.priorities)}
+          value={draft.priority}
+          onChange={(priority) => change({ priority })}
+        />
+      </Group>
+      <View onLayout={placeOf('repeat')}>
+        <Group footnote={draft.hasDue ? seriesNote : words.undatedNote}>
+          <SwitchRow
+            label={words.hasDue}
+            value={draft.hasDue}
+            onChange={(hasDue) => change({ hasDue })}
+          />
+          {draft.hasDue ? (
+            <>
+              <DateRow
+                label={words.due}
+                value={draft.due}
+                onChange={(due) => change(withDue(draft, due, opened))}
+              />
+              <RepeatRows
+                value={draft.repeat}
+                choices={SOLAR_REPEATS}
+                firstDay={draft.due}
+                error={errorOf('repeat')}
+                onChange={(repeat) => change({ repeat })}
+              />
+            </>
+          ) : null}
+        </Group>
+      </View>
+      <Group>
+        <SwitchRow
+          label={words.done}
+          detail={repeats ? words.doneFor(shortDate(draft.due)) : undefined}
+          value={draft.done}
+          onChange={(done) => change({ done })}
+        />
+      </Group>
+      {isNew ? null : (
+        <Inset>
+          <Button look="danger" label={words.delete} onPress={remove} />
+        </Inset>
+      )}
+    </Page>
+  );
+}
