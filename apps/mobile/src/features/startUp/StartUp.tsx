@@ -7,7 +7,7 @@ import { en } from '../../locales/en';
 import { useRecords, useStores } from '../../state/useStores';
 import { useWeatherRefresh } from '../../state/useWeather';
 import { FONT_FILES } from '../../theme/fontFiles';
-import { StorageNotices } from './StorageNotices';
+import { Notices } from './Notices';
 import { TroubleScreen } from './TroubleScreen';
 
 interface Props {
@@ -35,5 +35,5 @@ function Running({ children }: Props): ReactElement {
   useEffect(() => alerts.run(), [alerts]);
   useWeatherRefresh();
   useEffect(hideSplash, []);
-  return <StorageNotices>{children}</StorageNotices>;
+  return <Notices>{children}</Notices>;
 }
