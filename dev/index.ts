@@ -3,7 +3,6 @@ import { instantOf } from '@mistleaf/almanac/days/wallClock';
 import { bundledHolidaySource } from '@mistleaf/mobile/src/phone/bundledHolidaySource';
 import { configuredWeather } from '@mistleaf/mobile/src/phone/configuredWeather';
 import { phoneForeground } from '@mistleaf/mobile/src/phone/phoneForeground';
-import { phoneHabits } from '@mistleaf/mobile/src/phone/phoneHabits';
 import { phoneSpeaker } from '@mistleaf/mobile/src/phone/phoneSpeaker';
 import { phoneStorage } from '@mistleaf/mobile/src/phone/phoneStorage';
 import type { Services } from '@mistleaf/mobile/src/services/services';
@@ -13,6 +12,7 @@ import { scenarioOf, type Scenario } from './scenario';
 import { seedFor } from './seedFor';
 import { seedStorage } from './seedStorage';
 import { browserFiles } from './standIns/browserFiles';
+import { browserHabits } from './standIns/browserHabits';
 import { browserPhotos } from './standIns/browserPhotos';
 import { fakeWeather } from './standIns/fakeWeather';
 import { memoryStorage } from './standIns/memoryStorage';
@@ -29,7 +29,7 @@ function servicesFor({ now, weather, data }: Scenario): Services {
     // The heavy data is more than a browser's local storage holds.
     storage: data === 'heavy' ? memoryStorage() : phoneStorage,
     foreground: phoneForeground,
-    habits: phoneHabits(),
+    habits: browserHabits(),
     weather: configuredWeather && !weather ? configuredWeather : fakeWeather(clock, weather),
     holidays: bundledHolidaySource,
     speaker: phoneSpeaker,

@@ -12,6 +12,9 @@ const TARGET = path.join(__dirname, '../assets/fonts/MistleafSerif.ttf');
 /** Printable ASCII, Latin-1 and Latin Extended-A. */
 const LATIN = String.fromCodePoint(...Array.from({ length: 0x160 }, (_, at) => 0x20 + at));
 
+/** What a phone keyboard puts into a card's greeting. */
+const PUNCTUATION = '‘’“”–—…';
+
 function allWording(): string {
   return readdirSync(LOCALES, { recursive: true, encoding: 'utf8' })
     .filter((name) => name.endsWith('.ts'))
@@ -20,7 +23,7 @@ function allWording(): string {
 }
 
 async function main(): Promise<void> {
-  const text = LATIN + allWording() + JSON.stringify(PAINTINGS);
+  const text = LATIN + PUNCTUATION + allWording() + JSON.stringify(PAINTINGS);
   const font = await subsetFont(readFileSync(require.resolve(SOURCE)), text, {
     targetFormat: 'sfnt',
   });

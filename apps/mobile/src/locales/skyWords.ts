@@ -9,10 +9,12 @@ import { dotted } from './en/common';
 import { sky } from './en/sky';
 import type { Formats } from './formats';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** As in "Updated 7:02", with the date too when that was not today. */
 export function updatedLabel(fetchedAt: Date, today: Day, formats: Formats): string {
   const day = localDayOf(fetchedAt);
-  const time = formats.time(localTimeOf(fetchedAt));
+  const time = formats.time(localTimeOf(fetchedAt)).replace(' ', NO_BREAK_SPACE);
   return sky.updated(day === today ? time : `${shortDate(day)}, ${time}`);
 }
 

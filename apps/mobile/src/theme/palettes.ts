@@ -32,6 +32,9 @@ export const MATERIALS = {
   paintingPaper: '#F1EBDA',
   paintingInk: '#22201C',
   moonlight: '#EDD9A3',
+  slate: '#615A58',
+  water: '#A9B4B6',
+  soot: '#0B0A0C',
   shadow: '#1A1408',
   highlight: '#FFFFFF',
   scrim: '#14120E8C',
@@ -61,7 +64,7 @@ const PALE_PIGMENTS: Palette['pigments'] = {
 
 function lightPalette(background: Color, accent: Color): Palette {
   const ink = '#22201C';
-  const surface = blend(background, MATERIALS.highlight, 0.5);
+  const surface = blend(background, '#FFFDF6', 0.55);
   return {
     dark: false,
     background,

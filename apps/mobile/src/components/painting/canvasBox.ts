@@ -23,3 +23,15 @@ export function frameBox({ x, y, width, height }: Frame, canvas: Size): Box {
     height: height * canvas.height,
   };
 }
+
+/** Width over height. Any wider, and the crop would take the summits as well as the sky. */
+const WIDEST_SHAPE = 0.79;
+
+/** In points. Side margins thinner than this would look like a mistake, not a mount. */
+const THINNEST_MOUNT = 8;
+
+/** A painting fills the room it is given. In a short room it hangs like a scroll, between margins. */
+export function hungSize({ width, height }: Size): Size {
+  const widest = Math.round(height * WIDEST_SHAPE);
+  return { width: widest > width - 2 * THINNEST_MOUNT ? width : widest, height };
+}

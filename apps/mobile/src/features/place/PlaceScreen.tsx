@@ -1,4 +1,4 @@
-import { nearestCity, searchCities } from '@mistleaf/almanac/places/cities';
+import { nearestCity, searchCities, type City } from '@mistleaf/almanac/places/cities';
 import type { Place } from '@mistleaf/almanac/places/place';
 import { coarse } from '@mistleaf/almanac/weather/forecast';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -17,6 +17,10 @@ import type { ScreenProps } from '../../routes/routes';
 import { useRecords, useServices, useSettings } from '../../state/useStores';
 
 const MOST_CITIES = 12;
+
+function whereabouts({ label, province, country }: City): string {
+  return province && province !== label ? `${province}, ${country}` : country;
+}
 
 export function PlaceScreen({ navigation }: ScreenProps<'Place'>): ReactElement {
   const { locator, weather } = useServices();
@@ -75,7 +79,7 @@ export function PlaceScreen({ navigation }: ScreenProps<'Place'>): ReactElement 
           <LinkRow
             key={`${city.label} ${city.lat} ${city.lon}`}
             label={city.label}
-            value={city.province ? `${city.province}, ${city.country}` : city.country}
+            value={whereabouts(city)}
             onPress={() => choose(city)}
           />
         ))}

@@ -14,13 +14,15 @@ import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 interface Props extends Action {
   icon?: IconShape;
   tone?: Tone;
+  /** For a screen reader, when the label is not enough. */
+  spoken?: string;
   /** A mark to show in place of an icon. */
   children?: ReactNode;
 }
 
-export function PageLink({ label, onPress, icon, tone, children }: Props): ReactElement {
+export function PageLink({ label, onPress, icon, tone, spoken, children }: Props): ReactElement {
   return (
-    <Tappable onPress={onPress} style={styles.link}>
+    <Tappable aria-label={spoken} onPress={onPress} style={styles.link}>
       {icon ? <Icon shape={icon} tone={tone} size={SIZE.smallIcon} /> : children}
       <Text variant="label" tone={tone} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
@@ -43,6 +45,7 @@ export function MonthLink(): ReactElement {
 
 const styles = StyleSheet.create({
   link: {
+    minWidth: SIZE.touch - 4,
     minHeight: SIZE.touch - 4,
     paddingHorizontal: SPACE.xs,
     flexDirection: 'row',

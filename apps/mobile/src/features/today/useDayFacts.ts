@@ -4,7 +4,7 @@ import { isRedDay } from '@mistleaf/almanac/dailyPage/redDay';
 import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { lunarDateOf } from '@mistleaf/almanac/lunar/lunarDate';
 import { paintingOf, type Character } from '@mistleaf/almanac/paintings/catalogue';
-import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
+import { termOn, type TermSpan } from '@mistleaf/almanac/solarTerms/solarTerms';
 
 import { dotted } from '../../locales/en/common';
 import { useDailyPage } from '../../state/dailyPages';
@@ -16,7 +16,7 @@ export interface DayFacts {
   day: Day;
   page: DailyPage;
   lunar: LunarDate | null;
-  term: ReturnType<typeof termOn>;
+  term: TermSpan;
   /** Empty on an ordinary day. */
   holiday: string;
   red: boolean;

@@ -1,1 +1,16 @@
-export const character = {};
+export const character = {
+  title: 'Today’s character',
+  inkStone: 'Ink stone',
+  inkMeter: 'Ink',
+  rub: 'Rub the stone in circles to grind your ink.',
+  inkReady: 'The ink is ready. Lift your finger.',
+  grind: 'Grind the ink',
+  paper: 'Tracing paper',
+  write: 'Write the next stroke',
+  stroke: (number: number, count: number): string => `Stroke ${number} of ${count}`,
+  follow: 'Start at the red dot, and follow the arrow.',
+  missed: 'Not quite. Start again from the red dot.',
+  finished: 'Today’s character is done',
+  seal: '霧葉',
+  again: 'Trace it again',
+};

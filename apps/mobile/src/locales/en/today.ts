@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 export const today = {
   dayOfYear: (number: number): string => `Day ${number}`,
   dayOfTerm: (number: number, length: number): string => `Day ${number} of ${length}`,
@@ -14,5 +16,5 @@ export const today = {
   noPlans: 'Nothing planned',
   quickAdd: 'Quick add',
   morePlans: (count: number): string => `${count} more`,
-  showPlans: 'Show today’s plans',
+  showPlans: (count: number): string => `Show today’s ${counted(count, 'plan')}`,
 };

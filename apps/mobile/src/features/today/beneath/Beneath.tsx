@@ -1,6 +1,6 @@
 import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { Look } from '@mistleaf/almanac/paintings/look';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -16,10 +16,7 @@ import { useOnShow } from '../../../state/useStores';
 import { PlanList } from '../PlanList';
 import type { DayFacts } from '../useDayFacts';
 import { Caption } from './Caption';
-
-/** In points: the room kept under the painting for the caption, and for the first plan. */
-const CAPTION_HEIGHT = 100;
-const FIRST_PLAN_HEIGHT = 44;
+import { paintingSizeOn } from './paintingSize';
 
 const SETTLE = { duration: 1100, easing: Easing.inOut(Easing.cubic) };
 
@@ -37,8 +34,9 @@ interface Props {
 export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   const { torn, paintingId } = facts.page;
   const onShow = useOnShow();
-  const height = page.height - CAPTION_HEIGHT - (plans.length > 0 ? FIRST_PLAN_HEIGHT : 0);
-  const extraScale = page.height / height - 1;
+  const scroll = useRef<ScrollView>(null);
+  const size = paintingSizeOn(page, plans.length > 0);
+  const extraScale = Math.max(page.height / size.height, page.width / size.width) - 1;
   const filling = useSharedValue(torn ? 0 : 1);
 
   useEffect(() => {
@@ -48,16 +46,23 @@ export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   const zoom = useAnimatedStyle(() => ({ transform: [{ scale: 1 + extraScale * filling.get() }] }));
 
   return (
-    <ScrollView aria-hidden={!torn} scrollEnabled={torn} bounces={false}>
+    <ScrollView
+      ref={scroll}
+      aria-hidden={!torn}
+      scrollEnabled={torn}
+      bounces={false}
+      contentContainerStyle={styles.content}
+    >
       <Animated.View style={[styles.painting, zoom]}>
-        <Painting
-          paintingId={paintingId}
-          look={look}
-          size={{ width: page.width, height }}
-          moving={onShow && torn}
-        />
+        <Painting paintingId={paintingId} look={look} size={size} moving={onShow && torn} />
       </Animated.View>
-      {torn ? <Caption facts={facts} /> : <View style={{ height: page.height - height }} />}
+      {torn ? (
+        <Caption
+          facts={facts}
+          planCount={plans.length}
+          onShowPlans={() => scroll.current?.scrollTo({ y: size.height })}
+        />
+      ) : null}
       {torn && plans.length > 0 ? (
         <View>
           <Hairline />
@@ -69,5 +74,6 @@ export function Beneath({ facts, plans, look, page }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  painting: { zIndex: 1, transformOrigin: 'top' },
+  content: { flexGrow: 1 },
+  painting: { zIndex: 1, alignSelf: 'center', transformOrigin: 'top' },
 });

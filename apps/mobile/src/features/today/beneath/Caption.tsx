@@ -1,4 +1,5 @@
 import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Soup from 'lucide-react-native/icons/soup';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,8 +20,14 @@ import { CalmLink, MonthLink, PageLink } from '../PageLink';
 import type { DayFacts } from '../useDayFacts';
 import { useWeatherWords } from '../useWeatherWords';
 
+interface Props {
+  facts: DayFacts;
+  planCount: number;
+  onShowPlans: () => void;
+}
+
 /** The mount below the painting, which keeps the sheet's facts and links in reach. */
-export function Caption({ facts }: { facts: DayFacts }): ReactElement {
+export function Caption({ facts, planCount, onShowPlans }: Props): ReactElement {
   const palette = usePalette();
   const navigation = useAppNavigation();
   const { day, character } = facts;
@@ -45,6 +52,14 @@ export function Caption({ facts }: { facts: DayFacts }): ReactElement {
           onPress={() => navigation.navigate('TermTips')}
         />
         <MonthLink />
+        {planCount > 0 ? (
+          <PageLink
+            icon={ListChecks}
+            label={`${planCount}`}
+            spoken={en.today.showPlans(planCount)}
+            onPress={onShowPlans}
+          />
+        ) : null}
       </View>
     </View>
   );

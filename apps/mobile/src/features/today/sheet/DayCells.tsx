@@ -80,7 +80,13 @@ function Cell({ title, note, label, onPress, children }: CellProps): ReactElemen
       <Text variant="label" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.title}>
         {title}
       </Text>
-      <Text variant="small" tone="softInk" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+      <Text
+        variant="small"
+        tone="softInk"
+        centered
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.note}
+      >
         {note}
       </Text>
     </Tappable>
@@ -99,7 +105,8 @@ const useStyles = themedStyles((palette) => ({
   divider: { width: 1, backgroundColor: palette.line },
   cell: { flex: 1, alignItems: 'center' },
   picture: { height: PICTURE_SIZE, justifyContent: 'center', marginBottom: SPACE.xs },
-  title: { fontSize: 13, lineHeight: 18 },
+  title: { fontSize: 13, lineHeight: 17, letterSpacing: -0.2 },
+  note: { fontSize: 11, lineHeight: 15 },
   square: {
     width: PICTURE_SIZE,
     height: PICTURE_SIZE,

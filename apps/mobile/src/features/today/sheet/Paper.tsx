@@ -26,7 +26,7 @@ const useStyles = themedStyles((palette) => ({
   grain: {
     position: 'absolute',
     inset: 0,
-    opacity: palette.dark ? 0.25 : 0.8,
+    opacity: palette.dark ? 0.3 : 1,
     pointerEvents: 'none',
   },
   outerRule: {

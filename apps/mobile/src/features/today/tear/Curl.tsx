@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -8,6 +8,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { centred } from '../../../components/centred';
 import type { Size } from '../../../components/useMeasuredSize';
 import { withOpacity } from '../../../theme/color';
 import { MATERIALS } from '../../../theme/palettes';
@@ -38,16 +39,14 @@ function curlLight(gloss: number): Shading {
 
 const STRIP_WIDTH = 100;
 
+/** In points. Without it, a bright hairline shows between the fold and its shading. */
+const FOLD_OVERLAP = 1;
+
 interface Props {
   sheet: Size;
   corner: SharedValue<Shift>;
   front: ReactNode;
   back: ReactNode;
-}
-
-function centred(inner: Size, outer: Size): ViewStyle {
-  const left = (outer.width - inner.width) / 2;
-  return { position: 'absolute', left, top: (outer.height - inner.height) / 2, ...inner };
 }
 
 /**
@@ -109,7 +108,7 @@ function Strip({ sheet, fold, shading }: StripProps): ReactElement {
     return {
       transform: [
         { rotate: `${angle}rad` },
-        { translateX: distance + width / 2 },
+        { translateX: distance + width / 2 - FOLD_OVERLAP },
         { scaleX: width / STRIP_WIDTH },
       ],
     };

@@ -49,12 +49,16 @@ export function useTear(sheet: Size, onGone: () => void): Tear {
     services.speaker.playTear();
   }
 
+  function finish(): void {
+    'worklet';
+    scheduleOnRN(onGone);
+  }
+
   function rip(velocity: Shift): void {
     'worklet';
     if (ripped.get()) return;
     ripped.set(true);
     scheduleOnRN(feelRip);
-    const finish = (): void => scheduleOnRN(onGone);
     const { end, duration } = flightOf(corner.get(), velocity, sheet);
     if (reducedMotion) opacity.set(withTiming(0, FADE_AWAY, finish));
     else corner.set(withTiming(end, { duration, easing: RIP }, finish));
