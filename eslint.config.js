@@ -2,6 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 const importZones = require('./lint/importZones');
+const workletCalls = require('./lint/workletCalls');
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 
@@ -28,5 +29,12 @@ module.exports = defineConfig([
       'max-params': ['error', 5],
       'no-nested-ternary': 'error',
     },
+  },
+  {
+    files: ['apps/mobile/src/{components,features}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    plugins: { mistleaf: { rules: { 'worklet-calls': workletCalls } } },
+    rules: { 'mistleaf/worklet-calls': 'error' },
   },
 ]);
