@@ -1,4 +1,4 @@
-import { type Deposit, veiled } from '../ink/deposit';
+import { type Deposit, scaled, veiled } from '../ink/deposit';
 import type { Point } from '../ink/geometry';
 import { inkOn, snowOn } from '../ink/marks';
 import { type Mist, mistVeil } from '../ink/mist';
@@ -46,20 +46,21 @@ export function mottled(deposit: Deposit): Deposit {
 export function handFor(sheet: Sheet, plant: PlantBase<string>, random: Random): Hand {
   const veil = plant.mist && mistVeil(random.fork('mist'), PAGE, plant.mist);
   const misted = (deposit: Deposit): Deposit => (veil ? veiled(deposit, veil) : deposit);
+  const tone = plant.tone ?? mix(1, FARTHEST_TONE, smooth(0.05, 0.8, plant.distance));
   return {
     sheet,
     random,
-    tone: plant.tone ?? mix(1, FARTHEST_TONE, smooth(0.05, 0.8, plant.distance)),
+    tone,
     line: misted(mottled(inkOn(sheet))),
     shade: misted(mottled(inkOn(sheet, SHADE_UNDER_SNOW))),
-    snow: misted(snowOn(sheet)),
+    snow: misted(mottled(scaled(snowOn(sheet), tone * 0.85))),
     misted,
   };
 }
 
 /** The same hand with more water in the brush. */
 export function thinned(hand: Hand, share: number): Hand {
-  return { ...hand, tone: hand.tone * share };
+  return { ...hand, tone: hand.tone * share, snow: scaled(hand.snow, Math.sqrt(share)) };
 }
 
 /** The most that is lifted of the ink behind a crown. */

@@ -1,5 +1,5 @@
 import type { Deposit } from '../../ink/deposit';
-import { near, type Point } from '../../ink/geometry';
+import { distanceBetween, near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import type { Random } from '../../ink/random';
@@ -9,7 +9,7 @@ import { type Hand, leaveAir } from '../hand';
 import { spaced } from '../scatter';
 import { LEAF_MANNERS, type LeafManner } from './leafMarks';
 import { LEAFY_SEASONS, type LeafySeason, pigmentOf } from './pigments';
-import { type Species, SPECIES } from './species';
+import { SPECIES, type Species } from './species';
 
 export interface Foliage {
   /** It sets the colours of the year. */
@@ -107,7 +107,7 @@ function washCrown({ random }: Hand, { clumps, pigment, manner, leaf, ink }: Dre
 function hazeTwigs({ random, shade, tone }: Hand, clumps: Clump[], leaf: number): void {
   soak(shade, { radius: Math.ceil(leaf * 0.6), dampness: 0.8 }, (wet) => {
     for (const { center, radius, forward } of clumps) {
-      dot(random, wet, center, { size: radius * 1.3, ink: tone * 0.085 * forward, wet: 2 });
+      dot(random, wet, center, { size: radius * 1.3, ink: tone * 0.06 * forward, wet: 2 });
     }
   });
 }
@@ -118,7 +118,7 @@ function dotClump(random: Random, color: Deposit, dress: Dress, clump: Clump): v
   const { mark, gap, flatness } = LEAF_MANNERS[dress.manner];
   const scattered = times(1 + 1.2 * (radius / (dress.leaf * gap)) ** 2, () =>
     near(random, center, radius * 0.52, (radius * 0.52) / flatness),
-  );
+  ).filter((spot) => distanceBetween(spot, center) < radius * 1.15);
   const spots = spaced(scattered, dress.leaf * gap, flatness / 1.4);
   spots.forEach((spot, turn) => {
     const size = dress.leaf * random.between(0.65, 1.25);

@@ -70,13 +70,13 @@ function outlinedLeaves(random: Random, at: Point, { color, size, ink }: Load): 
   const tilt = DOWN + random.spread(0.4);
   for (const splay of [-1, 1, 0]) {
     const angle = tilt + splay + random.spread(0.12);
-    const tip = toward(at, angle, size * 1.15);
+    const tip = toward(at, angle, size * 1.45);
     const [left, right] = [-0.6, 0.6].map((bulge) =>
-      curve([at, toward(at, angle + bulge, size * 0.68), tip]),
+      curve([at, toward(at, angle + bulge, size * 0.9), tip]),
     );
-    fillShape(color, [...left, ...[...right].reverse()], ink * 0.3);
+    fillShape(color, [...left, ...[...right].reverse()], ink * 0.22);
     for (const edge of [left, right]) {
-      stroke(random, color, edge, { width: 1 + size * 0.06, ink: 1 + ink * 1.4, pulse: 0.6 });
+      stroke(random, color, edge, { width: 0.8 + size * 0.06, ink: 0.8 + ink * 1.4, pulse: 0.6 });
     }
   }
 }
@@ -87,7 +87,7 @@ function splash(random: Random, at: Point, { color, size, ink }: Load): void {
     runOut: 0.45,
     length: size * random.between(0.8, 1.8),
     width: size * random.between(0.6, 1.5),
-    ink: ink * 0.55,
+    ink: ink * random.between(0.35, 1),
     wet: size * 0.2,
     side: random.spread(0.5),
     pulse: 0.6,
@@ -119,7 +119,7 @@ export const LEAF_MANNERS = {
   flat: { mark: flatDot, gap: 0.46, flatness: 2.4 },
   hanging: { mark: hangingLeaves, gap: 0.72, flatness: 1.4 },
   star: { mark: starLeaf, gap: 0.62, flatness: 2.1 },
-  outlined: { mark: outlinedLeaves, gap: 1.2, flatness: 1.3 },
+  outlined: { mark: outlinedLeaves, gap: 1.5, flatness: 1.3 },
   splashed: { mark: splash, gap: 0.8, flatness: 1.5 },
   petals: { mark: petals, gap: 0.52, flatness: 1.4 },
 } satisfies Record<string, Manner>;

@@ -1,6 +1,6 @@
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
-import { near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
+import { distanceBetween, near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
 import { clamp, times } from '../../ink/numbers';
 import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
@@ -59,20 +59,27 @@ export function washNeedles(hand: Hand, fans: readonly Point[], needle: number):
     }
   });
   for (const heart of fans.filter(() => random.chance(0.75))) {
-    const behind = near(random, toward(heart, UP, needle * 0.4), needle * 0.8, needle * 0.28);
+    const behind = near(random, toward(heart, UP, needle * 0.4), needle * 0.55, needle * 0.2);
     drawFan(random, scaled(hand.shade, tone * 0.4), behind, needle);
   }
 }
 
-/** Snow caps each pad from the top down, so the lowest fans stay dark beneath it. */
+/** Snow caps only the fans that are open to the sky, and those beneath stay dark. */
 export function drawNeedles(hand: Hand, fans: readonly Point[], needle: number): void {
   const { random, line, snow, tone } = hand;
-  for (const heart of fans) {
+  const isSheltered = (heart: Point): boolean =>
+    fans.some((other) => distanceBetween(other, toward(heart, UP, needle * 0.65)) < needle * 0.55);
+  for (const heart of [...fans].sort((upper, lower) => upper.y - lower.y)) {
     const ink = scaled(line, tone * random.between(0.8, 2));
     drawFan(random, ink, heart, needle * random.between(0.8, 1.15));
-  }
-  for (const heart of fans) {
-    const cap = { size: needle * 0.66, ink: 1.4, stretch: 2.2, angle: random.spread(0.15), wet: 1 };
-    dot(random, snow, toward(heart, UP, needle * 0.8), cap);
+    if (isSheltered(heart)) continue;
+    const cap = {
+      size: needle * 0.62,
+      ink: 1.2,
+      stretch: 2.8,
+      angle: random.spread(0.12),
+      wet: 1.6,
+    };
+    dot(random, snow, toward(heart, UP, needle * 0.72), cap);
   }
 }

@@ -42,7 +42,7 @@ export const GREEN_TO_GOLD: Record<LeafySeason, Hue> = {
 const INK_RANGE = { pale: 0.18, deep: 2.4 };
 const SHADES = 24;
 /** The grey that colours tend to, and the share of the way that they get by the horizon. */
-const HAZE = { color: '#7d8280', share: 0.4 };
+const HAZE = { color: '#7d8280', share: 0.32 };
 
 function shadeOf({ pale, pure, deep }: Hue, depth: number): string {
   return depth < 0.5 ? mixColors(pale, pure, depth * 2) : mixColors(pure, deep, depth * 2 - 1);
@@ -56,7 +56,7 @@ export function pigmentOf(hand: Hand, season: Season, hue: Hue): Deposit {
     return foliageOn(sheet, { [season]: color });
   });
   const range = Math.log(INK_RANGE.deep / INK_RANGE.pale);
-  const strength = hand.tone ** 0.75;
+  const strength = hand.tone ** 0.6;
   const pigment: Deposit = (index, amount) => {
     if (!(amount > 0)) return;
     const depth = clamp(Math.log(amount / INK_RANGE.pale) / range);

@@ -28,7 +28,7 @@ function hangStrand(hand: Hand, from: Point, length: number): void {
     const sway = Math.min(step * 1.5, 11) * noise(step / 12, seed) + 2 * noise(step / 2.5, seed);
     return { x: from.x + sway, y: from.y + step * 4 };
   });
-  const leaf = 5 + Math.sqrt(length) * 0.4;
+  const leaf = 6 + Math.sqrt(length) * 0.45;
   const ink = tone * random.between(0.6, 1.7);
   stroke(random, hand.line, strand, {
     width: 2.4,
@@ -40,7 +40,7 @@ function hangStrand(hand: Hand, from: Point, length: number): void {
   for (const season of LEAFY_SEASONS) {
     const { hue, manner } = YEAR[season];
     const color = pigmentOf(hand, season, hue);
-    times((1.3 * length) / (leaf * manner.gap), () => {
+    times((1.7 * length) / (leaf * manner.gap), () => {
       const along = random.between(0, 1);
       if (noise((along * length) / 45, seed + 5) < -0.1) return;
       const load = { color, size: leaf * mix(1.15, 0.7, along), ink: random.between(0.3, 1.3) };

@@ -157,9 +157,10 @@ export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): 
 function plumeOn(random: Random, culm: Path, leaf: number, wind: number): Sprig[] {
   const tiers = times(9, (tier) => mix(BARE_CULM - 0.1, 1, (tier + random.between(0, 1)) / 9));
   return growTwigs(random, culm, tiers, wind).flatMap((twig) =>
-    times(1 + (lengthOf(twig) / leaf) * 1.2, () => ({
-      ...sprigOn(random, twig, leaf, wind),
-      at: near(random, pointAlong(twig, random.between(0.2, 1)), leaf * 0.3),
+    times(1.6 + (lengthOf(twig) / leaf) * 1.2, () => ({
+      at: near(random, pointAlong(twig, random.between(0.2, 1.1)), leaf * 0.45, leaf * 0.2),
+      heading: DOWN - Math.cos(headingAlong(twig, 1)) * 0.45 - wind * 2.4 + random.spread(0.15),
+      leaf: leaf * random.between(0.75, 1.15),
     })),
   );
 }
@@ -171,7 +172,7 @@ export function paintBambooGrove(sheet: Sheet, grove: BambooGrove, random: Rando
   const culms = feetOf(groveHand, grove).map((foot) => growCulm(random, foot, height, wind));
   const plumes = culms.map((culm) => plumeOn(random, culm, leaf, wind));
   soak(evergreenTint(groveHand), { radius: Math.ceil(leaf * 0.5), dampness: 0.75 }, (wet) => {
-    for (const { at } of plumes.flat()) dot(random, wet, at, { size: leaf * 1.7, ink: 0.025 });
+    for (const { at } of plumes.flat()) dot(random, wet, at, { size: leaf * 1.7, ink: 0.03 });
   });
   culms.forEach((culm, turn) => {
     const hand = thinned(groveHand, mix(0.16, 0.8, ((turn + 1) / count) ** 2));

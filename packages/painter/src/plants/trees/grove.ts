@@ -1,5 +1,5 @@
 import { stroke } from '../../ink/brush';
-import type { Deposit } from '../../ink/deposit';
+import { type Deposit, scaled, together } from '../../ink/deposit';
 import { near, type Point, toward, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
@@ -51,9 +51,9 @@ function brushMistyTree(hand: Hand, { foot, height, lean = 0 }: Standing): void 
     };
 
   const stemBrush = { width: 1 + height * 0.028, ink: tone * 1.6, dry: 0.25, pulse: 0.6 };
-  soak(evergreenTint(hand), { radius: Math.ceil(size * 0.7), dampness: 0.9 }, dotAll(2, 0.13));
+  soak(evergreenTint(hand), { radius: Math.ceil(size * 0.7), dampness: 0.9 }, dotAll(1.8, 0.1));
   stroke(random, hand.line, stem, { ...stemBrush, pressure: PRESSURE.axe });
-  soak(hand.line, { radius: 2, dampness: 0.35 }, dotAll(0.8, tone * 0.85));
+  soak(hand.line, { radius: 2, dampness: 0.2 }, dotAll(0.8, tone * 0.95));
   for (const blot of shift(blots, 0, -size * 0.6).filter(() => random.chance(0.45))) {
     dot(random, hand.snow, blot, { size: size * 0.8, ink: 1.3, stretch: 2.2 });
   }
@@ -78,9 +78,13 @@ function brushGroveTree(hand: Hand, tree: GroveTree, standing: Standing): void {
 /** The trees that are too deep in the wood to be told apart. */
 function washDepths(hand: Hand, feet: Point[], height: number): void {
   const { random } = hand;
-  soak(evergreenTint(hand), { radius: Math.ceil(2 + height * 0.015), dampness: 0.5 }, (wet) => {
+  const grayGreen = together(
+    scaled(hand.shade, hand.tone * 0.3),
+    evergreenTint(thinned(hand, 0.4)),
+  );
+  soak(grayGreen, { radius: Math.ceil(2 + height * 0.015), dampness: 0.62 }, (wet) => {
     for (const foot of times(8, () => feet).flat()) {
-      const center = near(random, toward(foot, UP, height * 0.36), height * 0.17, height * 0.13);
+      const center = near(random, toward(foot, UP, height * 0.36), height * 0.13, height * 0.12);
       const size = Math.sqrt(height) * random.between(0.7, 1.6);
       dot(random, wet, center, { size, ink: random.between(0.08, 0.28), wet: 2, stretch: 2.1 });
     }
@@ -94,7 +98,7 @@ export function paintGrove(sheet: Sheet, grove: Grove, random: Random): void {
   const feet = feetOf(hand, grove);
   washDepths(hand, feet, height);
   feet.forEach((foot, turn) => {
-    const strength = mix(0.35, 1.15, (turn + 1) / grove.count);
+    const strength = mix(0.42, 1.25, (turn + 1) / grove.count);
     brushGroveTree(thinned(hand, strength), trees[turn % trees.length], {
       foot,
       height: height * (random.between(0.55, 0.95) + 0.35 * noise(foot.x / height, foot.y / 90)),

@@ -103,7 +103,14 @@ function brushPlumWood(
   const leaf = 3 + flower * 0.55;
   paintCrown(
     hand,
-    { species: 'peach', seasons: ['summer', 'autumn'], fullness: 0.9, tips, leaf },
+    {
+      species: 'apricot',
+      leaves: 'hanging',
+      seasons: ['summer', 'autumn'],
+      fullness: 0.9,
+      tips,
+      leaf,
+    },
     () => paintTree(hand, trunk, [...young, ...boughs], 'blackened'),
   );
   paintPlumBlossom(hand, {

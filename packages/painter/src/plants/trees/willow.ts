@@ -46,9 +46,9 @@ interface Fall {
 
 /** `leaf` is a share of the usual length, and `gap` is in leaves. `wash` is ink. */
 const LEAFING = {
-  spring: { leaf: 0.75, gap: 0.65, ink: 1.1, wash: 0.075 },
-  summer: { leaf: 1.05, gap: 0.45, ink: 1.1, wash: 0.11 },
-  autumn: { leaf: 0.9, gap: 0.75, ink: 1.05, wash: 0.07 },
+  spring: { leaf: 0.8, gap: 0.65, ink: 1.2, wash: 0.06 },
+  summer: { leaf: 1.05, gap: 0.45, ink: 1.25, wash: 0.08 },
+  autumn: { leaf: 0.9, gap: 0.75, ink: 1.25, wash: 0.06 },
 };
 
 const WAND_STEPS = 60;

@@ -32,8 +32,8 @@ export interface Drawn {
 }
 
 const FLARE = 0.45;
-/** In pixels. A thinner trunk shows no roots, or no knot. */
-const LEAST_GIRTH = { roots: 13, knot: 30 };
+/** In pixels: the finest trunk that is drawn, and the finest that show roots and a knot. */
+const LEAST_GIRTH = { trunk: 1.8, roots: 13, knot: 30 };
 
 interface Bearing {
   girth: number;
@@ -53,7 +53,8 @@ export function onTheGround<Tree extends PlantBase<string> & Standing>(
 
 export function standingTrunk(hand: Hand, tree: Standing, bearing: Bearing): Limb {
   const { height, lean = 0 } = tree;
-  const { girth, kink, tipGirth = 1.2 } = bearing;
+  const { kink, tipGirth = 1.2 } = bearing;
+  const girth = Math.max(bearing.girth, LEAST_GIRTH.trunk);
   const course = { heading: UP + lean * 1.6, turn: -lean * 1.2, length: height, runs: 7, kink };
   const joints = elbows(hand.random, tree.foot, course);
   const knotted = roughen(hand.random, joints, { amount: 0.03 + kink * 0.3, grain: 30 + girth });

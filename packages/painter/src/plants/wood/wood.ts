@@ -10,8 +10,15 @@ import { type Hand, mottled } from '../hand';
 import { type Bark, BARKS, paintBark } from './bark';
 import { girthAt, type Limb, onLimb } from './limb';
 
-/** In pixels. Wood over `outlined` has two edges with bark between; under `solid` it is one line. */
-const GIRTHS = { outlined: 10, solid: 6 };
+/** In pixels. */
+const GIRTHS = {
+  /** Thicker wood has two edges with bark between. */
+  outlined: 10,
+  /** Thinner wood is one line. */
+  solid: 6,
+  /** Thinner wood may have shed its snow. */
+  snowy: 4,
+};
 
 interface Stretch {
   from: number;
@@ -127,7 +134,8 @@ function heapSnow({ random, snow }: Hand, limb: Limb): void {
 /** Paints limbs as one piece of wood. */
 export function paintWood(hand: Hand, limbs: Limb[], bark: Bark): void {
   const thick = limbs.filter((limb) => limb.girth > GIRTHS.outlined);
-  for (const limb of limbs) if (!thick.includes(limb)) heapSnow(hand, limb);
+  const thin = limbs.filter((limb) => !thick.includes(limb));
+  for (const limb of thin) if (hand.random.chance(limb.girth / GIRTHS.snowy)) heapSnow(hand, limb);
   for (const limb of thick) reserveBody(hand, limb, bark);
   for (const limb of thick) {
     const others = thick.filter((other) => other !== limb);

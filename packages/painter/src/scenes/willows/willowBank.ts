@@ -121,11 +121,8 @@ export const scene: Scene = {
       kind: 'rock',
       name: 'near bank',
       distance: 0.1,
-      hand: 'hempFiber',
-      pines: 0,
-      tall: 0.7,
-      lean: -0.4,
-      bushes: 0.4,
+      hand: 'boulders',
+      bushes: 0,
       outline: through('-120,1975 100,1945 320,1950 470,2020 620,2090 760,2180 760,2300 -120,2300'),
     },
     {

@@ -1,0 +1,154 @@
+import { describe, expect, it } from 'vitest';
+
+import { landOn } from '../ink/marks';
+import { through } from '../ink/path';
+import { boxOfMarks, eachPixel } from '../ink/plate';
+import { randomStream } from '../ink/random';
+import { fillShape } from '../ink/shape';
+import { newSheet, type Sheet } from '../ink/sheet';
+import { digestOf, meanIn } from '../testing/measures';
+import { PLANT_PAINTERS, type PlantElement } from './elements';
+
+const AREA = { left: 0, top: 0, right: 600, bottom: 600 };
+const base = { name: 'plant', distance: 0 };
+const standing = { ...base, foot: { x: 300, y: 400 }, height: 180 };
+const stand = { ...base, along: through('220,400 380,400'), height: 120, count: 4 };
+const maple = { ...standing, kind: 'broadleaf', species: 'maple' } as const;
+
+function paint<Kind extends PlantElement['kind']>(
+  plant: PlantElement & { kind: Kind },
+  sheet = newSheet(),
+) {
+  const kind: Kind = plant.kind;
+  PLANT_PAINTERS[kind](sheet, plant, randomStream(plant.name));
+  return sheet;
+}
+
+function groundAt(y: number) {
+  const sheet = newSheet();
+  fillShape(landOn(sheet), through(`100,${y} 500,${y} 500,600 100,600`));
+  return sheet;
+}
+
+function colorOf({ cover, colors }: Sheet['accents']) {
+  const sum = { red: 0, green: 0 };
+  eachPixel(AREA, (index) => {
+    sum.red += cover[index] * colors[index * 3];
+    sum.green += cover[index] * colors[index * 3 + 1];
+  });
+  return sum;
+}
+
+describe('through the year', () => {
+  it('leaves a broadleaf bare in winter', () => {
+    const { foliage } = paint(maple);
+    expect(meanIn(foliage.summer.cover, AREA)).toBeGreaterThan(0);
+    expect(meanIn(foliage.winter.cover, AREA)).toBe(0);
+  });
+
+  it('fills a crown out from spring to summer', () => {
+    const { spring, summer } = paint(maple).foliage;
+    expect(meanIn(summer.cover, AREA)).toBeGreaterThan(1.4 * meanIn(spring.cover, AREA));
+  });
+
+  it('turns a maple from green to red in autumn', () => {
+    const { foliage } = paint(maple);
+    const [summer, autumn] = [colorOf(foliage.summer), colorOf(foliage.autumn)];
+    expect(summer.green).toBeGreaterThan(summer.red);
+    expect(autumn.red).toBeGreaterThan(1.5 * autumn.green);
+  });
+
+  it('covers a peach in pink in spring', () => {
+    const { red, green } = colorOf(paint({ ...maple, species: 'peach' }).foliage.spring);
+    expect(red).toBeGreaterThan(1.3 * green);
+  });
+
+  it('has a plum in flower in winter', () => {
+    const { red, green } = colorOf(paint({ ...standing, kind: 'plum' }).foliage.winter);
+    expect(red).toBeGreaterThan(1.3 * green);
+  });
+
+  it('lets a lotus die back to its stalks in winter', () => {
+    const { summer, winter } = paint({ ...stand, kind: 'lotus' }).foliage;
+    const shareLeft = meanIn(winter.cover, AREA) / meanIn(summer.cover, AREA);
+    expect(shareLeft).toBeGreaterThan(0);
+    expect(shareLeft).toBeLessThan(0.5);
+  });
+});
+
+describe('on the ground', () => {
+  it('stands a tree on the ground under it', () => {
+    const { ink } = paint({ ...maple, foot: { x: 300, y: 100 } }, groundAt(500));
+    expect(meanIn(ink, { left: 295, top: 496, right: 305, bottom: 502 })).toBeGreaterThan(0.3);
+    expect(meanIn(ink, { ...AREA, bottom: 200 })).toBe(0);
+  });
+
+  it('spreads roots only where there is ground to grip', () => {
+    const pine = {
+      ...base,
+      kind: 'pine',
+      trunk: through('300,400 300,100'),
+      girth: 40,
+      boughs: [],
+    } satisfies PlantElement;
+    const belowFoot = { ...AREA, top: 420 };
+    expect(meanIn(paint(pine, groundAt(400)).ochre, belowFoot)).toBeGreaterThan(0);
+    expect(meanIn(paint(pine).ochre, belowFoot)).toBe(0);
+  });
+
+  it('keeps reeds in the water above a bank that lies far below them', () => {
+    const { ink } = paint({ ...stand, kind: 'reeds' }, groundAt(550));
+    expect(boxOfMarks(ink)?.bottom).toBeLessThan(430);
+  });
+});
+
+describe('in weather', () => {
+  it('lays snow on top of a level limb', () => {
+    const { snow } = paint({
+      ...base,
+      kind: 'pine',
+      trunk: through('50,300 70,300 90,300 110,300 130,300 500,300'),
+      girth: 12,
+      boughs: [],
+    });
+    const span = { left: 70, right: 130 };
+    expect(meanIn(snow, { ...span, top: 285, bottom: 295 })).toBeGreaterThan(0.3);
+    expect(meanIn(snow, { ...span, top: 304, bottom: 314 })).toBe(0);
+  });
+
+  it('blows a willow’s wands with the wind', () => {
+    const lee = { ...AREA, left: 330 };
+    const leavesInLee = (wind: number) =>
+      meanIn(paint({ ...standing, kind: 'willow', wind }).foliage.summer.cover, lee);
+    expect(leavesInLee(0.5)).toBeGreaterThan(1.5 * leavesInLee(-0.5));
+  });
+
+  it('loses the foot of a grove in mist', () => {
+    const { ink } = paint({ ...stand, kind: 'grove', mist: { fade: { from: 340, to: 370 } } });
+    expect(meanIn(ink, { ...AREA, bottom: 340 })).toBeGreaterThan(0);
+    expect(meanIn(ink, { ...AREA, top: 390 })).toBe(0);
+  });
+});
+
+describe('the hand', () => {
+  it('paints the same tree again under the same name', () => {
+    expect(digestOf(paint(maple).ink)).toBe(digestOf(paint(maple).ink));
+  });
+
+  it('paints another tree under another name', () => {
+    expect(digestOf(paint({ ...maple, name: 'another' }).ink)).not.toBe(digestOf(paint(maple).ink));
+  });
+
+  it('pales a tree with distance', () => {
+    const inkAt = (distance: number) => meanIn(paint({ ...maple, distance }).ink, AREA);
+    expect(inkAt(0.8)).toBeLessThan(inkAt(0) / 2);
+  });
+
+  it('writes the last bamboo culm darker than the first', () => {
+    const culms = [through('150,500 150,200'), through('450,500 450,200')];
+    const { ink } = paint({ ...base, kind: 'bamboo', culms });
+    expect(meanIn(ink, { ...AREA, left: 300 })).toBeGreaterThan(
+      2 * meanIn(ink, { ...AREA, right: 300 }),
+    );
+  });
+});
