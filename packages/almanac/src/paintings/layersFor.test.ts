@@ -85,9 +85,8 @@ describe('layersFor', () => {
 describe('smallLayersFor', () => {
   const stacks = EVERY_LOOK.map((look) => smallLayersFor(1, look));
 
-  it('tells every look apart, but for the seasons under snow', () => {
-    const snowless = stacks.filter((_, place) => EVERY_LOOK[place].condition !== 'snow');
-    expect(countDifferent(snowless)).toBe(snowless.length);
+  it('tells every look apart', () => {
+    expect(countDifferent(stacks)).toBe(EVERY_LOOK.length);
   });
 
   it('never tints, fades or moves an image', () => {

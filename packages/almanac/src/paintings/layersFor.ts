@@ -3,36 +3,35 @@ import type { Frame, Layer } from './layer';
 import { frameAroundMoon, ownLayer, sharedLayer, sparseLayers } from './layerParts';
 import type { Layout } from './layout';
 import type { Look } from './look';
-import { LIGHT_MOODS, SEASON_GLOWS, WEATHER_MOODS } from './moods';
+import { LIGHT_MOODS, NIGHT_CASTS, SEASON_GLOWS, WEATHER_MOODS } from './moods';
 import { MOON_IMAGE_SIZE, moonImageOf } from './moonImage';
 
-export const CLOUD_FRAME: Frame = { x: 0, y: 0, width: 1, height: 0.5 };
+export const SKY_FRAME: Frame = { x: 0, y: 0, width: 1, height: 0.5 };
 const MIST_FRAME: Frame = { x: 0, y: 0.3, width: 1, height: 0.5 };
 /** In the painting's pixels. */
 const HALO_SIZE = 900;
-/** Even under heavy cloud, dawn and dusk keep this much of their glow. */
-const LEAST_TWILIGHT = 0.4;
+const LEAVES_UNDER_SNOW = 0.6;
 
-function landLayers(layout: Layout, { season, condition }: Look): Layer[] {
-  const weather = WEATHER_MOODS[condition];
-  const leaves = season === 'winter' ? 1 : weather.leaves;
+function landLayers(layout: Layout, { season, condition, light }: Look): Layer[] {
+  const snowing = condition === 'snow';
+  const { tint, opacity } = LIGHT_MOODS[light].glow ?? SEASON_GLOWS[season];
+  // Plum blossom is at its best in snow, so winter's is never thinned.
+  const leaves = snowing && season !== 'winter' ? LEAVES_UNDER_SNOW : 1;
   return [
-    ownLayer(condition === 'snow' ? 'snow' : 'ink'),
-    ownLayer(`${season}Wash`, { opacity: weather.wash }),
+    ...(snowing ? [ownLayer('snow')] : [ownLayer('ink'), ownLayer(`${season}Wash`)]),
+    ownLayer('glow', { tint, opacity: opacity * WEATHER_MOODS[condition].glow }),
     ...sparseLayers(layout, `${season}Leaves`, { opacity: leaves }),
   ];
 }
 
-function airLayers({ season, condition, light }: Look): Layer[] {
-  const weather = WEATHER_MOODS[condition];
-  const { tint, opacity } = LIGHT_MOODS[light].glow ?? SEASON_GLOWS[season];
-  const glow = light === 'day' ? weather.glow : Math.max(weather.glow, LEAST_TWILIGHT);
+function airLayers({ condition, light }: Look): Layer[] {
+  const { fog, overcast, skyStrokes, cast } = WEATHER_MOODS[condition];
   return [
-    ownLayer('fog', { opacity: weather.fog }),
-    ownLayer('glow', { tint, opacity: opacity * glow }),
-    ownLayer('overcast', { opacity: weather.overcast }),
+    ownLayer('fog', { opacity: fog, tint: LIGHT_MOODS[light].fog }),
+    ownLayer('overcast', { opacity: overcast }),
+    sharedLayer('skyStrokes', { frame: SKY_FRAME, opacity: light === 'day' ? skyStrokes : 1 }),
     ...(condition === 'rain' ? [sharedLayer('squall')] : []),
-    ...weather.cast,
+    ...cast,
   ];
 }
 
@@ -52,10 +51,9 @@ function moonLayers(layout: Layout, { condition, light, moonPhase }: Look): Laye
 
 function nightLayers(layout: Layout, look: Look): Layer[] {
   if (look.light === 'day') return [];
-  const { cast, darkness } = LIGHT_MOODS[look.light];
+  const { darkness } = LIGHT_MOODS[look.light];
   return [
-    ...cast,
-    ...(look.light === 'night' ? [] : [sharedLayer(look.light)]),
+    look.light === 'night' ? NIGHT_CASTS[look.season] : sharedLayer(look.light),
     ownLayer('night', { opacity: darkness * WEATHER_MOODS[look.condition].darkness }),
     ...moonLayers(layout, look),
     ...sparseLayers(layout, 'lamps'),
@@ -66,7 +64,7 @@ function driftingLayers({ condition, light }: Look): Layer[] {
   const { cloud, mist } = WEATHER_MOODS[condition];
   return [
     sharedLayer('cloud', {
-      frame: CLOUD_FRAME,
+      frame: SKY_FRAME,
       opacity: cloud,
       motion: { direction: 'across', seconds: 240 },
     }),

@@ -5,27 +5,33 @@ import type { FillLayer } from './layer';
 import { fillLayer } from './layerParts';
 import { PALETTE } from './palette';
 
-export interface Glow {
+interface Glow {
   tint: string;
   opacity: number;
 }
 
 /** By day, the colour of the low sky, the mist and the water. */
 export const SEASON_GLOWS: Record<Season, Glow> = {
-  spring: { tint: '#f6cfc4', opacity: 0.42 },
-  summer: { tint: '#b4d8d6', opacity: 0.5 },
-  autumn: { tint: '#e8c890', opacity: 0.5 },
-  winter: { tint: '#c3cedb', opacity: 0.55 },
+  spring: { tint: '#f6d2c6', opacity: 0.34 },
+  summer: { tint: '#bcd6d2', opacity: 0.42 },
+  autumn: { tint: '#e6c894', opacity: 0.42 },
+  winter: { tint: '#c0ccd6', opacity: 0.52 },
+};
+
+/** The blue of the night: violet in spring, green in summer, warm in autumn, icy in winter. */
+export const NIGHT_CASTS: Record<Season, FillLayer> = {
+  spring: fillLayer('#3048b8', 0.16),
+  summer: fillLayer('#006c98', 0.175),
+  autumn: fillLayer('#284880', 0.13),
+  winter: fillLayer('#085cc4', 0.175),
 };
 
 /** Each number is the opacity of one part of a look. */
-export interface WeatherMood {
-  /** The season's wash on the land. */
-  wash: number;
-  leaves: number;
+interface WeatherMood {
   fog: number;
   glow: number;
   overcast: number;
+  skyStrokes: number;
   cloud: number;
   mist: number;
   moon: number;
@@ -37,11 +43,10 @@ export interface WeatherMood {
 
 export const WEATHER_MOODS: Record<Condition, WeatherMood> = {
   clear: {
-    wash: 1,
-    leaves: 1,
     fog: 0,
     glow: 1,
     overcast: 0,
+    skyStrokes: 0,
     cloud: 0,
     mist: 0.3,
     moon: 1,
@@ -49,23 +54,21 @@ export const WEATHER_MOODS: Record<Condition, WeatherMood> = {
     cast: [],
   },
   cloudy: {
-    wash: 0.85,
-    leaves: 1,
     fog: 0.12,
-    glow: 0.45,
+    glow: 0.8,
     overcast: 0.36,
+    skyStrokes: 0.25,
     cloud: 0.8,
     mist: 0.4,
-    moon: 0.6,
+    moon: 0.55,
     darkness: 0.95,
     cast: [fillLayer('#56626e', 0.04)],
   },
   rain: {
-    wash: 0.95,
-    leaves: 1,
     fog: 0.34,
-    glow: 0.25,
+    glow: 0.65,
     overcast: 1,
+    skyStrokes: 0.7,
     cloud: 0,
     mist: 0.3,
     moon: 0,
@@ -73,11 +76,10 @@ export const WEATHER_MOODS: Record<Condition, WeatherMood> = {
     cast: [fillLayer('#14465e', 0.07)],
   },
   snow: {
-    wash: 0,
-    leaves: 0.6,
     fog: 0,
-    glow: 0.15,
+    glow: 0.4,
     overcast: 0,
+    skyStrokes: 0.55,
     cloud: 0,
     mist: 0,
     moon: 0,
@@ -85,53 +87,62 @@ export const WEATHER_MOODS: Record<Condition, WeatherMood> = {
     cast: [],
   },
   fog: {
-    wash: 0.85,
-    leaves: 1,
     fog: 1,
-    glow: 0.3,
+    glow: 0.45,
     overcast: 0.12,
+    skyStrokes: 0,
     cloud: 0,
     mist: 0.8,
     moon: 0.4,
-    darkness: 0.78,
-    cast: [fillLayer('#62808c', 0.06)],
+    darkness: 0.66,
+    cast: [fillLayer('#6c84a4', 0.05)],
   },
 };
 
-export interface LightMood {
+interface LightMood {
   /** The opacity of the night's wash. */
   darkness: number;
+  /** Replaces the fog's own colours. */
+  fog?: string;
   /** Replaces the season's glow. */
   glow?: Glow;
-  cast: FillLayer[];
   /** The colours of what drifts and falls. */
+  cloud: string;
   mist: string;
   rain: string;
   snow: string;
 }
 
 export const LIGHT_MOODS: Record<Light, LightMood> = {
-  day: { darkness: 0, cast: [], mist: PALETTE.paper, rain: PALETTE.overcast, snow: PALETTE.snow },
+  day: {
+    darkness: 0,
+    cloud: PALETTE.overcast,
+    mist: PALETTE.paper,
+    rain: PALETTE.overcast,
+    snow: PALETTE.snow,
+  },
   dawn: {
     darkness: 0.26,
     glow: { tint: '#ffbfa8', opacity: 0.95 },
-    cast: [],
-    mist: '#e3cdd2',
+    fog: '#f7e0d0',
+    cloud: '#3c3c5c',
+    mist: '#e3d0cc',
     rain: '#e4dfea',
     snow: '#f8eef0',
   },
   dusk: {
     darkness: 0.34,
-    glow: { tint: '#ffb458', opacity: 1 },
-    cast: [],
-    mist: '#d9b5a0',
+    glow: { tint: '#ffbb70', opacity: 1 },
+    fog: '#f7dcb8',
+    cloud: '#382838',
+    mist: '#d9bca0',
     rain: '#e6d8d2',
     snow: '#f6e9df',
   },
   night: {
     darkness: 1,
     glow: { tint: '#e4efff', opacity: 0.6 },
-    cast: [fillLayer('#0a58b0', 0.15)],
+    cloud: '#8c9cb4',
     mist: '#a5b6cd',
     rain: '#b9c7dc',
     snow: '#dde5f2',

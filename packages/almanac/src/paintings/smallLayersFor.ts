@@ -1,27 +1,42 @@
+import type { Season } from '../solarTerms/season';
 import type { Condition } from '../weather/weatherDay';
 import { LAYOUTS } from './generated/layouts';
 import type { Layer } from './layer';
 import { fillLayer, frameAroundMoon, ownLayer, sharedLayer, sparseLayers } from './layerParts';
-import { CLOUD_FRAME } from './layersFor';
+import { SKY_FRAME } from './layersFor';
 import type { Layout } from './layout';
 import type { Look } from './look';
-import { LIGHT_MOODS, WEATHER_MOODS } from './moods';
+import { NIGHT_CASTS, WEATHER_MOODS } from './moods';
 import { MOON_IMAGE_SIZE, moonImageOf } from './moonImage';
 import { PALETTE } from './palette';
 
+/** These stand for the season's glow, which would need a tint. */
+const SEASON_CASTS: Record<Season, Layer> = {
+  spring: fillLayer('#f0706c', 0.04),
+  summer: fillLayer('#1c98a8', 0.055),
+  autumn: fillLayer('#d08400', 0.08),
+  winter: fillLayer('#407cc8', 0.075),
+};
+
 const WEATHER_LAYERS: Record<Condition, Layer[]> = {
   clear: [],
-  cloudy: [sharedLayer('cloud', { frame: CLOUD_FRAME })],
-  rain: [ownLayer('overcast'), sharedLayer('rainSmall')],
-  snow: [sharedLayer('snowSmall')],
+  cloudy: [sharedLayer('cloud', { frame: SKY_FRAME })],
+  rain: [ownLayer('overcast'), sharedLayer('rainfallSmall')],
+  snow: [],
   fog: [ownLayer('fog')],
 };
 
-function darknessLayers({ light }: Look): Layer[] {
-  const { cast, darkness } = LIGHT_MOODS[light];
-  if (light === 'night') return [...cast, ownLayer('night')];
-  // The night's wash cannot be thinned here, so a fill of its average strength stands for it.
-  return [ownLayer('glow'), sharedLayer(light), fillLayer(PALETTE.night, darkness / 2)];
+function landLayers(layout: Layout, { season, condition }: Look): Layer[] {
+  const leaves = sparseLayers(layout, `${season}Leaves`);
+  if (condition === 'snow') return [ownLayer('snowSmall'), ...leaves];
+  return [ownLayer('inkSmall'), ownLayer(`${season}Wash`), SEASON_CASTS[season], ...leaves];
+}
+
+function darknessLayers({ season, condition, light }: Look): Layer[] {
+  if (light !== 'night') return [sharedLayer(`${light}Small`)];
+  // Rain and snow have washed the sky already, so the whole night's wash would be too dark.
+  const washed = condition === 'rain' || condition === 'snow';
+  return [NIGHT_CASTS[season], washed ? fillLayer(PALETTE.night, 0.44) : ownLayer('night')];
 }
 
 function nightLayers(layout: Layout, look: Look): Layer[] {
@@ -37,11 +52,12 @@ function nightLayers(layout: Layout, look: Look): Layer[] {
 
 /** A look for thumbnails and widgets: a few small images with no tint, opacity or motion. */
 export function smallLayersFor(paintingId: number, look: Look): Layer[] {
-  const { season, condition } = look;
+  const layout = LAYOUTS[paintingId];
   return [
-    ownLayer(`${condition === 'snow' ? 'snow' : season}Small`),
-    ...WEATHER_LAYERS[condition],
-    ...WEATHER_MOODS[condition].cast,
-    ...nightLayers(LAYOUTS[paintingId], look),
+    ...landLayers(layout, look),
+    ...WEATHER_LAYERS[look.condition],
+    ...WEATHER_MOODS[look.condition].cast,
+    ...nightLayers(layout, look),
+    ...(look.condition === 'snow' ? [sharedLayer('snowfallSmall')] : []),
   ];
 }

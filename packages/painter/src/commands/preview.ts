@@ -6,6 +6,7 @@ import { layersOfLayout } from '@mistleaf/almanac/paintings/layersFor';
 import type { Look } from '@mistleaf/almanac/paintings/look';
 
 import { WIDTH } from '../ink/plate';
+import { shippedPicture } from '../layers/encoding';
 import type { Artwork } from '../layers/own/artwork';
 import { fromSharp, type Picture, toSharp } from '../layers/picture';
 import { type ImageSource, stack } from '../layers/stack';
@@ -17,9 +18,9 @@ import { imagePath, readImage, SHARED } from '../shipping/assets';
 import { countOf, typedPath } from './options';
 import { paintArtwork } from './paintArtwork';
 
-function show({ layout, images }: Artwork, look: Look, width: number): Promise<Picture> {
+function show({ layout, recipes }: Artwork, look: Look, width: number): Promise<Picture> {
   const source: ImageSource = ({ set, name }) =>
-    set === 'own' ? images.picture(name) : readImage(imagePath(SHARED, name));
+    set === 'own' ? shippedPicture(recipes[name]) : readImage(imagePath(SHARED, name));
   const inscription = placeInscription(inscriptionOfLayout(layout, look));
   return stack([...layersOfLayout(layout, look), ...inscription], source, width);
 }

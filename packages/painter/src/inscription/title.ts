@@ -74,7 +74,8 @@ function writeCharacter(random: Random, ink: Plate, character: string, center: P
   });
 }
 
-function writeTitle(title: string): Plate {
+/** A title brushed in one column, as the cover of its ink. */
+export function writeTitle(title: string): Plate {
   const random = randomStream(title);
   const ink = newPlate();
   const characters = [...title];
@@ -89,14 +90,13 @@ function writeTitle(title: string): Plate {
   return plateOf(COLUMN, (index) => 1 - Math.exp(-ink[index]));
 }
 
-/** A title brushed in one column. */
-export function titlePicture(title: string): Picture {
-  return stencilOf(writeTitle(title), COLUMN, PALETTE.ink);
+export function titlePicture(written: Plate): Picture {
+  return stencilOf(written, COLUMN, PALETTE.ink);
 }
 
 /** A soft cloud in the title's shape, to lie under it. */
-export function titleBacking(title: string): Picture {
-  const spread = blur(writeTitle(title), COLUMN, 11);
+export function titleBacking(written: Plate): Picture {
+  const spread = blur(written, COLUMN, 11);
   return stencilOf(
     plateOf(COLUMN, (index) => smooth(0, 0.35, spread[index])),
     COLUMN,

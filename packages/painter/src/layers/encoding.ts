@@ -1,56 +1,80 @@
+import { clamp, mix } from '../ink/numbers';
 import { ALPHA, type Picture, resize, toSharp } from './picture';
 
-export interface Encoding {
+interface Fineness {
   /** The shipped size, as a share of the picture's. */
   scale: number;
   /** WebP's quality for the colours, 1 to 100. */
   quality: number;
-  /** Alpha is rounded to multiples of this. WebP keeps alpha exactly, so fewer levels are smaller. */
-  alphaStep?: number;
 }
 
-/** An image that is painted only when it is asked for. */
+export interface Encoding extends Fineness {
+  /** Alpha is rounded to multiples of this. WebP keeps alpha exactly, so fewer levels are smaller. */
+  alphaStep?: number;
+  /** The least that will do when bytes must be saved. */
+  lean?: Fineness;
+}
+
 export interface Recipe {
-  paint: () => Picture | Promise<Picture>;
+  picture: () => Picture;
   encoding: Encoding;
 }
 
 /** By the name that a layer gives. */
 export type Recipes = Record<string, Recipe>;
 
-/** The images of one folder of assets. */
-export interface ImageSet {
-  names: string[];
-  /** An image at its shipped size. Each is painted at most once. */
-  picture: (name: string) => Promise<Picture>;
-  webp: (name: string) => Promise<Buffer>;
+/** WebP files by the same names. */
+export type ImageFiles = Record<string, Buffer>;
+
+/** An image that is painted only when it is asked for, and then only once. */
+export function recipeOf(paint: () => Picture, encoding: Encoding): Recipe {
+  let painted: Picture | undefined;
+  return { picture: () => (painted ??= paint()), encoding };
 }
 
-async function paintForShipping({ paint, encoding }: Recipe): Promise<Picture> {
+/** The image as it will ship, but for WebP's own losses. */
+export async function shippedPicture({ picture, encoding }: Recipe): Promise<Picture> {
   const { scale, alphaStep = 1 } = encoding;
-  const picture = await paint();
-  const shipped = await resize(picture, {
-    width: Math.ceil(picture.width * scale),
-    height: Math.ceil(picture.height * scale),
-  });
-  const { pixels } = shipped;
+  const { width, height } = picture();
+  const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  const pixels = (await resize(picture(), size)).pixels.slice();
   for (let place = ALPHA; place < pixels.length; place += 4) {
     pixels[place] = Math.round(pixels[place] / alphaStep) * alphaStep;
   }
-  return shipped;
+  return { ...size, pixels };
 }
 
-export function imageSetOf(recipes: Recipes): ImageSet {
-  const painted: Record<string, Promise<Picture>> = {};
-  const picture = (name: string): Promise<Picture> =>
-    (painted[name] ??= paintForShipping(recipes[name]));
-
-  async function webp(name: string): Promise<Buffer> {
-    const { quality } = recipes[name].encoding;
-    return toSharp(await picture(name))
-      .webp({ quality, effort: 5 })
-      .toBuffer();
+async function encode(recipes: Recipes): Promise<ImageFiles> {
+  const files: ImageFiles = {};
+  for (const [name, recipe] of Object.entries(recipes)) {
+    const image = toSharp(await shippedPicture(recipe));
+    files[name] = await image.webp({ quality: recipe.encoding.quality, effort: 5 }).toBuffer();
   }
+  return files;
+}
 
-  return { names: Object.keys(recipes), picture, webp };
+/** Those recipes that can be leaner, taken `thrift` of the way there. */
+function leaner(recipes: Recipes, thrift: number): Recipes {
+  const changed: Recipes = {};
+  for (const [name, { picture, encoding }] of Object.entries(recipes)) {
+    if (!encoding.lean) continue;
+    const scale = mix(encoding.scale, encoding.lean.scale, thrift);
+    const quality = Math.floor(mix(encoding.quality, encoding.lean.quality, thrift));
+    changed[name] = { picture, encoding: { ...encoding, scale, quality } };
+  }
+  return changed;
+}
+
+export function bytesOf(files: ImageFiles): number {
+  return Object.values(files).reduce((sum, file) => sum + file.length, 0);
+}
+
+/** Encodes images as finely as about `allowance` bytes permit, but never below their leanest. */
+export async function encodeWithin(recipes: Recipes, allowance = Infinity): Promise<ImageFiles> {
+  const finest = await encode(recipes);
+  const excess = bytesOf(finest) - allowance;
+  if (excess <= 0) return finest;
+  const leanest = { ...finest, ...(await encode(leaner(recipes, 1))) };
+  const thrift = clamp(excess / (bytesOf(finest) - bytesOf(leanest)));
+  return { ...finest, ...(await encode(leaner(recipes, thrift))) };
 }

@@ -40,6 +40,9 @@ export function faultsOf(scene: Scene, { ink, solid, lamps }: Sheet): string[] {
   }
   if (shareOf(titleColumn(scene), isDark) > TOLERANCE) faults.push('dark ink lies under the title');
   if (!boxOfMarks(lamps)) faults.push('no window or lantern is lit at night');
+  if (new Set(scene.elements.map(({ name }) => name)).size < scene.elements.length) {
+    faults.push('two elements share a name, and so their handwriting');
+  }
   if (ink.includes(NaN)) faults.push('some ink is not a number');
   return faults;
 }

@@ -15,7 +15,7 @@ import type { ImageLayer } from '@mistleaf/almanac/paintings/layer';
 import type { Layout } from '@mistleaf/almanac/paintings/layout';
 import sharp from 'sharp';
 
-import type { ImageSet } from '../layers/encoding';
+import type { ImageFiles } from '../layers/encoding';
 import { fromSharp, type Picture } from '../layers/picture';
 
 export const PROJECT = fileURLToPath(new URL('../../../..', import.meta.url));
@@ -59,13 +59,11 @@ export function writeAtomically(file: string, content: string | Buffer): void {
   renameSync(draft, file);
 }
 
-/** Makes all the images, and only then replaces those in the folder. */
-export async function writeImages(folder: string, { names, webp }: ImageSet): Promise<void> {
-  const files = new Map<string, Buffer>();
-  for (const name of names) files.set(name, await webp(name));
-  for (const [name, file] of files) writeAtomically(imagePath(folder, name), file);
+/** Replaces all the images in a folder. */
+export function writeImages(folder: string, files: ImageFiles): void {
+  for (const [name, file] of Object.entries(files)) writeAtomically(imagePath(folder, name), file);
   for (const name of imageNamesIn(folder)) {
-    if (!files.has(name)) rmSync(imagePath(folder, name));
+    if (!(name in files)) rmSync(imagePath(folder, name));
   }
 }
 

@@ -1,45 +1,14 @@
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
-import { fractal } from '../../ink/noise';
 import { clamp, mix, smooth } from '../../ink/numbers';
-import { HEIGHT, PAGE, plateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
-import type { Sheet } from '../../ink/sheet';
+import { HEIGHT } from '../../ink/plate';
 import { type Picture, stencilOf } from '../picture';
-import { shrink, SOFT, softOf } from '../soft';
+import { SOFT, softOf } from '../soft';
 import type { Survey } from './survey';
-
-/** How much fog hides in its gaps and in its banks, at each distance. */
-const FOG = {
-  near: { gap: 0, bank: 0.12 },
-  middle: { gap: 0.42, bank: 0.96 },
-  far: { gap: 0.7, bank: 1 },
-};
 
 /** How much of the paper's light the night takes. */
 const DARKNESS = { zenith: 0.8, horizon: 0.48, foot: 0.66, mist: 0.14, land: 0.42 };
-
-/** Banks of the paper's own colour, which take the distance and spare what is near. */
-export function fogPicture({ nearness }: Sheet, random: Random): Picture {
-  const seed = random.between(0, 8);
-  const shareNearerThan = (from: number, to: number): Float32Array =>
-    blur(shrink(plateOf(PAGE, (index) => smooth(from, to, nearness[index]))), SOFT, 2);
-  const near = shareNearerThan(0.6, 0.76);
-  const aroundNear = blur(near, SOFT, 12);
-  const middle = shareNearerThan(0.25, 0.55);
-
-  const cover = softOf((index, x, y) => {
-    const bank = smooth(-0.4, 0.3, fractal(x / 900 + seed, (y + x * 0.1) / 330 + seed));
-    const hidden = (fog: typeof FOG.near): number => mix(fog.gap, fog.bank, bank);
-    const spared = Math.max(
-      smooth(0.05, 0.6, near[index]),
-      0.7 * smooth(0, 0.5, aroundNear[index]),
-    );
-    return mix(mix(hidden(FOG.far), hidden(FOG.middle), middle[index]), hidden(FOG.near), spared);
-  });
-  return stencilOf(cover, SOFT, PALETTE.paper);
-}
 
 /** A wet grey sky. It runs softly over the summits, since a cut edge would leave a fringe. */
 export function overcastPicture({ solid, sweeps, mist }: Survey): Picture {
@@ -52,16 +21,12 @@ export function overcastPicture({ solid, sweeps, mist }: Survey): Picture {
 }
 
 /** The light that lies behind the hills, in the mist and on the water. Each look tints it. */
-export function glowPicture(
-  { solid, ink, water, sweeps, mist, horizon }: Survey,
-  sheet: Sheet,
-): Picture {
-  const leaves = shrink(sheet.foliage.summer.cover);
+export function glowPicture({ solid, ink, water, sweeps, mist, horizon }: Survey): Picture {
   const cover = softOf((index, _, y) => {
     const sky =
-      y < horizon ? smooth(-250, horizon - 150, y) : mix(1, 0.35, smooth(0, 800, y - horizon));
-    const light = Math.max(sky, 0.7 * clamp(water[index])) * clamp(1.35 - 1.1 * sweeps[index]);
-    const open = (1 - 0.85 * clamp(solid[index])) * Math.exp(-2 * ink[index]) * (1 - leaves[index]);
+      y < horizon ? smooth(-250, horizon - 150, y) : mix(1, 0.3, smooth(0, 600, y - horizon));
+    const light = Math.max(sky, 0.5 * clamp(water[index])) * clamp(1.35 - 1.1 * sweeps[index]);
+    const open = (1 - 0.85 * clamp(solid[index])) * Math.exp(-2 * ink[index]);
     return 0.8 * light * open * (1 - 0.5 * mist[index]);
   });
   return stencilOf(cover, SOFT, PALETTE.afterglow);

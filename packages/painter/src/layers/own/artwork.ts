@@ -1,19 +1,17 @@
-import type { Frame, Layer } from '@mistleaf/almanac/paintings/layer';
-import { layersOfLayout } from '@mistleaf/almanac/paintings/layersFor';
+import type { Frame } from '@mistleaf/almanac/paintings/layer';
 import type { Layout, SparseImage } from '@mistleaf/almanac/paintings/layout';
-import type { Look } from '@mistleaf/almanac/paintings/look';
 import { SEASONS } from '@mistleaf/almanac/solarTerms/season';
 
 import type { Coat } from '../../ink/color';
 import { type Box, boxOfMarks, growBox, HEIGHT, WIDTH } from '../../ink/plate';
 import { type Random, randomStream } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
-import { titleBacking, titlePicture } from '../../inscription/title';
+import { titleBacking, titlePicture, writeTitle } from '../../inscription/title';
 import type { Scene } from '../../scenes/scene';
-import { type Encoding, type ImageSet, imageSetOf, type Recipes } from '../encoding';
+import { type Encoding, recipeOf, type Recipes } from '../encoding';
 import { pictureOfCoat } from '../picture';
-import { type ImageSource, stack } from '../stack';
-import { fogPicture, glowPicture, nightPicture, overcastPicture } from './airPictures';
+import { glowPicture, nightPicture, overcastPicture } from './airPictures';
+import { fogPicture } from './fog';
 import { inkPicture, snowPicture } from './inkPictures';
 import { lamplight, moonlight } from './lights';
 import { seasonWash } from './seasonWash';
@@ -22,39 +20,43 @@ import { surveyOf } from './survey';
 /** One painting as it ships. */
 export interface Artwork {
   layout: Layout;
-  images: ImageSet;
+  recipes: Recipes;
 }
 
 /** Washes and air start as soft plates, a quarter of the page's width. */
 const ENCODINGS = {
-  ink: { scale: 1, quality: 66 },
-  snow: { scale: 0.75, quality: 56 },
-  wash: { scale: 5 / 6, quality: 55, alphaStep: 5 },
-  leaves: { scale: 2 / 3, quality: 60, alphaStep: 25.5 },
-  air: { scale: 2 / 3, quality: 90, alphaStep: 2 },
-  glow: { scale: 5 / 6, quality: 90, alphaStep: 5 },
+  ink: { scale: 1, quality: 76, lean: { scale: 1, quality: 50 } },
+  snow: { scale: 0.85, quality: 62, lean: { scale: 2 / 3, quality: 48 } },
+  leaves: { scale: 0.85, quality: 55, alphaStep: 42.5, lean: { scale: 0.5, quality: 45 } },
+  small: { scale: 1 / 3, quality: 48 },
+  wash: { scale: 0.75, quality: 55, alphaStep: 6 },
+  fog: { scale: 0.5, quality: 90, alphaStep: 5 },
+  overcast: { scale: 2 / 3, quality: 90, alphaStep: 2 },
+  glow: { scale: 2 / 3, quality: 90, alphaStep: 6 },
   night: { scale: 1, quality: 90, alphaStep: 2 },
-  light: { scale: 0.5, quality: 75, alphaStep: 2 },
-  title: { scale: 0.75, quality: 90, alphaStep: 15 },
+  lamps: { scale: 0.5, quality: 70, alphaStep: 2 },
+  moonlight: { scale: 0.5, quality: 70, alphaStep: 12 },
+  title: { scale: 0.75, quality: 90, alphaStep: 25.5 },
   backing: { scale: 0.15, quality: 90, alphaStep: 5 },
-  small: { scale: 1, quality: 55 },
 } satisfies Record<string, Encoding>;
-
-const SMALL_WIDTH = 432;
 
 function wholeImages(sheet: Sheet, random: Random): Recipes {
   const survey = surveyOf(sheet, random);
   const washes = SEASONS.map((season) => [
     `${season}Wash`,
-    { paint: () => seasonWash(survey, season), encoding: ENCODINGS.wash },
+    recipeOf(() => seasonWash(survey, season), ENCODINGS.wash),
   ]);
+  const ink = recipeOf(() => inkPicture(sheet), ENCODINGS.ink);
+  const snow = recipeOf(() => snowPicture(sheet, survey), ENCODINGS.snow);
   return {
-    ink: { paint: () => inkPicture(sheet), encoding: ENCODINGS.ink },
-    snow: { paint: () => snowPicture(sheet, survey), encoding: ENCODINGS.snow },
-    fog: { paint: () => fogPicture(sheet, random.fork('fog')), encoding: ENCODINGS.air },
-    overcast: { paint: () => overcastPicture(survey), encoding: ENCODINGS.air },
-    glow: { paint: () => glowPicture(survey, sheet), encoding: ENCODINGS.glow },
-    night: { paint: () => nightPicture(survey), encoding: ENCODINGS.night },
+    ink,
+    inkSmall: recipeOf(ink.picture, ENCODINGS.small),
+    snow,
+    snowSmall: recipeOf(snow.picture, ENCODINGS.small),
+    fog: recipeOf(() => fogPicture(sheet, random.fork('fog')), ENCODINGS.fog),
+    overcast: recipeOf(() => overcastPicture(survey), ENCODINGS.overcast),
+    glow: recipeOf(() => glowPicture(survey), ENCODINGS.glow),
+    night: recipeOf(() => nightPicture(survey), ENCODINGS.night),
     ...Object.fromEntries(washes),
   };
 }
@@ -73,8 +75,12 @@ function sparseCoats(sheet: Sheet, scene: Scene, random: Random): (SparseCoat & 
       coat: sheet.foliage[season],
       encoding: ENCODINGS.leaves,
     })),
-    { name: 'lamps', coat: lamplight(sheet), encoding: ENCODINGS.light },
-    { name: 'moonlight', coat: moonlight(sheet, scene.moon, random), encoding: ENCODINGS.light },
+    { name: 'lamps', coat: lamplight(sheet), encoding: ENCODINGS.lamps },
+    {
+      name: 'moonlight',
+      coat: moonlight(sheet, scene.moon, random),
+      encoding: ENCODINGS.moonlight,
+    },
   ];
   return coats.flatMap((sparse) => {
     const box = boxOfMarks(sparse.coat.cover);
@@ -91,37 +97,19 @@ function frameOf({ left, top, right, bottom }: Box): Frame {
   };
 }
 
-/** Each season and the snow, flattened from the painting's own layers by day. */
-function smallImages(layout: Layout, source: ImageSource): Recipes {
-  const isOwn = (layer: Layer): boolean => layer.kind === 'image' && layer.set === 'own';
-  function flattened(look: Pick<Look, 'season' | 'condition'>): Recipes[string] {
-    const layers = layersOfLayout(layout, { ...look, light: 'day', moonPhase: 0 }).filter(isOwn);
-    return { paint: () => stack(layers, source, SMALL_WIDTH), encoding: ENCODINGS.small };
-  }
-  const seasons = SEASONS.map((season) => [
-    `${season}Small`,
-    flattened({ season, condition: 'clear' }),
-  ]);
-  return {
-    ...Object.fromEntries(seasons),
-    snowSmall: flattened({ season: 'winter', condition: 'snow' }),
-  };
-}
-
 export function artworkOf(scene: Scene, sheet: Sheet, title: string): Artwork {
   const random = randomStream(scene.name);
   const moon = { x: scene.moon.x / WIDTH, y: scene.moon.y / HEIGHT };
   const layout: Layout = { titleSide: scene.titleSide, moon, frames: {} };
+  const written = writeTitle(title);
   const recipes: Recipes = {
     ...wholeImages(sheet, random),
-    title: { paint: () => titlePicture(title), encoding: ENCODINGS.title },
-    titleBacking: { paint: () => titleBacking(title), encoding: ENCODINGS.backing },
+    title: recipeOf(() => titlePicture(written), ENCODINGS.title),
+    titleBacking: recipeOf(() => titleBacking(written), ENCODINGS.backing),
   };
   for (const { name, coat, box, encoding } of sparseCoats(sheet, scene, random.fork('lights'))) {
     layout.frames[name] = frameOf(box);
-    recipes[name] = { paint: () => pictureOfCoat(coat, box), encoding };
+    recipes[name] = recipeOf(() => pictureOfCoat(coat, box), encoding);
   }
-  const small = smallImages(layout, ({ name }) => images.picture(name));
-  const images = imageSetOf({ ...recipes, ...small });
-  return { layout, images };
+  return { layout, recipes };
 }

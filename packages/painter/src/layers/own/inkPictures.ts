@@ -13,11 +13,11 @@ import type { Survey } from './survey';
 
 /** Light absorbed by each unit of ink. */
 export const INK_STRENGTH = 1.08;
-const SNOW_PAPER = '#f6f6f3';
+const SNOW_PAPER = '#f6f5f0';
 /** Densities of the wash that makes bare paper read as snow. */
-const LEADEN = { zenith: 0.46, horizon: 0.27, water: 0.1 };
+const LEADEN = { zenith: 0.42, horizon: 0.24, water: 0.08 };
 /** Added to red, green and blue in the greys of a snow scene. */
-const COLD_CAST = [-6, 0, 9];
+const COLD_CAST = [-4, 0, 5];
 
 /** The last hour of drying: heavy ink grows a faint halo, and all of it takes the paper's grain. */
 function dried(ink: Plate): Plate {

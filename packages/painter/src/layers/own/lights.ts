@@ -17,8 +17,8 @@ const LAMP_GLOWS = [
   { color: '#ffb04e', radius: 11, gain: 7, ink: 0.42 },
 ];
 const FLAME = { color: '#ffdc8e', ink: 1.7 };
-/** A lamp's reflection fades to a third over `length` pixels. */
-const REFLECTION = { color: '#ffc468', length: 80, ink: 0.9 };
+/** A lamp's reflection starts `drop` pixels below it, and fades to a third over `length`. */
+const REFLECTION = { color: '#ffc468', drop: 60, length: 60, ink: 0.8 };
 const GLINT_COUNT = 300;
 
 function onOpenWater(deposit: Deposit, { water, ink }: Sheet): Deposit {
@@ -31,7 +31,7 @@ export function lamplight(sheet: Sheet): Coat {
   const coat = newCoat();
   const lit = boxOfMarks(sheet.lamps);
   if (!lit) return coat;
-  const box = growBox(lit, REFLECTION.length * 3);
+  const box = growBox(lit, REFLECTION.drop + REFLECTION.length * 3.5);
 
   for (const { color, radius, gain, ink } of LAMP_GLOWS) {
     const spread = blur(sheet.lamps, box, radius);
@@ -46,13 +46,10 @@ export function lamplight(sheet: Sheet): Coat {
   const flame = ontoCoat(coat, FLAME.color);
   eachPixel(box, (index, x, y) => {
     const above = fallen[indexAt(x, y - 1)] * (1 - 1 / REFLECTION.length);
-    fallen[index] = Math.max(clamp(source[index] * 2), above);
-    if (fallen[index] > 0.03) {
-      streak(
-        index,
-        REFLECTION.ink * (fallen[index] - 0.03) * smooth(-0.1, 0.4, noise(x / 26, y / 4.3)),
-      );
-    }
+    fallen[index] = Math.max(clamp(source[indexAt(x, y - REFLECTION.drop)] * 2), above);
+    const rippled = fallen[indexAt(x + 22 * noise(x / 90, y / 5.3), y - 1)] - 0.03;
+    if (rippled > 0)
+      streak(index, REFLECTION.ink * rippled * smooth(-0.2, 0.4, noise(x / 60, y / 4.3)));
     flame(index, FLAME.ink * sheet.lamps[index]);
   });
   return coat;

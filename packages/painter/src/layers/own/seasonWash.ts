@@ -16,51 +16,50 @@ type Part = (typeof PARTS)[number];
 /** The colour that one full coat on each part of the landscape gives to white paper. */
 const PIGMENTS: Record<Season, Record<Part, string>> = {
   spring: {
-    ochre: '#dcc4a0',
-    indigo: '#8cb2aa',
-    meadow: '#d6e0a8',
-    thicket: '#b2d2b4',
-    stone: '#f9faf3',
-    distance: '#e8f3f2',
+    ochre: '#e2d0b8',
+    indigo: '#98b6b2',
+    meadow: '#cadea8',
+    thicket: '#a6d0b2',
+    stone: '#f7fcf5',
+    distance: '#ebf4f5',
   },
   summer: {
-    ochre: '#dcd2b8',
-    indigo: '#6c9cb2',
-    meadow: '#a8c8b0',
-    thicket: '#8eb8bc',
-    stone: '#f2f7f6',
-    distance: '#dae9f5',
+    ochre: '#e2dac8',
+    indigo: '#7ca2b8',
+    meadow: '#a8c6b4',
+    thicket: '#92b6bc',
+    stone: '#eff7f8',
+    distance: '#dfebf6',
   },
   autumn: {
-    ochre: '#deac7c',
-    indigo: '#94a6b0',
-    meadow: '#ebcb98',
-    thicket: '#e4b394',
-    stone: '#fdf5e9',
-    distance: '#f3f0f0',
+    ochre: '#e2bc98',
+    indigo: '#9cacb8',
+    meadow: '#e8cca4',
+    thicket: '#dfb89c',
+    stone: '#fef6ec',
+    distance: '#f3f4f7',
   },
   winter: {
-    ochre: '#e4dcd4',
-    indigo: '#94a8bc',
-    meadow: '#e8e7e4',
-    thicket: '#d0d8de',
-    stone: '#f1f6fc',
-    distance: '#e5edf7',
+    ochre: '#ebe5e0',
+    indigo: '#98aaba',
+    meadow: '#eaeae8',
+    thicket: '#d6dee2',
+    stone: '#f1f6fd',
+    distance: '#e6eef7',
   },
 };
-
-/** The share of a pigment that sits on top of the ink, so that dark slopes change colour too. */
-const BODY = 0.08;
 
 function coatsOf({ ochre, indigo, turf, solid, nearness, ink }: Survey): Record<Part, Plate> {
   const lush = softOf((_, x, y) => smooth(-0.3, 0.35, fractal(x / 260 + 2, y / 190)));
   const far = softOf((index) => smooth(0.6, 0.25, nearness[index]));
   const painted = softOf((index) => clamp(solid[index]) * smooth(0, 0.16, ink[index]));
+  // Colour is kept off heavy ink, which it would only muddy.
+  const grass = softOf((index) => clamp(turf[index]) * mix(1, 0.7, smooth(0.25, 0.9, ink[index])));
   return {
     ochre,
     indigo,
-    meadow: softOf((index) => clamp(turf[index]) * (1 - lush[index])),
-    thicket: softOf((index) => clamp(turf[index]) * lush[index]),
+    meadow: softOf((index) => grass[index] * (1 - lush[index])),
+    thicket: softOf((index) => grass[index] * lush[index]),
     stone: softOf((index) => painted[index] * (1 - far[index])),
     distance: softOf((index) => painted[index] * far[index]),
   };
@@ -86,7 +85,7 @@ export function seasonWash(survey: Survey, season: Season): Picture {
       passed[channel] = Math.exp(-density);
     }
     const least = Math.min(passed[0], passed[1], passed[2], 0.999);
-    const beneath = mix(Math.exp(-INK_STRENGTH * survey.ink[index]), 1, BODY);
+    const beneath = Math.exp(-INK_STRENGTH * survey.ink[index]);
     for (let channel = 0; channel < 3; channel++) {
       pixel[channel] = (paper[channel] * beneath * (passed[channel] - least)) / (1 - least);
     }

@@ -48,9 +48,9 @@ export function moonPicture(phase: number): Picture {
   const lit = litPart(disc, phase);
   const spread = blur(blur(lit, SQUARE, 20), SQUARE, 12);
   const cover = plateOf(SQUARE, (index, x, y) => {
-    const seas = smooth(-0.05, 0.45, fractal(x / 74 + 2.3, y / 56 + 1.1) + 0.08 * pulp[index]);
+    const seas = smooth(-0.2, 0.3, fractal(x / 74 + 2.3, y / 56 + 1.1) + 0.08 * pulp[index]);
     const inland = smooth(MOON_RADIUS, MOON_RADIUS - 14, fromCenter(x, y));
-    const body = Math.max(lit[index] * (0.97 - 0.24 * seas * inland), EARTHSHINE * disc[index]);
+    const body = Math.max(lit[index] * (0.97 - 0.22 * seas * inland), EARTHSHINE * disc[index]);
     const glow = 0.36 * spread[index] * smooth(CENTER, CENTER * 0.7, fromCenter(x, y));
     return 1 - (1 - body) * (1 - glow);
   });

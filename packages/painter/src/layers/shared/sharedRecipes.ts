@@ -4,11 +4,12 @@ import { times } from '../../ink/numbers';
 import { fibers, pulp, tooth } from '../../ink/paper';
 import { plateOf } from '../../ink/plate';
 import { sealPicture } from '../../inscription/seal';
-import type { Encoding, Recipes } from '../encoding';
+import { type Encoding, recipeOf, type Recipes } from '../encoding';
 import { cornerOf, type Picture, stencilOf } from '../picture';
 import { cloudPicture, mistPicture } from './drifting';
 import { FALLS, rainPicture, snowfallPicture, squallPicture } from './falling';
 import { haloPicture, moonPicture } from './moon';
+import { skyStrokesPicture } from './skyStrokes';
 import { twilightPicture, TWILIGHTS } from './twilight';
 
 const WHOLE: Encoding = { scale: 1, quality: 95 };
@@ -29,24 +30,27 @@ function grainPicture(): Picture {
 
 const moons = times(MOON_IMAGE_COUNT, (night) => {
   const phase = (360 * night) / MOON_IMAGE_COUNT;
-  return [moonImageOf(phase), { paint: () => moonPicture(phase), encoding: WHOLE }];
+  return [moonImageOf(phase), recipeOf(() => moonPicture(phase), WHOLE)];
 });
 
 /** The images that all the paintings use. */
 export const SHARED_RECIPES: Recipes = {
-  grain: { paint: grainPicture, encoding: { ...WHOLE, alphaStep: 3 } },
-  seal: { paint: sealPicture, encoding: { ...HALF, alphaStep: 5 } },
-  mist: { paint: mistPicture, encoding: THIRD },
-  cloud: { paint: cloudPicture, encoding: HALF },
-  squall: { paint: squallPicture, encoding: WHOLE },
-  rainFar: { paint: () => rainPicture(FALLS.rainFar), encoding: { ...HALF, alphaStep: 4 } },
-  rainNear: { paint: () => rainPicture(FALLS.rainNear), encoding: { ...HALF, alphaStep: 4 } },
-  rainSmall: { paint: () => rainPicture(FALLS.rainSmall), encoding: { ...THIRD, alphaStep: 4 } },
-  snowFar: { paint: () => snowfallPicture(FALLS.snowFar), encoding: HALF },
-  snowNear: { paint: () => snowfallPicture(FALLS.snowNear), encoding: HALF },
-  snowSmall: { paint: () => snowfallPicture(FALLS.snowSmall), encoding: THIRD },
-  dawn: { paint: () => twilightPicture(TWILIGHTS.dawn), encoding: WHOLE },
-  dusk: { paint: () => twilightPicture(TWILIGHTS.dusk), encoding: WHOLE },
-  halo: { paint: haloPicture, encoding: WHOLE },
+  grain: recipeOf(grainPicture, { ...WHOLE, alphaStep: 3 }),
+  seal: recipeOf(sealPicture, { ...HALF, alphaStep: 5 }),
+  mist: recipeOf(mistPicture, THIRD),
+  cloud: recipeOf(cloudPicture, HALF),
+  skyStrokes: recipeOf(skyStrokesPicture, { ...HALF, alphaStep: 2 }),
+  squall: recipeOf(squallPicture, WHOLE),
+  rainFar: recipeOf(() => rainPicture(FALLS.rainFar), { ...HALF, alphaStep: 4 }),
+  rainNear: recipeOf(() => rainPicture(FALLS.rainNear), { ...HALF, alphaStep: 4 }),
+  rainfallSmall: recipeOf(() => rainPicture(FALLS.rainSmall), { ...THIRD, alphaStep: 4 }),
+  snowFar: recipeOf(() => snowfallPicture(FALLS.snowFar), HALF),
+  snowNear: recipeOf(() => snowfallPicture(FALLS.snowNear), HALF),
+  snowfallSmall: recipeOf(() => snowfallPicture(FALLS.snowSmall), THIRD),
+  dawn: recipeOf(() => twilightPicture(TWILIGHTS.dawn), WHOLE),
+  dusk: recipeOf(() => twilightPicture(TWILIGHTS.dusk), WHOLE),
+  dawnSmall: recipeOf(() => twilightPicture(TWILIGHTS.dawnSmall), HALF),
+  duskSmall: recipeOf(() => twilightPicture(TWILIGHTS.duskSmall), HALF),
+  halo: recipeOf(haloPicture, WHOLE),
   ...Object.fromEntries(moons),
 };

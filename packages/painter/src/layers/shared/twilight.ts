@@ -25,6 +25,21 @@ export const TWILIGHTS = {
     { color: '#5c3434', cover: 0.1 },
     { color: '#1c1830', cover: 0.26 },
   ],
+  // A small look has only this one sheet for the glow and the darkness too.
+  dawnSmall: [
+    { color: '#122a50', cover: 0.7 },
+    { color: '#44405c', cover: 0.48 },
+    { color: '#b04c38', cover: 0.32 },
+    { color: '#5c3c48', cover: 0.28 },
+    { color: '#142440', cover: 0.38 },
+  ],
+  duskSmall: [
+    { color: '#161a38', cover: 0.74 },
+    { color: '#542c28', cover: 0.54 },
+    { color: '#a84800', cover: 0.4 },
+    { color: '#602808', cover: 0.36 },
+    { color: '#201018', cover: 0.46 },
+  ],
 } satisfies Record<string, Band[]>;
 
 /** Bands of colour run together on wet paper. */
