@@ -2,7 +2,7 @@ import { mistOn } from '../ink/marks';
 import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
-import { thirst } from '../ink/paper';
+import { pulp, thirst } from '../ink/paper';
 import { eachPixel, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plate';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
@@ -57,16 +57,17 @@ function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): vo
     8,
   );
   const white = mistOn(sheet);
-  eachPixel(box, (index) => {
+  eachPixel(box, (index, x, y) => {
     if (thickness[index] < 0.004) return;
-    const softness = mix(0.45, 0.09, crowns[index]);
+    const softness = mix(0.45, 0.09, crowns[index] * (1 - 0.7 * sheet.solid[index]));
     const cover = smooth(
       EDGE - softness,
       EDGE + softness,
       thickness[index] * (1 + 0.1 * thirst[index]),
     );
     const shadow = crowns[index] * smooth(0.25, 0.85, thickness[index] ** 0.25);
-    shadows[index] = Math.max(shadows[index], shadow) * (1 - cover);
+    const load = 1 + 0.7 * fractal(x / 150 + seed, y / 55) + 0.1 * pulp[index];
+    shadows[index] = Math.max(shadows[index], shadow * load) * (1 - cover);
     white(index, cover);
   });
 }

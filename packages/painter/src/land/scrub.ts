@@ -70,7 +70,7 @@ export function scrubColors(random: Random, { x, y }: Point): SeasonColors {
   const blossom = drift < 0.6 ? HUES.rouge : HUES.sprout;
   return {
     spring: mixColors(blossom.pale, blossom.pure, depth),
-    summer: mixColors(HUES.jade.pure, HUES.indigo.deep, depth * 0.6),
+    summer: mixColors(HUES.jade.pure, HUES.indigo.deep, 0.25 + depth * 0.6),
     autumn: mixColors(HUES.cinnabar.pure, HUES.gamboge.pure, drift ** 2),
   };
 }

@@ -5,14 +5,14 @@ import { inkOn, landOn } from '../ink/marks';
 import { type Mist, mistVeil } from '../ink/mist';
 import { type Path, pointAlong, resample, roughen, shift } from '../ink/path';
 import { boxAround } from '../ink/plate';
-import { PRESSURE, taper } from '../ink/pressure';
+import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { layShallows } from '../water/shallows';
 import { drawInBreaths } from './brushwork';
-import { type FoldStyle, paintFold } from './hills/fold';
+import { paintFold } from './hills/fold';
 import { humpRidge } from './hills/lobe';
 import { laneOf, type Ribbon, type Station, stationsOf } from './ribbon';
 import { dotMoss } from './scrub';
@@ -34,9 +34,9 @@ export interface Causeway extends ElementBase<'causeway'>, Way {}
 /** In pixels. */
 const STATION_SPACING = 4;
 
-/** The height of a step, and of a causeway's mounds, as shares of the way's width. */
+/** The height of a step, and of a causeway's side, as shares of the way's width. */
 const RISER = 0.2;
-const MOUND_HEIGHT = 0.36;
+const EMBANKMENT = 0.13;
 
 function vergesOf(random: Random, stations: readonly Station[]): Path[] {
   return [-0.5, 0.5].map((offset) =>
@@ -96,54 +96,60 @@ export function paintFootpath(sheet: Sheet, path: Footpath, random: Random): voi
   for (const verge of [left, right]) drawVerge(random, pen, verge, touch);
 }
 
-function nextMound(stations: readonly Station[], step: number): number {
-  const { x, y, width } = stations[step];
-  const next = stations.findIndex(
-    (station, later) =>
-      later > step && Math.hypot(station.x - x, (station.y - y) * 5) > 24 + width * 0.7,
-  );
-  return next < 0 ? stations.length : next;
+/** A tongue of earth that runs out from the causeway into the water. */
+function paintFooting(sheet: Sheet, random: Random, { x, y, width }: Station, touch: Touch): void {
+  const summit = { x: x + random.spread(width * 0.2), y };
+  const mound = {
+    summit,
+    width: (50 + width * 1.5) * random.between(0.8, 1.5),
+    height: 6 + width * random.between(0.25, 0.4),
+    blunt: 0.4,
+  };
+  const shadow = { y: y + mound.height, depth: width * 0.3, ink: 0.12 * touch.ink };
+  layShallows(sheet, random, { ...shadow, from: x - mound.width, to: x + mound.width });
+  paintFold(sheet, random, humpRidge(random, mound), {
+    ...touch,
+    grain: 'earth',
+    moss: 1.2,
+    grounded: true,
+  });
 }
 
-/** A chain of low mounds, from far to near, with a trodden track along their backs. */
 export function paintCauseway(sheet: Sheet, causeway: Causeway, random: Random): void {
   const stations = stationsOf(causeway, STATION_SPACING);
-  const nearest = touchAt(causeway);
-  for (let step = 0; step < stations.length;) {
-    const { x, y, width } = stations[step];
-    const size = Math.sqrt(width / causeway.nearWidth);
-    const mound = {
-      summit: { x, y: y - width * 0.1 },
-      width: (70 + width * 1.9) * random.between(0.8, 1.3),
-      height: 6 + width * MOUND_HEIGHT,
-      blunt: 0.4,
-    };
-    const style: FoldStyle = {
-      grain: 'earth',
-      ink: nearest.ink * size,
-      scale: nearest.scale * size,
-      moss: 1.2,
-      grounded: true,
-    };
-    layShallows(sheet, random, {
-      from: x - mound.width * 0.8,
-      to: x + mound.width * 0.8,
-      y: mound.summit.y + mound.height,
-      depth: width * 0.25,
-      ink: 0.08 * style.ink,
-    });
-    paintFold(sheet, random, humpRidge(random, mound), {
-      ...style,
-      open: stations[Math.max(0, step - 3)].x < x ? 0 : 1,
-    });
-    step = nextMound(stations, step);
+  const touch = touchAt(causeway);
+  const sunken = stations.map((station) => ({
+    ...station,
+    y: station.y + station.width * EMBANKMENT,
+    width: station.width * 1.2,
+  }));
+  const [top, foot] = [vergesOf(random, stations), vergesOf(random, sunken)];
+  const grass = together(inkOn(sheet, 0.5), scaled(into(sheet.turf), 2));
+
+  fillShape(earthOn(sheet), [...foot[0], ...foot[1].toReversed()]);
+  for (const shore of foot) {
+    for (let coats = 3; coats > 0; coats--) {
+      drawInBreaths(random, veiled(grass, sheet.solid), shore, {
+        width: causeway.nearWidth * 0.26,
+        ink: 0.2 * touch.ink,
+      });
+    }
+    drawVerge(random, inkOn(sheet), shore, touch);
   }
-  const track = {
-    width: causeway.nearWidth * 0.14,
-    ink: 0.8,
-    pressure: taper(causeway.farWidth / causeway.nearWidth),
-    wet: 2,
-    dry: 0.2,
-  };
-  stroke(random, veiled(earthOn(sheet), sheet.solid), stations.toReversed(), track);
+  for (let step = 0; step < stations.length;) {
+    const size = Math.sqrt(stations[step].width / causeway.nearWidth);
+    paintFooting(sheet, random, stations[step], {
+      ink: touch.ink * size,
+      scale: touch.scale * size,
+    });
+    step += Math.ceil((random.between(160, 420) * size) / STATION_SPACING);
+  }
+  fillShape(earthOn(sheet), [...top[0], ...top[1].toReversed()]);
+  for (const verge of top) {
+    drawInBreaths(random, veiled(grass, sheet.solid), verge, {
+      width: causeway.nearWidth * 0.18,
+      ink: 0.2 * touch.ink,
+    });
+    drawVerge(random, inkOn(sheet, 0.5), verge, touch);
+  }
 }

@@ -9,6 +9,7 @@ import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { type FoldStyle, paintFold } from '../land/hills/fold';
 import { humpRidge } from '../land/hills/lobe';
+import { paintStone } from '../land/stones';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 import { type Facing, paintFoam, signOf } from './foam';
@@ -76,21 +77,25 @@ function spill(sheet: Sheet, random: Random, cascade: Cascade): void {
   }
 }
 
+/** A large stone on one side and a lesser on the other, each with a small one at its foot. */
 function flankWithStones(sheet: Sheet, random: Random, cascade: Cascade): void {
+  const { lip, drop } = cascade;
   const style: FoldStyle = { ...touchAt(cascade), grain: 'stony', moss: 1.8, grounded: true };
-  for (const along of [0.1, 0.55]) {
-    for (const side of [-1, 1]) {
-      const edge = pointAlong(threadOf(cascade, side / 2), along + 0.25);
-      const height = cascade.drop * random.between(0.55, 1) * (1.1 - along * 0.6);
-      const width = height * random.between(1.4, 2.1);
-      const summit = { x: edge.x + side * width * 0.24, y: edge.y - height * 0.45 };
-      paintFold(
-        sheet,
-        random,
-        humpRidge(random, { summit, width, height, blunt: 0.85, skew: side * 0.4 }),
-        style,
-      );
-    }
+  const host = random.sign();
+  for (const side of [-1, 1]) {
+    const height = drop * (side === host ? random.between(1.3, 1.6) : random.between(0.95, 1.1));
+    const width = height * random.between(1.4, 1.9);
+    const x = pointAlong(threadOf(cascade, side / 2), 0.4).x + side * width * 0.2;
+    const hump = {
+      summit: { x, y: lip.y + drop * 0.85 - height },
+      width,
+      height,
+      blunt: 0.8,
+      skew: side * 0.45,
+    };
+    paintFold(sheet, random, humpRidge(random, hump), style);
+    const foot = { x: x + side * width * random.between(0, 0.6), y: lip.y + drop * 1.1 };
+    paintStone(sheet, random, { ...style, foot, width: drop * random.between(0.7, 1.3) });
   }
 }
 

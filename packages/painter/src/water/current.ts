@@ -32,7 +32,7 @@ export function drawFlow(
     const gap = (15 * size) / stations[Math.floor(share * stations.length)].width;
     for (let thread = 0, threads = random.between(1.5, 4.5); thread < threads; thread++) {
       const from = Math.max(0, share * stations.length + random.spread(3) - 12);
-      const path = laneOf(stations, offset + thread * gap)
+      const path = laneOf(stations, offset + (thread + random.spread(0.3)) * gap)
         .slice(from, from + random.between(16, 40) * size)
         .map(({ x, y }) => ({
           x: x + 6 * size * noise(x / 90, y / 45),

@@ -49,7 +49,10 @@ function strandOf(fall: Fall, offset: number, from: number, to: number): Path {
   const spine = resample(curve(fall.course), 4);
   return spine
     .map(({ x, y }, step) => ({
-      x: x + offset * widthAt(fall, step / spine.length) + 2.5 * noise(y / 70, offset * 9),
+      x:
+        x +
+        offset * widthAt(fall, step / spine.length) +
+        (2 + fall.footWidth / 30) * noise(y / 130, offset * 5),
       y,
     }))
     .slice(from * spine.length, to * spine.length + 2);
@@ -81,8 +84,8 @@ function leaveRibbons(random: Random, whiten: Deposit, fall: Fall): void {
 function leaveSpray(whiten: Deposit, { course, footWidth }: Fall): void {
   const puff = [{ ...pointAlong(course, 1), radiusX: footWidth * 1.05, radiusY: footWidth * 0.5 }];
   eachPixel(boxAroundBlots(puff), (index, x, y) => {
-    const billow = 1 + 1.1 * fractal(x / footWidth, (1.3 * y) / footWidth);
-    whiten(index, smooth(0.1, 1, blotsAt(puff, x, y) * billow) ** 1.7);
+    const billow = 1 + 1.5 * fractal(x / footWidth, (1.3 * y) / footWidth);
+    whiten(index, 0.8 * clamp(blotsAt(puff, x, y) * billow) ** 1.7);
   });
 }
 
@@ -97,7 +100,7 @@ export function fallingWater(random: Random, falls: readonly Fall[]): Plate {
   };
   for (const fall of falls) {
     leaveRibbons(random, whiten, fall);
-    for (let thread = 0; thread < 4 + fall.footWidth / 2; thread++) {
+    for (let thread = 0; thread < 8 + fall.footWidth / 4; thread++) {
       const from = random.between(0, 0.85) ** 1.6;
       const strand = strandOf(
         fall,
@@ -109,6 +112,21 @@ export function fallingWater(random: Random, falls: readonly Fall[]): Plate {
         width: random.between(1.2, 4.5),
         ink: random.between(0.05, 0.24),
         dry: 0.25,
+      });
+    }
+    for (let veil = 0; veil < fall.footWidth / 14; veil++) {
+      const from = random.between(0, 0.6);
+      const strand = strandOf(
+        fall,
+        random.between(-0.4, 0.4),
+        from,
+        from + random.between(0.15, 0.35),
+      );
+      stroke(random, thin, strand, {
+        width: fall.footWidth * random.between(0.06, 0.16),
+        ink: random.between(0.05, 0.16),
+        wet: 2,
+        runOut: 0.6,
       });
     }
     leaveSpray(whiten, fall);

@@ -2,7 +2,7 @@ import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
 import { into } from '../ink/deposit';
 import { fractal, noise } from '../ink/noise';
-import { smooth } from '../ink/numbers';
+import { mix, smooth } from '../ink/numbers';
 import {
   type Box,
   eachPixel,
@@ -40,7 +40,7 @@ function mirror(plate: Plate, box: Box, { shore, depth, squash = 0.65 }: Reflect
   return plateOf(box, (_, x, y) => {
     const below = y - shore;
     const sway = (3 + below * 0.028) * noise(x / 170, y / 9);
-    const fade = smooth(depth, depth * 0.5, below) * smooth(0, 14, below);
+    const fade = smooth(depth, depth * 0.6, below) * smooth(0, 14, below);
     return Math.min(1, masses[indexAt(x + sway, shore - below / squash)]) * fade;
   });
 }
@@ -65,16 +65,25 @@ function brushAcross(random: Random, wash: Plate, tone: Plate, box: Box): void {
 }
 
 export function paintReflection(sheet: Sheet, reflection: Reflection, random: Random): void {
-  const { shore, depth, strength = 0.42 } = reflection;
+  const { shore, depth, strength = 0.36 } = reflection;
   const box = growBox({ ...PAGE, top: shore, bottom: shore + depth }, 0);
   const seed = random.between(0, 8);
-  const tone = mirror(sheet.ink, box, reflection);
+  // A peak is mirrored as a whole shape, however bare its faces.
+  const shapes = plateOf(
+    { ...PAGE, bottom: shore },
+    (index) =>
+      0.45 * Math.min(1, sheet.ink[index]) + 0.8 * sheet.solid[index] * sheet.nearness[index],
+  );
+  const tone = mirror(shapes, box, reflection);
   const color = mirror(sheet.turf, box, reflection);
   const wash = puddles(random, tone, box, { levels: [0.08, 0.22, 0.42, 0.7], unrest: 0.6 });
+  eachPixel(box, (index) => {
+    wash[index] = mix(tone[index], wash[index], 0.5);
+  });
   brushAcross(random, wash, tone, box);
   eachPixel(box, (index, x, y) => {
     // A breeze rules streaks of bare paper across it.
-    const still = strength * smooth(0.42, 0.22, fractal(x / 1100 + seed, y / 46));
+    const still = strength * smooth(0.55, 0.25, fractal(x / 1100 + seed, y / 46));
     sheet.ink[index] += wash[index] * still;
     sheet.snowInk[index] += wash[index] * still * 0.3;
     sheet.indigo[index] += wash[index] * still * 0.3;

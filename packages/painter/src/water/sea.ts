@@ -35,7 +35,7 @@ function washSea(sheet: Sheet, random: Random, { horizon, calms = [], ink = 1 }:
       smooth(-lost, lost, y - horizon) * Math.max(0, depth) * (1 - clamp(blotsAt(calms, x, y)))
     );
   });
-  pourTone(sheet, random, tone, box, { ink: 0.11 * ink, indigo: 0.07 * ink });
+  pourTone(sheet, random, tone, box, { ink: 0.1 * ink, indigo: 0.17 * ink });
 }
 
 /** Ranks of waves, from the horizon forward. */
@@ -75,6 +75,6 @@ export function paintSea(sheet: Sheet, sea: Sea, random: Random): void {
     const shown = smooth(-0.25, 0.35, patch);
     if (shown < 0.12) continue;
     const there = { ...sheet, distance: mix(1, sheet.distance, nearness) };
-    paintSwell(there, random, wave, ink * shown * mix(0.22, 1, nearness));
+    paintSwell(there, random, wave, ink * shown * mix(0.3, 1, nearness));
   }
 }

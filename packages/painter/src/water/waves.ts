@@ -31,7 +31,7 @@ export interface Breaker extends ElementBase<'breaker'>, Wave {
 
 /** Shapes are of a wave rolling right, in half widths and in heights. */
 const SWELL_CREST = through(
-  '-1.1,0 -0.7,-0.05 -0.34,-0.42 -0.06,-0.98 0.12,-1.04 0.3,-0.45 0.6,-0.08 1,0.02',
+  '-1.1,0 -0.7,-0.05 -0.3,-0.36 0.02,-0.96 0.15,-1.06 0.24,-0.5 0.52,-0.08 1,0.02',
 );
 
 /** A lower swell than this, in pixels, never breaks. */
@@ -44,7 +44,7 @@ const CURLING = {
 };
 
 export function seaInkOn(sheet: Sheet): Deposit {
-  return together(inkOn(sheet), scaled(into(sheet.indigo), 0.7), scaled(into(sheet.turf), 0.25));
+  return together(inkOn(sheet), into(sheet.indigo));
 }
 
 function place(path: Path, { at, width, height, facing }: Wave): Point[] {
@@ -54,7 +54,7 @@ function place(path: Path, { at, width, height, facing }: Wave): Point[] {
   }));
   return resample(curve(placed, 0.25, 3), 6).map(({ x, y }) => ({
     x,
-    y: y + Math.min(height * 0.2, 12 + height * 0.04) * noise((x * 7) / width, (y * 0.8) / height),
+    y: y + Math.min(height * 0.16, 9 + height * 0.04) * noise((x * 4) / width, (y * 0.8) / height),
   }));
 }
 
@@ -106,7 +106,7 @@ export function paintSwell(sheet: Sheet, random: Random, wave: Wave, ink: number
   for (const sunk of [0.2, 0.5]) {
     stroke(random, wash, lineAt(sunk), {
       width: height * 0.55,
-      ink: ink * random.between(0.07, 0.2) * (1 - sunk),
+      ink: ink * random.between(0.09, 0.28) * (1 - sunk),
       wet: 1 + height / 30,
       dry: 0.3,
       side: 0.6 * signOf(wave.facing),
@@ -143,8 +143,8 @@ function washBreaker(sheet: Sheet, random: Random, wave: Wave, ink: number): voi
   soak(seaInkOn(sheet), { radius: 4, dampness: 0.45 }, (wet) => {
     for (let share = 0.08; share < 0.97; share += 0.055) {
       stroke(random, wet, ribOf(wave, share).reverse(), {
-        width: wave.height * random.between(0.1, 0.2),
-        ink: ink * mix(0.03, 0.15, share) * random.between(0.5, 1.4),
+        width: wave.width * random.between(0.04, 0.08),
+        ink: ink * mix(0.06, 0.2, share) * random.between(0.5, 1.4),
         wet: 2,
         runOut: 0.6,
       });

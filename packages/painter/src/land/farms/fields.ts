@@ -57,9 +57,9 @@ function layOutPlots(random: Random, { outline, plotWidth }: Fields): Plot[] {
   for (let level = top; level < bottom;) {
     const size = mix(FURTHEST_SIZE, 1, (level - top) / (bottom - top));
     const depth = plotWidth * FORESHORTENING * size ** 1.5 * random.between(0.7, 1.3);
-    const splayed = (x: number): number => x + depth * (x / WIDTH - 0.75) * 2;
+    const splayed = (x: number): number => x + depth * (x / WIDTH - 1.2) * 2;
     for (let left = -random.between(0, plotWidth); left < WIDTH;) {
-      const right = left + plotWidth * size * random.between(0.6, 1.6);
+      const right = left + plotWidth * size * random.between(0.7, 2.4);
       const back = edgeOf(left, right, level, sway);
       const front = edgeOf(splayed(left), splayed(right), level + depth, sway);
       if (insideBy(outline, (left + right) / 2, level + depth / 2) > -plotWidth / 3)
@@ -111,7 +111,7 @@ export function paintFields(sheet: Sheet, fields: Fields, random: Random): void 
   const pen = veiled(inkOn(sheet, 0.7), veil);
   for (const plot of plots) {
     const [ink, scale] = [nearest.ink * plot.size, nearest.scale * Math.sqrt(plot.size)];
-    const bend = near(random, pointBetween(plot.back[0], plot.front[0], 0.5), 16 * scale, 0);
+    const bend = near(random, pointBetween(plot.back[0], plot.front[0], 0.5), 7 * scale, 0);
     for (const dyke of [plot.front, curve([plot.back[0], bend, plot.front[0]])]) {
       stroke(random, pen, dyke, {
         width: 13 * scale,

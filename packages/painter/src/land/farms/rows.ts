@@ -6,7 +6,7 @@ import type { Lobe } from '../hills/lobe';
 
 /** How far a level row bellies towards us, and swings round spurs, as shares of its width. */
 const BELLY = 0.07;
-const SWING = 0.075;
+const SWING = 0.055;
 
 /** Level lines round a hill, about `spacing` pixels apart, from the top down. Each runs rightward. */
 export function levelRows(random: Random, lobe: Lobe, spacing: number): Path[] {

@@ -30,7 +30,7 @@ interface Hedge {
 }
 
 /** Tea is evergreen, so only its tips change. */
-const TIPS = { spring: '#a9c75c', summer: '#4a7355', autumn: '#a79a45' };
+const TIPS = { spring: '#a3b768', summer: '#4a7355', autumn: '#a79a45' };
 
 function paintHedge(sheet: Sheet, random: Random, { path, height, ink }: Hedge, body: Plate): void {
   const wash = together(
@@ -45,7 +45,7 @@ function paintHedge(sheet: Sheet, random: Random, { path, height, ink }: Hedge, 
     if (strength < 0.02) continue;
     dot(random, wash, near(random, { x, y }, height * 0.08), {
       size: height * random.between(0.65, 1.25),
-      ink: strength * random.between(0.12, 0.3),
+      ink: strength * random.between(0.18, 0.4),
       wet: 1.6,
       stretch: 1.3,
     });

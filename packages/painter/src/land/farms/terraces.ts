@@ -66,6 +66,7 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
   const { ridge, step } = terraces;
   const box = boxAround(ridge, 200);
   const veil = mistVeil(random, box, terraces);
+  const touch = touchAt(terraces);
   const lips = levelRows(random, lobeOf(resample(curve(ridge), 3)), step);
   // The walls are dark in the gullies and all but lost on the spurs, or they read as stripes.
   const seed = random.between(0, 200);
@@ -76,6 +77,7 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
       mix(0.2, 1.5, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
   );
   const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.turf), 0.8)), shade);
+  const gloom = veiled(inkOn(sheet, 0), shade);
   for (const lip of lips.toReversed()) {
     const [left, right] = [lip[0], pointAlong(lip, 1)];
     const back = {
@@ -93,6 +95,12 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
       ]),
     ];
     fillShape(veiled(together(landOn(sheet), cropOn(sheet, random)), veil), paddy);
-    drawWall(random, pen, resample(lip, 6), step * random.between(0.28, 0.5), touchAt(terraces));
+    fillShape(gloom, paddy, 0.13 * touch.ink);
+    const rounded = curve([
+      { x: left.x + step, y: left.y - step * 0.35 },
+      ...lip,
+      { x: right.x - step, y: right.y - step * 0.35 },
+    ]);
+    drawWall(random, pen, resample(rounded, 6), step * random.between(0.28, 0.5), touch);
   }
 }

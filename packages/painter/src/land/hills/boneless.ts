@@ -28,7 +28,7 @@ export interface Raised {
 export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughness: number): Raised {
   const lobe = lobeOf(
     resample(
-      curve(roughen(random, curve(hill.ridge, 0.16, 1), { amount: roughness, grain: 22 })),
+      curve(roughen(random, curve(hill.ridge, 0.12, 1), { amount: roughness, grain: 22 })),
       3,
     ),
   );

@@ -1,6 +1,7 @@
 import type { Deposit } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
 import { foliageOn, inkOn } from '../../ink/marks';
+import { noise } from '../../ink/noise';
 import { smooth, times } from '../../ink/numbers';
 import { type Path, pointAlong, resample, roughen } from '../../ink/path';
 import { indexAt, WIDTH } from '../../ink/plate';
@@ -11,7 +12,7 @@ import { dab } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
 import { scrubColors } from '../scrub';
-import { touchAt } from '../touch';
+import { type Touch, touchAt } from '../touch';
 import { type BonelessHill, raise, type Raised } from './boneless';
 import { type Lobe, runDown } from './lobe';
 
@@ -38,25 +39,25 @@ const COATS = [
     ink: 0.32,
     scatter: 23,
     reach: 0.75,
-    area: 760,
+    area: 600,
     radius: 3,
-    dampness: 0.48,
+    dampness: 0.6,
     underSnow: 0.2,
   },
   {
     size: 11,
     ink: 0.8,
-    scatter: 12,
+    scatter: 10,
     reach: 0.55,
-    area: 1600,
+    area: 1200,
     radius: 2,
-    dampness: 0.36,
+    dampness: 0.46,
     underSnow: 0.7,
   },
 ];
 
 /** Square pixels of hill for each drift of trees in the season's colour. */
-const AREA_PER_DRIFT = 20_000;
+const AREA_PER_DRIFT = 28_000;
 
 function spursOf(random: Random, lobe: Lobe): Path[] {
   const inner = times(4, (spur) => {
@@ -88,18 +89,37 @@ function layDot(
     { x, y: y + width * 0.3 },
     {
       angle: random.spread(0.1),
-      length: width * random.between(1.3, 2.5),
+      length: width * random.between(1.5, 2.9),
       width,
-      ink: weight * touch.ink * random.between(0.4, 1.5),
+      ink: weight * touch.ink * random.between(0.55, 1.35),
       wet: 1.2,
       side: 0.25,
     },
   );
 }
 
+/** Woods in the season's colour, dropped into the hill while it is wet. */
+function dropColor(
+  sheet: Sheet,
+  random: Random,
+  raised: Raised,
+  center: Point,
+  { ink, scale }: Touch,
+): void {
+  soak(foliageOn(sheet, scrubColors(random, center)), { radius: 3, dampness: 0.6 }, (wet) => {
+    for (let count = random.between(10, 28); count > 0; count--) {
+      layDot(random, wet, raised, near(random, center, 24, 12), {
+        size: 8 * scale,
+        ink: 0.34 * ink,
+      });
+    }
+  });
+}
+
 export function paintDottedHill(sheet: Sheet, hill: DottedHill, random: Random): void {
-  const { ink, scale } = touchAt(hill);
-  const raised = raise(sheet, random, hill, 0.1);
+  const touch = touchAt(hill);
+  const { ink, scale } = touch;
+  const raised = raise(sheet, random, hill, 0.13);
   const { lobe, body } = raised;
   const spurs = spursOf(random, lobe);
   const area = (lobe.width * lobe.height) / scale ** 2;
@@ -107,7 +127,7 @@ export function paintDottedHill(sheet: Sheet, hill: DottedHill, random: Random):
   soak(inkOn(sheet, 0.1), { radius: 6, dampness: 0.55 }, (wet) => {
     fillShape((index) => {
       const summit = smooth(lobe.height * 0.8, 0, index / WIDTH - lobe.top);
-      wet(index, ink * body[index] * (0.12 + 0.22 * summit));
+      wet(index, ink * body[index] * (0.1 + 0.24 * summit));
     }, lobe.ridge);
   });
   for (const coat of COATS) {
@@ -115,18 +135,18 @@ export function paintDottedHill(sheet: Sheet, hill: DottedHill, random: Random):
       for (let count = area / coat.area; count > 0; count--) {
         const onSpur = pointAlong(random.pick(spurs), random.between(0, coat.reach));
         const place = near(random, onSpur, coat.scatter, coat.scatter * 0.7);
-        layDot(random, wet, raised, place, { size: coat.size * scale, ink: coat.ink * ink });
+        const load = 1 + noise(place.x / 110, place.y / 90);
+        layDot(random, wet, raised, place, { size: coat.size * scale, ink: coat.ink * ink * load });
       }
     });
   }
   for (let drifts = area / AREA_PER_DRIFT; drifts > 0; drifts--) {
-    const center = pointAlong(random.pick(spurs), random.between(0.15, 0.7));
-    const leaves = foliageOn(sheet, scrubColors(random, center));
-    for (let count = random.between(6, 20); count > 0; count--) {
-      layDot(random, leaves, raised, near(random, center, 24, 11), {
-        size: 8 * scale,
-        ink: 0.6 * ink,
-      });
-    }
+    dropColor(
+      sheet,
+      random,
+      raised,
+      pointAlong(random.pick(spurs), random.between(0.25, 0.7)),
+      touch,
+    );
   }
 }

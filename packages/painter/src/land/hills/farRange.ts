@@ -2,9 +2,9 @@ import { stroke } from '../../ink/brush';
 import { into, veiled } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
 import { fractal, kinked, noise } from '../../ink/noise';
-import { smooth } from '../../ink/numbers';
+import { mix, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';
-import { curve, headingAlong, type Path, pointAlong, resample } from '../../ink/path';
+import { curve, headingAlong, type Path, pointAlong, resample, roughen } from '../../ink/path';
 import { type Box, boxAround, eachPixel, type Plate, plateOf, softPlateOf } from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
@@ -28,7 +28,7 @@ function insetsOf(random: Random, { ridge, rugged = 1 }: FarRange, box: Box): Pl
   const seed = random.between(0, 99);
   const floor = bottomOf(ridge) + 400;
   const outline = [
-    ...curve(ridge, 0.2),
+    ...curve(roughen(random, curve(ridge, 0.15, 1), { amount: 0.14 * rugged, grain: 44 }), 0.2, 1),
     { x: pointAlong(ridge, 1).x, y: floor },
     { x: ridge[0].x, y: floor },
   ];
@@ -84,6 +84,9 @@ export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): vo
     return height[index] * crest * (1 + 0.6 * fractal(x / 110, y / 300 + seed));
   });
   const wash = puddles(random, tone, box, { levels: [0.08, 0.22, 0.4, 0.6, 0.85], unrest: 0.8 });
+  eachPixel(box, (index) => {
+    wash[index] = mix(tone[index], wash[index], 0.45);
+  });
   drawDown(random, wash, ridge, height);
   bleed(random, wash, box, { radius: 5, dampness: 0.5 });
 
@@ -98,6 +101,6 @@ export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): vo
     land(index, inside * smooth(0, 0.7, height[index]) * 0.8);
     pen(index, amount * ink);
     sheet.indigo[index] += amount * indigo;
-    sheet.turf[index] += amount * ink * 0.8;
+    sheet.turf[index] += amount * ink * 0.5;
   });
 }

@@ -67,7 +67,7 @@ function surfaceOf(sheet: Sheet, lobe: Lobe): Deposit {
     const [x, y] = [index % WIDTH, index / WIDTH];
     const down = (y - lobe.top) / lobe.height + 0.5 * fractal(x / 70, y / 40);
     pen(index, amount * body[index]);
-    sheet.turf[index] += Math.min(amount, 0.3) * body[index];
+    sheet.turf[index] += 0.5 * Math.min(amount, 0.3) * body[index];
     sheet.snowInk[index] += 0.7 * amount * body[index] * smooth(0.55, 0.75, down);
   };
 }
@@ -151,9 +151,10 @@ function tint(sheet: Sheet, lobe: Lobe, style: FoldStyle, index: number): void {
   const [x, y] = [index % WIDTH, index / WIDTH];
   const low = smooth(0.1, 1, (y - lobe.top) / lobe.height + 0.5 * noise(x / 90, y / 60));
   const strength = body[index] * Math.min(1, Math.sqrt(style.ink));
-  sheet.ochre[index] += strength * (0.06 + 0.14 * low);
+  sheet.ochre[index] += strength * (0.02 + 0.12 * low);
   sheet.indigo[index] += strength * 0.03 * (1 - low);
-  sheet.turf[index] += strength * GRAINS[style.grain].turf * (0.75 - 0.65 * low);
+  sheet.turf[index] +=
+    strength * GRAINS[style.grain].turf * (0.7 - 0.6 * low) * (0.8 + fractal(x / 130, y / 50));
 }
 
 /** 1 where the fold is solid, falling to 0 where it melts away. */

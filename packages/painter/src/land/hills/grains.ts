@@ -98,7 +98,7 @@ export const GRAINS = {
   /** Spare, dry shelves of stone. */
   dry: { texture: foldRibbons, run: 36, rounding: 0.08, blunt: 0.85, wash: 0.5, turf: 0.5 },
   /** Hard stone, darkly cut. */
-  stony: { texture: cleave, run: 38, rounding: 0.06, blunt: 0.8, wash: 1, turf: 0.45 },
+  stony: { texture: cleave, run: 38, rounding: 0.06, blunt: 0.8, wash: 1.15, turf: 0.3 },
 } satisfies Record<string, Grain>;
 
 export type GrainName = keyof typeof GRAINS;

@@ -89,7 +89,7 @@ function growScrub(
 ): void {
   const pen = inkOn(sheet, 0.6);
   for (let count = (ink * lobe.ridge.length) / 9; count > 0; count--) {
-    const down = 0.65 * random.between(0, 1) ** 2;
+    const down = 0.65 * random.between(0, 1) ** 1.3;
     const place = random.chance(0.5)
       ? pointAlong(random.pick(lobe.flanks), down)
       : pointOnLobe(lobe, { across: random.between(0, 1), down });
@@ -104,7 +104,7 @@ function growScrub(
         sheet,
         random,
         { x: place.x, y: place.y + 10 },
-        { size: 28 * scale, ink: strength },
+        { size: 28 * scale, ink: 0.7 * strength },
       );
   }
 }

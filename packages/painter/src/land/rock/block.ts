@@ -11,10 +11,11 @@ import {
   WIDTH,
 } from '../../ink/plate';
 import type { Random } from '../../ink/random';
-import { insideMass, type Mass, OUTLINE_SLACK, swellOf } from './crags';
+import { insideBy } from '../outline';
+import { type Mass, OUTLINE_SLACK, swellOf } from './crags';
 
 /** What `Block.crag` holds. Each carved crag has a number of its own, from `firstCrag` up. */
-export const PART = { air: 0, core: 1, terrace: 2, terraceWall: 3, firstCrag: 4 };
+export const PART = { air: 0, core: 1, terrace: 2, terraceWall: 3, innerWall: 4, firstCrag: 5 };
 
 /** Stone being carved, as seen from the front. */
 export interface Block {
@@ -56,7 +57,7 @@ export function roughOut(random: Random, mass: Mass, box: Box): Block {
   const foldY = foldOf(random, box, mass.cragSize);
   const insets = softPlateOf(box, (x, y) => {
     const index = indexAt(x, y);
-    return insideMass(mass, x + foldX[index], y + foldY[index]);
+    return insideBy(mass.outline, x + foldX[index], y + foldY[index]);
   });
   const [depth, core, right, up, descent] = Array.from({ length: 5 }, newPlate);
   const crag = new Uint16Array(WIDTH * HEIGHT);

@@ -1,6 +1,6 @@
 import { kinked, noise } from '../../ink/noise';
 import { clamp, smooth, times } from '../../ink/numbers';
-import { type Path, roughen } from '../../ink/path';
+import { curve, type Path, roughen, shift } from '../../ink/path';
 import { type Box, boxAround, eachPixel, HEIGHT, WIDTH } from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
@@ -138,6 +138,26 @@ export function carveTerrace(random: Random, block: Block, top: Path): void {
       block.descent[index] = share;
     }
   }
+}
+
+/** Bores through the block. We look in from one side, and see a crescent of the inner wall. */
+export function pierce(random: Random, block: Block, hole: Path): void {
+  const { crag, depth } = block;
+  const rim = curve(roughen(random, [...hole, hole[0]], { amount: 0.12, grain: 24 }));
+  const { left, right } = boxAround(hole);
+  const thickness = (right - left) * 0.2;
+  fillShape((index) => {
+    if (crag[index] === PART.air) return;
+    [crag[index], block.facet[index]] = [PART.innerWall, 0];
+    depth[index] = block.core[index] - 40 - thickness;
+    [block.right[index], block.up[index], block.descent[index]] = [0.9, -0.3, 0.3];
+  }, rim);
+  fillShape(
+    (index) => {
+      if (crag[index] === PART.innerWall) crag[index] = PART.air;
+    },
+    shift(rim, thickness, thickness * 0.7),
+  );
 }
 
 /** Cuts away what is under water. Nearer crags meet it lower on the page. */

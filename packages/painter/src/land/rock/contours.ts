@@ -1,6 +1,6 @@
 import { stroke } from '../../ink/brush';
 import { into } from '../../ink/deposit';
-import { near } from '../../ink/geometry';
+import { distanceBetween, near } from '../../ink/geometry';
 import { clamp, smooth } from '../../ink/numbers';
 import { curve, type Path, resample, shift } from '../../ink/path';
 import { indexAt, newPlate, type Plate } from '../../ink/plate';
@@ -24,6 +24,12 @@ interface Breath {
 const CONTOUR = { weight: 1, drawn: 0.9 };
 const CREASE = { weight: 0.6, drawn: 0.35 };
 
+/** A line that closes on itself reads as an eye, so only half of it is drawn. */
+function opened(piece: Path): Path {
+  const gap = distanceBetween(piece[0], piece[piece.length - 1]);
+  return gap < piece.length * 0.5 ? piece.slice(0, piece.length / 2) : piece;
+}
+
 function breathsOf(
   random: Random,
   plan: Plan,
@@ -33,7 +39,7 @@ function breathsOf(
   const breaths: Breath[] = [];
   for (let from = 0; from < edge.length - 7;) {
     const length = Math.round(random.between(9, 28) * (plan.rock.line + 1));
-    const piece = edge.slice(from, from + length);
+    const piece = opened(edge.slice(from, from + length));
     from += Math.round(length * random.between(0.85, 1.1));
     const middle = piece[piece.length >> 1];
     const home = indexAt(middle.x, middle.y);

@@ -9,7 +9,6 @@ import type { Geology } from './hands';
 /** The shape that the scene asks for, and the stone that fills it. */
 export interface Mass extends Geology {
   outline: Path;
-  holes?: Path[];
 }
 
 /** One convex block of a mass, centred on its point. Lengths are in pixels. */
@@ -31,12 +30,6 @@ const RIM = through('0,-1 -0.7,-0.7 0.7,-0.7 -1,0 1,0 0,0.7');
 /** Sizes of crag, placed in this order so that small ones only fill gaps. */
 const SCALES = [1.3, 0.9, 0.6, 0.36];
 
-export function insideMass({ outline, holes = [] }: Mass, x: number, y: number): number {
-  let inset = insideBy(outline, x, y);
-  for (const hole of holes) inset = Math.min(inset, -insideBy(hole, x, y));
-  return inset;
-}
-
 /** The depth of the outline blown up like a cushion, with its foot nearer than its head. */
 export function swellOf(inset: number, y: number): number {
   return 11 * Math.sqrt(Math.max(inset, 0) + 12) + y * 0.12;
@@ -55,7 +48,7 @@ function pointOn(crag: Crag, { x, y }: Point, lean: number): Point {
 function fits(mass: Mass, crag: Crag): boolean {
   return RIM.every((place) => {
     const { x, y } = pointOn(crag, place, mass.lean);
-    return insideMass(mass, x, y) > -mass.cragSize * OUTLINE_SLACK;
+    return insideBy(mass.outline, x, y) > -mass.cragSize * OUTLINE_SLACK;
   });
 }
 
@@ -84,7 +77,7 @@ function budsOf(random: Random, mass: Mass, parent: Crag, count: number): Crag[]
 
 function cragAt(random: Random, mass: Mass, { x, y }: Point, radiusX: number): Crag {
   const radiusY = radiusX * mass.tall * random.between(0.7, 1.4);
-  const depth = swellOf(insideMass(mass, x, y), y) + radiusX * random.between(-0.15, 0.35);
+  const depth = swellOf(insideBy(mass.outline, x, y), y) + radiusX * random.between(-0.15, 0.35);
   return { x, y, depth, radiusX, radiusY };
 }
 
@@ -113,8 +106,8 @@ function bodyCrags(random: Random, mass: Mass, box: Box): Crag[] {
 }
 
 /** Steps along the skyline, so that no ruled stretch of the outline survives. */
-function skylineCrags(random: Random, mass: Mass, skyline: Path): Crag[] {
-  return resample(skyline, mass.cragSize * 0.75).flatMap(({ x, y }) => {
+function skylineCrags(random: Random, mass: Mass): Crag[] {
+  return resample(mass.outline, mass.cragSize * 0.75).flatMap(({ x, y }) => {
     const tries = times(6, () => {
       const radius = mass.cragSize * random.between(0.22, 0.5);
       const center = { x: x + random.spread(radius), y: y + random.between(0, radius * mass.tall) };
@@ -122,7 +115,7 @@ function skylineCrags(random: Random, mass: Mass, skyline: Path): Crag[] {
     });
     const seated = tries.filter(
       (crag) =>
-        insideMass(mass, crag.x, crag.y) > crag.radiusX * 0.55 &&
+        insideBy(mass.outline, crag.x, crag.y) > crag.radiusX * 0.55 &&
         fits(mass, { ...crag, radiusX: crag.radiusX * 0.8, radiusY: crag.radiusY * 0.9 }),
     );
     return seated.slice(0, 1);
@@ -131,9 +124,5 @@ function skylineCrags(random: Random, mass: Mass, skyline: Path): Crag[] {
 
 /** The crags that fill a mass, in the order in which to carve them. */
 export function placeCrags(random: Random, mass: Mass, box: Box): Crag[] {
-  const skylines = [mass.outline, ...(mass.holes ?? [])];
-  return [
-    ...bodyCrags(random, mass, box),
-    ...skylines.flatMap((skyline) => skylineCrags(random, mass, skyline)),
-  ];
+  return [...bodyCrags(random, mass, box), ...skylineCrags(random, mass)];
 }

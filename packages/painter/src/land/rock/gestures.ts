@@ -12,7 +12,7 @@ export interface Spot extends Point {
   index: number;
 }
 
-/** About one spot for each `area` square pixels of rock, thinned by the odds at each. */
+/** About one spot for each `area` square pixels of rough rock, thinned by the odds at each. */
 export function* scatter(
   random: Random,
   { relief }: Plan,
@@ -24,7 +24,8 @@ export function* scatter(
     const x = random.between(left, right);
     const y = random.between(top, bottom);
     const spot = { x, y, index: indexAt(x, y) };
-    if (relief.crag[spot.index] !== PART.air && random.chance(odds(spot))) yield spot;
+    const crag = relief.crag[spot.index];
+    if (crag !== PART.air && crag !== PART.terrace && random.chance(odds(spot))) yield spot;
   }
 }
 

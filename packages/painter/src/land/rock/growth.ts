@@ -15,7 +15,7 @@ import type { Plan } from './plan';
 /** 1 on a visible, dry upper edge, and 0 elsewhere. */
 function footholdAt({ relief: { crag, depth }, seen, water }: Plan, { x, y, index }: Spot): number {
   const above = indexAt(x, y - 5);
-  if (crag[above] === crag[index] || crag[index] === PART.terrace) return 0;
+  if (crag[above] === crag[index]) return 0;
   return depth[index] - depth[above] > 12 ? smooth(0.3, 0.75, seen[index] - water[above]) : 0;
 }
 
@@ -65,7 +65,7 @@ export function plantPines(sheet: Sheet, plan: Plan, random: Random): void {
 /** A thicket hides where each fall comes from. */
 export function hideSources(sheet: Sheet, { rock }: Plan, random: Random): void {
   for (const { course, lipWidth } of rock.falls ?? []) {
-    for (let count = 5 + lipWidth / 10; count > 0; count--) {
+    for (let count = 3 + lipWidth / 20; count > 0; count--) {
       const foot = near(
         random,
         { x: course[0].x + random.sign() * lipWidth * 0.5, y: course[0].y + 12 },
@@ -83,7 +83,7 @@ export function plantBushes(sheet: Sheet, plan: Plan, random: Random): void {
   const seed = random.between(0, 200);
   const odds = (spot: Spot): number =>
     footholdAt(plan, spot) * smooth(-0.2, 0.3, noise(spot.x / 120 + seed, spot.y / 120));
-  for (const spot of scatter(random, plan, 170 / bushes, odds)) {
+  for (const spot of scatter(random, plan, 230 / bushes, odds)) {
     for (let count = random.between(0.5, 2); count > 0; count--) {
       const foot = near(random, { x: spot.x, y: spot.y + 6 }, 9, 4);
       if (plan.relief.crag[indexAt(foot.x, foot.y)] === PART.air) continue;

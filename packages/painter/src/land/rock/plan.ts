@@ -72,7 +72,7 @@ function quietFaces(random: Random, rock: StyledRock, relief: Relief, emphasis: 
     if (crag[index] === PART.air) return 0;
     if (crag[index] === PART.terrace) return 1;
     const forward = -0.55 * gully[index] - 0.5 * Math.max(0, crack[index]) - 0.35 * right[index];
-    const whim = 0.35 * drift[index] + 0.2 * temperOf(crag[index]);
+    const whim = 0.5 * drift[index] + 0.2 * temperOf(crag[index]);
     const claim = forward + whim + 0.4 * (0.5 - descent[index]) - emphasis[index];
     return smooth(threshold - 0.3, threshold + 0.3, claim);
   });
@@ -126,11 +126,15 @@ export function planRock(random: Random, rock: StyledRock): Plan {
   const seed = random.between(0, 8);
 
   const tone = plateOf(box, (index, x, y) => {
-    if (relief.crag[index] === PART.air || relief.crag[index] === PART.terrace) return 0;
+    if (relief.crag[index] === PART.air) return 0;
+    if (relief.crag[index] === PART.terrace)
+      return Math.max(0, 0.02 + 0.3 * fractal(x / 190, y / 26));
     const mood = 1 + 0.9 * fractal(x / 330 + seed, y / 380 - seed);
-    const stone = form[index] * mood + emphasis[index] * (0.22 + 1.6 * form[index]);
-    const wetted = smooth(0, 0.2, spray[index]) * (0.5 + form[index]);
-    return Math.max(0.055 * mood, stone * (1 - 0.75 * quiet[index]) + wetted) * seen[index];
+    const deepened = form[index] * (0.8 + Math.min(form[index], 0.6));
+    const stone =
+      deepened * mood + emphasis[index] * (0.3 + mix(1.6, 0.7, rock.brow) * form[index]);
+    const wetted = smooth(0, 0.2, spray[index]) * (0.7 + form[index]);
+    return Math.max(0.045 * mood, stone * (1 - 0.82 * quiet[index]) + wetted) * seen[index];
   });
   const scale = Math.sqrt(rock.cragSize / 80);
   return { rock, relief, creases: traceCreases(relief), scale, seen, quiet, water, spray, tone };

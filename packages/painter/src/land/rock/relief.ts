@@ -4,10 +4,11 @@ import type { Path } from '../../ink/path';
 import { type Box, boxAround, eachPixel, indexAt, type Plate, plateOf } from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import { type Block, PART, roughOut } from './block';
-import { carveCrag, carveTerrace, flood } from './carve';
+import { carveCrag, carveTerrace, flood, pierce } from './carve';
 import { type Crag, type Mass, placeCrags } from './crags';
 
 export interface Landform extends Mass {
+  holes?: Path[];
   terrace?: Path;
   waterline?: number;
 }
@@ -57,6 +58,7 @@ export function buildRelief(random: Random, form: Landform, box: Box, banks: Cra
     const { x, y, radiusX, radiusY } = crag;
     carveCrag(random, block, { x, y, depth, radiusX, radiusY }, form, PART.firstCrag + order);
   });
+  for (const hole of form.holes ?? []) pierce(random, block, hole);
   if (form.terrace) carveTerrace(random, block, form.terrace);
   if (form.waterline !== undefined) flood(block, form.waterline);
   wearRunnels(random, block, form);

@@ -27,7 +27,7 @@ interface Brushwork {
 }
 
 /** Washes saturate at this density, which keeps burnt black for the lines and dots. */
-const DEEPEST_WASH = 1.6;
+const DEEPEST_WASH = 1.7;
 
 /** 1 on dry stone, and 0 where falling water hides it. */
 function dryAt({ relief, water }: Plan, index: number): number {
@@ -105,9 +105,9 @@ function printColor(sheet: Sheet, plan: Plan, work: Brushwork, random: Random): 
     sheet.ochre[index] += rock.ochre * warmth[index] * (0.7 + work.wash[index]) * shown;
     sheet.indigo[index] += rock.indigo * shown * (shade + growth);
     const turf = clamp(
-      0.05 + growth + brow * (1 - 0.55 * quiet[index]) + 0.7 * shade - 0.4 * patches[index],
+      0.55 * growth + brow * (1 - 0.55 * quiet[index]) + 0.3 * shade - 0.35 * warmth[index],
     );
-    sheet.turf[index] += shown * turf * smooth(-0.2, 0.9, rock.ink);
+    sheet.turf[index] += 0.8 * shown * turf * smooth(-0.2, 0.9, rock.ink);
   });
 }
 
@@ -144,7 +144,7 @@ function standInWater(sheet: Sheet, { rock, relief }: Plan, random: Random): voi
     layShallows(sheet, random, {
       from: from - 90,
       to: x + 90,
-      y: y - 8,
+      y: y - 16,
       depth: 56,
       ink: 0.14 * ink,
     });

@@ -85,8 +85,8 @@ export function laySplashes(random: Random, plan: Plan): Plate {
   const runs = plateOf(relief.box, (index) => splashes[index]);
   bleed(random, runs, relief.box, { radius: 11, dampness: 2 });
   eachPixel(relief.box, (index) => {
-    const pooled = splashes[index] * 0.5 + runs[index] * 0.6;
-    splashes[index] = pooled && 2 * Math.tanh(pooled / 2);
+    const pooled = splashes[index] * 0.6 + runs[index] * 0.6;
+    splashes[index] = pooled && 2.3 * Math.tanh(pooled / 2.3);
   });
   return splashes;
 }

@@ -13,7 +13,7 @@ export const scene: Scene = {
       distance: 0.95,
       ink: 0.15,
       ridge: through(
-        '180,1270 280,960 330,880 380,930 410,1050 460,980 510,1000 540,1080 590,860 650,790 700,880 800,1270',
+        '150,1270 250,990 290,900 345,890 385,960 410,1060 460,990 510,1000 540,1080 580,900 620,830 680,850 730,960 820,1270',
       ),
     },
     {
@@ -47,10 +47,13 @@ export const scene: Scene = {
       hand: 'karst',
       halo: 0.5,
       outline: through(
-        '700,1480 735,960 765,760 820,690 850,540 920,460 1000,480 1050,590 1070,760 1130,850 1190,1480',
+        '690,1480 720,1000 750,830 800,760 840,780 865,610 930,520 1010,540 1060,640 1085,800 1140,890 1190,1480',
       ),
-      fade: { from: 920, to: 1380 },
-      splashes: [{ x: 950, y: 560, radiusX: 130, radiusY: 150, strength: 0.5 }],
+      fade: { from: 860, to: 1320 },
+      splashes: [
+        { x: 960, y: 630, radiusX: 140, radiusY: 170, strength: 0.65 },
+        { x: 790, y: 850, radiusX: 70, radiusY: 90, strength: 0.5 },
+      ],
     },
     {
       kind: 'wetPeak',
@@ -66,7 +69,7 @@ export const scene: Scene = {
       ink: 0.85,
       ridge: through('1030,1450 1100,1240 1150,1200 1190,1090 1260,1060 1330,1160 1420,1450'),
     },
-    { kind: 'reflection', name: 'reflections', distance: 0.5, shore: 1400, depth: 560 },
+    { kind: 'reflection', name: 'reflections', distance: 0.5, shore: 1400, depth: 640 },
     {
       kind: 'sandbar',
       name: 'left shore',
@@ -123,8 +126,8 @@ export const scene: Scene = {
       name: 'junk',
       distance: 0.28,
       form: 'junk',
-      at: { x: 620, y: 1760 },
-      size: 200,
+      at: { x: 560, y: 1740 },
+      size: 170,
       facing: 'left',
       lantern: true,
     },

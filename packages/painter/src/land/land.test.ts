@@ -1,0 +1,48 @@
+import { describe, expect, it } from 'vitest';
+
+import { findGround } from '../ink/ground';
+import { through } from '../ink/path';
+import { meanIn } from '../testing/measures';
+import type { LandElement } from './elements';
+import { around, painted } from './testing/painted';
+
+const base = { name: 'land', distance: 0.3 };
+const ridge = through('40,340 160,180 250,120 340,200 460,340');
+const way = { course: through('250,100 220,220 270,340'), farWidth: 40, nearWidth: 90 };
+const AREA = around(250, 250, 240);
+
+const LANDS: LandElement[] = [
+  { ...base, kind: 'farRange', ridge },
+  { ...base, kind: 'wetPeak', ridge },
+  { ...base, kind: 'dottedHill', ridge },
+  { ...base, kind: 'bank', ridge, grain: 'earth' },
+  { ...base, kind: 'terraces', ridge, step: 30 },
+  { ...base, kind: 'teaHill', ridge, step: 30 },
+  { ...base, kind: 'fields', outline: ridge, plotWidth: 150 },
+  { ...base, kind: 'sandbar', from: { x: 40, y: 250 }, to: { x: 460, y: 250 }, thickness: 24 },
+  { ...base, kind: 'stones', at: { x: 250, y: 300 }, size: 120, count: 3 },
+  { ...base, kind: 'path', ...way, steps: true },
+  { ...base, kind: 'causeway', ...way },
+];
+
+describe.each(LANDS)('$kind', (land) => {
+  it('can be stood on', () => {
+    const sheet = { ...painted(land), distance: land.distance };
+    expect(findGround(sheet, { x: 250, y: 0 })).toBeDefined();
+  });
+
+  it('is whiter under snow', () => {
+    const { ink, snowInk } = painted(land);
+    expect(meanIn(snowInk, AREA)).toBeLessThan(meanIn(ink, AREA) * 0.8);
+  });
+});
+
+it('draws a far range down from a firm crest into bare paper', () => {
+  const { ink } = painted({ ...base, kind: 'farRange', ridge });
+  expect(meanIn(ink, around(250, 325))).toBeLessThan(meanIn(ink, around(250, 170)) / 10);
+});
+
+it("gives an earth bank more of the season's colour than a stony one", () => {
+  const turfOf = (grain) => meanIn(painted({ ...base, kind: 'bank', ridge, grain }).turf, AREA);
+  expect(turfOf('earth')).toBeGreaterThan(turfOf('stony'));
+});
