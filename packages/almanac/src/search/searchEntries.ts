@@ -5,8 +5,7 @@ import { PRIORITY_PIGMENTS } from '../agenda/todoItems';
 import type { CalendarEvent } from '../events/event';
 import { seriesOf } from '../events/occurrences';
 import type { Pigment } from '../records/pigment';
-import { latestDay, nextDays } from '../repeats/nearestDays';
-import type { Series } from '../repeats/series';
+import { nextOrLastDay } from '../repeats/nearestDays';
 import { classesOn } from '../timetables/classes';
 import type { ClassSlot, Timetable } from '../timetables/timetable';
 import type { Todo } from '../todos/todo';
@@ -36,14 +35,9 @@ export function searchEntries(plans: Partial<Plans>, options: AgendaOptions): Se
   ];
 }
 
-function nextOrLastDay(series: Series, { today, lunarCalendar }: AgendaOptions): Day {
-  const next = nextDays(series, today, 1, lunarCalendar).at(0);
-  return next ?? latestDay(series, today, lunarCalendar) ?? series.firstDay;
-}
-
 function eventEntry(event: CalendarEvent, options: AgendaOptions): SearchEntry {
   const { id, title, note, color } = event;
-  const day = nextOrLastDay(seriesOf(event), options);
+  const day = nextOrLastDay(seriesOf(event), options.today, options.lunarCalendar);
   return {
     result: { kind: 'event', key: `event:${id}`, title, color, day, event },
     text: foldText(`${title}\n${note}`),
@@ -52,7 +46,7 @@ function eventEntry(event: CalendarEvent, options: AgendaOptions): SearchEntry {
 
 function todoEntry(todo: Todo, options: AgendaOptions): SearchEntry {
   const { id, title, due, repeat, priority } = todo;
-  const day = due && nextOrLastDay({ firstDay: due, repeat }, options);
+  const day = due && nextOrLastDay({ firstDay: due, repeat }, options.today, options.lunarCalendar);
   const color = PRIORITY_PIGMENTS[priority];
   return {
     result: { kind: 'todo', key: `todo:${id}`, title, color, day, todo },

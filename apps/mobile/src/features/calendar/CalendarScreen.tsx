@@ -42,7 +42,7 @@ export function CalendarScreen({ route }: TabProps<'Calendar'>): ReactElement {
         <ViewBar view={view} onChange={period.setView} />
         <OverlayNotice />
         {view === 'month' ? <WeatherStrip /> : null}
-        <SwipeToStep onStep={period.step}>
+        <SwipeToStep page={range.from} onStep={period.step}>
           {view === 'month' ? <MonthView month={range} onHold={hold} /> : null}
           {view === 'week' ? <WeekView key={range.from} week={range} onHold={hold} /> : null}
           {view === 'year' ? (

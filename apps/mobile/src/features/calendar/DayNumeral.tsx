@@ -26,7 +26,7 @@ export function DayNumeral({ notes, isToday, style }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  block: { minWidth: 21, paddingHorizontal: 2, borderRadius: RADIUS.small },
+  block: { minWidth: 20, paddingHorizontal: 1.5, borderRadius: RADIUS.small },
   ink: { backgroundColor: palette.ink },
   red: { backgroundColor: palette.red },
 }));

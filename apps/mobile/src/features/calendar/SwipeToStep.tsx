@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,16 +12,21 @@ const STEP_DISTANCE = 64;
 /** A flick counts for the distance that it would cover in this long. */
 const FLICK_SECONDS = 0.1;
 const FADE_DISTANCE = 200;
-const SETTLE_MS = 240;
+const SETTLE = { duration: 240 };
 
 interface Props {
+  /** Names what is on show. */
+  page: string;
   onStep: (direction: Direction) => void;
   children: ReactNode;
 }
 
 /** Its content fades as it is pulled aside, and the next comes in from the other side. */
-export function SwipeToStep({ onStep, children }: Props): ReactElement {
+export function SwipeToStep({ page, onStep, children }: Props): ReactElement {
   const offset = useSharedValue(0);
+
+  // The new page comes in only once it has been drawn.
+  useEffect(() => offset.set(withTiming(0, SETTLE)), [page, offset]);
 
   const swipe = Gesture.Pan()
     .withTestId('period')
@@ -36,10 +41,11 @@ export function SwipeToStep({ onStep, children }: Props): ReactElement {
       const reach = translationX + velocityX * FLICK_SECONDS;
       if (finished && Math.abs(reach) >= STEP_DISTANCE) {
         const direction = reach < 0 ? 1 : -1;
-        scheduleOnRN(onStep, direction);
         offset.set(direction * FADE_DISTANCE);
+        scheduleOnRN(onStep, direction);
+      } else {
+        offset.set(withTiming(0, SETTLE));
       }
-      offset.set(withTiming(0, { duration: SETTLE_MS }));
     });
 
   const pulled = useAnimatedStyle(() => ({

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DoubleRule } from '../../components/DoubleRule';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** The three views and the calendar's actions. */
-export function ViewBar({ view, onChange }: Props): ReactElement {
+export const ViewBar = memo(function ViewBar({ view, onChange }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -49,7 +49,7 @@ export function ViewBar({ view, onChange }: Props): ReactElement {
       <DoubleRule />
     </View>
   );
-}
+});
 
 function ViewChoice({ view, onChange }: Props): ReactElement {
   const styles = useStyles();

@@ -4,18 +4,17 @@ import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import { longDate } from '../../locales/dateWords';
 import { noteLabels } from '../../locales/dayNoteWords';
 import { en } from '../../locales/en';
-
-const MOST_SPOKEN = 5;
+import type { PlanPreview } from './planPreview';
 
 function spokenTitle(item: AgendaItem): string {
   return item.kind === 'todo' && item.done ? en.calendar.done(item.title) : item.title;
 }
 
 /** What a screen reader says of a day: its date, its notes and its first few plans. */
-export function dayLabel(notes: DayNotes, items: AgendaItem[], isToday: boolean): string {
+export function dayLabel(notes: DayNotes, { first, count }: PlanPreview, isToday: boolean): string {
   const parts = [longDate(notes.day)];
   if (isToday) parts.push(en.dates.today);
-  parts.push(...noteLabels(notes), ...items.slice(0, MOST_SPOKEN).map(spokenTitle));
-  if (items.length > MOST_SPOKEN) parts.push(en.calendar.more(items.length - MOST_SPOKEN));
+  parts.push(...noteLabels(notes), ...first.map(spokenTitle));
+  if (count > first.length) parts.push(en.calendar.more(count - first.length));
   return parts.join(', ');
 }

@@ -12,7 +12,6 @@ import { Text } from '../../components/Text';
 import { longDate, weekdayName } from '../../locales/dateWords';
 import { holidayLabel, stampName } from '../../locales/dayNoteWords';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { lunarLabel } from '../../locales/lunarWords';
 import { TERM_NAMES } from '../../locales/termNames';
 import { useAppNavigation } from '../../routes/routes';
@@ -53,8 +52,13 @@ export function DayHeading({ day }: { day: Day }): ReactElement {
               {holiday}
             </Text>
           ) : null}
+          {notes.lunar ? (
+            <Text variant="caption" tone="softInk">
+              {lunarLabel(notes.lunar)}
+            </Text>
+          ) : null}
           <Text variant="caption" tone="softInk">
-            {dotted(notes.lunar && lunarLabel(notes.lunar), termLabel(notes))}
+            {termLabel(notes)}
           </Text>
           {weather ? <DayForecast weather={weather} /> : null}
         </View>

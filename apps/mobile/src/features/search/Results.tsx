@@ -11,9 +11,13 @@ import { en } from '../../locales/en';
 import { useSettings, useTable, useToday } from '../../state/useStores';
 import { ResultRow } from './ResultRow';
 
-export const Results = memo(function Results({ query }: { query: string }): ReactElement {
+/** Each keystroke starts a new list, so few rows are drawn beyond those in sight. */
+const SCREENS_KEPT = 3;
+
+export const Results = memo(function Results({ query }: { query: string }): ReactElement | null {
   const search = useSearch();
   const today = useToday();
+  if (query === '') return null;
   return (
     <SectionList
       key={query}
@@ -23,6 +27,7 @@ export const Results = memo(function Results({ query }: { query: string }): Reac
       ListEmptyComponent={
         <EmptyState icon={SearchX} title={en.search.nothing} message={en.search.nothingHint} />
       }
+      windowSize={SCREENS_KEPT}
       stickySectionHeadersEnabled={false}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"

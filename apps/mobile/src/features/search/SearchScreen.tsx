@@ -25,7 +25,7 @@ export function SearchScreen(): ReactElement {
           enterKeyHint="search"
         />
       </Group>
-      {searched ? <Results query={searched} /> : null}
+      <Results query={searched} />
     </FixedPage>
   );
 }

@@ -55,9 +55,14 @@ function LunarNote({ notes, roomy }: Pick<Props, 'notes' | 'roomy'>): ReactEleme
 
 const useStyles = themedStyles((palette) => ({
   stacked: { alignItems: 'center', paddingTop: CELL.gap },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: CELL.gap, paddingLeft: CELL.gap },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: CELL.gap,
+  },
   numeral: { fontSize: 17, lineHeight: CELL.numeral },
-  smallNumeral: { fontSize: 15, lineHeight: CELL.numeral },
+  smallNumeral: { fontSize: 15, lineHeight: CELL.smallNumeral },
   faintNumeral: { fontSize: 13, color: palette.softInk },
   lunar: { fontSize: 9, lineHeight: CELL.lunar },
   term: { fontSize: 10, lineHeight: CELL.lunar },

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     letterSpacing: -0.2,
   },
   done: { textDecorationLine: 'line-through' },
-  dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: CELL.gap },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: CELL.gap },
   dot: { width: CELL.dot, height: CELL.dot, marginVertical: CELL.gap, borderRadius: CELL.dot },
   square: { borderRadius: 1 },
 });

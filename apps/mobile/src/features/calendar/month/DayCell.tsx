@@ -1,4 +1,3 @@
-import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { blend } from '../../../theme/color';
 import { themedStyles } from '../../../theme/usePalette';
 import { DayButton } from '../DayButton';
 import { dayLabel } from '../dayLabel';
+import type { PlanPreview } from '../planPreview';
 import { TightText } from '../TightText';
 import { CellDate } from './CellDate';
 import { CELL, fitCell, type CellLayout } from './cellLayout';
@@ -18,7 +18,7 @@ import { PlanDots, PlanTitles } from './CellPlans';
 
 export interface GridDay {
   notes: DayNotes;
-  plans: AgendaItem[];
+  plans: PlanPreview;
   /** False for the days of the months before and after. */
   inMonth: boolean;
   isToday: boolean;
@@ -35,11 +35,12 @@ export function DayCell({ plans, layout, showTitles, onHold, ...date }: Props): 
   const { notes, inMonth, isToday } = date;
   const holiday = holidayLabel(notes);
   const { holidayLines, shownCount } = fitCell(layout, {
-    planCount: plans.length,
+    planCount: plans.count,
     showTitles,
     hasHoliday: holiday !== '',
     hasStamp: notes.stampId !== null,
   });
+  const shown = plans.first.slice(0, shownCount);
   const Plans = showTitles ? PlanTitles : PlanDots;
 
   return (
@@ -53,17 +54,17 @@ export function DayCell({ plans, layout, showTitles, onHold, ...date }: Props): 
       {holidayLines > 0 ? (
         <TightText
           tone={notes.red ? 'red' : 'softInk'}
-          centered
+          centered={layout.roomy}
           numberOfLines={holidayLines}
           style={styles.holiday}
         >
           {holiday}
         </TightText>
       ) : null}
-      {shownCount > 0 ? <Plans plans={plans.slice(0, shownCount)} /> : null}
-      {shownCount < plans.length ? (
+      {shown.length > 0 ? <Plans plans={shown} /> : null}
+      {shown.length < plans.count ? (
         <TightText variant="label" tone="softInk" centered={layout.roomy} style={styles.more}>
-          {en.calendar.plus(plans.length - shownCount)}
+          {en.calendar.plus(plans.count - shown.length)}
         </TightText>
       ) : null}
       {notes.stampId ? (
@@ -84,7 +85,7 @@ const useStyles = themedStyles((palette) => ({
   },
   outside: { backgroundColor: palette.background },
   today: { backgroundColor: palette.accentWash },
-  holiday: { fontSize: 9, lineHeight: CELL.line, letterSpacing: -0.2 },
+  holiday: { fontSize: 9, lineHeight: CELL.line, letterSpacing: -0.2, paddingHorizontal: 1.5 },
   more: { fontSize: 9, lineHeight: CELL.more, paddingHorizontal: 3 },
   stampAtHead: { position: 'absolute', top: 3, right: 0.5 },
   stampAtFoot: { position: 'absolute', bottom: 0, right: 1 },

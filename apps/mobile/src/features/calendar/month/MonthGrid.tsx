@@ -6,13 +6,10 @@ import { numberRows } from '../../../components/pickers/PickerCell';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
 import { WeekdayHeads } from '../../../components/WeekdayHeads';
 import { useSettings } from '../../../state/useStores';
-import { SIZE } from '../../../theme/tokens';
+import { TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
-import { cellLayoutFor } from './cellLayout';
+import { cellLayoutFor, LEAST_CELL_HEIGHT } from './cellLayout';
 import { DayCell, type GridDay } from './DayCell';
-
-/** Enough for the numeral and two lines. With less room than this, the page scrolls. */
-const LEAST_WEEK_HEIGHT = SIZE.touch - 2;
 
 interface Props {
   days: GridDay[];
@@ -22,14 +19,15 @@ interface Props {
 export const MonthGrid = memo(function MonthGrid({ days, onHold }: Props): ReactElement {
   const styles = useStyles();
   const { showEventTitles } = useSettings();
-  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(useWindowDimensions().fontScale, TIGHT_TEXT_SCALE);
   const [size, measure] = useMeasuredSize();
   const weeks = numberRows(0, days.length, 7);
-  const layout = cellLayoutFor(size.width / 7, size.height / weeks.length, fontScale);
+  const layout = cellLayoutFor(size.width / 7, size.height / weeks.length, textScale);
+  const leastHeight = weeks.length * LEAST_CELL_HEIGHT * Math.max(1, textScale);
   return (
     <View style={styles.sheet}>
       <WeekdayHeads />
-      <View onLayout={measure} style={[styles.weeks, { height: weeks.length * LEAST_WEEK_HEIGHT }]}>
+      <View onLayout={measure} style={[styles.weeks, { height: leastHeight }]}>
         {weeks.map((places) => (
           <View key={places[0]} style={styles.week}>
             {places.map((place) => (

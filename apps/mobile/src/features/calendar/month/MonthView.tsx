@@ -8,6 +8,7 @@ import { useFormats } from '../../../locales/useFormats';
 import { useAgenda } from '../../../state/useAgenda';
 import { useDayNotes } from '../../../state/useDayNotes';
 import { useToday } from '../../../state/useStores';
+import { previewOf } from '../planPreview';
 import { QuickAddInvitation } from '../QuickAddInvitation';
 import type { GridDay } from './DayCell';
 import { MonthFoot } from './MonthFoot';
@@ -21,7 +22,7 @@ interface Props {
 export function MonthView({ month, onHold }: Props): ReactElement {
   const days = useGridDays(month);
   const ownDays = days.filter(({ inMonth }) => inMonth);
-  const empty = ownDays.every(({ plans }) => plans.length === 0);
+  const empty = ownDays.every(({ plans }) => plans.count === 0);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
       <MonthGrid days={days} onHold={onHold} />
@@ -42,7 +43,7 @@ function useGridDays({ from, to }: DayRange): GridDay[] {
     () =>
       allNotes.map((notes) => ({
         notes,
-        plans: (agenda.get(notes.day) ?? []).filter(({ kind }) => kind !== 'class'),
+        plans: previewOf((agenda.get(notes.day) ?? []).filter(({ kind }) => kind !== 'class')),
         inMonth: isWithin(notes.day, { from, to }),
         isToday: notes.day === today,
       })),

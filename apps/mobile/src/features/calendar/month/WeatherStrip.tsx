@@ -1,7 +1,7 @@
 import { weekdayOf } from '@mistleaf/almanac/days/day';
 import { FORECAST_DAYS } from '@mistleaf/almanac/weather/forecast';
 import type { WeatherDay } from '@mistleaf/almanac/weather/weatherDay';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
@@ -20,7 +20,7 @@ import { TightText } from '../TightText';
 /** On a shorter screen the strip leaves out the lows, to give the month their room. */
 const LOWS_FROM_HEIGHT = 700;
 
-export function WeatherStrip(): ReactElement | null {
+export const WeatherStrip = memo(function WeatherStrip(): ReactElement | null {
   const styles = useStyles();
   const formats = useFormats();
   const today = useToday();
@@ -45,7 +45,7 @@ export function WeatherStrip(): ReactElement | null {
       </TightText>
     </View>
   );
-}
+});
 
 interface DayProps {
   weather: WeatherDay;

@@ -18,6 +18,7 @@ import { themedStyles } from '../../../theme/usePalette';
 import { DayButton } from '../DayButton';
 import { dayLabel } from '../dayLabel';
 import { DayNumeral } from '../DayNumeral';
+import { previewOf } from '../planPreview';
 import { WeekItems } from './WeekItems';
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
@@ -36,7 +37,7 @@ export function WeekDay({ notes, items, isToday, onHold, onLayout }: Props): Rea
     <View onLayout={onLayout} style={styles.day}>
       <DayButton
         day={day}
-        aria-label={dayLabel(notes, items, isToday)}
+        aria-label={dayLabel(notes, previewOf(items), isToday)}
         onHold={onHold}
         style={styles.head}
       >

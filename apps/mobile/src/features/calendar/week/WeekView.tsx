@@ -1,13 +1,14 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { DayRange } from '@mistleaf/almanac/days/ranges';
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { en } from '../../../locales/en';
 import { useAgenda } from '../../../state/useAgenda';
 import { useDayNotes } from '../../../state/useDayNotes';
 import { useToday } from '../../../state/useStores';
 import { QuickAddInvitation } from '../QuickAddInvitation';
+import { useOpenAt } from '../useOpenAt';
 import { WeekDay } from './WeekDay';
 
 interface Props {
@@ -20,15 +21,8 @@ export function WeekView({ week, onHold }: Props): ReactElement {
   const today = useToday();
   const days = useDayNotes(week);
   const agenda = useAgenda(week);
-  const page = useRef<ScrollView>(null);
-  const opened = useRef(false);
+  const [page, openAt] = useOpenAt();
   const empty = [...agenda.values()].every((items) => items.length === 0);
-
-  function openAt({ nativeEvent }: LayoutChangeEvent): void {
-    if (!opened.current && !empty)
-      page.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-    opened.current = true;
-  }
 
   return (
     <ScrollView ref={page} contentContainerStyle={styles.page}>
@@ -40,7 +34,7 @@ export function WeekView({ week, onHold }: Props): ReactElement {
           items={agenda.get(notes.day) ?? []}
           isToday={notes.day === today}
           onHold={onHold}
-          onLayout={notes.day === today ? openAt : undefined}
+          onLayout={notes.day === today && !empty ? openAt : undefined}
         />
       ))}
     </ScrollView>

@@ -60,7 +60,7 @@ export function SmallMonth({ firstDay, marks, width, onOpen }: Props): ReactElem
       >
         {monthName(partsOf(firstDay).month)}
       </TightText>
-      <View style={[styles.columns, { height: 7 * cell.height }]}>
+      <View style={styles.columns}>
         <MonthMarks weeks={weeks} marks={marks} cell={cell} />
         {weekdaysFrom(weekStart).map((weekday, column) => (
           <Text

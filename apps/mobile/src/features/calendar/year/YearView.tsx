@@ -1,10 +1,11 @@
-import { makeDay, type Day } from '@mistleaf/almanac/days/day';
+import { makeDay, partsOf, type Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { numberRows } from '../../../components/pickers/PickerCell';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
+import { useOpenAt } from '../useOpenAt';
 import { SmallMonth } from './SmallMonth';
 import { useYearMarks } from './useYearMarks';
 
@@ -23,10 +24,18 @@ export function YearView({ year, onOpen }: Props): ReactElement {
   const pageWidth = Math.min(window.width, SIZE.column);
   const columns = pageWidth / window.fontScale >= THREE_COLUMNS_FROM_WIDTH ? 3 : 2;
   const width = (pageWidth - (columns + 1) * SPACE.m) / columns;
+  const [page, openAt] = useOpenAt();
+  const today = partsOf(marks.today);
+  // In three columns, the whole year is in sight already.
+  const firstSeen = columns === 2 && today.year === year ? today.month : 1;
   return (
-    <ScrollView style={styles.sheet} contentContainerStyle={styles.page}>
+    <ScrollView ref={page} style={styles.sheet} contentContainerStyle={styles.page}>
       {numberRows(1, 12, columns).map((months) => (
-        <View key={months[0]} style={styles.row}>
+        <View
+          key={months[0]}
+          onLayout={months.includes(firstSeen) ? openAt : undefined}
+          style={styles.row}
+        >
           {months.map((month) => (
             <SmallMonth
               key={month}
@@ -44,6 +53,6 @@ export function YearView({ year, onOpen }: Props): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   sheet: { backgroundColor: palette.surface },
-  page: { flexGrow: 1, justifyContent: 'space-around', paddingTop: SPACE.s },
+  page: { flexGrow: 1, justifyContent: 'space-around', gap: SPACE.xs, paddingVertical: SPACE.s },
   row: { flexDirection: 'row', justifyContent: 'space-evenly' },
 }));
