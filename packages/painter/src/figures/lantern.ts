@@ -13,12 +13,12 @@ export const LANTERN: Drawing = {
 };
 
 const LANTERN_ON_STICK: Drawing = {
-  stick: { brush: 'fold', width: 1.3, strokes: ['-3,2 9,-5 20,-7'] },
+  stick: { brush: 'dark', width: [1.5, 0.9], strokes: ['-3,2 9,-5 20,-7'] },
   light: { drawing: LANTERN, at: '19,-7' },
 };
 
 const LANTERN_ON_POLE: Drawing = {
-  pole: { brush: 'fold', width: 1.9, strokes: ['0,0 0,-30 3,-46 12,-51'] },
+  pole: { brush: 'dark', width: [1.8, 1], strokes: ['0,0 0,-30 3,-46 12,-51'] },
   light: { drawing: LANTERN, at: '11,-51' },
 };
 

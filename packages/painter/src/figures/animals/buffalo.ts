@@ -104,9 +104,8 @@ const BODY: Drawing = {
   },
 };
 
-/** He sits astride and plays a flute, his hat slung on his back. */
+/** He sits astride and plays a flute, his hat pushed back. */
 const BOY: Drawing = {
-  hat: { drawing: STRAW_HAT, at: '-12,-23', tilt: -66, scale: 1.05 },
   shin: { wash: 'skin', shape: '9,6 / 17,6 / 14,15 11,22 / 16,28 / 6,25 / 7,14 9,6' },
   shorts: { wash: 'blueCloth', shape: '-12,-7 / 8,-9 16,-3 19,7 / 8,11 / 2,4 -11,2' },
   shortsLine: { brush: 'fold', width: 1.8, strokes: ['7,-9 16,-3 19,7 / 8,11', '2,-3 8,1 10,7'] },
@@ -122,6 +121,7 @@ const BOY: Drawing = {
     ],
   },
   head: { drawing: CHILD_HEAD, at: '3,-33', scale: 1.35, tilt: 12 },
+  hat: { drawing: STRAW_HAT, at: '1,-47', tilt: -20, scale: 1.25 },
   farArm: { brush: 'ochre', width: [4.4, 4, 2.8, 3.6], strokes: ['10,-26 21,-21 / 28,-28'] },
   arm: { wash: 'skin', shape: '3,-23 / 10,-22 17,-32 20,-32 20,-28 11,-17 1,-18' },
   armLines: {

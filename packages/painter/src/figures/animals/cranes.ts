@@ -5,7 +5,7 @@ const HEAD: Drawing = {
   nape: { wash: 'paper', shape: '-3,1 -1.6,-2.4 2,-3 5,-0.6 / 1,1.6' },
   skull: { brush: 'fine', width: 0.5, strokes: ['-3.4,0.6 -1.6,-2.4 2,-3'] },
   throat: { brush: 'jet', width: [1.8, 2, 1.6], strokes: ['-2,1.6 1.6,0.8 4.6,-0.6'] },
-  bill: { brush: 'dark', width: [1.7, 1.1, 0.2], strokes: ['4.4,-0.6 15,0.6'] },
+  bill: { brush: 'quill', width: [1.7, 1.1, 0.2], strokes: ['4.4,-0.6 15,0.6'] },
   crown: { brush: 'crimson', width: [1.4, 2.6, 1.2], strokes: ['-0.4,-2.9 2,-3 4,-1.9'] },
 };
 
@@ -27,7 +27,7 @@ const BODY_IN_FLIGHT: Drawing = {
   head: { drawing: HEAD, at: '39,-9', scale: 0.9 },
 };
 
-/** White, with the black inner feathers that mark the red-crowned crane. It rises from its origin. */
+/** White, with the black inner feathers of the red-crowned crane. It rises from its origin. */
 const WING: Drawing = {
   vane: { wash: 'paper', shape: '9,1 11,-12 8,-25 -3,-38 -20,-50 / -19,-38 -17,-26 -14,-12 -11,2' },
   shade: { brush: 'water', width: 5, strokes: ['3,-1 4,-18 -6,-34'] },

@@ -39,7 +39,7 @@ export const COLONNADE: Drawing = {
   },
 };
 
-/** A stone platform, 100 units wide, with its origin on top. Its foot is left open, to sink into the land. */
+/** A stone platform, 100 units wide, with its origin on top. */
 export const PLINTH: Drawing = {
   stone: { wash: 'stone', shape: '-48,-1 / 48,-1 / 51,8 / -51,8' },
   edge: { brush: 'line', width: 1.9, strokes: ['-51,7 -49,-0.5 / 0,0.4 49,-0.5 / 51,7'] },

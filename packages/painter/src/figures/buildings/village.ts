@@ -15,7 +15,7 @@ const STREETS = {
 
 /** Wet ink dropped behind a house. It ties the houses together, and makes their walls shine. */
 const SHADE: Part = {
-  brush: 'sweep',
+  brush: 'pool',
   width: [14, 30, 24, 8],
   strokes: ['10,-22 -30,-20 -66,-9', '-10,-24 30,-22 68,-11'],
 };

@@ -33,6 +33,7 @@ export const BRUSHES = {
   dark: { ink: 0.95, dry: 0.15, runOut: 0.15, wet: 0.6, side: 0.4, pulse: 0.2 },
   blot: { ink: 1.2, wet: 1.5, side: 0.6, pulse: 0.2, bloom: 0.2 },
   sweep: { ink: 0.42, dry: 0.2, runOut: 0.3, wet: 2, side: 0.9, pulse: 0.3, bloom: 0.2 },
+  pool: { ink: 0.36, wet: 2.5, side: 0.5, pulse: 0.6, bloom: 0.3 },
   jet: { ink: 3, pressure: even, wet: 0.25, pulse: 0.12 },
   quill: { ink: 2.2, pressure: leaf, dry: 0.1, runOut: 0.25, wet: 0.4, pulse: 0.15 },
   silver: { ink: 0.3, dry: 0.2, wet: 0.5, side: 0.5, pulse: 0.15 },

@@ -19,7 +19,7 @@ const CLOSEST_HATCHING = 3.2;
 const SLIP = 0.4;
 /** The share of a wet stroke's ink that blooms, and how far it can go in units. */
 const BLOOM = { share: 0.16, furthest: 0.9 };
-/** A large figure is not a small one enlarged: its outlines thicken by only this power of its scale. */
+/** A large figure is not a small one enlarged: its lines thicken by this power of its scale. */
 const LINE_GROWTH = 0.86;
 
 function pressureThrough(widths: number[]): Pressure {

@@ -19,7 +19,7 @@ export interface Brushwork {
   width: number | number[];
 }
 
-export interface Strokes extends Brushwork {
+interface Strokes extends Brushwork {
   strokes: Trace[];
 }
 
@@ -47,7 +47,10 @@ export interface Inset extends Pose {
 
 export type Part = Patch | Strokes | Hatching | Inset;
 
-/** Named parts, from back to front. A drawing faces right, and is about 100 units in size. */
+/**
+ * Named parts, from back to front. A drawing faces right, and is about 100 units in size.
+ * The scene decides whether parts named `lantern`, `crew` and `mooring` are painted.
+ */
 export interface Drawing {
   [name: string]: Part;
 }

@@ -23,7 +23,7 @@ export interface Wash {
 
 export const ROBES = {
   white: { ink: 0.01, ochre: 0.03 },
-  red: { ink: 0.06, pigment: { color: '#a8412c', amount: 0.75 }, bare: 0.25 },
+  red: { ink: 0.06, pigment: { color: '#a8412c', amount: 0.72 }, bare: 0.22 },
   blue: { pigment: { color: '#4a6675', amount: 0.42 }, bare: 0.3 },
   ochre: { ink: 0.05, pigment: { color: '#a9835a', amount: 0.3 }, bare: 0.34 },
 } satisfies Record<string, Wash>;
@@ -60,8 +60,9 @@ export const WASHES = {
   room: { ink: 0.2, inkAtFoot: 0.05, litAtNight: true },
   lantern: { pigment: { color: '#c2562f', amount: 0.62 }, litAtNight: true },
   skin: { pigment: { color: '#c39a72', amount: 0.27 } },
+  hemp: { ink: 0.5, inkAtFoot: 0.2, indigo: 0.1, bare: 0.3 },
   redCloth: ROBES.red,
-  blueCloth: ROBES.blue,
+  blueCloth: { ...ROBES.blue, ink: 0.15, bare: 0 },
   horn: { ink: 0.3, inkAtFoot: 0.14, ochre: 0.1, bare: 0.35 },
   hide: { ink: 1.15, inkAtFoot: 0.3, indigo: 0.04 },
   darkHide: { ink: 1.35, inkAtFoot: 1.1, bare: 0.16 },

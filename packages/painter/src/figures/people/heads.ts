@@ -28,8 +28,7 @@ export const CHILD_HEAD: Drawing = {
   skin: { wash: 'skin', shape: '-2,1 -5.5,-5 -2,-12 4,-11.5 6.8,-6 5,-1 2,1' },
   cheek: { brush: 'fold', width: 1, strokes: ['5.4,-10 6.8,-5.5 5,-1.2 1,0'] },
   hair: { brush: 'jet', width: [2.4, 5, 2.6], strokes: ['4.6,-11 -1.6,-10.6 -4.4,-4.5'] },
-  tufts: { brush: 'jet', width: [2.4, 4, 2], strokes: ['-2,-12 -4.4,-15'] },
-  eye: { brush: 'jet', width: [0.7, 0.5], strokes: ['3.4,-6.2 4.2,-6'] },
+  tuft: { brush: 'jet', width: [2.4, 4, 2], strokes: ['-2,-12 -4.4,-15'] },
 };
 
 /** Its origin is the middle of its brim. */
@@ -43,5 +42,5 @@ export const STRAW_HAT: Drawing = {
 export const HATTED_HEAD: Drawing = {
   ...FACE,
   nape: { brush: 'jet', width: [3.4, 2], strokes: ['-2,-8 -2.6,-3'] },
-  hat: { drawing: STRAW_HAT, at: '1,-10' },
+  hat: { drawing: STRAW_HAT, at: '1,-8.6' },
 };

@@ -2,8 +2,8 @@ import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
-import { ATTENDANT, LISTENER, READER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
-import { ANGLER, MONK, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
+import { LISTENER, READER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
+import { ANGLER, ATTENDANT, MONK, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
 
 const PEOPLE = {
   scholar: SCHOLAR,

@@ -1,6 +1,6 @@
 import type { Drawing } from '../hand/drawing';
 import { lanternHeldAt, lanternPlantedAt } from '../lantern';
-import { CHILD_HEAD, SCHOLAR_HEAD } from './heads';
+import { SCHOLAR_HEAD } from './heads';
 
 /** He gazes up and away, his hands behind his back and his hem in the wind. */
 export const SCHOLAR: Drawing = {
@@ -60,31 +60,6 @@ export const WALKER: Drawing = {
   staff: { brush: 'post', width: 1.7, strokes: ['23,-95 26,-88 / 25,-62 29,-30 33,1'] },
   head: { drawing: SCHOLAR_HEAD, at: '6,-79', tilt: 6, scale: 1.1 },
   lantern: lanternHeldAt('26,-58'),
-};
-
-/** A boy who carries his master's wrapped zither. */
-export const ATTENDANT: Drawing = {
-  legs: {
-    brush: 'dark',
-    width: [7, 6, 2.6],
-    strokes: ['3,-24 7,-13 7,-2', '-4,-24 -6,-13 -11,-3'],
-  },
-  shoes: { brush: 'jet', width: 2.8, strokes: ['5,-1 13,-1', '-13,-2 -6,0'] },
-  jacket: { wash: 'robe', shape: '-2,-57 -9,-50 -9,-36 -12,-22 / 11,-22 / 8,-38 8,-50 3,-57' },
-  outline: {
-    brush: 'fold',
-    width: 2,
-    strokes: ['-2,-57 -9,-50 -8,-36 -13,-22', '4,-56 8,-48 8,-36 11,-22', '-12,-22 0,-21 11,-23'],
-  },
-  zither: { wash: 'timber', shape: '-25,-25 / -28,-31 / 23,-60 / 27,-52' },
-  wrapping: {
-    brush: 'line',
-    width: 1.6,
-    strokes: ['-28,-31 23,-60 / 27,-52', '27,-52 -25,-25 / -28,-31'],
-  },
-  arm: { brush: 'dark', width: [5, 6, 3], strokes: ['-2,-51 -1,-39 9,-38'] },
-  head: { drawing: CHILD_HEAD, at: '1,-57', scale: 1.1 },
-  lantern: lanternHeldAt('12,-35'),
 };
 
 export const ZITHER_PLAYER: Drawing = {
@@ -157,6 +132,7 @@ export const READER: Drawing = {
     strokes: ['8,-42 13,-31 24,-27', '-5,-35 -1,-21 11,-12 / 19,-17 23,-26'],
   },
   collar: { brush: 'wet', width: 2.6, strokes: ['-1,-46 4,-41 9,-34'] },
+  hem: { brush: 'line', width: 2.2, strokes: ['-26,0 -10,1.4 6,-0.6 24,0'] },
   pages: { wash: 'paper', shape: '22,-26 / 28,-41 / 39,-38 / 33,-23' },
   book: {
     brush: 'fine',
