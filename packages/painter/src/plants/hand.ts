@@ -5,7 +5,7 @@ import { type Mist, mistVeil } from '../ink/mist';
 import { fractal } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
 import { pulp } from '../ink/paper';
-import { PAGE, WIDTH } from '../ink/plate';
+import { PAGE, softPlateOf } from '../ink/plate';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
@@ -36,11 +36,10 @@ const FARTHEST_TONE = 0.32;
 const SHADE_UNDER_SNOW = 0.55;
 
 /** No brush is loaded evenly for long: marks come richer here and more watery there. */
+const BRUSH_LOAD = softPlateOf(PAGE, (x, y) => Math.exp(0.8 * fractal(x / 70, y / 70)));
+
 export function mottled(deposit: Deposit): Deposit {
-  return (index, amount) => {
-    const load = fractal((index % WIDTH) / 70, index / WIDTH / 70);
-    deposit(index, amount * Math.exp(0.8 * load + 0.16 * pulp[index]));
-  };
+  return (index, amount) => deposit(index, amount * BRUSH_LOAD[index] * (1 + 0.16 * pulp[index]));
 }
 
 export function handFor(sheet: Sheet, plant: PlantBase<string>, random: Random): Hand {

@@ -1,13 +1,14 @@
 import { stroke } from '../../ink/brush';
-import type { Deposit } from '../../ink/deposit';
+import { type Deposit, together } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
+import { clamp } from '../../ink/numbers';
 import { headingAlong, type Path, shift } from '../../ink/path';
 import type { Pressure } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { bowed } from '../bowed';
 import type { Hand } from '../hand';
 import { turnBetween } from '../wood/limb';
-import { GREEN_TO_GOLD, LEAFY_SEASONS, pigmentOf } from './pigments';
+import { evergreenTint, GREEN_TO_GOLD, LEAFY_SEASONS, pigmentOf } from './pigments';
 
 /** A leaf of a group: its angle from the group's heading, and its length and start in leaves. */
 interface Leaf {
@@ -81,7 +82,7 @@ function writeSprig(random: Random, deposit: Deposit, sprig: Sprig, ink: number)
 
 /** `share` is of the sprigs, each of which gains a coloured one beside it. */
 const NEW_LEAVES = {
-  spring: { share: 0.85, ink: 0.62 },
+  spring: { share: 1, ink: 0.66 },
   summer: { share: 1, ink: 0.85 },
   autumn: { share: 0.85, ink: 0.66 },
 };
@@ -103,7 +104,14 @@ export function colorSprigs(hand: Hand, sprigs: Sprig[]): void {
   }
 }
 
-export function inkSprigs({ random, line, snow, tone }: Hand, sprigs: Sprig[]): void {
+/** The paler the ink, the more of the season's colour is mixed into it. */
+export function inkSprigs(hand: Hand, sprigs: Sprig[]): void {
+  const { random, snow, tone } = hand;
+  const tint = evergreenTint({
+    ...hand,
+    tone: clamp(0.95 - tone) * (1 - hand.sheet.distance) ** 2,
+  });
+  const line = together(hand.line, tint);
   for (const sprig of sprigs) {
     const depth = 1.5 + sprig.leaf * 0.12;
     for (const blade of writeSprig(random, line, sprig, tone * random.between(1.1, 2.4))) {

@@ -38,8 +38,8 @@ export const GREEN_TO_GOLD: Record<LeafySeason, Hue> = {
   autumn: HUES.gamboge,
 };
 
-/** The weights of ink at which a mark shows a hue's pale and its deep. It is pure at about 0.65. */
-const INK_RANGE = { pale: 0.18, deep: 2.4 };
+/** The weights of ink at which a mark begins to show, and is a hue's pale and its deep. */
+const INK_RANGE = { faintest: 0.004, pale: 0.18, deep: 2.4 };
 const SHADES = 24;
 /** The grey that colours tend to, and the share of the way that they get by the horizon. */
 const HAZE = { color: '#7d8280', share: 0.32 };
@@ -58,7 +58,7 @@ export function pigmentOf(hand: Hand, season: Season, hue: Hue): Deposit {
   const range = Math.log(INK_RANGE.deep / INK_RANGE.pale);
   const strength = hand.tone ** 0.6;
   const pigment: Deposit = (index, amount) => {
-    if (!(amount > 0)) return;
+    if (amount < INK_RANGE.faintest) return;
     const depth = clamp(Math.log(amount / INK_RANGE.pale) / range);
     shades[Math.round(depth * SHADES)](index, amount * strength);
   };

@@ -32,9 +32,9 @@ interface Plant {
 
 /** `standing` is the share in full leaf, `growth` their size, and `floating` the pads by each. */
 const YEAR = {
-  spring: { hues: [HUES.sprout], standing: 0.7, growth: 0.7, floating: 3 },
+  spring: { hues: [HUES.sprout], standing: 0.8, growth: 0.7, floating: 3 },
   summer: { hues: [HUES.jade, HUES.indigo], standing: 1, growth: 1, floating: 2 },
-  autumn: { hues: [HUES.ochre, HUES.gamboge], standing: 0.55, growth: 0.95, floating: 1 },
+  autumn: { hues: [HUES.ochre, HUES.gamboge], standing: 0.65, growth: 0.95, floating: 1 },
   winter: { hues: [HUES.withered], standing: 0, growth: 0.85, floating: 0 },
 };
 
@@ -84,7 +84,7 @@ function paintLeaves(hand: Hand, plants: Plant[], season: Season): void {
   const { random } = hand;
   const { hues, standing, growth, floating } = YEAR[season];
   const pigments = hues.map((hue) => pigmentOf(hand, season, hue));
-  for (const { stalk, radius, ink } of plants) {
+  for (const [turn, { stalk, radius, ink }] of plants.entries()) {
     const pigment = random.pick(pigments);
     const grown = {
       stalk: stalk.slice(0, Math.ceil(stalk.length * growth)),
@@ -95,7 +95,7 @@ function paintLeaves(hand: Hand, plants: Plant[], season: Season): void {
       const center = near(random, stalk[0], radius, radius * 0.22);
       floatLeaf(random, pigment, center, radius * random.between(0.4, 1));
     });
-    if (random.chance(standing)) raiseLeaf(random, pigment, grown);
+    if (turn >= plants.length * (1 - standing)) raiseLeaf(random, pigment, grown);
     else if (season !== 'spring') breakLeaf(random, pigment, grown);
   }
 }
@@ -122,13 +122,13 @@ export function paintLotus(sheet: Sheet, lotus: Lotus, random: Random): void {
   const hand = handFor(sheet, lotus, random);
   const feet = feetOf(hand, lotus).map((foot) => near(random, foot, 0, height * 0.03));
   const plants = feet.map((foot, turn) => ({
-    stalk: growStalk(random, foot, height * random.between(0.2, 0.9), wind),
-    radius: height * random.between(0.14, 0.29),
+    stalk: growStalk(random, foot, height * random.between(0.15, 0.85), wind),
+    radius: 14 + height * random.between(0.12, 0.27),
     ink: mix(0.45, 1.6, ((turn + 1) / count) ** 2),
   }));
   const flowers = feet.slice(0, Math.ceil(count / LEAVES_TO_A_FLOWER)).map((foot) => ({
     stalk: growStalk(random, foot, height * random.between(0.5, 1), wind * 0.6),
-    radius: height * random.between(0.16, 0.22),
+    radius: 12 + height * random.between(0.13, 0.18),
     ink: 0.8,
   }));
   for (const flower of flowers) paintFlowerStalk(hand, flower);

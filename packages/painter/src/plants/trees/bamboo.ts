@@ -133,12 +133,13 @@ function sprigOn(random: Random, twig: Path, leaf: number, wind: number): Sprig 
 
 export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): void {
   const { wind = 0, culms } = bamboo;
+  const clumpHand = handFor(sheet, bamboo, clumpRandom);
   const height = Math.max(...culms.map(lengthOf));
   const leaf = 20 + height * 0.042;
   culms.forEach(([foot, ...rest], turn) => {
     const random = clumpRandom.fork(turn);
-    const strength = mix(0.14, 1, ((turn + 1) / culms.length) ** 2.5);
-    const hand = thinned(handFor(sheet, bamboo, random), strength);
+    const strength = mix(0.11, 1, ((turn + 1) / culms.length) ** 2.5);
+    const hand = thinned({ ...clumpHand, random }, strength);
     const culm = resample(curve([groundNear(sheet, foot), ...rest], 0.3, 3), 4);
     const joints = jointsOf(random);
     const twigs = growTwigs(random, culm, joints, wind).flatMap((twig) =>
@@ -175,7 +176,7 @@ export function paintBambooGrove(sheet: Sheet, grove: BambooGrove, random: Rando
     for (const { at } of plumes.flat()) dot(random, wet, at, { size: leaf * 1.7, ink: 0.03 });
   });
   culms.forEach((culm, turn) => {
-    const hand = thinned(groveHand, mix(0.16, 0.8, ((turn + 1) / count) ** 2));
+    const hand = thinned(groveHand, mix(0.13, 0.8, ((turn + 1) / count) ** 2));
     const brush = { width: 1.2 + height * 0.007, ink: hand.tone * 1.7, dry: 0.3 };
     stroke(random, hand.line, culm, { ...brush, pressure: taper(0.3) });
     colorSprigs(thinned(groveHand, 0.7), plumes[turn]);

@@ -100,12 +100,11 @@ function brushPlumWood(
   );
   const young = [...branches, ...shoots];
   const tips = [...young, ...ends].map((limb) => pointAlong(limb.spine, 0.85));
-  const leaf = 3 + flower * 0.55;
+  const leaf = 3 + flower * 0.6;
   paintCrown(
     hand,
     {
       species: 'apricot',
-      leaves: 'hanging',
       seasons: ['summer', 'autumn'],
       fullness: 0.9,
       tips,

@@ -90,6 +90,7 @@ function shadeBody(hand: Hand, limb: Limb, bark: Bark): void {
       dry: random.between(0.35, 0.8),
       pulse: 0.6,
       side: -Math.sign(across) * 0.7,
+      pressure: breath.from === 0 ? PRESSURE.nail : PRESSURE.swell,
     });
   }
 }

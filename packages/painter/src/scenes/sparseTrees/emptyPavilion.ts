@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 export const scene: Scene = {
   name: 'emptyPavilion',
   titleSide: 'right',
-  moon: { x: 820, y: 500 },
+  moon: { x: 540, y: 500 },
   elements: [
     {
       kind: 'farRange',
@@ -75,7 +75,6 @@ export const scene: Scene = {
       kind: 'bamboo',
       name: 'bamboo',
       distance: 0.22,
-      tone: 0.7,
       culms: [
         through('590,1825 595,1700 625,1590'),
         through('640,1830 655,1760 700,1690'),
@@ -112,13 +111,16 @@ export const scene: Scene = {
       species: 'parasol',
     },
     {
-      kind: 'fir',
-      name: 'fir',
-      distance: 0.14,
-      tone: 0.75,
-      foot: { x: 1150, y: 1900 },
-      height: 540,
-      lean: 0.03,
+      kind: 'broadleaf',
+      name: 'stunted maple',
+      distance: 0.12,
+      foot: { x: 1110, y: 1900 },
+      height: 360,
+      lean: 0.2,
+      habit: 'crabClaw',
+      species: 'maple',
+      leaves: 'pepper',
+      fullness: 0.7,
     },
     {
       kind: 'broadleaf',

@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 export const scene: Scene = {
   name: 'willowBank',
   titleSide: 'right',
-  moon: { x: 930, y: 540 },
+  moon: { x: 850, y: 520 },
   elements: [
     {
       kind: 'farRange',
@@ -93,6 +93,7 @@ export const scene: Scene = {
       from: { x: -120, y: 1810 },
       to: { x: 560, y: 1850 },
       thickness: 40,
+      ink: 0.45,
       grassy: 1,
     },
     {
@@ -126,6 +127,14 @@ export const scene: Scene = {
       outline: through('-120,1975 100,1945 320,1950 470,2020 620,2090 760,2180 760,2300 -120,2300'),
     },
     {
+      kind: 'grass',
+      name: 'grass',
+      distance: 0.1,
+      along: through('20,1940 380,1960 640,2090'),
+      height: 52,
+      count: 12,
+    },
+    {
       kind: 'oldWillow',
       name: 'old willow',
       distance: 0.1,
@@ -137,14 +146,6 @@ export const scene: Scene = {
         through('370,1220 250,1090 220,950 140,850'),
         through('420,980 530,850 610,760'),
       ],
-    },
-    {
-      kind: 'grass',
-      name: 'grass',
-      distance: 0.1,
-      along: through('20,1940 380,1960 640,2090'),
-      height: 52,
-      count: 12,
     },
     {
       kind: 'reeds',
