@@ -1,3 +1,7 @@
-import type { Cipher } from '../services/cipher';
+import { getRandomValues, subtle } from 'react-native-quick-crypto';
 
-export const phoneCipher: Cipher = {};
+import type { Cipher } from '../services/cipher';
+import { webCryptoCipher } from './webCryptoCipher';
+
+/** The slow part, deriving the key, runs on a native thread. AES itself is one short native call. */
+export const phoneCipher: Cipher = webCryptoCipher({ getRandomValues, subtle });
