@@ -4,7 +4,11 @@ import { IdSchema, ShortTextSchema } from '@mistleaf/almanac/records/fields';
 import * as v from 'valibot';
 
 /** A bare file name. The app's folder can move, and a path could point outside it. */
-export const PhotoNameSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}\.(jpg|png)$/));
+export const PhotoNameSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}\.jpg$/));
+
+export function photoNameFrom(id: string): string {
+  return `${id}.jpg`;
+}
 
 /** A saved New Year card. */
 export const CardSchema = v.object({
