@@ -1,0 +1,141 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+
+import { Button } from '../../components/Button';
+import { optionsOf } from '../../components/choice';
+import { useLeaveGuard } from '../../components/dialogs/useLeaveGuard';
+import { Notice } from '../../components/Notice';
+import { Inset, Page } from '../../components/Page';
+import { LookChoices } from '../../components/painting/LookChoices';
+import { Group } from '../../components/rows/Group';
+import { TextRow } from '../../components/rows/TextRow';
+import { Segmented } from '../../components/Segmented';
+import { useTask, type Task } from '../../components/useTask';
+import { en } from '../../locales/en';
+import type { ScreenProps } from '../../routes/routes';
+import type { Bytes } from '../../services/bytes';
+import { useStores, useTable } from '../../state/useStores';
+import { SPACE } from '../../theme/tokens';
+import { CardFace } from './CardFace';
+import { paintingsOnOffer } from './cardRules';
+import { CardStage } from './CardStage';
+import { GreetingSchema, tidyGreeting } from './greeting';
+import { PaintingStrip } from './PaintingStrip';
+import { saveCard, shareCard } from './cardActions';
+import { usePicture } from './usePicture';
+
+/** One panel shows at a time, so that the card stays in view while it changes. */
+const PANELS = ['painting', 'look', 'greeting'] as const;
+const PANEL_OPTIONS = optionsOf(PANELS, en.cards.panels);
+
+type Panel = (typeof PANELS)[number];
+
+const resolver = valibotResolver(v.object({ text: GreetingSchema }));
+
+export function CardEditorScreen({ navigation }: ScreenProps<'CardEditor'>): ReactElement {
+  const stores = useStores();
+  const { photos, files } = stores.services;
+  const paintingIds = paintingsOnOffer(useTable('sightings'));
+  const picture = usePicture(paintingIds[0]);
+  const { paintingId, look } = picture;
+  const [panel, setPanel] = useState<Panel>('painting');
+  const [cardView, setCardView] = useState<View | null>(null);
+  const { control, handleSubmit } = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: { text: en.cards.firstGreeting },
+  });
+  const { field, fieldState } = useController({ control, name: 'text' });
+  const { value: typed, onChange: setTyped } = field;
+  const leave = useLeaveGuard(fieldState.isDirty);
+  const saving = useTask(() => en.cards.saveFailed);
+  const sharing = useTask(() => en.cards.shareFailed);
+  const failure = saving.failure ?? sharing.failure;
+
+  function capturing(task: Task, send: (jpeg: Bytes, text: string) => Promise<void>): () => void {
+    return handleSubmit(
+      ({ text }) =>
+        task.run(async () => {
+          if (cardView) await send(await photos.capture(cardView), text);
+        }),
+      () => setPanel('greeting'),
+    );
+  }
+
+  const share = capturing(sharing, (jpeg) => shareCard(files, jpeg));
+  const save = capturing(saving, async (jpeg, text) => {
+    await saveCard(stores, { paintingId, text }, jpeg);
+    if (navigation.isFocused()) leave();
+  });
+
+  const panels: Record<Panel, ReactElement> = {
+    painting: (
+      <PaintingStrip
+        label={en.cards.panels.painting}
+        paintingIds={paintingIds}
+        look={look}
+        value={paintingId}
+        onChange={(chosen) => picture.change({ paintingId: chosen })}
+      />
+    ),
+    look: (
+      <View style={styles.looks}>
+        <LookChoices value={look} onChange={(chosen) => picture.change({ look: chosen })} />
+      </View>
+    ),
+    greeting: (
+      <TextRow
+        multiline
+        label={en.cards.greeting}
+        value={typed}
+        onChange={setTyped}
+        error={fieldState.error?.message}
+      />
+    ),
+  };
+
+  return (
+    <Page
+      title={en.cards.editorTitle}
+      right={
+        <Button
+          look="plain"
+          label={en.common.save}
+          disabled={!picture.shown || saving.busy}
+          onPress={save}
+        />
+      }
+      footer={failure ? <Notice message={failure} /> : null}
+    >
+      <CardStage cardRef={setCardView}>
+        <CardFace picture={picture} greeting={tidyGreeting(typed)} />
+      </CardStage>
+      <Inset>
+        <Segmented
+          label={en.cards.panel}
+          options={PANEL_OPTIONS}
+          value={panel}
+          onChange={setPanel}
+        />
+      </Inset>
+      <Group>{panels[panel]}</Group>
+      <Inset>
+        <Button
+          icon={Share}
+          label={en.cards.share}
+          disabled={!picture.shown}
+          busy={sharing.busy}
+          onPress={share}
+        />
+      </Inset>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  looks: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+});

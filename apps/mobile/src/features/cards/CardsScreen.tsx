@@ -1,0 +1,61 @@
+import { compareText } from '@mistleaf/almanac/records/compareText';
+import Mail from 'lucide-react-native/icons/mail';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useAsk } from '../../components/dialogs/useAsk';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { FixedPage } from '../../components/Page';
+import { useTask } from '../../components/useTask';
+import { en } from '../../locales/en';
+import type { ScreenProps } from '../../routes/routes';
+import type { Card } from '../../state/card';
+import { useStores, useTable } from '../../state/useStores';
+import { SPACE } from '../../theme/tokens';
+import { SavedCard } from './SavedCard';
+import { deleteCard, shareCard } from './cardActions';
+
+export function CardsScreen({ navigation }: ScreenProps<'Cards'>): ReactElement {
+  const stores = useStores();
+  const { files, photos } = stores.services;
+  const ask = useAsk();
+  const sharing = useTask(() => en.cards.shareFailed);
+  const latestFirst = [...useTable('cards')].sort((one, other) =>
+    compareText(other.createdAt, one.createdAt),
+  );
+  const add = { label: en.cards.add, onPress: () => navigation.navigate('CardEditor') };
+
+  function share(card: Card): Promise<void> {
+    return sharing.run(async () => shareCard(files, await photos.read(card.photo)));
+  }
+
+  async function confirmDelete(card: Card): Promise<void> {
+    const answers = [{ label: en.common.delete, value: true, destructive: true }];
+    if (await ask({ title: en.cards.deleteQuestion, message: card.text, answers })) {
+      await deleteCard(stores, card);
+    }
+  }
+
+  return (
+    <FixedPage
+      title={en.cards.title}
+      right={latestFirst.length > 0 ? <IconButton icon={Plus} {...add} /> : null}
+      footer={sharing.failure ? <Notice message={sharing.failure} /> : null}
+    >
+      <FlatList
+        data={latestFirst}
+        numColumns={2}
+        contentContainerStyle={styles.grid}
+        ListEmptyComponent={<EmptyState icon={Mail} {...en.cards.none} action={add} />}
+        renderItem={({ item: card }) => (
+          <SavedCard card={card} onShare={() => share(card)} onDelete={() => confirmDelete(card)} />
+        )}
+      />
+    </FixedPage>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { padding: SPACE.s } });
