@@ -5,7 +5,7 @@ import { type Path, pointAlong, resample } from '../ink/path';
 import type { Sheet } from '../ink/sheet';
 import type { Hand } from './hand';
 
-/** Keeps each point that is `gap` pixels clear of those before it. Height counts `flatness` times. */
+/** Keeps the points that are `gap` pixels clear of earlier ones. Height counts `flatness` times. */
 export function spaced(points: readonly Point[], gap: number, flatness = 1): Point[] {
   const kept: Point[] = [];
   for (const point of points) {
@@ -35,7 +35,7 @@ export function groundNear(sheet: Sheet, point: Point): Point {
   return ground.y - point.y < LONGEST_DROP ? ground : point;
 }
 
-/** Places for a stand's feet, in knots with gaps between, each dropped to any ground close below. */
+/** A stand's feet, in knots with gaps between, each dropped to any ground close below. */
 export function feetOf({ sheet, random }: Hand, { along, count }: Stand): Point[] {
   const line = resample(along, 4);
   const knotCount = Math.ceil(count / PLANTS_IN_A_KNOT);

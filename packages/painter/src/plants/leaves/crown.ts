@@ -58,7 +58,7 @@ const CLUMP = { gap: 2.1, radius: 2.1 };
 /** Clumps further forward than this hang in front of the wood. */
 const BEFORE_THE_WOOD = 0.58;
 
-/** Clumps gather into masses. They are listed from the most vigorous, which is the last to be bare. */
+/** Clumps gather into masses. The most vigorous comes first, and is the last to be bare. */
 function gatherClumps({ random }: Hand, { tips, leaf }: Crown): Clump[] {
   const seed = random.between(0, 99);
   const clumps = spaced(tips, leaf * CLUMP.gap, 1.2).map((center) => {

@@ -12,7 +12,7 @@ import { soak } from '../../ink/wash';
 import { bowed } from '../bowed';
 
 /** A round leaf seen at a slant. */
-export interface Disc {
+interface Disc {
   center: Point;
   /** In pixels. */
   radius: number;
@@ -37,7 +37,7 @@ function ribOf(disc: Disc, angle: number, from: number, to: number): Path {
 const SWEEPS = 17;
 const VEINS = 11;
 
-/** The side of a full brush is swept in from the rim all round, and veins drawn while it is damp. */
+/** A full brush is swept in from the rim all round, and the veins are drawn while it is damp. */
 export function splashLeaf(random: Random, pigment: Deposit, disc: Disc, ink: number): void {
   const { radius, openness } = disc;
   const heavySide = random.between(0, 2 * Math.PI);

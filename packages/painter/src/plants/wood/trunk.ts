@@ -15,7 +15,7 @@ import { paintWood } from './wood';
 export interface Standing {
   /** It drops from here to the ground. */
   foot: Point;
-  /** In pixels. */
+  /** In pixels along the trunk, so a crooked tree stands lower. */
   height: number;
   /** In radians; a positive lean is to the right. */
   lean?: number;

@@ -117,6 +117,7 @@ export const scene: Scene = {
     {
       kind: 'stones',
       name: 'stones under the ledge',
+      variant: 1,
       distance: 0.3,
       at: { x: 250, y: 1745 },
       size: 130,
