@@ -1,4 +1,3 @@
-import { PigmentSchema } from '@mistleaf/almanac/records/pigment';
 import { contentsOf } from '@mistleaf/almanac/timetables/cellChanges';
 import { slotsOf, type Cell } from '@mistleaf/almanac/timetables/classes';
 import { periodNumber } from '@mistleaf/almanac/timetables/periods';
@@ -6,7 +5,6 @@ import { detailsOf, rarestPigment, subjectsIn } from '@mistleaf/almanac/timetabl
 import type { Period, Timetable } from '@mistleaf/almanac/timetables/timetable';
 import { otherWeek } from '@mistleaf/almanac/timetables/weekLetter';
 import { useState, type ReactElement } from 'react';
-import * as v from 'valibot';
 
 import { Button } from '../../../components/Button';
 import { GonePage } from '../../../components/editors/GonePage';
@@ -22,19 +20,11 @@ import { dotted } from '../../../locales/en/common';
 import { useFormats } from '../../../locales/useFormats';
 import type { ScreenProps } from '../../../routes/routes';
 import { useRecords, useTable } from '../../../state/useStores';
-import { TypedTextSchema } from '../typedText';
+import { classFaults } from '../faults';
 import { SubjectChips } from './SubjectChips';
 import { useCellActions, type ClassDraft } from './useCellActions';
 
 const words = en.timetables.class;
-
-const ClassFormSchema = v.object({
-  subject: v.pipe(TypedTextSchema, v.nonEmpty(words.subjectMissing)),
-  room: TypedTextSchema,
-  teacher: TypedTextSchema,
-  color: PigmentSchema,
-  inOtherWeek: v.boolean(),
-});
 
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>): ReactElement {
   const { timetableId, ...cell } = route.params;
@@ -63,7 +53,7 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
   const opened = { ...(shown ? detailsOf(shown) : blank), inOtherWeek: false };
   const { draft, change, errorOf, hasChanges, submit, finish, scrollRef } = useEditor<ClassDraft>(
     opened,
-    ClassFormSchema,
+    classFaults,
   );
   const { isInBothWeeks, save, remove } = useCellActions(timetable, contents, finish);
 

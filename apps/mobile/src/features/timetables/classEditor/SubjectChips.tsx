@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { en } from '../../../locales/en';
-import { classGround } from '../../../theme/classGround';
+import { pigmentWash } from '../../../theme/pigmentWash';
 import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 
@@ -23,7 +23,7 @@ export function SubjectChips({ subjects, chosen, onChoose }: Props): ReactElemen
       {subjects.map((details) => {
         const { subject, color } = details;
         const isChosen = subject === chosen;
-        const backgroundColor = isChosen ? palette.pigments[color] : classGround(palette, color);
+        const backgroundColor = isChosen ? palette.pigments[color] : pigmentWash(palette, color);
         return (
           <Tappable
             key={subject}

@@ -54,7 +54,13 @@ export function useCellActions(
 
   return {
     isInBothWeeks,
-    async save({ inOtherWeek, ...details }) {
+    async save({ subject, room, teacher, color, inOtherWeek }) {
+      const details = {
+        subject: subject.trim(),
+        room: room.trim(),
+        teacher: teacher.trim(),
+        color,
+      };
       const scope = inOtherWeek ? 'bothWeeks' : await chooseScope(words.changeWhich, false);
       if (scope) apply(fillCell(contents, details, scope, services.newId()));
     },

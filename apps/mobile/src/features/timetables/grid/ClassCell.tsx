@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
 import { weekdayName } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
-import { classGround } from '../../../theme/classGround';
+import { pigmentWash } from '../../../theme/pigmentWash';
 import { RADIUS } from '../../../theme/tokens';
 import { themedStyles, usePalette } from '../../../theme/usePalette';
 import { GridText } from './GridText';
@@ -29,7 +29,7 @@ export function ClassCell({ weekday, periodNumber, slot, onPress }: Props): Reac
   if (!slot)
     return <Tappable aria-label={label} onPress={onPress} style={[styles.cell, styles.free]} />;
 
-  const backgroundColor = classGround(palette, slot.color);
+  const backgroundColor = pigmentWash(palette, slot.color);
   return (
     <Tappable aria-label={label} onPress={onPress} style={[styles.cell, { backgroundColor }]}>
       <GridText strong text={slot.subject} lines={2} />

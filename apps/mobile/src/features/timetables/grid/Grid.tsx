@@ -35,7 +35,10 @@ export function Grid({ timetable, slots, week, onOpen }: Props): ReactElement {
   const periods = periodsByTime(timetable.periods);
 
   const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.x));
+  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    const hidden = layoutMeasurement.width === 0;
+    if (!hidden) scrolled.set(contentOffset.x);
+  });
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: -scrolled.get() }] }));
 
   return (

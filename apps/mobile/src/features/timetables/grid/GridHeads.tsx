@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
-import { bareTime } from '../../../locales/bareTime';
+import { bareTime } from '../../../locales/timetableWords';
 import { shortWeekdayName } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
 import { useFormats } from '../../../locales/useFormats';

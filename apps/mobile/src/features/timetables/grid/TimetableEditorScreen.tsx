@@ -13,9 +13,9 @@ import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import { en } from '../../../locales/en';
 import { dotted } from '../../../locales/en/common';
+import { standingLabel } from '../../../locales/timetableWords';
 import { useAppNavigation, type ScreenProps } from '../../../routes/routes';
 import { useTable, useToday } from '../../../state/useStores';
-import { termLabel } from '../termLabel';
 import { Grid } from './Grid';
 
 const words = en.timetables.grid;
@@ -59,7 +59,7 @@ function GridPage({ timetable }: { timetable: Timetable }): ReactElement {
         <Text variant="small" tone="softInk" centered>
           {slots.length === 0 && timetable.periods.length > 0
             ? words.hint
-            : termLabel(timetable, today)}
+            : standingLabel(timetable, today)}
         </Text>
       </Inset>
       {timetable.periods.length > 0 ? (

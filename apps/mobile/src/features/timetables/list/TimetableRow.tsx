@@ -9,11 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { standingLabel } from '../../../locales/timetableWords';
 import { useAppNavigation } from '../../../routes/routes';
 import { useTable, useToday } from '../../../state/useStores';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { termLabel } from '../termLabel';
 
 interface Props {
   timetable: Timetable;
@@ -33,7 +33,7 @@ export function TimetableRow({ timetable }: Props): ReactElement {
           {timetable.name}
         </Text>
         <Text variant="caption" tone="softInk">
-          {termLabel(timetable, today)}
+          {standingLabel(timetable, today)}
         </Text>
       </View>
       <Icon shape={ChevronRight} tone="softInk" size={SIZE.smallIcon} />

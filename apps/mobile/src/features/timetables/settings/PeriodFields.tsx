@@ -9,8 +9,8 @@ import { Row } from '../../../components/rows/Row';
 import { Tappable } from '../../../components/Tappable';
 import { en } from '../../../locales/en';
 import { deleteQuestion } from '../deleting';
+import { periodFault } from '../faults';
 import { PeriodRow } from './PeriodRow';
-import { periodError } from './timetableForm';
 
 interface Props {
   periods: Period[];
@@ -48,7 +48,7 @@ export function PeriodFields({
           key={period.index}
           period={period}
           number={at + 1}
-          error={periodError(period, periods)}
+          error={periodFault(period, periods)}
           onChange={replace}
           onRemove={() => remove(period, at + 1)}
         />

@@ -2,20 +2,19 @@ import type { Time } from '@mistleaf/almanac/days/wallClock';
 import { startingAt } from '@mistleaf/almanac/timetables/periods';
 import type { Period } from '@mistleaf/almanac/timetables/timetable';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { FieldProps } from '../../../components/choice';
+import { PickerChip } from '../../../components/editors/PickerChip';
 import { IconButton } from '../../../components/IconButton';
 import { TimeDialog } from '../../../components/pickers/TimeDialog';
 import { FieldError } from '../../../components/rows/FieldError';
 import { Hairline } from '../../../components/rows/Group';
-import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { en } from '../../../locales/en';
 import { useFormats } from '../../../locales/useFormats';
-import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';
-import { themedStyles } from '../../../theme/usePalette';
+import { SPACE } from '../../../theme/tokens';
 
 const words = en.timetables.settings;
 
@@ -28,15 +27,12 @@ interface Props {
 }
 
 export function PeriodRow({ period, number, error, onChange, onRemove }: Props): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.row}>
       <Hairline />
       <View style={styles.line}>
-        <Text aria-hidden variant="heading" style={styles.number}>
-          {number}
-        </Text>
-        <TimeButton
+        <Text style={styles.name}>{en.timetables.period(number)}</Text>
+        <TimeChip
           label={words.periodStart(number)}
           value={period.start}
           onChange={(start) => onChange(startingAt(period, start))}
@@ -44,7 +40,7 @@ export function PeriodRow({ period, number, error, onChange, onRemove }: Props):
         <Text aria-hidden tone="softInk">
           –
         </Text>
-        <TimeButton
+        <TimeChip
           label={words.periodEnd(number)}
           value={period.end}
           onChange={(end) => onChange({ ...period, end })}
@@ -61,35 +57,25 @@ export function PeriodRow({ period, number, error, onChange, onRemove }: Props):
   );
 }
 
-function TimeButton(field: FieldProps<Time>): ReactElement {
-  const styles = useStyles();
-  const time = useFormats().time(field.value);
-  const [isOpen, setIsOpen] = useState(false);
-
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
+function TimeChip(field: FieldProps<Time>): ReactElement {
+  const formats = useFormats();
   return (
-    <>
-      <Tappable aria-label={`${field.label} ${time}`} onPress={open} style={styles.time}>
-        <Text centered>{time}</Text>
-      </Tappable>
-      {isOpen ? <TimeDialog {...field} onClose={() => setIsOpen(false)} /> : null}
-    </>
+    <PickerChip
+      label={field.label}
+      value={formats.time(field.value)}
+      renderDialog={(close) => <TimeDialog {...field} onClose={close} />}
+    />
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   row: { paddingLeft: SPACE.l, paddingVertical: SPACE.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  number: { minWidth: SPACE.xl },
-  time: {
-    flex: 1,
-    minHeight: SIZE.touch - 4,
-    justifyContent: 'center',
-    borderRadius: RADIUS.large,
-    backgroundColor: palette.background,
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 3,
   },
-}));
+  name: { flexGrow: 1 },
+});

@@ -16,8 +16,8 @@ import { en } from '../../../locales/en';
 import type { ScreenProps } from '../../../routes/routes';
 import { useRecords, useTable, useToday } from '../../../state/useStores';
 import { useDeleteTimetable } from '../deleting';
+import { timetableFaults } from '../faults';
 import { PeriodFields } from './PeriodFields';
-import { TimetableFormSchema } from './timetableForm';
 import { WeekFields } from './WeekFields';
 
 const words = en.timetables.settings;
@@ -39,14 +39,14 @@ export function TimetableSettingsScreen({
   const opened = { ...first, periods: periodsByTime(first.periods) };
   const { draft, change, errorOf, submit, finish, scrollRef, placeOf } = useEditor<Timetable>(
     opened,
-    TimetableFormSchema,
+    timetableFaults,
   );
 
   function save(timetable: Timetable): void {
     const indexes = timetable.periods.map(({ index }) => index);
     const orphans = slots.filter(({ periodIndex }) => !indexes.includes(periodIndex));
     records.remove('slots', ...orphans.map(({ id }) => id));
-    records.put('timetables', timetable);
+    records.put('timetables', { ...timetable, name: timetable.name.trim() });
     if (!saved) navigation.navigate('TimetableEditor', { timetableId: timetable.id });
   }
 
