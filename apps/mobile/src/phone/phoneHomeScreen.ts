@@ -1,3 +1,9 @@
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+
 import type { HomeScreen } from '../services/homeScreen';
 
-export const phoneHomeScreen: HomeScreen = {};
+/** On iOS the library loads no native code: no task ever comes, and no widget is ever placed. */
+export const phoneHomeScreen: HomeScreen = {
+  onTask: registerWidgetTaskHandler,
+  redraw: (widgetName, renderWidget) => requestWidgetUpdate({ widgetName, renderWidget }),
+};

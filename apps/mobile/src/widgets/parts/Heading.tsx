@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { FlexWidget } from 'react-native-android-widget';
+
+import { SPACE } from '../../theme/tokens';
+import type { SceneProps } from '../scene';
+import { ROW, SHARE_OF_ROW } from './layout';
+import { Label, Serif } from './lettering';
+
+export const HEADING_HEIGHT = 36;
+
+interface Props extends SceneProps {
+  title: string;
+  note: string;
+}
+
+export function Heading({ scene: { palette }, title, note }: Props): ReactElement {
+  return (
+    <FlexWidget style={{ ...ROW, height: HEADING_HEIGHT, paddingTop: 6, paddingHorizontal: 14 }}>
+      <Serif text={title} color={palette.ink} size={16} />
+      <FlexWidget style={{ ...SHARE_OF_ROW, alignItems: 'flex-end', paddingLeft: SPACE.s }}>
+        <Label text={note} color={palette.softInk} size={11} />
+      </FlexWidget>
+    </FlexWidget>
+  );
+}

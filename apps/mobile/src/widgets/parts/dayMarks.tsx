@@ -1,0 +1,74 @@
+// What the month and the week both print for a day.
+import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
+import { partsOf, SUNDAY, type Day } from '@mistleaf/almanac/days/day';
+import type { ReactElement } from 'react';
+import { FlexWidget } from 'react-native-android-widget';
+
+import { shortWeekdayName } from '../../locales/dateWords';
+import { notesFor, type SceneProps } from '../scene';
+import { CENTRED } from './layout';
+import { Label, Serif } from './lettering';
+
+const MOST_DOTS = 3;
+
+const DOT_SIZE = 4;
+
+export const DOTS_HEIGHT = 5;
+
+export function WeekdayName({
+  scene: { palette },
+  weekday,
+}: SceneProps & { weekday: number }): ReactElement {
+  const color = weekday === SUNDAY ? palette.red : palette.softInk;
+  return <Label text={shortWeekdayName(weekday)} color={color} size={10} />;
+}
+
+interface NumeralProps extends SceneProps {
+  day: Day;
+  /** Of the disc that marks today. */
+  diameter: number;
+}
+
+export function DayNumeral({ scene, day, diameter }: NumeralProps): ReactElement {
+  const { palette, today } = scene;
+  const isRed = notesFor(scene, day).red;
+  const ink = isRed ? palette.red : palette.ink;
+  const disc = isRed ? palette.red : palette.accent;
+  const backgroundColor = day === today ? disc : undefined;
+  return (
+    <FlexWidget
+      style={{
+        ...CENTRED,
+        width: diameter,
+        height: diameter,
+        borderRadius: diameter / 2,
+        backgroundColor,
+      }}
+    >
+      <Serif
+        text={`${partsOf(day).dayOfMonth}`}
+        color={day === today ? palette.onAccent : ink}
+        size={diameter * 0.68}
+      />
+    </FlexWidget>
+  );
+}
+
+export function PlanDots({
+  scene: { palette },
+  plans,
+}: SceneProps & { plans: AgendaItem[] }): ReactElement {
+  const dot = {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
+    marginHorizontal: 1,
+  };
+  return (
+    <FlexWidget style={{ flexDirection: 'row', height: DOTS_HEIGHT, alignItems: 'flex-end' }}>
+      {plans.slice(0, MOST_DOTS).map(({ key, color }) => (
+        <FlexWidget key={key} style={{ ...dot, backgroundColor: palette.pigments[color] }} />
+      ))}
+    </FlexWidget>
+  );
+}

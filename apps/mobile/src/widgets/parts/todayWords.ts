@@ -1,0 +1,43 @@
+import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
+import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
+import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
+
+import { longDate, monthName, weekdayName } from '../../locales/dateWords';
+import { holidayLabel } from '../../locales/dayNoteWords';
+import { dotted } from '../../locales/en/common';
+import { lunarLabel } from '../../locales/lunarWords';
+import { TERM_NAMES } from '../../locales/termNames';
+import type { Color } from '../../theme/color';
+import { notesFor, type Scene } from '../scene';
+
+interface TodayWords {
+  numeral: string;
+  month: string;
+  weekday: string;
+  lunarDate: LunarDate | null;
+  /** Empty outside the lunar tables. */
+  lunar: string;
+  /** The holiday, or else the solar term. */
+  occasion: string;
+  /** Of the numeral and the weekday. */
+  color: Color;
+  spoken: string;
+}
+
+export function todayWords(scene: Scene): TodayWords {
+  const { today, palette } = scene;
+  const { month, dayOfMonth } = partsOf(today);
+  const notes = notesFor(scene, today);
+  const lunar = notes.lunar ? lunarLabel(notes.lunar) : '';
+  const occasion = holidayLabel(notes) || TERM_NAMES[termOn(today).longitude].english;
+  return {
+    numeral: `${dayOfMonth}`,
+    month: monthName(month),
+    weekday: weekdayName(weekdayOf(today)),
+    lunarDate: notes.lunar,
+    lunar,
+    occasion,
+    color: notes.red ? palette.red : palette.ink,
+    spoken: dotted(longDate(today), lunar, occasion),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Day } from '@mistleaf/almanac/days/day';
+import { monthGrid, monthOf, weekdaysFrom } from '@mistleaf/almanac/days/ranges';
+import type { ReactElement } from 'react';
+import { FlexWidget } from 'react-native-android-widget';
+
+import { monthAndYear } from '../../locales/dateWords';
+import { shortLunarLabel } from '../../locales/dayNoteWords';
+import { dotted } from '../../locales/en/common';
+import { linkTo } from '../../routes/links';
+import { Card } from '../parts/Card';
+import { DayNumeral, DOTS_HEIGHT, PlanDots, WeekdayName } from '../parts/dayMarks';
+import { Heading, HEADING_HEIGHT } from '../parts/Heading';
+import { CENTRED, EQUAL_COLUMN, ROW, SHARE_OF_COLUMN, SHARE_OF_ROW } from '../parts/layout';
+import { Label } from '../parts/lettering';
+import { todayWords } from '../parts/todayWords';
+import { notesFor, plansIn, type SceneProps } from '../scene';
+
+const MARGIN = 6;
+const WEEKDAYS_HEIGHT = 18;
+const LUNAR_HEIGHT = 14;
+
+/** From this height, a day has room for its lunar date. */
+const TALL_ROW = 40;
+
+export function MonthWidget({ scene }: SceneProps): ReactElement {
+  const { today, settings, palette } = scene;
+  const weeks = monthGrid(today, settings.weekStart);
+  const plansByDay = plansIn(scene, monthOf(today));
+  const { lunar, spoken } = todayWords(scene);
+
+  const rowHeight = (scene.height - HEADING_HEIGHT - WEEKDAYS_HEIGHT - MARGIN) / weeks.length;
+  const isTall = rowHeight >= TALL_ROW;
+  const numeralRoom = rowHeight - DOTS_HEIGHT - (isTall ? LUNAR_HEIGHT : 0);
+  const diameter = Math.min(26, numeralRoom, scene.width / 9);
+
+  function drawDay(day: Day): ReactElement {
+    const plans = plansByDay.get(day);
+    if (!plans) return <FlexWidget key={day} style={EQUAL_COLUMN} />;
+    const lunarDate = isTall && shortLunarLabel(notesFor(scene, day));
+    return (
+      <FlexWidget key={day} style={{ ...EQUAL_COLUMN, ...CENTRED }}>
+        <DayNumeral scene={scene} day={day} diameter={diameter} />
+        {lunarDate ? (
+          <Label text={lunarDate} color={palette.softInk} size={9} style={{ marginBottom: -2 }} />
+        ) : null}
+        <PlanDots scene={scene} plans={plans} />
+      </FlexWidget>
+    );
+  }
+
+  return (
+    <Card
+      scene={scene}
+      link={linkTo.month}
+      label={dotted(monthAndYear(today), spoken)}
+      style={{ paddingBottom: MARGIN }}
+    >
+      <Heading scene={scene} title={monthAndYear(today)} note={lunar} />
+      <FlexWidget style={{ ...ROW, height: WEEKDAYS_HEIGHT, paddingHorizontal: MARGIN }}>
+        {weekdaysFrom(settings.weekStart).map((weekday) => (
+          <FlexWidget key={weekday} style={{ ...SHARE_OF_ROW, ...CENTRED }}>
+            <WeekdayName scene={scene} weekday={weekday} />
+          </FlexWidget>
+        ))}
+      </FlexWidget>
+      {weeks.map((days) => (
+        <FlexWidget key={days[0]} style={{ ...ROW, ...SHARE_OF_COLUMN, paddingHorizontal: MARGIN }}>
+          {days.map(drawDay)}
+        </FlexWidget>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { paintingIdOf } from '@mistleaf/almanac/dailyPage/dailyPage';
+import { lookAt } from '@mistleaf/almanac/dailyPage/lookAt';
+import type { ReactElement } from 'react';
+
+import { hungSize } from '../../components/painting/canvasBox';
+import { dotted } from '../../locales/en/common';
+import { paintingLabel } from '../../locales/skyWords';
+import { linkTo } from '../../routes/links';
+import { outlookOf } from '../../state/weather';
+import { Card } from '../parts/Card';
+import { DATE_STRIP_HEIGHT, DateColumn, DateStrip } from '../parts/DateCaption';
+import { todayWords } from '../parts/todayWords';
+import type { SceneProps } from '../scene';
+import { Landscape } from './Landscape';
+
+const LEAST_COLUMN_WIDTH = 96;
+
+/** The date is on a mount, never on the painting: below it, or beside it on a wide widget. */
+export function PaintingWidget({ scene }: SceneProps): ReactElement {
+  const { width, height, tables, settings, now, today } = scene;
+  const { condition } = outlookOf(tables.forecasts, settings.location, today);
+  const look = lookAt(now, settings.location, condition);
+  const paintingId = paintingIdOf(today);
+
+  const hung = hungSize({ width, height });
+  const isWide = width - hung.width >= LEAST_COLUMN_WIDTH;
+  const size = isWide ? hung : { width, height: height - DATE_STRIP_HEIGHT };
+  return (
+    <Card
+      scene={scene}
+      link={linkTo.today}
+      label={dotted(paintingLabel(paintingId, look), todayWords(scene).spoken)}
+      style={{ flexDirection: isWide ? 'row' : 'column' }}
+    >
+      <Landscape paintingId={paintingId} look={look} size={size} />
+      {isWide ? (
+        <DateColumn scene={scene} width={width - size.width} />
+      ) : (
+        <DateStrip scene={scene} />
+      )}
+    </Card>
+  );
+}
