@@ -18,9 +18,18 @@ function yearlyRule(draft: EventDraft, dateMode: DateMode): RepeatRule {
   return { ...(isYearly(draft) ? draft.repeat : NO_REPEAT), type: YEARLY[dateMode] };
 }
 
-function withLunarDateOfStart(draft: EventDraft, calendar: LunarCalendar): EventDraft {
-  const date = draft.dateMode === 'lunar' && lunarDateOf(dayPart(draft.timing.start), calendar);
-  return { ...draft, lunar: date ? { month: date.month, day: date.day, leap: date.leap } : null };
+/** On the day that was opened it is the saved one, which this year may only come near. */
+function withLunarDateOfStart(
+  draft: EventDraft,
+  opened: EventDraft,
+  calendar: LunarCalendar,
+): EventDraft {
+  if (draft.dateMode === 'solar') return { ...draft, lunar: null };
+  const day = dayPart(draft.timing.start);
+  if (opened.lunar && day === dayPart(opened.timing.start))
+    return { ...draft, lunar: opened.lunar };
+  const date = lunarDateOf(day, calendar);
+  return { ...draft, lunar: date && { month: date.month, day: date.day, leap: date.leap } };
 }
 
 /** An ordinary event that becomes a birthday or a memorial also becomes all-day and yearly. */
@@ -34,11 +43,12 @@ export function withKind(draft: EventDraft, kind: EventKind): EventDraft {
 export function withDateMode(
   draft: EventDraft,
   dateMode: DateMode,
+  opened: EventDraft,
   calendar: LunarCalendar,
 ): EventDraft {
   if (dateMode === draft.dateMode) return draft;
   const repeat = isYearly(draft) ? yearlyRule(draft, dateMode) : NO_REPEAT;
-  return withLunarDateOfStart({ ...draft, dateMode, repeat }, calendar);
+  return withLunarDateOfStart({ ...draft, dateMode, repeat }, opened, calendar);
 }
 
 /** A new first day takes the lunar date along, and the rule that the editor was `opened` with. */
@@ -53,5 +63,5 @@ export function withTiming(
 
   const origin = { day: dayPart(opened.timing.start), repeat: opened.repeat };
   const repeat = ruleFollowing(draft.repeat, move, origin);
-  return withLunarDateOfStart({ ...draft, timing, repeat }, calendar);
+  return withLunarDateOfStart({ ...draft, timing, repeat }, opened, calendar);
 }

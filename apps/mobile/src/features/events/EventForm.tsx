@@ -60,7 +60,7 @@ export function EventForm({ edit, opened }: Props): ReactElement {
           <DateModeRow
             value={draft.dateMode}
             error={errorOf('dateMode')}
-            onChange={(dateMode) => change(withDateMode(draft, dateMode, lunarCalendar))}
+            onChange={(dateMode) => change(withDateMode(draft, dateMode, opened, lunarCalendar))}
           />
           <TimingRows
             value={draft.timing}
