@@ -1,7 +1,7 @@
 import { type FillLayer, type Frame, type ImageLayer, PAINTING_SIZE } from './layer';
 import type { Layout, SparseImage } from './layout';
 
-export const WHOLE_FRAME: Frame = { x: 0, y: 0, width: 1, height: 1 };
+const WHOLE_FRAME: Frame = { x: 0, y: 0, width: 1, height: 1 };
 
 type Finish = Partial<Pick<ImageLayer, 'frame' | 'opacity' | 'tint' | 'motion'>>;
 

@@ -13,15 +13,15 @@ interface Glow {
 /** By day, the colour of the low sky, the mist and the water. */
 export const SEASON_GLOWS: Record<Season, Glow> = {
   spring: { tint: '#f6d2c6', opacity: 0.34 },
-  summer: { tint: '#bcd6d2', opacity: 0.42 },
+  summer: { tint: '#b0d6d4', opacity: 0.46 },
   autumn: { tint: '#e6c894', opacity: 0.42 },
   winter: { tint: '#c0ccd6', opacity: 0.52 },
 };
 
 /** The blue of the night: violet in spring, green in summer, warm in autumn, icy in winter. */
 export const NIGHT_CASTS: Record<Season, FillLayer> = {
-  spring: fillLayer('#3048b8', 0.16),
-  summer: fillLayer('#006c98', 0.175),
+  spring: fillLayer('#244cb8', 0.16),
+  summer: fillLayer('#0064a8', 0.175),
   autumn: fillLayer('#284880', 0.13),
   winter: fillLayer('#085cc4', 0.175),
 };
@@ -67,8 +67,8 @@ export const WEATHER_MOODS: Record<Condition, WeatherMood> = {
   rain: {
     fog: 0.34,
     glow: 0.65,
-    overcast: 1,
-    skyStrokes: 0.7,
+    overcast: 0.85,
+    skyStrokes: 0.45,
     cloud: 0,
     mist: 0.3,
     moon: 0,

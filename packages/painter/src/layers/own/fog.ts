@@ -15,8 +15,8 @@ const NEAR = { gap: 0, bank: 0.12 };
 const MIDDLE = { gap: 0.3, bank: 0.94 };
 const FAR = { gap: 0.58, bank: 0.96 };
 
-/** The gaps are washed grey, so that the banks read as white. */
-const GAP_COLOR = '#d2d1cb';
+/** The gaps are washed darker, in the paper's exact hue, so that the banks read as white. */
+const GAP_COLOR = '#d5d0c3';
 
 /** How much of each soft pixel is nearer than a nearness that lies between `from` and `to`. */
 function shareNearer({ nearness }: Sheet, from: number, to: number): Plate {

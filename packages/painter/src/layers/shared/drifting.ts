@@ -4,7 +4,7 @@ import { type Blot, blotsAt } from '../../ink/mist';
 import { fractal } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';
-import { HEIGHT, plateOf, WIDTH } from '../../ink/plate';
+import { HEIGHT, plateOf, softPlateOf, WIDTH } from '../../ink/plate';
 import { cornerOf, type Picture, type Size, stencilOf } from '../picture';
 
 const BAND = cornerOf({ width: WIDTH, height: HEIGHT / 2 });
@@ -50,7 +50,7 @@ export function mistPicture(): Picture {
   const wisps = repeated(WISPS);
   const streaks = endlessNoise({ width: 420, height: 70 }, 1);
   const billows = endlessNoise({ width: 260, height: 170 }, 4);
-  const cover = plateOf(BAND, (_, x, y) => {
+  const cover = softPlateOf(BAND, (x, y) => {
     const thickness = blotsAt(wisps, x + 200 * streaks(x, y), y + 70 * billows(x, y));
     return 0.8 * Math.tanh(thickness) * smooth(0, 90, Math.min(y, BAND.bottom - y));
   });
@@ -63,10 +63,13 @@ export function cloudPicture(): Picture {
   const streaks = endlessNoise({ width: 300, height: 75 }, 2);
   const billows = endlessNoise({ width: 170, height: 130 }, 5);
   const damp = endlessNoise({ width: 340, height: 200 }, 7);
-  const cover = plateOf(BAND, (index, x, y) => {
-    const shape = blotsAt(clouds, x + 170 * streaks(x, y), y + 85 * billows(x, y));
-    const thickness = shape * (1 + 0.05 * thirst[index]);
-    const melt = mix(0.02, 0.12, smooth(-0.3, 0.2, damp(x, y)));
+  const shape = softPlateOf(BAND, (x, y) =>
+    blotsAt(clouds, x + 170 * streaks(x, y), y + 85 * billows(x, y)),
+  );
+  const melts = softPlateOf(BAND, (x, y) => mix(0.02, 0.12, smooth(-0.3, 0.2, damp(x, y))));
+  const cover = plateOf(BAND, (index, _, y) => {
+    const thickness = shape[index] * (1 + 0.05 * thirst[index]);
+    const melt = melts[index];
     let washes = thickness * 1.4;
     for (const level of CLOUD_WASHES) washes += smooth(level - melt, level + melt, thickness);
     return CLOUD_WASH_COVER * washes * smooth(0, 120, BAND.bottom - y);
