@@ -25,7 +25,7 @@ export function LunarMonthChooser({ firstYear, calendar, onChoose }: Props): Rea
       <GroupTitle title={en.common.pickers.chooseYear} />
       <YearList value={year} onChange={setYear} />
       <GroupTitle title={en.common.pickers.chooseMonth} />
-      <CellGrid columns={5}>
+      <CellGrid columns={4}>
         {lunarMonthsOf(year, calendar).map(({ month, leap, firstDay }) => (
           <PickerCell
             key={firstDay}

@@ -16,7 +16,7 @@ export const alerts = {
   theDayBefore: (time: string): string => `${time} the day before`,
   daysBefore: (time: string, span: string): string => `${time}, ${span} before`,
   channel: 'Event alerts',
-  refused: 'Your alerts are saved, but won’t ring until you allow notifications.',
+  refused: 'Alerts won’t ring: notifications are off.',
   allow: 'Allow',
   dismiss: 'Dismiss',
   failed: 'Some alerts could not be set, and may not ring.',

@@ -2,7 +2,6 @@ import { counted } from './common';
 
 export const editors = {
   title: 'Title',
-  date: 'Date',
   errors: {
     noTitle: 'Give it a title.',
     tooLong: (limit: number, extra: number): string =>

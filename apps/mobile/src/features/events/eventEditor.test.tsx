@@ -1,0 +1,196 @@
+import { nextDatesOf } from '@mistleaf/almanac/events/occurrences';
+import { anEvent, aRepeat } from '@mistleaf/almanac/testing/records';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { fillIn, tap } from '../../testing/actions';
+import { choose, chooseHour, doubleTap, goToDay, savedRows } from '../../testing/editorActions';
+import { launchApp } from '../../testing/launchApp';
+
+async function startNewEvent(title = 'Dentist') {
+  const phone = await launchApp();
+  await goToDay(phone, '2027-01-08');
+  await tap('Add event');
+  await fillIn('Title', title);
+  return phone;
+}
+
+describe('a new event', () => {
+  it('is on its day after Save', async () => {
+    await startNewEvent();
+    await tap('Save');
+    expect(screen.getByRole('button', { name: /Dentist/ })).toHaveTextContent(/9:00 – 10:00/);
+  });
+
+  it('is saved with every field as it was set', async () => {
+    const phone = await startNewEvent();
+    await choose('Repeat', 'On chosen weekdays');
+    await tap('Monday', 'checkbox');
+    await tap('Increase Every');
+    await tap('Stop on a date', 'switch');
+    await choose('Until', /July 9/);
+    await tap('Alert 2', 'switch');
+    await choose('Alert 2 rings', '1 hour before');
+    await tap('Teal', 'radio');
+    await fillIn('Note', 'Bring the X-rays');
+    await tap('Save');
+    expect(await savedRows(phone, 'events')).toMatchObject([
+      {
+        repeat: { type: 'weekdays', weekdays: [1, 5], interval: 2, until: '2027-07-09' },
+        alert1: { on: false },
+        alert2: { on: true, minutesBefore: 60 },
+        color: 'teal',
+        note: 'Bring the X-rays',
+      },
+    ]);
+  });
+
+  it('takes its end along when its start moves', async () => {
+    const phone = await startNewEvent();
+    await choose('Start date', /January 12/);
+    await chooseHour('Start time', 23);
+    await tap('Save');
+    expect(await savedRows(phone, 'events')).toMatchObject([
+      { start: '2027-01-12T23:00', end: '2027-01-13T00:00' },
+    ]);
+  });
+
+  it('rings in the morning, not at midnight, once it is all-day', async () => {
+    const phone = await startNewEvent();
+    await tap('Alert 1', 'switch');
+    await tap('All day', 'switch');
+    await tap('Save');
+    expect(phone.alerts.scheduled).toMatchObject([{ fireAt: new Date('2027-01-08T09:00') }]);
+  });
+
+  it('previews three years of a birthday picked in a leap month', async () => {
+    await startNewEvent();
+    await choose('Kind', 'Birthday');
+    await tap('Lunar', 'radio');
+    await tap(/^Start date/);
+    await choose('Month 12,', '2028');
+    await tap('Leap month 5', 'radio');
+    await tap('Day 10', 'radio');
+    expect(screen.getAllByText(/Jul 2, 2028|Jun 21, 2029|Jun 10, 2030/)).toHaveLength(3);
+  });
+
+  it('is saved once, and goes back one screen, on a double tap', async () => {
+    await startNewEvent();
+    await doubleTap('Save');
+    expect(screen.getAllByRole('button', { name: /Dentist/ })).toHaveLength(1);
+  });
+});
+
+describe('a mistake', () => {
+  it('in the title shows on Save, and goes when it is mended', async () => {
+    await startNewEvent('  ');
+    await tap('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Give it a title.');
+    await fillIn('Title', 'Dentist');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('of an end before the start saves nothing', async () => {
+    const phone = await startNewEvent();
+    await chooseHour('End time', 8);
+    await tap('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('The end must not be before the start.');
+    expect(await savedRows(phone, 'events')).toEqual([]);
+  });
+
+  it('far down the form is scrolled into view', async () => {
+    await startNewEvent();
+    const layout = { y: 900, height: 420 };
+    fireEvent(screen.getByLabelText('Note'), 'layout', { nativeEvent: { layout } });
+    await fillIn('Note', 'a'.repeat(10_001));
+    await tap('Save');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1000 });
+  });
+});
+
+describe('leaving', () => {
+  it('with no changes asks nothing', async () => {
+    await startNewEvent('');
+    await tap('Back');
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  it('with changes can be called off', async () => {
+    await startNewEvent();
+    await tap('Back');
+    await tap('Keep editing');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
+  });
+
+  it('with changes can discard them', async () => {
+    await startNewEvent();
+    await tap('Back');
+    await tap('Discard');
+    expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved event', () => {
+  async function openSwim(fields) {
+    const phone = await launchApp({ events: [anEvent({ title: 'Swim', ...fields })] });
+    await goToDay(phone, '2027-03-08');
+    await tap(/Swim/);
+    return phone;
+  }
+
+  async function occurrences(phone) {
+    const datesOf = (event) => nextDatesOf(event, '2027-01-01', 9, 'chinese');
+    return (await savedRows(phone, 'events'))
+      .flatMap((event) => datesOf(event).map((day) => `${day.slice(8)} ${event.title}`))
+      .sort();
+  }
+
+  const threeMondays = { start: '2027-03-01', repeat: aRepeat({ until: '2027-03-15' }) };
+
+  it.each([
+    ['This one', ['01 Swim', '08 Run', '15 Swim']],
+    ['This and following', ['01 Swim', '08 Run', '15 Run']],
+    ['All', ['01 Run', '08 Run', '15 Run']],
+  ])('that repeats is changed for "%s"', async (scope, expected) => {
+    const phone = await openSwim(threeMondays);
+    await fillIn('Title', 'Run');
+    await tap('Save');
+    await tap(scope);
+    expect(await occurrences(phone)).toEqual(expected);
+  });
+
+  it.each([
+    ['This one', ['01 Swim', '15 Swim']],
+    ['This and following', ['01 Swim']],
+    ['All', []],
+  ])('that repeats is deleted for "%s"', async (scope, expected) => {
+    const phone = await openSwim(threeMondays);
+    await tap('Delete event');
+    await tap(scope);
+    expect(await occurrences(phone)).toEqual(expected);
+  });
+
+  it('can still be saved after the question of which dates is cancelled', async () => {
+    await openSwim(threeMondays);
+    await fillIn('Title', 'Run');
+    await tap('Save');
+    await tap('Cancel');
+    await tap('Save');
+    await tap('All');
+    expect(screen.getByRole('button', { name: /Run/ })).toBeOnTheScreen();
+  });
+
+  it('is saved when only its date has changed', async () => {
+    const phone = await openSwim({ start: '2027-03-08' });
+    await choose('Start date', /March 10/);
+    await tap('Save');
+    expect(await occurrences(phone)).toEqual(['10 Swim']);
+  });
+
+  it('that does not repeat is deleted after one question', async () => {
+    const phone = await openSwim({ start: '2027-03-08' });
+    await tap('Delete event');
+    await tap('Delete');
+    expect(await occurrences(phone)).toEqual([]);
+  });
+});

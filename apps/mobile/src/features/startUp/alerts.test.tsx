@@ -1,0 +1,81 @@
+import { anEvent } from '@mistleaf/almanac/testing/records';
+import { screen } from '@testing-library/react-native';
+
+import { fakeAlerts } from '../../../../../dev/standIns/fakeAlerts';
+import { comeBackAt, fillIn, tap } from '../../testing/actions';
+import { goToDay } from '../../testing/editorActions';
+import { launchApp, launchOn } from '../../testing/launchApp';
+
+const events = [anEvent({ start: '2027-01-08T15:00', alert1: { on: true, minutesBefore: 1440 } })];
+
+const banner = () => screen.queryByText(/Alerts won’t ring/);
+const dentist = () => screen.queryByRole('button', { name: /Dentist/ });
+
+describe('when permission is refused', () => {
+  async function addEventWithAlert() {
+    await tap('Add event');
+    await fillIn('Title', 'Dentist');
+    await tap('Alert 1', 'switch');
+    await tap('Save');
+  }
+
+  async function refuse() {
+    const phone = await launchApp({ services: { alerts: fakeAlerts('denied') } });
+    await goToDay(phone, '2027-01-08');
+    await addEventWithAlert();
+    return phone;
+  }
+
+  it('the event is saved, and a banner explains', async () => {
+    await refuse();
+    expect(dentist()).toBeOnTheScreen();
+    expect(banner()).toBeOnTheScreen();
+  });
+
+  it('the banner leads to the phone’s settings', async () => {
+    const phone = await refuse();
+    await tap('Allow');
+    expect(phone.links.permissionsOpened).toBe(true);
+  });
+
+  it('giving it later sets the alert and clears the banner', async () => {
+    const phone = await refuse();
+    phone.alerts.permission = 'granted';
+    await comeBackAt(phone, '2027-01-04T10:05');
+    expect(phone.alerts.scheduled).toHaveLength(1);
+    expect(banner()).toBeNull();
+  });
+
+  it('the banner can be put away until the next event is saved', async () => {
+    const phone = await refuse();
+    await tap('Dismiss');
+    await comeBackAt(phone, '2027-01-04T10:05');
+    expect(banner()).toBeNull();
+    await addEventWithAlert();
+    expect(banner()).toBeOnTheScreen();
+  });
+});
+
+it('offers to try again when the phone fails to set an alert', async () => {
+  const alerts = fakeAlerts();
+  jest.spyOn(alerts, 'schedule').mockRejectedValueOnce(new Error('Failed to schedule'));
+  await launchApp({ events, services: { alerts } });
+  await tap('Try again');
+  expect(alerts.scheduled).toHaveLength(1);
+});
+
+it('opens on the event’s day when a tap on its alert launches the app', async () => {
+  const phone = await launchApp({ events });
+  screen.unmount();
+  phone.alerts.tap(phone.alerts.scheduled[0].id);
+  await launchOn(phone);
+  expect(dentist()).toBeOnTheScreen();
+});
+
+it('leaves the waiting alerts alone when the saved data cannot be read', async () => {
+  const phone = await launchApp({ events });
+  screen.unmount();
+  jest.spyOn(phone.storage, 'read').mockRejectedValue(new Error('Disk error'));
+  await launchOn(phone);
+  expect(phone.alerts.scheduled).toHaveLength(1);
+});
