@@ -9,6 +9,8 @@ export interface NumberReading {
 /** With more, a converted amount could outgrow what can be written without an exponent. */
 const MOST_DIGITS = 12;
 
+/** Only these are normalised, or "5²" would be 52. */
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const UNFINISHED = /^[.,]?$/;
 /** "1,000" is a thousand in London and one in Paris. */
 const TWO_WAYS = /^[1-9]\d{0,2},\d{3}$/;
@@ -21,7 +23,7 @@ const words = en.tools.numbers;
 /** Turns what any phone keyboard types into ASCII. A space stays only between two digits. */
 function plainly(typed: string): string {
   return typed
-    .normalize('NFKC')
+    .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
     .replace(/[−‐–—ー]/g, '-')
     .replace(/。/g, '.')
     .replace(/、/g, ',')
@@ -52,7 +54,7 @@ function withoutSign(text: string): string {
 export function readNumber(typed: string): NumberReading {
   const text = plainly(typed);
   if (!TWO_WAYS.test(withoutSign(text))) return readAs([PLAIN, GROUPED], text);
-  return { fault: words.ambiguous(text.replace(',', ''), text.replace(',', '.')) };
+  return { fault: words.ambiguous(Number(text.replace(',', '')), Number(text.replace(',', '.'))) };
 }
 
 /** With no fraction allowed, "1,000" and "1.000" can only be a thousand. */

@@ -55,6 +55,7 @@ export const tools = {
     born: 'Born',
     on: 'Age on',
     choose: 'Choose a date',
+    hint: 'Choose a date of birth, solar or lunar, to see an age and the next birthdays.',
     notBorn: 'This is before the date of birth.',
     old: (years: string): string => `${years} old`,
     inDays: 'In days',
@@ -67,14 +68,15 @@ export const tools = {
   anniversaries: {
     add: 'Add an anniversary',
     past: 'Past',
+    dayUnit: (count: number): string => (count === 1 ? 'day' : 'days'),
     emptyTitle: 'No anniversaries yet',
-    emptyMessage: 'Add a birthday or a memorial, solar or lunar, and see how many days are to go.',
+    emptyMessage: 'Add a birthday or a memorial, solar or lunar, to count the days to it.',
   },
   numbers: {
     notANumber: 'Type a number, such as 2.5.',
     notWhole: 'Type a whole number.',
     tooLong: 'That number has too many digits.',
-    ambiguous: (whole: string, fraction: string): string =>
+    ambiguous: (whole: number, fraction: number): string =>
       `The comma can be read two ways. Type ${whole} or ${fraction}.`,
   },
   units: {
@@ -88,7 +90,7 @@ export const tools = {
     },
     unit: 'Unit',
     amount: 'Amount',
-    equals: 'Is the same as',
+    equals: (amount: string): string => `${amount} is the same as`,
     tooCold: 'That is colder than absolute zero.',
     names: {
       millimetre: 'Millimetres',

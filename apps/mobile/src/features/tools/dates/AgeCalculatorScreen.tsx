@@ -33,7 +33,7 @@ export function AgeCalculatorScreen(): ReactElement {
 
   return (
     <Page title={en.tools.names.AgeCalculator}>
-      <Group>
+      <Group footnote={born ? undefined : words.hint}>
         <DateModeRow value={dateMode} onChange={setDateMode} />
         <PickerRow
           label={words.born}

@@ -1,6 +1,4 @@
-import { seriesOf } from '@mistleaf/almanac/events/occurrences';
 import Cake from 'lucide-react-native/icons/cake';
-import Flower from 'lucide-react-native/icons/flower';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -10,14 +8,11 @@ import { useAsk } from '../../../components/dialogs/useAsk';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { FixedPage } from '../../../components/Page';
-import { LinkRow } from '../../../components/rows/LinkRow';
-import { mediumDate, weekdayAndDate } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
-import { dotted } from '../../../locales/en/common';
-import { lunarLabel } from '../../../locales/lunarWords';
-import { useAppNavigation, type ScreenProps } from '../../../routes/routes';
+import type { ScreenProps } from '../../../routes/routes';
 import { useSettings, useTable, useToday } from '../../../state/useStores';
-import { anniversariesOf, type Anniversary } from './anniversaries';
+import { anniversariesOf } from './anniversaries';
+import { AnniversaryRow } from './AnniversaryRow';
 
 const words = en.tools.anniversaries;
 
@@ -59,20 +54,5 @@ export function AnniversariesScreen({ navigation }: ScreenProps<'Anniversaries'>
         }
       />
     </FixedPage>
-  );
-}
-
-function AnniversaryRow({ event, day, daysToGo }: Anniversary): ReactElement {
-  const navigation = useAppNavigation();
-  const { lunar } = seriesOf(event);
-  const isOver = daysToGo < 0;
-  return (
-    <LinkRow
-      icon={event.kind === 'birthday' ? Cake : Flower}
-      label={event.title}
-      detail={dotted(isOver ? mediumDate(day) : weekdayAndDate(day), lunar && lunarLabel(lunar))}
-      value={isOver ? words.past : en.tools.daysToGo(daysToGo)}
-      onPress={() => navigation.navigate('EventEditor', { eventId: event.id, day })}
-    />
   );
 }

@@ -57,7 +57,7 @@ export function UnitConverterScreen(): ReactElement {
         />
       </Group>
       {value === undefined || error ? null : (
-        <Group title={words.equals}>
+        <Group title={words.equals(amountLabel(value))}>
           {otherUnits.map((other) => (
             <FactRow
               key={other.name}
