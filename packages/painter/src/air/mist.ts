@@ -44,7 +44,7 @@ export function pourTone(
   box: Box,
   { ink, indigo }: { ink: number; indigo: number },
 ): void {
-  const wash = puddles(random, tone, box, { levels: [0.12, 0.3, 0.55, 0.9] });
+  const wash = puddles(random, tone, box, { levels: [0.12, 0.3, 0.55, 0.9], unrest: 0.6 });
   eachPixel(box, (index) => {
     if (tone[index] < 0.004) return;
     const amount = (wash[index] * 0.5 + tone[index] * 0.5) * (1 + 0.08 * thirst[index]);

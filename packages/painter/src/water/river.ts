@@ -4,6 +4,7 @@ import { near, type Point, toward } from '../ink/geometry';
 import { inkOn, landOn, reserveOn, waterOn } from '../ink/marks';
 import { fractal, kinked, noise } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
+import { thirst } from '../ink/paper';
 import { curve, type Path, shift } from '../ink/path';
 import {
   type Box,
@@ -84,7 +85,12 @@ function floodChannel(sheet: Sheet, { box, insets, banks, sizeAt }: Channel): vo
     water(index, wet);
     if (wet > 0.5) sheet.ground[index] = 0;
     land(index, banks[index] * (1 - clamp(sheet.solid[index])));
-    sheet.turf[index] += banks[index] * sizeAt(y) * (0.55 + 0.6 * fractal(x / 260, y / 50));
+    const grass =
+      banks[index] *
+      sizeAt(y) *
+      smooth(-0.2, 0.05, fractal(x / 330, y / 44) + 0.04 * thirst[index]);
+    sheet.ink[index] += 0.1 * grass;
+    sheet.turf[index] += 0.36 * grass;
     sheet.ochre[index] += banks[index] * 0.08;
   });
 }

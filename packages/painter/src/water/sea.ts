@@ -35,7 +35,7 @@ function washSea(sheet: Sheet, random: Random, { horizon, calms = [], ink = 1 }:
       smooth(-lost, lost, y - horizon) * Math.max(0, depth) * (1 - clamp(blotsAt(calms, x, y)))
     );
   });
-  pourTone(sheet, random, tone, box, { ink: 0.1 * ink, indigo: 0.17 * ink });
+  pourTone(sheet, random, tone, box, { ink: 0.1 * ink, indigo: 0.3 * ink });
 }
 
 /** Ranks of waves, from the horizon forward. */

@@ -52,7 +52,7 @@ function edgeOf(from: number, to: number, level: number, sway: number): Point[] 
 
 function layOutPlots(random: Random, { outline, plotWidth }: Fields): Plot[] {
   const [top, bottom] = [topOf(outline), bottomOf(outline)];
-  const sway = plotWidth * 0.14;
+  const sway = plotWidth * 0.1;
   const plots: Plot[] = [];
   for (let level = top; level < bottom;) {
     const size = mix(FURTHEST_SIZE, 1, (level - top) / (bottom - top));

@@ -44,7 +44,8 @@ export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughnes
       cover * veil[index] * smooth(0, melting, foot - y - melting * 0.3 * (0.7 + drift));
     land(index, Math.min(cover, body[index] * 1.3));
     sheet.indigo[index] += 0.07 * body[index];
-    sheet.turf[index] += body[index] ** 2 * (0.5 + 0.6 * drift) * (1.15 - 0.7 * sheet.distance);
+    sheet.turf[index] +=
+      body[index] ** 2 * Math.max(0, 0.32 + 0.6 * drift) * (1.15 - 0.7 * sheet.distance);
   }, lobe.ridge);
   return { lobe, body };
 }

@@ -37,7 +37,7 @@ const COATS = [
   {
     size: 16,
     ink: 0.32,
-    scatter: 23,
+    scatter: 28,
     reach: 0.75,
     area: 600,
     radius: 3,
@@ -60,14 +60,14 @@ const COATS = [
 const AREA_PER_DRIFT = 28_000;
 
 function spursOf(random: Random, lobe: Lobe): Path[] {
-  const inner = times(4, (spur) => {
+  const inner = times(3, (spur) => {
     const run = runDown(
       lobe,
-      { across: 0.2 + spur * 0.2, down: 0 },
+      { across: (spur + random.between(0.2, 0.8)) / 3, down: 0 },
       lobe.height,
-      random.spread(0.2),
+      random.spread(0.35),
     );
-    return resample(roughen(random, resample(run, 70), { amount: 0.3, grain: 40 }), 4);
+    return resample(roughen(random, resample(run, 130), { amount: 0.4, grain: 50 }), 4);
   });
   return [...lobe.flanks, ...inner];
 }

@@ -28,12 +28,12 @@ function insetsOf(random: Random, { ridge, rugged = 1 }: FarRange, box: Box): Pl
   const seed = random.between(0, 99);
   const floor = bottomOf(ridge) + 400;
   const outline = [
-    ...curve(roughen(random, curve(ridge, 0.15, 1), { amount: 0.14 * rugged, grain: 44 }), 0.2, 1),
+    ...roughen(random, curve(ridge, 0.24 - 0.14 * rugged, 1), { amount: 0.11 * rugged, grain: 36 }),
     { x: pointAlong(ridge, 1).x, y: floor },
     { x: ridge[0].x, y: floor },
   ];
   return softPlateOf(box, (x, y) => {
-    const strayX = 11 * kinked(x / 50 + seed, y / 55) + 4 * kinked(x / 17, y / 21);
+    const strayX = 7 * kinked(x / 50 + seed, y / 55) + 4 * kinked(x / 17, y / 21);
     const strayY = 10 * kinked(x / 30, y / 90 + seed);
     return (
       3 * fractal(x / 30, y / 30) + insideBy(outline, x + rugged * strayX, y + rugged * strayY)

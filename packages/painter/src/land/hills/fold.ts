@@ -67,7 +67,7 @@ function surfaceOf(sheet: Sheet, lobe: Lobe): Deposit {
     const [x, y] = [index % WIDTH, index / WIDTH];
     const down = (y - lobe.top) / lobe.height + 0.5 * fractal(x / 70, y / 40);
     pen(index, amount * body[index]);
-    sheet.turf[index] += 0.5 * Math.min(amount, 0.3) * body[index];
+    sheet.turf[index] += 0.3 * Math.min(amount, 0.3) * body[index];
     sheet.snowInk[index] += 0.7 * amount * body[index] * smooth(0.55, 0.75, down);
   };
 }

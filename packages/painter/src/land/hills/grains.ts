@@ -94,11 +94,11 @@ interface Grain {
 
 export const GRAINS = {
   /** Soft, grassy slopes. */
-  earth: { texture: combHemp, run: 30, rounding: 0.22, blunt: 0.25, wash: 1.15, turf: 0.8 },
+  earth: { texture: combHemp, run: 30, rounding: 0.22, blunt: 0.25, wash: 1.15, turf: 0.7 },
   /** Spare, dry shelves of stone. */
-  dry: { texture: foldRibbons, run: 36, rounding: 0.08, blunt: 0.85, wash: 0.5, turf: 0.5 },
+  dry: { texture: foldRibbons, run: 36, rounding: 0.08, blunt: 0.85, wash: 0.5, turf: 0.22 },
   /** Hard stone, darkly cut. */
-  stony: { texture: cleave, run: 38, rounding: 0.06, blunt: 0.8, wash: 1.15, turf: 0.3 },
+  stony: { texture: cleave, run: 38, rounding: 0.06, blunt: 0.8, wash: 1.15, turf: 0.14 },
 } satisfies Record<string, Grain>;
 
 export type GrainName = keyof typeof GRAINS;

@@ -3,7 +3,7 @@ import { inkOn, landOn, mistOn } from '../../ink/marks';
 import { fractal } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { tooth } from '../../ink/paper';
-import { eachPixel, indexAt, type Plate, plateOf, softPlateOf } from '../../ink/plate';
+import { eachPixel, growBox, indexAt, type Plate, plateOf, softPlateOf } from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { puddles } from '../../ink/wash';
@@ -121,14 +121,15 @@ function printSkirt(
   if (!rock.fade) return;
   const { from, to } = rock.fade;
   const seed = random.between(0, 8);
-  const tone = softPlateOf(relief.box, (x, y) => {
+  const band = growBox({ ...relief.box, top: Math.max(relief.box.top, from - 100) }, 0);
+  const tone = softPlateOf(band, (x, y) => {
     const below = (y - to + 100 * fractal(x / 330 + seed, y / 110)) / (to - from);
     return (
       smooth(-0.7, -0.3, below) * smooth(0.15, -0.3, below) * smooth(0.03, 0.8, aura[indexAt(x, y)])
     );
   });
-  const skirt = puddles(random, tone, relief.box, { levels: [0.2, 0.5, 0.85] });
-  eachPixel(relief.box, (index) => {
+  const skirt = puddles(random, tone, band, { levels: [0.2, 0.5, 0.85] });
+  eachPixel(band, (index) => {
     if (skirt[index] > 0) sheet.ink[index] += 0.07 * rock.ink * skirt[index] * (1 - water[index]);
   });
 }

@@ -47,6 +47,7 @@ export const scene: Scene = {
     {
       kind: 'rock',
       name: 'host peak',
+      variant: 2,
       distance: 0.52,
       hand: 'monumental',
       halo: 0.7,

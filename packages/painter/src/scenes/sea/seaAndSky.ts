@@ -12,7 +12,7 @@ export const scene: Scene = {
       name: 'sky',
       distance: 1,
       ink: 0.05,
-      indigo: 0.13,
+      indigo: 0.2,
       blots: [{ x: 700, y: 900, radiusX: 900, radiusY: 190 }],
     },
     {
@@ -106,6 +106,8 @@ export const scene: Scene = {
     {
       kind: 'rock',
       name: 'stack',
+      variant: 1,
+      bare: 0.1,
       distance: 0.34,
       hand: 'axeCut',
       cragSize: 34,

@@ -14,7 +14,7 @@ export const scene: Scene = {
       ink: 0.15,
       indigo: 0.14,
       ridge: through(
-        '620,960 730,830 770,730 805,810 835,690 875,790 915,770 960,860 1020,830 1070,860 1260,960',
+        '600,960 700,830 745,800 790,715 850,790 890,775 950,850 1040,820 1100,860 1280,960',
       ),
     },
     {
@@ -42,11 +42,12 @@ export const scene: Scene = {
     {
       kind: 'rock',
       name: 'attendant',
+      variant: 1,
       distance: 0.68,
       hand: 'granite',
       pale: true,
       cragSize: 42,
-      outline: through('-100,1300 -40,900 40,780 90,850 150,720 210,800 300,1300'),
+      outline: through('-100,1300 -40,920 30,840 70,850 140,730 230,790 320,1300'),
       fade: { from: 840, to: 1180 },
     },
     {
@@ -70,9 +71,9 @@ export const scene: Scene = {
       name: 'middle cloud',
       distance: 0.5,
       top: 1210,
-      bottom: 1740,
+      bottom: 1900,
       farBillow: 44,
-      nearBillow: 76,
+      nearBillow: 84,
       shade: 1.15,
     },
     {
