@@ -8,7 +8,7 @@ import {
   type WeekLetter,
 } from '@mistleaf/almanac/timetables/weekLetter';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -17,6 +17,7 @@ import Animated, {
 
 import { useToday } from '../../../state/useStores';
 import { SPACE } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/usePalette';
 import { ClassCell } from './ClassCell';
 import { DayHead, PeriodHead } from './GridHeads';
 import { GRID } from './measures';
@@ -30,72 +31,61 @@ interface Props {
 
 /** Days by periods. It scrolls both ways, while the weekdays and the times stay in sight. */
 export function Grid({ timetable, slots, week, onOpen }: Props): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const isThisWeek = !timetable.twoWeek || week === weekLetter(today, timetable.anchorA);
   const periods = periodsByTime(timetable.periods);
 
   const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
-    const hidden = layoutMeasurement.width === 0;
-    if (!hidden) scrolled.set(contentOffset.x);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrolled.set(Math.max(0, contentOffset.y));
   });
-  const following = useAnimatedStyle(() => ({ transform: [{ translateX: -scrolled.get() }] }));
+  const pinned = useAnimatedStyle(() => ({ transform: [{ translateY: scrolled.get() }] }));
 
   return (
-    <>
-      <View aria-hidden style={styles.heads}>
-        <Animated.View style={[styles.days, following]}>
-          {TIMETABLE_WEEKDAYS.map((weekday) => (
-            <DayHead
-              key={weekday}
-              weekday={weekday}
-              isToday={isThisWeek && weekday === weekdayOf(today)}
-            />
-          ))}
-        </Animated.View>
+    <Animated.ScrollView
+      onScroll={onScroll}
+      scrollEventThrottle={16}
+      contentContainerStyle={styles.body}
+    >
+      <View style={styles.times}>
+        {periods.map((period, at) => (
+          <PeriodHead key={period.index} period={period} number={at + 1} />
+        ))}
       </View>
-      <ScrollView contentContainerStyle={styles.body}>
-        <View>
-          {periods.map((period, at) => (
-            <PeriodHead key={period.index} period={period} number={at + 1} />
-          ))}
-        </View>
-        <Animated.ScrollView
-          horizontal
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          contentContainerStyle={styles.days}
-        >
-          {TIMETABLE_WEEKDAYS.map((weekday) => (
-            <View key={weekday} style={styles.day}>
-              {periods.map(({ index }, at) => {
-                const cell = { week, weekday, periodIndex: index };
-                return (
-                  <ClassCell
-                    key={index}
-                    weekday={weekday}
-                    periodNumber={at + 1}
-                    slot={slotInCell(timetable, slots, cell)}
-                    onPress={() => onOpen(cell)}
-                  />
-                );
-              })}
-            </View>
-          ))}
-        </Animated.ScrollView>
+      <ScrollView horizontal contentContainerStyle={styles.days}>
+        {TIMETABLE_WEEKDAYS.map((weekday) => (
+          <View key={weekday} style={styles.day}>
+            <Animated.View aria-hidden style={[styles.head, pinned]}>
+              <DayHead weekday={weekday} isToday={isThisWeek && weekday === weekdayOf(today)} />
+            </Animated.View>
+            {periods.map(({ index }, at) => {
+              const cell = { week, weekday, periodIndex: index };
+              return (
+                <ClassCell
+                  key={index}
+                  weekday={weekday}
+                  periodNumber={at + 1}
+                  slot={slotInCell(timetable, slots, cell)}
+                  onPress={() => onOpen(cell)}
+                />
+              );
+            })}
+          </View>
+        ))}
       </ScrollView>
-    </>
+    </Animated.ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  heads: { flexDirection: 'row', marginLeft: GRID.timesWidth, overflow: 'hidden' },
+const useStyles = themedStyles((palette) => ({
   body: { flexDirection: 'row', paddingBottom: SPACE.xl },
+  times: { paddingTop: GRID.headHeight },
   days: {
-    flexDirection: 'row',
     width: TIMETABLE_WEEKDAYS.length * GRID.leastDayWidth + SPACE.xs,
     minWidth: '100%',
     paddingRight: SPACE.xs,
   },
   day: { flex: 1 },
-});
+  head: { height: GRID.headHeight, zIndex: 1, backgroundColor: palette.background },
+}));

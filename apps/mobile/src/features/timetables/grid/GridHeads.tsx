@@ -56,7 +56,7 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     marginHorizontal: 1,
     marginVertical: SPACE.xs,
-    paddingVertical: 2,
+    justifyContent: 'center',
     borderRadius: RADIUS.small,
   },
   today: { backgroundColor: palette.accent },
