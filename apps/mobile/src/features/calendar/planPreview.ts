@@ -1,6 +1,6 @@
 import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 
-/** As many as the tallest cell shows, or a screen reader says of one day. */
+/** The most that a cell shows, or a screen reader says, of one day. */
 const MOST_PREVIEWED = 6;
 
 export interface PlanPreview {

@@ -32,7 +32,12 @@ export function DayStepper({ day, onChange }: Props): ReactElement[] {
         style={[styles.step, { flexDirection }]}
       >
         <Icon shape={icon} tone="accent" size={SIZE.smallIcon} />
-        <Text tone="accent" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.date}>
+        <Text
+          variant="label"
+          tone="accent"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.date}
+        >
           {partsOf(other).dayOfMonth}
         </Text>
       </Tappable>

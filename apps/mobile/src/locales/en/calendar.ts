@@ -24,7 +24,7 @@ export const calendar = {
   emptyMonth: 'Nothing planned this month',
   emptyWeek: 'Nothing planned this week',
   emptyDay: 'Nothing planned',
-  emptyDayHint: 'Type a plan as you would say it, such as “Fri 3pm dentist”.',
+  emptyDayHint: 'Type a plan as you would say it,\nsuch as “Fri 3pm dentist”.',
   plus: (count: number): string => `+${count}`,
   more: (count: number): string => `${count} more`,
   done: (title: string): string => `${title} (done)`,

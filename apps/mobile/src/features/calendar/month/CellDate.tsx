@@ -65,5 +65,5 @@ const useStyles = themedStyles((palette) => ({
   smallNumeral: { fontSize: 15, lineHeight: CELL.smallNumeral },
   faintNumeral: { fontSize: 13, color: palette.softInk },
   lunar: { fontSize: 9, lineHeight: CELL.lunar },
-  term: { fontSize: 10, lineHeight: CELL.lunar },
+  term: { top: -1, fontSize: 10, lineHeight: CELL.lunar },
 }));

@@ -37,7 +37,7 @@ export function DayCell({ plans, layout, showTitles, onHold, ...date }: Props): 
   const { holidayLines, shownCount } = fitCell(layout, {
     planCount: plans.count,
     showTitles,
-    hasHoliday: holiday !== '',
+    holiday,
     hasStamp: notes.stampId !== null,
   });
   const shown = plans.first.slice(0, shownCount);
@@ -69,7 +69,7 @@ export function DayCell({ plans, layout, showTitles, onHold, ...date }: Props): 
       ) : null}
       {notes.stampId ? (
         <View style={layout.roomy ? styles.stampAtHead : styles.stampAtFoot}>
-          <StampMark stampId={notes.stampId} size={CELL.stamp} />
+          <StampMark stampId={notes.stampId} size={layout.roomy ? CELL.stamp : CELL.smallStamp} />
         </View>
       ) : null}
     </DayButton>
@@ -81,7 +81,7 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     overflow: 'hidden',
     borderRightWidth: StyleSheet.hairlineWidth,
-    borderColor: blend(palette.line, palette.surface, 0.55),
+    borderColor: blend(palette.line, palette.surface, 0.4),
   },
   outside: { backgroundColor: palette.background },
   today: { backgroundColor: palette.accentWash },

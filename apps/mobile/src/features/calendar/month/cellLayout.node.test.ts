@@ -10,7 +10,7 @@ function fit(layout, content) {
   return fitCell(layout, {
     planCount: 0,
     showTitles: true,
-    hasHoliday: false,
+    holiday: '',
     hasStamp: false,
     ...content,
   });
@@ -29,14 +29,18 @@ it('keeps titles clear of the stamp at the foot of a small cell', () => {
 });
 
 it('puts the holiday before any title', () => {
-  expect(fit(smallest, { planCount: 2, hasHoliday: true })).toEqual({
+  expect(fit(smallest, { planCount: 2, holiday: 'Spring Festival' })).toEqual({
     holidayLines: 1,
     shownCount: 0,
   });
 });
 
 it('lets a holiday’s name run on into free lines', () => {
-  expect(fit(usual, { planCount: 1, hasHoliday: true }).holidayLines).toBe(2);
+  expect(fit(usual, { planCount: 1, holiday: 'Spring Festival' }).holidayLines).toBe(2);
+});
+
+it('breaks no word of a holiday’s name', () => {
+  expect(fit(usual, { holiday: 'Independence Day' }).holidayLines).toBe(1);
 });
 
 it('keeps dots to one line', () => {
@@ -55,7 +59,7 @@ it('never puts more in a cell than it holds', () => {
   const contents = fc.record({
     planCount: fc.nat(20),
     showTitles: fc.boolean(),
-    hasHoliday: fc.boolean(),
+    holiday: fc.constantFrom('', 'Spring Festival', 'Independence Day'),
     hasStamp: fc.boolean(),
   });
   fc.assert(

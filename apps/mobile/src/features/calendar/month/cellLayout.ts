@@ -1,4 +1,4 @@
-/** The heights of a cell's parts, at the usual text size. */
+/** The sizes of a cell's parts, at the usual text size. */
 export const CELL = {
   numeral: 19,
   smallNumeral: 18,
@@ -6,6 +6,7 @@ export const CELL = {
   line: 13,
   more: 10,
   stamp: 16,
+  smallStamp: 14,
   dot: 6,
   gap: 2,
 } as const;
@@ -16,6 +17,9 @@ export const LEAST_CELL_HEIGHT = CELL.smallNumeral + 2 * CELL.line;
 /** The smallest cell that has its lunar date under its numeral, and its stamp beside it. */
 const ROOMY = { width: 51, height: 62 };
 
+const LETTER_WIDTH = 4.9;
+const MOST_HOLIDAY_LINES = 3;
+
 export interface CellLayout {
   /** A cramped cell has its lunar day beside its numeral, and its stamp at its foot. */
   roomy: boolean;
@@ -23,6 +27,7 @@ export interface CellLayout {
   bodyHeight: number;
   /** How many dots fit side by side. */
   dotCount: number;
+  lettersPerLine: number;
 }
 
 export function cellLayoutFor(width: number, height: number, textScale: number): CellLayout {
@@ -32,6 +37,7 @@ export function cellLayoutFor(width: number, height: number, textScale: number):
   return {
     roomy,
     bodyHeight: unscaledHeight - headHeight,
+    lettersPerLine: Math.floor(width / (LETTER_WIDTH * textScale)),
     dotCount: Math.floor((width - CELL.dot) / (CELL.dot + CELL.gap)),
   };
 }
@@ -39,7 +45,8 @@ export function cellLayoutFor(width: number, height: number, textScale: number):
 export interface CellContent {
   planCount: number;
   showTitles: boolean;
-  hasHoliday: boolean;
+  /** Empty on an ordinary day. */
+  holiday: string;
   hasStamp: boolean;
 }
 
@@ -48,9 +55,16 @@ export interface CellFit {
   shownCount: number;
 }
 
+/** A name with a word too long for the cell keeps to one line, so that the word is not broken. */
+function linesForName(name: string, { lettersPerLine }: CellLayout): number {
+  if (name === '') return 0;
+  return name.split(' ').some((word) => word.length > lettersPerLine) ? 1 : MOST_HOLIDAY_LINES;
+}
+
 /** How much of a day's content its cell can show, leaving room for "+N" if any plan is left out. */
 export function fitCell(layout: CellLayout, content: CellContent): CellFit {
-  const { planCount, showTitles, hasHoliday, hasStamp } = content;
+  const { planCount, showTitles, holiday, hasStamp } = content;
+  const mostHolidayLines = linesForName(holiday, layout);
   const planLines = showTitles ? planCount : Math.min(planCount, 1);
   const tooManyDots = !showTitles && planCount > layout.dotCount;
   const stampHeight = hasStamp && !layout.roomy ? CELL.line : 0;
@@ -58,11 +72,11 @@ export function fitCell(layout: CellLayout, content: CellContent): CellFit {
     Math.max(0, Math.floor((layout.bodyHeight - foot) / CELL.line));
 
   const spareLines = linesAbove(stampHeight) - planLines;
-  if (spareLines >= (hasHoliday ? 1 : 0) && !tooManyDots) {
-    return { holidayLines: hasHoliday ? spareLines : 0, shownCount: planCount };
+  if (spareLines >= Math.min(mostHolidayLines, 1) && !tooManyDots) {
+    return { holidayLines: Math.min(mostHolidayLines, spareLines), shownCount: planCount };
   }
   const lines = linesAbove(Math.max(stampHeight, CELL.more));
-  const holidayLines = hasHoliday ? Math.min(lines, 1) : 0;
+  const holidayLines = Math.min(mostHolidayLines, lines, 1);
   const freeLines = lines - holidayLines;
   const shownCount = showTitles ? freeLines : Math.min(freeLines, 1) * layout.dotCount;
   return { holidayLines, shownCount };

@@ -18,6 +18,8 @@ import { monthLabel, type YearMarks } from './yearMarks';
 const FIGURE_SHARE = 0.6;
 const LINE_SHARE = 0.95;
 
+const LARGEST_FIGURE = 13;
+
 interface Props {
   firstDay: Day;
   marks: YearMarks;
@@ -34,7 +36,10 @@ export function SmallMonth({ firstDay, marks, width, onOpen }: Props): ReactElem
     week.map((day) => (isWithin(day, month) ? day : null)),
   );
   const cell = { width: width / 7, height: Math.round((width / 7) * LINE_SHARE) };
-  const type = { fontSize: cell.width * FIGURE_SHARE, lineHeight: cell.height };
+  const type = {
+    fontSize: Math.min(cell.width * FIGURE_SHARE, LARGEST_FIGURE),
+    lineHeight: cell.height,
+  };
 
   function lineFor(day: Day | null): ReactNode {
     if (!day) return '\n';

@@ -11,6 +11,8 @@ import { useYearMarks } from './useYearMarks';
 
 /** With less width than this, or larger text, two months to a row keep the figures readable. */
 const THREE_COLUMNS_FROM_WIDTH = 340;
+/** The share of the page's width that is not margin. */
+const PRINTED_SHARE = 0.87;
 
 interface Props {
   year: number;
@@ -23,7 +25,7 @@ export function YearView({ year, onOpen }: Props): ReactElement {
   const window = useWindowDimensions();
   const pageWidth = Math.min(window.width, SIZE.column);
   const columns = pageWidth / window.fontScale >= THREE_COLUMNS_FROM_WIDTH ? 3 : 2;
-  const width = (pageWidth - (columns + 1) * SPACE.m) / columns;
+  const width = (pageWidth * PRINTED_SHARE) / columns;
   const [page, openAt] = useOpenAt();
   const today = partsOf(marks.today);
   // In three columns, the whole year is in sight already.
