@@ -8,12 +8,14 @@ import { phoneStorage } from '@mistleaf/mobile/src/phone/phoneStorage';
 import type { Services } from '@mistleaf/mobile/src/services/services';
 import { startApp } from '@mistleaf/mobile/src/startApp';
 
+import { samplePhoneItems } from './sampleData/samplePhoneItems';
 import { scenarioOf, type Scenario } from './scenario';
 import { seedFor } from './seedFor';
 import { seedStorage } from './seedStorage';
 import { browserFiles } from './standIns/browserFiles';
 import { browserHabits } from './standIns/browserHabits';
 import { browserPhotos } from './standIns/browserPhotos';
+import { fakePhoneCalendar } from './standIns/fakePhoneCalendar';
 import { fakeWeather } from './standIns/fakeWeather';
 import { memoryStorage } from './standIns/memoryStorage';
 import { runningClock } from './standIns/runningClock';
@@ -33,6 +35,7 @@ function servicesFor({ now, weather, data }: Scenario): Services {
     weather: configuredWeather && !weather ? configuredWeather : fakeWeather(clock, weather),
     holidays: bundledHolidaySource,
     speaker: phoneSpeaker,
+    phoneCalendar: fakePhoneCalendar(samplePhoneItems(localDayOf(clock.now()))),
     files: browserFiles(),
     photos: browserPhotos(),
   };

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { channelsOf } from './color';
 import { PALETTES } from './palettes';
+import { pigmentWash } from './pigmentWash';
 
 function luminance(color) {
   const [red, green, blue] = channelsOf(color)
@@ -29,6 +30,11 @@ describe.each(PALETTES)('the theme on $background', (palette) => {
       expect(texts.filter((text) => contrast(text, palette[ground]) < 4.5)).toEqual([]);
     },
   );
+
+  it('keeps soft ink at 4.5:1 on the wash of every pigment', () => {
+    const washes = Object.keys(palette.pigments).map((pigment) => pigmentWash(palette, pigment));
+    expect(washes.filter((wash) => contrast(palette.softInk, wash) < 4.5)).toEqual([]);
+  });
 
   it('keeps text at 4.5:1 on every filled colour', () => {
     expect(fills.filter((fill) => contrast(palette.onAccent, fill) < 4.5)).toEqual([]);

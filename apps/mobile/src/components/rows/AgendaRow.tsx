@@ -63,7 +63,11 @@ function Words({ item, compact }: Omit<Props, 'onTick'>): ReactElement {
           {item.title}
         </Text>
         {detail ? (
-          <Text variant="caption" tone={todo?.overdue && !todo.done ? 'red' : 'softInk'}>
+          <Text
+            variant="caption"
+            tone={todo?.overdue && !todo.done ? 'red' : 'softInk'}
+            style={styles.detail}
+          >
             {detail}
           </Text>
         ) : null}
@@ -100,5 +104,6 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
   },
   title: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
   done: { textDecorationLine: 'line-through' },
 });

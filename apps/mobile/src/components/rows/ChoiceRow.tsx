@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { SIZE } from '../../theme/tokens';
 import type { ChoiceProps } from '../choice';
 import { Dialog } from '../dialogs/Dialog';
 import { OptionRow } from './OptionRow';
 import { PickerRow } from './PickerRow';
 import type { RowProps } from './Row';
+
+/** A long list opens with this many rows above the chosen one. */
+const ROWS_ABOVE = 2.5;
 
 export function ChoiceRow<Value>({
   options,
@@ -18,22 +22,53 @@ export function ChoiceRow<Value>({
       {...row}
       value={options.find((option) => option.value === value)?.label ?? ''}
       renderDialog={(close) => (
-        <Dialog title={row.label} onClose={close}>
-          <ScrollView>
-            {options.map((option) => (
-              <OptionRow
-                key={option.label}
-                label={option.label}
-                chosen={option.value === value}
-                onPress={() => {
-                  close();
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </ScrollView>
-        </Dialog>
+        <ChoiceDialog
+          label={row.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={close}
+        />
       )}
     />
+  );
+}
+
+interface DialogProps<Value> extends ChoiceProps<Value> {
+  onClose: () => void;
+}
+
+function ChoiceDialog<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: DialogProps<Value>): ReactElement {
+  const list = useRef<ScrollView>(null);
+  const chosenAt = options.findIndex((option) => option.value === value);
+
+  function showChosen(): void {
+    list.current?.scrollTo({ y: Math.max(0, chosenAt - ROWS_ABOVE) * SIZE.row, animated: false });
+  }
+
+  function choose(chosen: Value): void {
+    onClose();
+    onChange(chosen);
+  }
+
+  return (
+    <Dialog title={label} onClose={onClose}>
+      <ScrollView ref={list} onContentSizeChange={showChosen}>
+        {options.map((option, at) => (
+          <OptionRow
+            key={option.label}
+            label={option.label}
+            chosen={at === chosenAt}
+            onPress={() => choose(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </Dialog>
   );
 }

@@ -13,12 +13,6 @@ import {
 } from '../../testing/calendarActions';
 import { passTime, restartApp } from '../../testing/launchApp';
 
-// The library's own stand-in. Its CommonJS build, which Jest loads, cannot run its animations.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const button = (name) => screen.queryByRole('button', { name });
 
 describe('moving about', () => {
