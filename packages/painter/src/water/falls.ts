@@ -2,7 +2,7 @@ import { stroke } from '../ink/brush';
 import type { Deposit } from '../ink/deposit';
 import { blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, noise } from '../ink/noise';
-import { clamp, mix, smooth } from '../ink/numbers';
+import { clamp, mix } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample } from '../ink/path';
 import { eachPixel, newPlate, type Plate } from '../ink/plate';
 import type { Random } from '../ink/random';

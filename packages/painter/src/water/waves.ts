@@ -1,5 +1,5 @@
 import { stroke } from '../ink/brush';
-import { type Deposit, into, scaled, together } from '../ink/deposit';
+import { type Deposit, into, together } from '../ink/deposit';
 import { near, type Point, pointBetween } from '../ink/geometry';
 import { inkOn, reserveOn, waterOn } from '../ink/marks';
 import { noise } from '../ink/noise';
@@ -43,7 +43,7 @@ const CURLING = {
   face: through('1,0.1 0.5,0.06 0.18,-0.18 0.1,-0.52 0.22,-0.74 0.38,-0.76'),
 };
 
-export function seaInkOn(sheet: Sheet): Deposit {
+function seaInkOn(sheet: Sheet): Deposit {
   return together(inkOn(sheet), into(sheet.indigo));
 }
 

@@ -7,7 +7,7 @@ import { type Block, PART, roughOut } from './block';
 import { carveCrag, carveTerrace, flood, pierce } from './carve';
 import { type Crag, type Mass, placeCrags } from './crags';
 
-export interface Landform extends Mass {
+interface Landform extends Mass {
   holes?: Path[];
   terrace?: Path;
   waterline?: number;

@@ -16,17 +16,20 @@ import type { Plan } from './plan';
 
 type Texture = (random: Random, plan: Plan, plate: Plate, amount: number) => void;
 
+/** A crag that shows less than this many pixels each way is left plain: hatched, it is an eye. */
+const KNOB_HEIGHT = 24;
+
+function isKnob({ relief: { crag } }: Plan, { x, y, index }: Spot): boolean {
+  return [-KNOB_HEIGHT, KNOB_HEIGHT].every((step) => crag[indexAt(x, y + step)] !== crag[index]);
+}
+
 /** Texture gathers where the tone is deep, and all but misses the quiet faces. */
 function shadedSpots(random: Random, plan: Plan, area: number): Iterable<Spot> {
   const { seen, quiet, tone } = plan;
-  return scatter(
-    random,
-    plan,
-    area,
-    ({ index }) =>
-      0.05 * seen[index] ** 2 * (1 - 0.5 * quiet[index]) * Math.sign(tone[index]) +
-      clamp(tone[index], 0, 0.5),
-  );
+  return scatter(random, plan, area, (spot) => {
+    const stray = 0.05 * seen[spot.index] ** 2 * (1 - 0.5 * quiet[spot.index]);
+    return isKnob(plan, spot) ? 0 : stray + clamp(tone[spot.index], 0, 0.5);
+  });
 }
 
 const raindrop: Texture = (random, plan, plate, amount) => {

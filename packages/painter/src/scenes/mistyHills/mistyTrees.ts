@@ -60,7 +60,7 @@ export const scene: Scene = {
       kind: 'mist',
       name: 'high mist',
       distance: 0.55,
-      blots: [{ x: 160, y: 1030, radiusX: 380, radiusY: 50, slope: 0.1, strength: 1.2 }],
+      blots: [{ x: 90, y: 1035, radiusX: 380, radiusY: 50, slope: 0.1, strength: 1.2 }],
     },
     {
       kind: 'haze',
@@ -150,6 +150,15 @@ export const scene: Scene = {
       tone: 0.55,
       trees: ['misty', 'fir'],
       mist: { fade: { from: 1780, to: 1930 } },
+    },
+    {
+      kind: 'sandbar',
+      name: 'bridge foot',
+      distance: 0.22,
+      from: { x: 520, y: 1992 },
+      to: { x: 820, y: 2000 },
+      thickness: 26,
+      grassy: 1,
     },
     {
       kind: 'bridge',

@@ -77,6 +77,12 @@ export const scene: Scene = {
       shade: 1.15,
     },
     {
+      kind: 'mist',
+      name: 'sunlit cloud',
+      distance: 0.45,
+      blots: [{ x: 760, y: 1530, radiusX: 620, radiusY: 130, slope: 0.12, strength: 1.2 }],
+    },
+    {
       kind: 'rock',
       name: 'temple rock',
       distance: 0.38,
@@ -166,9 +172,9 @@ export const scene: Scene = {
       name: 'clinging peach',
       distance: 0.1,
       species: 'peach',
-      foot: { x: 920, y: 2080 },
+      foot: { x: 915, y: 2015 },
       height: 190,
-      lean: -0.9,
+      lean: -0.6,
     },
   ],
 };
