@@ -2,6 +2,7 @@ import { sunTimesOn } from '@mistleaf/almanac/sky/sun';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MoonDisc } from '../../../components/MoonDisc';
 import { Text } from '../../../components/Text';
 import { dotted } from '../../../locales/en/common';
 import { animalYear, lunarLabel } from '../../../locales/lunarWords';
@@ -11,7 +12,6 @@ import { useSettings } from '../../../state/useStores';
 import { useLiveLook } from '../../../state/useWeather';
 import { SPACE } from '../../../theme/tokens';
 import type { DayFacts } from '../useDayFacts';
-import { MoonDisc } from './MoonDisc';
 
 /** The small print under the weekday: the holiday, the moon and the sun. */
 export function DayNotes({
@@ -32,7 +32,7 @@ export function DayNotes({
       ) : null}
       {lunar ? (
         <View style={styles.lunar}>
-          <MoonDisc phase={moonPhase} />
+          <MoonDisc phase={moonPhase} size={14} />
           <Text variant="caption" centered style={styles.shrinking}>
             {dotted(lunarLabel(lunar), animalYear(lunar.year, lunarCalendar))}
           </Text>

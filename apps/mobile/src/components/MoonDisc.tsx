@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { MATERIALS } from '../../../theme/palettes';
-import { usePalette } from '../../../theme/usePalette';
-
-const SIZE = 14;
+import type { Color } from '../theme/color';
+import { MATERIALS } from '../theme/palettes';
+import { usePalette } from '../theme/usePalette';
 
 /** Down the lit limb of a moon of radius 1, and back up along the edge of its shadow. */
 function litPart(phase: number): string {
@@ -16,13 +15,21 @@ function litPart(phase: number): string {
   return `M 0 -1 ${limb} ${terminator}`;
 }
 
-export function MoonDisc({ phase }: { phase: number }): ReactElement {
+interface Props {
+  /** In degrees: 0 is new, 90 is lit on the right and 180 is full. */
+  phase: number;
+  size: number;
+  /** The unlit part's colour, for a moon on a night sky. Such a moon needs no outline. */
+  shade?: Color;
+}
+
+export function MoonDisc({ phase, size, shade }: Props): ReactElement {
   const { dark, softInk, line } = usePalette();
   return (
-    <Svg width={SIZE} height={SIZE} viewBox="-1.1 -1.1 2.2 2.2">
-      <Circle r={1} fill={dark ? line : softInk} />
+    <Svg width={size} height={size} viewBox="-1.1 -1.1 2.2 2.2">
+      <Circle r={1} fill={shade ?? (dark ? line : softInk)} />
       <Path d={litPart(phase)} fill={MATERIALS.moonlight} />
-      <Circle r={1} fill="none" stroke={softInk} strokeWidth={0.14} />
+      {shade ? null : <Circle r={1} fill="none" stroke={softInk} strokeWidth={0.14} />}
     </Svg>
   );
 }
