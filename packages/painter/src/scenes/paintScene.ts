@@ -25,7 +25,7 @@ function paintElement<Kind extends SceneElement['kind']>(
   PAINTERS[kind]({ ...sheet, distance: element.distance }, element, random);
 }
 
-export function paintScene(scene: Scene): Sheet {
+export function paintScene(scene: Pick<Scene, 'name' | 'elements'>): Sheet {
   const sheet = newSheet();
   for (const element of scene.elements) {
     const seed = `${scene.name}/${element.name}/${element.variant ?? 0}`;
