@@ -77,13 +77,13 @@ export const WEATHER_MOODS: Record<Condition, WeatherMood> = {
   },
   snow: {
     fog: 0,
-    glow: 0.4,
+    glow: 0.3,
     overcast: 0,
-    skyStrokes: 0.55,
+    skyStrokes: 0.25,
     cloud: 0,
     mist: 0,
     moon: 0,
-    darkness: 0.78,
+    darkness: 0.8,
     cast: [],
   },
   fog: {

@@ -47,7 +47,7 @@ function wholeImages(sheet: Sheet, random: Random): Recipes {
     recipeOf(() => seasonWash(survey, season), ENCODINGS.wash),
   ]);
   const ink = recipeOf(() => inkPicture(sheet), ENCODINGS.ink);
-  const snow = recipeOf(() => snowPicture(sheet, survey), ENCODINGS.snow);
+  const snow = recipeOf(() => snowPicture(sheet, survey, random.fork('snow')), ENCODINGS.snow);
   return {
     ink,
     inkSmall: recipeOf(ink.picture, ENCODINGS.small),

@@ -2,22 +2,24 @@ import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
 import { type Coat, rgbOf } from '../../ink/color';
-import { noise } from '../../ink/noise';
+import { fractal, noise } from '../../ink/noise';
 import { clamp, mix, smooth } from '../../ink/numbers';
 import { fibers, pulp, thirst } from '../../ink/paper';
 import { PAGE, type Plate, plateOf, softPlateOf } from '../../ink/plate';
+import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
+import { puddles } from '../../ink/wash';
 import { ALPHA, type Picture, pictureOf } from '../picture';
-import { softAt, softOf } from '../soft';
+import { shrink, SOFT, softAt, softOf } from '../soft';
 import type { Survey } from './survey';
 
 /** Light absorbed by each unit of ink. */
 export const INK_STRENGTH = 1.08;
-const SNOW_PAPER = '#f6f5f0';
-/** Densities of the wash that makes bare paper read as snow. */
-const LEADEN = { zenith: 0.42, horizon: 0.24, water: 0.08 };
-/** Added to red, green and blue in the greys of a snow scene. */
-const COLD_CAST = [-4, 0, 5];
+const SNOW_PAPER = '#faf9f4';
+/** Densities of the wash that makes bare paper read as snow: everywhere, and what each part adds. */
+const LEADEN = { open: 0.06, zenith: 0.27, aroundLand: 0.2 };
+/** The densities at which that wash leaves a tide line. */
+const LEADEN_PUDDLES = [0.05, 0.11, 0.17, 0.24, 0.32];
 
 /** The last hour of drying: heavy ink grows a faint halo, and all of it takes the paper's grain. */
 function dried(ink: Plate): Plate {
@@ -34,15 +36,14 @@ function dried(ink: Plate): Plate {
 }
 
 /** Pale washes keep the paper's exact hue, since a drifting hue bands pink and green in WebP. */
-function onPaper(ink: Plate, accents: Coat, paperColor: string, cast = [0, 0, 0]): Picture {
+function onPaper(ink: Plate, accents: Coat, paperColor: string): Picture {
   const paper = rgbOf(paperColor);
   const [, brightness] = paper;
   return pictureOf(PAGE, (pixel, index) => {
     const gray = brightness * Math.exp(-INK_STRENGTH * ink[index]);
     const paperShare = smooth(1.3, 0.2, ink[index]);
-    const castShare = smooth(0, 0.2, ink[index]);
     for (let channel = 0; channel < 3; channel++) {
-      const hue = (paper[channel] - brightness) * paperShare + cast[channel] * castShare;
+      const hue = (paper[channel] - brightness) * paperShare;
       pixel[channel] = mix(gray + hue, accents.colors[index * 3 + channel], accents.cover[index]);
     }
     pixel[ALPHA] = 255;
@@ -55,17 +56,29 @@ export function inkPicture(sheet: Sheet): Picture {
 }
 
 /** Snow is never painted: the sky and water are washed around it. */
-export function snowPicture(sheet: Sheet, { mist, sweeps, water }: Survey): Picture {
-  const leaden = softOf((index, _, y) => {
-    const sky = mix(LEADEN.zenith, LEADEN.horizon, smooth(300, 1400, y));
-    const density = sky + LEADEN.water * clamp(water[index]);
-    return density * (0.68 + 0.62 * sweeps[index]) * (1 - 0.62 * mist[index]);
+export function snowPicture(
+  sheet: Sheet,
+  { mist, sweeps, solid }: Survey,
+  random: Random,
+): Picture {
+  const heaped = shrink(sheet.snow);
+  const aura = blur(
+    softOf((index) => clamp(solid[index] + 2 * heaped[index])),
+    SOFT,
+    22,
+  );
+  const leaden = softOf((index, x, y) => {
+    const closeness = softAt(aura, x + 200 * fractal(x / 600, y / 110), y);
+    const aroundLand = LEADEN.aroundLand * smooth(0, 0.5, closeness + aura[index]);
+    const density = LEADEN.open + Math.hypot(LEADEN.zenith * smooth(1150, 50, y), aroundLand);
+    return density * (0.6 + 0.75 * sweeps[index]) * (1 - 0.75 * mist[index]);
   });
-  const wash = softPlateOf(PAGE, (x, y) => softAt(leaden, x, y));
+  const tone = softPlateOf(PAGE, (x, y) => softAt(leaden, x, y));
+  const pooled = puddles(random, tone, PAGE, { levels: LEADEN_PUDDLES, unrest: 0.5 });
   const ink = dried(sheet.snowInk);
   const washed = plateOf(PAGE, (index) => {
     const open = 1 - clamp(sheet.solid[index] + sheet.snow[index]);
-    return ink[index] + wash[index] * open * (1 + 0.05 * pulp[index]);
+    return ink[index] + mix(tone[index], pooled[index], 0.4) * open * (1 + 0.05 * pulp[index]);
   });
-  return onPaper(washed, sheet.accents, SNOW_PAPER, COLD_CAST);
+  return onPaper(washed, sheet.accents, SNOW_PAPER);
 }
