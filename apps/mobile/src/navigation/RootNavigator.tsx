@@ -7,19 +7,22 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
-import { en } from '../locales/en';
 import { actionFor, linkTo } from '../routes/links';
 import type { Routes } from '../routes/routes';
 import { useServices } from '../state/useStores';
 import type { Palette } from '../theme/palettes';
 import { usePalette } from '../theme/usePalette';
-import { SCREENS } from './screens';
-import { Tabs } from './Tabs';
+import { SCREEN_NAMES, SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /** iOS swipes back from anywhere, which would take the swipes that these screens are played with. */
 const SWIPED = ['Character', 'Game'];
+
+function screenFor<Name extends keyof Routes>(name: Name): ReactElement {
+  const options = { gestureEnabled: !SWIPED.includes(name) };
+  return <Stack.Screen key={name} name={name} component={SCREENS[name]} options={options} />;
+}
 
 function navigationTheme({ dark, background }: Palette): Theme {
   return { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } };
@@ -40,21 +43,10 @@ export function RootNavigator(): ReactElement {
     return () => stops.forEach((stop) => stop());
   }, [links, alerts, container]);
 
-  const names = Object.keys(SCREENS).filter(
-    (name) => !(name in en.common.tabs),
-  ) as (keyof Routes)[];
   return (
     <NavigationContainer ref={container} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {names.map((name) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={SCREENS[name]}
-            options={{ gestureEnabled: !SWIPED.includes(name) }}
-          />
-        ))}
+        {SCREEN_NAMES.map(screenFor)}
       </Stack.Navigator>
     </NavigationContainer>
   );

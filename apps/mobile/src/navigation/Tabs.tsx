@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { en } from '../locales/en';
+import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { TimetablesScreen } from '../features/timetables/list/TimetablesScreen';
+import { TodayScreen } from '../features/today/TodayScreen';
+import { ToolsScreen } from '../features/tools/ToolsScreen';
 import type { TabRoutes } from '../routes/routes';
-import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 import { useTimeZoneFollowing } from './useTimeZoneFollowing';
 
@@ -11,14 +14,13 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   useTimeZoneFollowing();
-  const names = (Object.keys(en.common.tabs) as (keyof TabRoutes)[]).filter(
-    (name) => name in SCREENS,
-  );
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {names.map((name) => (
-        <Tab.Screen key={name} name={name} component={SCREENS[name]} />
-      ))}
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Timetables" component={TimetablesScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
