@@ -2,17 +2,20 @@ import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
-import { GRAZING_BUFFALO, HERD_BOY } from './buffalo';
+import { GRAZING_BUFFALO } from './buffalo';
 import { DONKEY_RIDER, PACK_DONKEY } from './donkey';
+import { HERD_BOY } from './herdBoy';
+import { MINNOWS } from './minnows';
 
 const BEASTS = {
   herdBoy: HERD_BOY,
   grazingBuffalo: GRAZING_BUFFALO,
   donkeyRider: DONKEY_RIDER,
   packDonkey: PACK_DONKEY,
+  minnows: MINNOWS,
 };
 
-/** A buffalo's size is its length. A donkey takes the size of the people beside it. */
+/** The size of a buffalo or a shoal is its length. A donkey takes that of the people beside it. */
 export interface Beast extends ElementBase<'beast'>, StandingFigure {
   form: keyof typeof BEASTS;
 }

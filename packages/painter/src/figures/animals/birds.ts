@@ -6,6 +6,14 @@ import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
 import { CALLING_CRANE, CRANE_WINGS_SPREAD, CRANE_WINGS_UP, STANDING_CRANE } from './cranes';
 import {
+  ALIGHTING_GOOSE,
+  FEEDING_GOOSE,
+  GOOSE_WINGS_DOWN,
+  GOOSE_WINGS_UP,
+  SLEEPING_GOOSE,
+  WATCHFUL_GOOSE,
+} from './geese';
+import {
   CROW_WINGS_DOWN,
   CROW_WINGS_UP,
   DARTING_SWALLOW,
@@ -15,16 +23,11 @@ import {
   PERCHED_CROW,
 } from './smallBirds';
 import {
-  FEEDING_GOOSE,
   FLYING_EGRET,
   GLIDING_GULL,
-  GOOSE_WINGS_DOWN,
-  GOOSE_WINGS_UP,
   RISING_GULL,
-  SLEEPING_GOOSE,
   STANDING_EGRET,
   STANDING_GULL,
-  WATCHFUL_GOOSE,
 } from './waterBirds';
 
 /** The birds of a group take their form's poses in turn. */
@@ -34,6 +37,7 @@ const POSES = {
   standingCranes: [STANDING_CRANE, CALLING_CRANE],
   swallows: [GLIDING_SWALLOW, DARTING_SWALLOW],
   flyingGeese: [GOOSE_WINGS_UP, GOOSE_WINGS_DOWN, GOOSE_WINGS_UP],
+  alightingGeese: [ALIGHTING_GOOSE],
   restingGeese: [WATCHFUL_GOOSE, FEEDING_GOOSE, SLEEPING_GOOSE],
   flyingCrows: [CROW_WINGS_UP, CROW_WINGS_DOWN, CROW_WINGS_UP],
   perchedCrows: [PERCHED_CROW, HUNCHED_CROW],

@@ -1,6 +1,5 @@
 import type { Drawing } from '../hand/drawing';
 import { lanternPlantedAt } from '../lantern';
-import { CHILD_HEAD, STRAW_HAT } from '../people/heads';
 
 // A buffalo is 100 units from nose to tail. It is built of a few wet blots, with no outline.
 
@@ -102,53 +101,6 @@ const BODY: Drawing = {
     to: '-47,-24 -48,-18 -49,-12',
     count: 4,
   },
-};
-
-/** He sits astride and plays a flute, his hat pushed back. */
-const BOY: Drawing = {
-  shin: { wash: 'skin', shape: '9,6 / 17,6 / 14,15 11,22 / 16,28 / 6,25 / 7,14 9,6' },
-  shorts: { wash: 'blueCloth', shape: '-12,-7 / 8,-9 16,-3 19,7 / 8,11 / 2,4 -11,2' },
-  shortsLine: { brush: 'fold', width: 1.8, strokes: ['7,-9 16,-3 19,7 / 8,11', '2,-3 8,1 10,7'] },
-  jacket: { wash: 'robe', shape: '0,-34 -8,-29 -12,-17 -14,-5 / 0,-4 10,-8 / 9,-20 7,-32' },
-  jacketLine: {
-    brush: 'fold',
-    width: 2.2,
-    strokes: [
-      '0,-34 -8,-29 -12,-17 -15,-4',
-      '-13,-5 0,-4 10,-8',
-      '7,-32 9,-20 10,-8',
-      '-5,-17 -3,-7',
-    ],
-  },
-  head: { drawing: CHILD_HEAD, at: '3,-33', scale: 1.35, tilt: 12 },
-  hat: { drawing: STRAW_HAT, at: '1,-47', tilt: -20, scale: 1.25 },
-  farArm: { brush: 'ochre', width: [4.4, 4, 2.8, 3.6], strokes: ['10,-26 21,-21 / 28,-28'] },
-  arm: { wash: 'skin', shape: '3,-23 / 10,-22 17,-32 20,-32 20,-28 11,-17 1,-18' },
-  armLines: {
-    brush: 'fold',
-    width: 1.4,
-    strokes: [
-      '0,-29 3,-23 10,-22 / 17,-32',
-      '-6,-24 1,-17.6 11,-17 20,-28',
-      '16,-20 22,-19 30,-28',
-    ],
-  },
-  flute: { brush: 'jet', width: [1.3, 1.1], strokes: ['7,-35.6 40,-26'] },
-};
-
-export const HERD_BOY: Drawing = {
-  lantern: { ...lanternPlantedAt('-27,-44', 0.6), stretch: -1 },
-  neck: { wash: 'hide', shape: '16,-45 26,-42.6 36,-44 / 38,-30 / 29,-24 19,-19' },
-  ...BODY,
-  creases: {
-    brush: 'sweep',
-    width: [4, 6, 2],
-    from: '22,-42 25,-32 22,-21',
-    to: '31,-42 33,-34 31,-26',
-    count: 3,
-  },
-  head: { drawing: HEAD, at: '36,-45', tilt: -20, scale: 1.08 },
-  boy: { drawing: BOY, at: '-14,-44.6', scale: 0.52 },
 };
 
 export const GRAZING_BUFFALO: Drawing = {

@@ -19,50 +19,6 @@ export const DRYING_CORMORANT: Drawing = {
   ...CORMORANT,
 };
 
-const GOOSE_IN_FLIGHT: Drawing = {
-  breast: { brush: 'ochre', width: [6, 17, 15, 4], strokes: ['20,0 0,3 -30,2'] },
-  body: { brush: 'dark', width: [6, 14, 13, 3], strokes: ['20,-1 0,0 -34,1'] },
-  neck: { brush: 'jet', width: [7, 4, 3.6, 7, 1.4], strokes: ['16,-1 30,-3 44,-6 55,-4'] },
-  feet: { brush: 'fold', width: 2.4, strokes: ['-16,7 -33,11'] },
-};
-
-export const GOOSE_WINGS_UP: Drawing = {
-  farWing: { brush: 'dark', width: [11, 14, 9, 1], strokes: ['8,-3 17,-22 10,-50'] },
-  ...GOOSE_IN_FLIGHT,
-  wing: { brush: 'wet', width: [16, 19, 11, 1], strokes: ['0,-4 -2,-24 -28,-50'] },
-  quills: { brush: 'quill', width: 4, from: '-4,-31 -34,-53', to: '-4,-12 -22,-15', count: 5 },
-};
-
-export const GOOSE_WINGS_DOWN: Drawing = {
-  farWing: { brush: 'dark', width: [12, 14, 8, 1], strokes: ['5,-3 4,-18 -22,-30'] },
-  ...GOOSE_IN_FLIGHT,
-  wing: { brush: 'wet', width: [16, 18, 11, 1], strokes: ['0,2 3,21 -16,46'] },
-  quills: { brush: 'quill', width: 4, from: '2,27 -21,51', to: '-2,10 -18,16', count: 5 },
-};
-
-const GOOSE_ON_LAND: Drawing = {
-  legs: { brush: 'post', width: 2.6, strokes: ['2,-20 3,0 / 12,0', '-8,-20 -9,0 / -2,0'] },
-  breast: { wash: 'skin', shape: '22,-50 27,-34 14,-19 -14,-18 -42,-32 / -10,-48 22,-50' },
-  belly: { brush: 'fine', width: 2, strokes: ['24,-48 27,-34 14,-19 -14,-18 -38,-29'] },
-  wing: { brush: 'dark', width: [12, 23, 17, 2], strokes: ['14,-43 -10,-39 -46,-31'] },
-  quills: { brush: 'quill', width: 4.4, from: '-12,-46 -50,-35', to: '-8,-30 -42,-29', count: 3 },
-};
-
-export const WATCHFUL_GOOSE: Drawing = {
-  ...GOOSE_ON_LAND,
-  neck: { brush: 'wet', width: [14, 8, 6, 11, 2], strokes: ['18,-44 22,-62 20,-80 26,-88 42,-90'] },
-};
-
-export const FEEDING_GOOSE: Drawing = {
-  ...GOOSE_ON_LAND,
-  neck: { brush: 'wet', width: [14, 8, 6, 10, 2], strokes: ['18,-42 34,-43 44,-26 52,-1'] },
-};
-
-export const SLEEPING_GOOSE: Drawing = {
-  ...GOOSE_ON_LAND,
-  neck: { brush: 'wet', width: [14, 9, 8, 11, 2], strokes: ['19,-42 25,-56 16,-64 -4,-53'] },
-};
-
 const GULL_BODY: Drawing = {
   body: { wash: 'paper', shape: '22,-1 16,-5 6,-3 -8,-2 -25,0 / -24,5 / -8,7 8,7 17,2 22,-1' },
   outline: { brush: 'fold', width: 1.5, strokes: ['22,-1.5 16,-5 7,-3', '20,1 8,7 -8,7 -25,4'] },

@@ -3,6 +3,7 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
 import { GATE_TOWER, WATCHTOWER } from './frontier';
+import { HOISTED_NET } from './hoistedNet';
 import {
   COTTAGE,
   LONG_HOUSE,
@@ -12,8 +13,10 @@ import {
   TALL_HOUSE,
   TILED_HOUSE,
 } from './houses';
+import { OLD_PAGODA } from './oldPagoda';
 import { THATCHED_PAVILION, TILED_PAVILION, TWO_TIER_PAVILION } from './pavilions';
-import { FAR_PAGODA, GREAT_HALL, HALL, PAGODA, RIVER_TOWER } from './temples';
+import { RIVER_TOWER } from './riverTower';
+import { FAR_PAGODA, GREAT_HALL, HALL, PAGODA } from './temples';
 import { DRYING_NETS, FENCE, GATE, JETTY, QUAY } from './waterside';
 
 const BUILDINGS = {
@@ -30,6 +33,7 @@ const BUILDINGS = {
   hall: HALL,
   greatHall: GREAT_HALL,
   pagoda: PAGODA,
+  oldPagoda: OLD_PAGODA,
   farPagoda: FAR_PAGODA,
   riverTower: RIVER_TOWER,
   watchtower: WATCHTOWER,
@@ -37,13 +41,14 @@ const BUILDINGS = {
   fence: FENCE,
   gate: GATE,
   nets: DRYING_NETS,
+  hoistedNet: HOISTED_NET,
   jetty: JETTY,
   quay: QUAY,
 };
 
 const STANDING_IN_WATER = [STILT_HOUSE, JETTY, QUAY];
 
-/** Its size is its width, or for a pagoda or the river tower its height. */
+/** Its size is its width, or for a pagoda, a hoisted net or the river tower its height. */
 export interface Building extends ElementBase<'building'>, StandingFigure {
   form: keyof typeof BUILDINGS;
 }

@@ -1,6 +1,6 @@
 import type { Drawing } from '../hand/drawing';
 import { LANTERN } from '../lantern';
-import { COLONNADE, PLINTH, RAILING } from './joinery';
+import { COLONNADE, PLINTH } from './joinery';
 import { HALL_ROOF, POINTED_ROOF, SKIRT_ROOF } from './roofs';
 
 // Halls are 100 units wide. Pagodas and towers are 100 units tall.
@@ -61,38 +61,4 @@ export const FAR_PAGODA: Drawing = {
     count: 5,
   },
   spire: { brush: 'fold', width: 3, strokes: ['0,-79 0,-101'] },
-};
-
-const GALLERY: Drawing = {
-  front: { drawing: COLONNADE },
-  balcony: { drawing: RAILING, scale: 0.84 },
-};
-
-export const RIVER_TOWER: Drawing = {
-  terrace: { wash: 'rampart', shape: '-40,3 / -36,-16 / 36,-16 / 40,3' },
-  courses: {
-    brush: 'masonry',
-    width: 0.7,
-    from: '-36,-12.5 36,-12.5',
-    to: '-39,-1 39,-1',
-    count: 4,
-  },
-  terraceSides: {
-    brush: 'line',
-    width: 1.4,
-    strokes: ['-36,-16 -37.5,-6 -41,3', '36,-16 37.5,-6 41,3'],
-  },
-  weathering: {
-    brush: 'grey',
-    width: 7,
-    strokes: ['31,-15 34,2', '-32,-15 -33,-3', '22,-15 23,-6'],
-  },
-  gateway: { wash: 'hollow', shape: '-5,1 -5,-6 -2.5,-10 2.5,-10 5,-6 5,1' },
-  firstFloor: { drawing: GALLERY, at: '0,-16', scale: 0.66, stretch: 1.15 },
-  firstRoof: { drawing: SKIRT_ROOF, at: '0,-33', scale: 0.7, stretch: 1.15 },
-  secondFloor: { drawing: GALLERY, at: '0,-41.5', scale: 0.62 },
-  secondRoof: { drawing: SKIRT_ROOF, at: '0,-57', scale: 0.68 },
-  thirdFloor: { drawing: GALLERY, at: '0,-65', scale: 0.54 },
-  roof: { drawing: HALL_ROOF, at: '0,-79', scale: 0.64 },
-  lantern: { drawing: LANTERN, at: '-37,-34 37,-34', scale: 0.4 },
 };

@@ -33,6 +33,8 @@ export const BRUSHES = {
   dark: { ink: 0.95, dry: 0.15, runOut: 0.15, wet: 0.6, side: 0.4, pulse: 0.2 },
   blot: { ink: 1.2, wet: 1.5, side: 0.6, pulse: 0.2, bloom: 0.2 },
   sweep: { ink: 0.42, dry: 0.2, runOut: 0.3, wet: 2, side: 0.9, pulse: 0.3, bloom: 0.2 },
+  brimming: { ink: 0.8, runOut: 0.15, wet: 3.4, side: 0.9, pulse: 0.4, bloom: 0.4 },
+  feather: { ink: 0.6, pressure: leaf, dry: 0.25, wet: 0.8, side: 0.6, whim: 0.6 },
   pool: { ink: 0.36, wet: 2.5, side: 0.5, pulse: 0.6, bloom: 0.3 },
   jet: { ink: 3, pressure: even, wet: 0.25, pulse: 0.12 },
   quill: { ink: 2.2, pressure: leaf, dry: 0.1, runOut: 0.25, wet: 0.4, pulse: 0.15 },
@@ -41,6 +43,7 @@ export const BRUSHES = {
   water: { ink: 0.14, pressure: swell, dry: 0.3, wet: 1.6, pulse: 0.8, bloom: 0.3 },
   ripple: { ink: 0.42, pressure: swell, dry: 0.38, pulse: 0.8, whim: 1 },
   ochre: { ink: 0.45, color: '#c08f5e', wet: 0.5 },
+  flesh: { ink: 0.6, color: '#a9774e', dry: 0.15, wet: 1, side: 0.6 },
   vermilion: { ink: 0.8, color: '#a8412a', dry: 0.33, whim: 0.5 },
   crimson: { ink: 1.6, color: '#b93220', wet: 0.5, pulse: 0.1 },
 } satisfies Record<string, FigureBrush>;

@@ -25,6 +25,7 @@ interface Flood {
   top: number;
   foot?: number;
   bare?: number;
+  run?: number;
 }
 
 /** Floods a shape unevenly: it dries in puddles, skips some paper and creeps past its edge. */
@@ -32,13 +33,14 @@ function flood(
   hand: Hand,
   deposit: Deposit,
   outline: Path,
-  { top, foot = top, bare }: Flood,
+  { top, foot = top, bare, run = 0 }: Flood,
 ): void {
   if (top + foot === 0) return;
   const box = boxAround(outline);
   const seed = hand.random.between(0, 8);
   const puddle = PUDDLE_SIZE * Math.max(1, hand.scale);
-  const radius = Math.round(clamp((box.bottom - box.top) * CREEP.share, CREEP.least, CREEP.most));
+  const creep = clamp((box.bottom - box.top) * CREEP.share, CREEP.least, CREEP.most);
+  const radius = Math.round(Math.max(creep, run * hand.scale));
 
   function loadAt(index: number): number {
     const [x, y] = [index % WIDTH, Math.floor(index / WIDTH)];
@@ -81,6 +83,7 @@ export function layPatch(hand: Hand, patch: Patch): void {
     top: ink,
     foot: inkAtFoot,
     bare,
+    run: wash.run,
   });
   flood(hand, into(sheet.snowInk), outline, { top: inkInSnow, foot: inkInSnow / 3 });
   if (wash.holdsSnow) fillShape(snowOn(sheet), shift(outline, 0, -SNOW_DEPTH * scale));

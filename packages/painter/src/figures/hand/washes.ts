@@ -9,6 +9,8 @@ export interface Wash {
   pigment?: { color: string; amount: number };
   /** How much paper the brush skips: a few streaks at 0.25, and half of it at 0.5. */
   bare?: number;
+  /** How far it runs on wet paper, in units, if further than usual. */
+  run?: number;
   /** Its foot is lost, so that it grows out of the land. */
   sinksIntoLand?: boolean;
   /** What lies behind shows through it. */
@@ -35,16 +37,19 @@ export const WASHES = {
   air: { ink: 0.1, inkAtFoot: 0 },
   shadow: { ink: 0.24, inkAtFoot: 0.05, bare: 0.33, sheer: true },
   gauze: { ink: 0.04, inkAtFoot: 0.24, ochre: 0.1, bare: 0.35, sheer: true },
+  tannedNet: { ink: 0.26, inkAtFoot: 0.04, ochre: 0.13, bare: 0.38, run: 0.8, sheer: true },
   hollow: { ink: 1.3, inkAtFoot: 0.45 },
   plaster: { ink: 0, inkAtFoot: 0.06, inkInSnow: 0.26, bare: 0.5 },
   daub: { ink: 0.09, inkAtFoot: 0, inkInSnow: 0.2, ochre: 0.14, bare: 0.42 },
   templeWall: { ink: 0.3, inkAtFoot: 0, pigment: { color: '#c47f42', amount: 0.3 }, bare: 0.3 },
   stone: { ink: 0.14, inkAtFoot: 0.42, ochre: 0.15, indigo: 0.03, bare: 0.4 },
+  brick: { ink: 0.2, inkAtFoot: 0.04, inkInSnow: 0.14, ochre: 0.24, bare: 0.44 },
   rampart: { ink: 0.16, inkAtFoot: 0.3, ochre: 0.38, bare: 0.38, sinksIntoLand: true },
   paving: { ink: 0.08, ochre: 0.14, footing: true, holdsSnow: true },
   planks: { ink: 0.16, ochre: 0.45, bare: 0.36, footing: true, holdsSnow: true },
   timber: { ink: 0.22, ochre: 0.28, bare: 0.32 },
   tile: { ink: 1.6, inkAtFoot: 0.6, indigo: 0.1, bare: 0.27, holdsSnow: true },
+  wornTile: { ink: 0.8, inkAtFoot: 0.22, indigo: 0.12, bare: 0.38, holdsSnow: true },
   thatch: { ink: 0.32, inkAtFoot: 0.06, ochre: 0.6, bare: 0.34, holdsSnow: true },
   matting: { ink: 0.7, inkAtFoot: 0.05, ochre: 0.4, bare: 0.36, holdsSnow: true },
   deck: { ink: 0.08, ochre: 0.45, bare: 0.36, holdsSnow: true },
@@ -65,6 +70,8 @@ export const WASHES = {
   blueCloth: { ...ROBES.blue, ink: 0.15, bare: 0 },
   horn: { ink: 0.3, inkAtFoot: 0.14, ochre: 0.1, bare: 0.35 },
   hide: { ink: 1.15, inkAtFoot: 0.3, indigo: 0.04 },
+  wetHide: { ink: 0.8, inkAtFoot: 0.2, indigo: 0.04, bare: 0.22, run: 1.1, sinksIntoLand: true },
+  down: { ink: 0.05, ochre: 0.2, bare: 0.36 },
   darkHide: { ink: 1.35, inkAtFoot: 1.1, bare: 0.16 },
 } satisfies Record<string, Wash>;
 
