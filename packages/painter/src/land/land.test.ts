@@ -1,13 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { findGround } from '../ink/ground';
-import { through } from '../ink/path';
+import { shift, through } from '../ink/path';
 import { meanIn } from '../testing/measures';
 import type { LandElement } from './elements';
 import { around, painted } from './testing/painted';
 
 const base = { name: 'land', distance: 0.3 };
 const ridge = through('40,340 160,180 250,120 340,200 460,340');
+const spur = through('40,120 380,150 40,200');
 const way = { course: through('250,100 220,220 270,340'), farWidth: 40, nearWidth: 90 };
 const AREA = around(250, 250, 240);
 
@@ -16,7 +17,7 @@ const LANDS: LandElement[] = [
   { ...base, kind: 'wetPeak', ridge },
   { ...base, kind: 'dottedHill', ridge },
   { ...base, kind: 'bank', ridge, grain: 'earth' },
-  { ...base, kind: 'terraces', ridge, step: 30 },
+  { ...base, kind: 'terraces', highest: spur, lowest: shift(spur, 80, 120), count: 5, step: 12 },
   { ...base, kind: 'teaHill', ridge, step: 30 },
   { ...base, kind: 'fields', outline: ridge, plotWidth: 150 },
   { ...base, kind: 'sandbar', from: { x: 40, y: 250 }, to: { x: 460, y: 250 }, thickness: 24 },
