@@ -1,12 +1,19 @@
-import { Linking } from 'react-native';
+import { addEventListener, clearInitialURL, getLinkingURL, openSettings } from 'expo-linking';
 
 import type { Links } from '../services/links';
 
 export const phoneLinks: Links = {
   onOpen(listener) {
-    void Linking.getInitialURL().then((link) => link && listener(link));
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    function open(link: string): void {
+      // Left in place, the link would open again whenever the app reloads.
+      clearInitialURL();
+      listener(link);
+    }
+    const subscription = addEventListener('url', ({ url }) => open(url));
+    // `getInitialURL` misses the link when Android revives an app that it had stopped.
+    const launchingLink = getLinkingURL();
+    if (launchingLink) open(launchingLink);
     return () => subscription.remove();
   },
-  openPermissions: () => Linking.openSettings(),
+  openPermissions: openSettings,
 };
