@@ -6,6 +6,7 @@ import { type Bank, paintBank } from './hills/bank';
 import { type DottedHill, paintDottedHill } from './hills/dottedHill';
 import { type FarRange, paintFarRange } from './hills/farRange';
 import { paintWetPeak, type WetPeak } from './hills/wetPeak';
+import { paintPiercedStone, type PiercedStone } from './piercedStone';
 import type { Rock } from './rock/element';
 import { paintRock } from './rock/rock';
 import { paintSandbar, type Sandbar } from './sandbar';
@@ -20,6 +21,7 @@ export type LandElement =
   | Bank
   | Sandbar
   | Stones
+  | PiercedStone
   | Terraces
   | TeaHill
   | Fields
@@ -34,6 +36,7 @@ export const LAND_PAINTERS: Painters<LandElement> = {
   bank: paintBank,
   sandbar: paintSandbar,
   stones: paintStones,
+  piercedStone: paintPiercedStone,
   terraces: paintTerraces,
   teaHill: paintTeaHill,
   fields: paintFields,

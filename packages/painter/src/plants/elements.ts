@@ -1,8 +1,10 @@
 import type { Painters } from '../scenes/element';
-import { type Lotus, paintLotus } from './low/lotus';
+import { type Lotus, type NearLotus, paintLotus, paintNearLotus } from './low/lotus';
+import { type Meadow, paintMeadow } from './low/meadow';
 import { type Grass, paintGrass, paintReeds, type Reeds } from './low/reeds';
 import { paintShrubs, type Shrubs } from './low/shrubs';
 import { paintVines, type Vines } from './low/vines';
+import { type MirroredPlants, paintMirroredPlants } from './mirroredPlants';
 import { type Bamboo, type BambooGrove, paintBamboo, paintBambooGrove } from './trees/bamboo';
 import { type Broadleaf, type OldTree, paintBroadleaf, paintOldTree } from './trees/broadleaf';
 import { type Fir, paintFir } from './trees/fir';
@@ -10,6 +12,7 @@ import { type Grove, paintGrove } from './trees/grove';
 import { paintPine, paintTallPine, type Pine, type TallPine } from './trees/pine';
 import { type OldPlum, paintOldPlum, paintPlum, type Plum } from './trees/plum';
 import { type OldWillow, paintOldWillow, paintWillow, type Willow } from './trees/willow';
+import { paintWillowBough, type WillowBough } from './trees/willowBough';
 
 export type PlantElement =
   | Pine
@@ -19,16 +22,20 @@ export type PlantElement =
   | OldTree
   | Willow
   | OldWillow
+  | WillowBough
   | Grove
   | Reeds
   | Grass
+  | Meadow
   | Plum
   | OldPlum
   | Bamboo
   | BambooGrove
   | Shrubs
   | Vines
-  | Lotus;
+  | Lotus
+  | NearLotus
+  | MirroredPlants;
 
 export const PLANT_PAINTERS: Painters<PlantElement> = {
   pine: paintPine,
@@ -38,9 +45,11 @@ export const PLANT_PAINTERS: Painters<PlantElement> = {
   oldTree: paintOldTree,
   willow: paintWillow,
   oldWillow: paintOldWillow,
+  willowBough: paintWillowBough,
   grove: paintGrove,
   reeds: paintReeds,
   grass: paintGrass,
+  meadow: paintMeadow,
   plum: paintPlum,
   oldPlum: paintOldPlum,
   bamboo: paintBamboo,
@@ -48,4 +57,6 @@ export const PLANT_PAINTERS: Painters<PlantElement> = {
   shrubs: paintShrubs,
   vines: paintVines,
   lotus: paintLotus,
+  nearLotus: paintNearLotus,
+  mirroredPlants: paintMirroredPlants,
 };

@@ -51,10 +51,12 @@ export interface Sprig {
   heading: number;
   /** The length of a leaf, in pixels. */
   leaf: number;
+  /** How widely its leaves spread; 1 unless a gale presses them together. */
+  fan?: number;
 }
 
-function bladesOf(random: Random, { at, heading, leaf }: Sprig): Path[] {
-  const mirror = random.sign() * random.between(0.7, 1.1);
+function bladesOf(random: Random, { at, heading, leaf, fan = 1 }: Sprig): Path[] {
+  const mirror = random.sign() * fan * random.between(0.7, 1.1);
   return random.pick(GROUPS).map(({ splay, length, start }) => {
     const angle = heading + splay * mirror + random.spread(0.07);
     return bowed(toward(at, angle, start * leaf), {
@@ -93,11 +95,12 @@ export function colorSprigs(hand: Hand, sprigs: Sprig[]): void {
   for (const season of LEAFY_SEASONS) {
     const pigment = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
     const { share, ink } = NEW_LEAVES[season];
-    for (const { at, heading, leaf } of sprigs.filter(() => random.chance(share))) {
+    for (const { at, heading, leaf, fan } of sprigs.filter(() => random.chance(share))) {
       const beside = {
         at: toward(at, heading + random.spread(1), leaf * random.between(0.1, 0.45)),
-        heading: heading + random.spread(0.35),
+        heading: heading + random.spread(0.35 * (fan ?? 1)),
         leaf,
+        fan,
       };
       writeSprig(random, pigment, beside, ink * random.between(0.5, 1.4));
     }

@@ -1,70 +1,103 @@
+import type { Season } from '@mistleaf/almanac/solarTerms/season';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, near, type Point, toward, UP } from '../../ink/geometry';
+import { DOWN, near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
-import { thirst } from '../../ink/paper';
-import { headingAlong, type Path, pointAlong } from '../../ink/path';
-import { WIDTH } from '../../ink/plate';
+import { curve, headingAlong, type Path, pointAlong } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import { dot } from '../../ink/touches';
+import { soak } from '../../ink/wash';
 import { bowed } from '../bowed';
 import type { Hand } from '../hand';
 import { chalkOf, HUES, pigmentOf } from '../leaves/pigments';
-import { turnBetween } from '../wood/limb';
 
-/** Each petal's angle from upright in radians, from the back of the flower to its front. */
+/** Each petal's angle from the stalk in radians: those behind the heart, and those before it. */
 const STAGES = {
-  bud: [-0.14, 0.14, 0],
-  opening: [-0.3, 0.34, 1.25, -0.1, 0.12],
-  open: [0.15, -0.4, 0.7, -1, 1.55, 0.4, -0.15],
-  blown: [-0.2, 0.45, -0.85, 1.2, -1.7, 2.5, 0.1],
-};
+  bud: { behind: [], before: [-0.14, 0.16, 0] },
+  opening: { behind: [], before: [-0.34, 0.3, 1.5, -0.12, 0.12] },
+  open: { behind: [0.1, -0.35, 0.55, -0.8, 1.05], before: [-1.5, 2, 0.85, -0.65] },
+  blown: { behind: [-0.25, 0.4, -0.9], before: [1.2, -1.7, 2.5] },
+} satisfies Record<string, { behind: number[]; before: number[] }>;
 
-/** A pale petal, flushed toward its point and drawn round with a broken line. */
-function drawPetal(hand: Hand, base: Point, heading: number, length: number): void {
-  const { random } = hand;
-  const rouge = pigmentOf(hand, 'summer', HUES.rouge);
-  const cup = turnBetween(heading, UP) * random.between(0.1, 0.6);
-  const rib = bowed(base, { heading: heading - cup * 0.5, bend: cup + random.spread(0.2), length });
-  const tip = pointAlong(rib, 1);
+export interface LotusFlower {
+  /** From the water to the flower. */
+  stalk: Path;
+  /** A petal's length in pixels. */
+  size: number;
+  stage: keyof typeof STAGES;
+}
+
+interface Petal {
+  /** Both run from its point to its base. */
+  edges: Path[];
+  length: number;
+}
+
+function growPetal(random: Random, { stalk, size }: LotusFlower, splay: number): Petal {
+  const heading = headingAlong(stalk, 1) + splay * random.between(0.85, 1.15);
+  const cup = -splay * random.between(-0.2, 0.9) + random.spread(0.25);
+  const length = size * random.between(0.75, 1.15);
+  const base = near(random, pointAlong(stalk, 1), size * 0.03);
+  const rib = bowed(base, { heading: heading - cup * 0.4, bend: cup, length }).reverse();
   const edges = [UP, DOWN].map((side) => {
-    const belly = length * random.between(0.14, 0.3);
-    return rib.map((point, step) =>
-      toward(point, heading + side, belly * Math.sin((Math.PI * step) / (rib.length - 1))),
-    );
+    const belly = length * random.between(0.12, 0.32);
+    const shoulder = random.between(0.75, 1.2);
+    return rib.map((point, step) => {
+      const swell = Math.sin(Math.PI * (step / (rib.length - 1)) ** shoulder);
+      return near(random, toward(point, heading + side, belly * swell), length * 0.008);
+    });
   });
-  const outline = [...edges[0], ...[...edges[1]].reverse()];
-  const flushed: Deposit = (index, amount) => {
-    const fromTip = Math.hypot((index % WIDTH) - tip.x, index / WIDTH - tip.y) / length;
-    rouge(index, amount * Math.exp(-3 * fromTip + 0.2 * thirst[index]));
-  };
-  fillShape(chalkOf(hand, 'summer'), outline, 1.8);
-  fillShape(flushed, outline, random.between(0.6, 1.8));
+  return { edges, length };
+}
+
+/** Wet strokes are pulled down from the point and run dry. The outline only half agrees with them. */
+function drawPetal(hand: Hand, season: Season, { edges, length }: Petal): void {
+  const { random } = hand;
+  const [left, right] = edges;
+  const rouge = pigmentOf(hand, season, HUES.rouge);
+  fillShape(chalkOf(hand, season), [...left, ...right.toReversed()], 1.5);
+  soak(rouge, { radius: Math.ceil(length * 0.02), dampness: 0.5 }, (wet) => {
+    for (const across of [0.2, 0.5, 0.8]) {
+      const lane = left.map((point, step) => pointBetween(point, right[step], across));
+      const brush = { width: length * 0.2, ink: random.between(0.12, 0.5), wet: 1, runOut: 0.8 };
+      stroke(random, wet, lane.slice(0, random.between(5, 11)), { ...brush, side: across - 0.5 });
+    }
+  });
   for (const edge of edges) {
-    const brush = {
-      width: 1 + length * random.between(0.015, 0.05),
-      ink: random.between(0.6, 1.6),
-    };
-    stroke(random, rouge, edge.reverse(), {
-      ...brush,
+    stroke(random, rouge, curve(edge.slice(0, random.between(6, 12))), {
+      width: 1 + length * random.between(0.012, 0.04),
+      ink: random.between(0.8, 2.2),
       pressure: PRESSURE.nail,
-      runOut: 0.6,
-      pulse: 0.8,
+      dry: 0.3,
+      runOut: 0.4,
+      pulse: 1,
     });
   }
 }
 
-/** A summer flower, anywhere from bud to blown, on the top of its stalk. */
-export function drawLotusFlower(hand: Hand, base: Point, size: number): void {
+function drawHeart(hand: Hand, season: Season, { stalk, size }: LotusFlower): void {
   const { random } = hand;
-  const tilt = UP + random.spread(0.3);
-  const mirror = random.sign();
-  for (const splay of random.pick(Object.values(STAGES))) {
-    const heading = tilt + mirror * splay * random.between(0.8, 1.2);
-    drawPetal(hand, near(random, base, size * 0.04), heading, size * random.between(0.8, 1.15));
-  }
+  const heart = toward(pointAlong(stalk, 1), headingAlong(stalk, 1), size * 0.42);
+  const ink = pigmentOf(hand, season, HUES.withered);
+  dot(random, pigmentOf(hand, season, HUES.gamboge), heart, { size: size * 0.24, ink: 0.6 });
+  times(size / 7, () => {
+    const angle = random.between(0, 2 * Math.PI);
+    const anther = toward(heart, angle, size * random.between(0.1, 0.24));
+    dot(random, ink, anther, { size: size * 0.028, ink: 2.2, angle, stretch: 2.2, wet: 0 });
+  });
+}
+
+export function drawLotusFlower(hand: Hand, season: Season, flower: LotusFlower): void {
+  const { behind, before } = STAGES[flower.stage];
+  const mirror = hand.random.sign();
+  const unfold = (splay: number): void =>
+    drawPetal(hand, season, growPetal(hand.random, flower, mirror * splay));
+  behind.forEach(unfold);
+  if (behind.length > 0) drawHeart(hand, season, flower);
+  before.forEach(unfold);
 }
 
 /** A seed head on the end of a stalk, seen from the side. */
@@ -75,7 +108,7 @@ export function drawPod(random: Random, pigment: Deposit, stalk: Path, size: num
     const splay = (rib - 2) * 0.24 + random.spread(0.04);
     const lip = toward(base, heading + splay, size * random.between(0.92, 1.08));
     const brush = {
-      width: size * 0.1,
+      width: size * 0.12,
       ink: random.between(0.5, 1.2),
       pressure: taper(3),
       dry: 0.3,

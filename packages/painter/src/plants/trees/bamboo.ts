@@ -24,6 +24,8 @@ export interface Bamboo extends PlantBase<'bamboo'> {
   culms: Path[];
   /** How hard the leaves stream, about -0.6 to 0.6; positive to the right. */
   wind?: number;
+  /** How leafy it is; 1 unless given. */
+  fullness?: number;
 }
 
 /** Bamboo from afar: fine stems under nodding plumes. */
@@ -105,8 +107,8 @@ function growTwigs(random: Random, culm: Path, joints: number[], wind: number): 
 }
 
 /** Each twig forks into finer ones. */
-function forkTwig(random: Random, twig: Path, leaf: number): Path[] {
-  const count = Math.round((lengthOf(twig) / leaf) * random.between(0.8, 1.7));
+function forkTwig(random: Random, twig: Path, leaf: number, fullness: number): Path[] {
+  const count = Math.round((lengthOf(twig) / leaf) * fullness * random.between(0.8, 1.7));
   const forks = times(count, (turn) => {
     const along = mix(0.3, 0.85, turn / count);
     const splay = (turn % 2 ? 1 : -1) * random.between(0.4, 0.9);
@@ -128,11 +130,12 @@ function sprigOn(random: Random, twig: Path, leaf: number, wind: number): Sprig 
   if (random.chance(0.16)) return { at, heading: onward, leaf: leaf * 0.65 };
   const outward = Math.cos(onward) * random.between(0.3, 1.3);
   const heading = DOWN - clamp(outward + wind * 2.4, -1.5, 1.5) + random.spread(0.18);
-  return { at, heading, leaf: leaf * random.between(0.75, 1.2) };
+  const fan = mix(1, 0.5, smooth(0.25, 0.6, Math.abs(wind)));
+  return { at, heading, fan, leaf: leaf * random.between(0.75, 1.2) };
 }
 
 export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): void {
-  const { wind = 0, culms } = bamboo;
+  const { wind = 0, fullness = 1, culms } = bamboo;
   const clumpHand = handFor(sheet, bamboo, clumpRandom);
   const height = Math.max(...culms.map(lengthOf));
   const leaf = 20 + height * 0.042;
@@ -143,7 +146,7 @@ export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): 
     const culm = resample(curve([groundNear(sheet, foot), ...rest], 0.3, 3), 4);
     const joints = jointsOf(random);
     const twigs = growTwigs(random, culm, joints, wind).flatMap((twig) =>
-      forkTwig(random, twig, leaf),
+      forkTwig(random, twig, leaf, fullness),
     );
     const sprigs = twigs.map((twig) => sprigOn(random, twig, leaf, wind));
     const brush = { width: 1.2 + height * 0.0016, ink: hand.tone * 1.6, pressure: taper(0.35) };
@@ -154,14 +157,15 @@ export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): 
   });
 }
 
-/** Tiers of small leaves, which droop away from the culm. */
+/** Tiers of small leaves, which droop away from the culm and dwindle to its tip like a feather. */
 function plumeOn(random: Random, culm: Path, leaf: number, wind: number): Sprig[] {
-  const tiers = times(9, (tier) => mix(BARE_CULM - 0.1, 1, (tier + random.between(0, 1)) / 9));
-  return growTwigs(random, culm, tiers, wind).flatMap((twig) =>
-    times(1.6 + (lengthOf(twig) / leaf) * 1.2, () => ({
-      at: near(random, pointAlong(twig, random.between(0.2, 1.1)), leaf * 0.45, leaf * 0.2),
-      heading: DOWN - Math.cos(headingAlong(twig, 1)) * 0.45 - wind * 2.4 + random.spread(0.15),
-      leaf: leaf * random.between(0.75, 1.15),
+  const tiers = times(JOINTS, (tier) => mix(0.25, 1, (tier + random.between(0, 1)) / JOINTS));
+  return growTwigs(random, culm, tiers, wind).flatMap((twig, tier, twigs) =>
+    times(1.3 + (lengthOf(twig) / leaf) * 1.2, () => ({
+      at: near(random, pointAlong(twig, random.between(0.2, 1.1)), leaf * 0.3, leaf * 0.2),
+      heading: DOWN - Math.cos(headingAlong(twig, 1)) * 0.6 - wind * 2.4 + random.spread(0.15),
+      leaf: leaf * random.between(0.8, 1.2) * mix(1.15, 0.7, (tier / twigs.length) ** 2),
+      fan: 0.75,
     })),
   );
 }

@@ -5,7 +5,7 @@ import { type Hand, handFor, type PlantBase } from '../hand';
 import { type Foliage, paintCrown } from '../leaves/crown';
 import { drapeVines } from '../low/vines';
 import type { Bark } from '../wood/bark';
-import { growBranches, HABITS } from '../wood/growth';
+import { growBranches, type HabitName, HABITS } from '../wood/growth';
 import {
   type Drawn,
   drawnBoughs,
@@ -18,7 +18,7 @@ import {
 
 interface Shape extends Standing, Foliage {
   /** Spreading unless given. `sparse` is the tall thin tree of Ni Zan. */
-  habit?: keyof typeof HABITS;
+  habit?: HabitName;
 }
 
 export interface Broadleaf extends PlantBase<'broadleaf'>, Shape {}
@@ -30,10 +30,11 @@ export interface OldTree extends PlantBase<'oldTree'>, Drawn, Foliage {
 }
 
 /** `girth` is a share of the height, and `kink` is in radians. */
-const TRUNKS: Record<keyof typeof HABITS, { girth: number; kink: number; bark: Bark }> = {
+const TRUNKS: Record<HabitName, { girth: number; kink: number; bark: Bark }> = {
   spreading: { girth: 0.054, kink: 0.38, bark: 'furrowed' },
   upright: { girth: 0.04, kink: 0.22, bark: 'furrowed' },
   sparse: { girth: 0.026, kink: 0.15, bark: 'smooth' },
+  slender: { girth: 0.02, kink: 0.09, bark: 'blackened' },
   crabClaw: { girth: 0.08, kink: 0.42, bark: 'furrowed' },
 };
 

@@ -16,22 +16,24 @@ export interface Fir extends PlantBase<'fir'>, Standing {}
 
 /** In pixels. A shorter bough is one touch of the brush, with no needles. */
 const NEEDLED_BOUGH = 16;
+/** Whole whorls are lost where the noise up the trunk falls below this. */
+const LOST_BELOW = -0.3;
 
 /** Boughs come in uneven whorls, and an old fir has lost some. */
 function growTiers(random: Random, { spine, length }: Limb): Path[] {
   const count = Math.round(4 + Math.sqrt(length) * 1.7);
-  const lowest = random.between(0.22, 0.45);
+  const lowest = random.between(0.12, 0.3);
   const tiers = times(count, (turn) => {
     const height = (turn + random.spread(1)) / count;
     const side = turn % 2 ? 1 : -1;
-    const vigor = random.between(0.45, 1.2) * (1 + 0.7 * noise(height * 5, length + side * 3));
-    const reach = (2 + length * mix(0.17, 0.025, height)) * vigor;
+    const vigor = random.between(0.45, 1.2) * Math.exp(1.1 * noise(height * 5, length + side * 3));
+    const reach = (2 + length * mix(0.14, 0.04, height)) * vigor;
     const from = pointAlong(spine, mix(lowest, 1, height));
     const droop = mix(0.5, 0, height) + random.spread(0.2);
     const sag = toward(from, UP + side * (DOWN + droop), reach * 0.6);
     return curve([from, sag, toward(sag, UP + side * (DOWN + droop - 0.3), reach * 0.45)]);
   });
-  return tiers.filter(() => random.chance(0.88));
+  return tiers.filter((_, turn) => noise((turn / count) * 7, length) > LOST_BELOW);
 }
 
 function hangNeedles(random: Random, deposit: Deposit, bough: Path, needle: number): void {
@@ -48,7 +50,7 @@ function hangNeedles(random: Random, deposit: Deposit, bough: Path, needle: numb
 /** One upright, and a stack of wet, drooping touches. */
 export function brushFir(hand: Hand, fir: Standing): void {
   const { random, tone } = hand;
-  const trunk = standingTrunk(hand, fir, { girth: 1.2 + fir.height * 0.021, kink: 0.04 });
+  const trunk = standingTrunk(hand, fir, { girth: 1.2 + fir.height * 0.021, kink: 0.08 });
   const tiers = growTiers(random, trunk);
   const width = Math.sqrt(fir.height) * 0.5;
   soak(evergreenTint(hand), { radius: Math.ceil(width * 0.4), dampness: 0.6 }, (wet) => {

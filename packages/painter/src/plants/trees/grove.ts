@@ -13,6 +13,7 @@ import { type Hand, handFor, type PlantBase, thinned } from '../hand';
 import { evergreenTint } from '../leaves/pigments';
 import type { Species } from '../leaves/species';
 import { feetOf, type Stand } from '../scatter';
+import type { HabitName } from '../wood/growth';
 import { elbows } from '../wood/limb';
 import type { Standing } from '../wood/trunk';
 import { brushBroadleaf } from './broadleaf';
@@ -27,6 +28,8 @@ type GroveTree = Species | 'fir' | 'pine' | 'willow' | 'plum' | 'misty';
 export interface Grove extends PlantBase<'grove'>, Stand {
   /** They are planted in turn, so name one twice for more of it. A mixed wood unless given. */
   trees?: GroveTree[];
+  /** Of its broadleaf trees, which otherwise vary. */
+  habit?: HabitName;
 }
 
 const MIXED_WOOD: GroveTree[] = ['elm', 'misty', 'peach', 'fir', 'misty', 'apricot', 'maple'];
@@ -59,7 +62,7 @@ function brushMistyTree(hand: Hand, { foot, height, lean = 0 }: Standing): void 
   }
 }
 
-function brushGroveTree(hand: Hand, tree: GroveTree, standing: Standing): void {
+function brushGroveTree(hand: Hand, tree: GroveTree, standing: Standing, habit?: HabitName): void {
   const { random } = hand;
   if (tree === 'fir') return brushFir(hand, standing);
   if (tree === 'pine') return brushTallPine(hand, standing);
@@ -70,7 +73,7 @@ function brushGroveTree(hand: Hand, tree: GroveTree, standing: Standing): void {
     ...standing,
     height: standing.height * 0.9,
     species: tree,
-    habit: random.pick(['spreading', 'upright']),
+    habit: habit ?? random.pick(['spreading', 'upright']),
     leaves: random.pick(['pepper', 'pepper', 'flat', 'splashed']),
   });
 }
@@ -99,10 +102,11 @@ export function paintGrove(sheet: Sheet, grove: Grove, random: Random): void {
   washDepths(hand, feet, height);
   feet.forEach((foot, turn) => {
     const strength = mix(0.42, 1.25, (turn + 1) / grove.count);
-    brushGroveTree(thinned(hand, strength), trees[turn % trees.length], {
+    const standing = {
       foot,
       height: height * (random.between(0.55, 0.95) + 0.35 * noise(foot.x / height, foot.y / 90)),
       lean: random.spread(0.07),
-    });
+    };
+    brushGroveTree(thinned(hand, strength), trees[turn % trees.length], standing, grove.habit);
   });
 }

@@ -34,6 +34,9 @@ export interface OldPlum extends PlantBase<'oldPlum'>, Drawn, Flowering {
   flower?: number;
 }
 
+/** In pixels. A tree with larger flowers is near enough to show the shape of its leaves. */
+const CLOSE_FLOWER = 30;
+
 /** Old wood turns back on itself in sharp elbows, like the character 女. */
 function growElbows(random: Random, parent: Limb, count: number, reach: number): Limb[] {
   const firstSide = random.sign();
@@ -106,7 +109,7 @@ function brushPlumWood(
     {
       species: 'apricot',
       seasons: ['summer', 'autumn'],
-      fullness: 0.9,
+      ...(flower > CLOSE_FLOWER ? { leaves: 'hanging', fullness: 0.6 } : { fullness: 0.9 }),
       tips,
       leaf,
     },

@@ -30,7 +30,7 @@ export interface Willow extends PlantBase<'willow'>, Standing, Blown {}
 /** A willow drawn limb by limb. */
 export interface OldWillow extends PlantBase<'oldWillow'>, Drawn, Blown {}
 
-interface Wand {
+export interface Wand {
   path: Path;
   /** From 0 at the back of the tree, where it is pale, to 1 at the front. */
   forward: number;
@@ -45,7 +45,7 @@ interface Fall {
 }
 
 /** `leaf` is a share of the usual length, and `gap` is in leaves. `wash` is ink. */
-const LEAFING = {
+export const LEAFING = {
   spring: { leaf: 0.8, gap: 0.65, ink: 1.2, wash: 0.06 },
   summer: { leaf: 1.05, gap: 0.45, ink: 1.25, wash: 0.08 },
   autumn: { leaf: 0.9, gap: 0.75, ink: 1.25, wash: 0.06 },
@@ -78,7 +78,7 @@ function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
   const room = (fall.floor - from.y) * random.between(0.7, 0.98);
   const length = Math.min(room, fall.height * random.between(0.3, 0.66));
   const arch = fall.height * random.between(0.018, 0.06);
-  const lift = side * random.between(1, 2.4);
+  const lift = side * random.between(0.7, 2);
   const stray = random.spread(0.05);
   const path = [from];
   for (let step = 0; step < WAND_STEPS; step++) {
@@ -151,6 +151,17 @@ function drawWand(
   });
 }
 
+/** Thin ink stands for the wands that are too fine to draw, and gives a bare willow body. */
+function hazeWands({ random, shade, tone }: Hand, wands: Wand[], height: number): void {
+  const width = Math.sqrt(height) * 1.1;
+  soak(shade, { radius: Math.ceil(width * 0.2), dampness: 0.5 }, (wet) => {
+    for (const { path, forward } of wands) {
+      const brush = { width, ink: Math.sqrt(tone) * 0.07 * forward, dry: 0.3, runOut: 0.5 };
+      stroke(random, wet, path.slice(5), brush);
+    }
+  });
+}
+
 function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): void {
   const { random } = hand;
   const floor = trunk.spine[0].y;
@@ -169,6 +180,7 @@ function brushWeeping(hand: Hand, trunk: Limb, boughs: Limb[], wind: number): vo
   const behind = Math.round(wands.length * 0.75);
   const middles = wands.map(({ path }) => pointAlong(path, 0.4));
   leaveAir(hand, middles, height * 0.04);
+  hazeWands({ ...hand, random: random.fork('haze') }, wands, height);
   paintWands(wands.slice(0, behind));
   paintTree(hand, trunk, [...rods, ...boughs], 'furrowed');
   paintWands(wands.slice(behind));

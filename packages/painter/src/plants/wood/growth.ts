@@ -48,6 +48,15 @@ export const HABITS = {
     twigsSeek: UP,
     curl: 0.65,
   },
+  slender: {
+    clearTrunk: 0.4,
+    boughs: 10,
+    reach: 0.3,
+    fork: 0.6,
+    kink: 0.3,
+    twigsSeek: UP,
+    curl: 0.5,
+  },
   crabClaw: {
     clearTrunk: 0.36,
     boughs: 6,
@@ -58,6 +67,8 @@ export const HABITS = {
     curl: 0.8,
   },
 } satisfies Record<string, Habit>;
+
+export type HabitName = keyof typeof HABITS;
 
 interface Growth {
   random: Random;
