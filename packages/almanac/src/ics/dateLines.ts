@@ -2,13 +2,14 @@ import { addDays, partsOf, type Day } from '../days/day';
 import type { Timing } from '../days/timing';
 import { dayPart, timePart, wallClockAt, type WallClock } from '../days/wallClock';
 import type { RepeatRule } from '../repeats/repeatRule';
+import { foldLine } from './contentLines';
 
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 /** A time is written with no zone, so that it keeps its place on the clock wherever it is read. */
 function dateValue(moment: Day | WallClock): string {
-  const digits = moment.replace(/[-:]/g, '');
-  return moment.includes('T') ? `${digits}00` : digits;
+  const digits = moment.replaceAll('-', '');
+  return moment.includes('T') ? `${digits.replace(':', '')}00` : digits;
 }
 
 function dateLine(name: string, moment: Day | WallClock): string {
@@ -45,5 +46,5 @@ export function repeatLines({ allDay, start }: Timing, repeat: RepeatRule): stri
   if (repeat.interval > 1) parts.push(`INTERVAL=${repeat.interval}`);
   if (repeat.until) parts.push(`UNTIL=${dateValue(startOn(repeat.until))}`);
   const exceptions = repeat.exceptions.map((day) => dateLine('EXDATE', startOn(day)));
-  return [`RRULE:${parts.join(';')}`, ...exceptions];
+  return [foldLine(`RRULE:${parts.join(';')}`), ...exceptions];
 }

@@ -119,6 +119,17 @@ describe('text', () => {
     );
   });
 
+  it('is folded in every line that can be long', () => {
+    const lines = linesOf({
+      id: 'i'.repeat(64),
+      title: '山'.repeat(200),
+      start: '2027-03-01T09:00',
+      repeat: aRepeat({ interval: 12, weekdays: [0, 1, 2, 3, 4, 5, 6], until: '2030-01-01' }),
+      alert1: { on: true, minutesBefore: 10 },
+    });
+    expect(lines.filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  });
+
   it('keeps pasted line breaks and drops other control characters', () => {
     expect(linesOf({ note: 'one\r\ntwo\rthree\u0007' })).toContain('DESCRIPTION:one\\ntwo\\nthree');
   });

@@ -23,18 +23,16 @@ export function icsText(
 ): string {
   const today = localDayOf(now);
   const stampLine = instantLine('DTSTAMP', now);
-  const lines = [
-    'BEGIN:VCALENDAR',
-    'VERSION:2.0',
-    'PRODID:-//Mistleaf//Calendar//EN',
-    ...events.flatMap((event) =>
-      entriesOf(event, today, lunarCalendar).flatMap((entry) =>
-        eventLines(event, entry, stampLine),
-      ),
-    ),
-    'END:VCALENDAR',
-  ];
-  return `${lines.map(foldLine).join('\r\n')}\r\n`;
+  const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Mistleaf//Calendar//EN'];
+  for (const event of events) {
+    const details = detailLines(event);
+    for (const { uid, dateLines } of entriesOf(event, today, lunarCalendar)) {
+      const uidLine = foldLine(`UID:${uid}@mistleaf`);
+      lines.push('BEGIN:VEVENT', uidLine, stampLine, ...dateLines, ...details, 'END:VEVENT');
+    }
+  }
+  lines.push('END:VCALENDAR');
+  return `${lines.join('\r\n')}\r\n`;
 }
 
 function entriesOf(event: CalendarEvent, today: Day, calendar: LunarCalendar): Entry[] {
@@ -58,24 +56,21 @@ function entriesOf(event: CalendarEvent, today: Day, calendar: LunarCalendar): E
   }));
 }
 
-function eventLines(event: CalendarEvent, entry: Entry, stampLine: string): string[] {
+/** The title, note and alerts, which all of an event's entries share. */
+function detailLines(event: CalendarEvent): string[] {
   const title = escapeText(event.title);
-  return [
-    'BEGIN:VEVENT',
-    `UID:${entry.uid}@mistleaf`,
-    stampLine,
-    ...entry.dateLines,
-    `SUMMARY:${title}`,
-    ...(event.note ? [`DESCRIPTION:${escapeText(event.note)}`] : []),
-    ...alertLeadsOf(event).flatMap((minutesBefore) => [
+  const lines = [foldLine(`SUMMARY:${title}`)];
+  if (event.note) lines.push(foldLine(`DESCRIPTION:${escapeText(event.note)}`));
+  for (const minutesBefore of alertLeadsOf(event)) {
+    lines.push(
       'BEGIN:VALARM',
       'ACTION:DISPLAY',
-      `DESCRIPTION:${title}`,
+      foldLine(`DESCRIPTION:${title}`),
       `TRIGGER:${triggerOf(minutesBefore)}`,
       'END:VALARM',
-    ]),
-    'END:VEVENT',
-  ];
+    );
+  }
+  return lines;
 }
 
 function triggerOf(minutesBefore: number): string {
