@@ -41,6 +41,12 @@ describe('saving', () => {
     expect(await eventsIn(storage)).toEqual([dentist]);
   });
 
+  it('keeps a changed record in its place', async () => {
+    const records = await launch(await storageWith(dentist, dinner));
+    records.put('events', { ...dentist, title: 'Doctor' });
+    expect(records.rows('events').map(({ title }) => title)).toEqual(['Doctor', 'Dinner']);
+  });
+
   it('refuses a record that would not load again', async () => {
     const records = await launch(memoryStorage());
     expect(() => records.put('events', { ...dentist, start: '2027-02-30' })).toThrow();

@@ -7,7 +7,15 @@ import { oneAtATime } from './oneAtATime';
 import { NewerFormatError } from './saving/layout';
 import { readSaved } from './saving/readSaved';
 import { createWriter, type Writer } from './saving/writer';
-import { EMPTY_TABLES, keyOf, ROW_SCHEMAS, type Row, type TableName, type Tables } from './tables';
+import {
+  EMPTY_TABLES,
+  keyOf,
+  merged,
+  ROW_SCHEMAS,
+  type Row,
+  type TableName,
+  type Tables,
+} from './tables';
 
 export interface RecordsState {
   status: 'loading' | 'ready' | 'unreadable' | 'newer';
@@ -74,8 +82,7 @@ export function createRecords(storage: Storage, firstSettings: Settings): Record
     // A row that would not load again is refused now, rather than lost at the next launch.
     const valid = changed.map((row) => v.parse(ROW_SCHEMAS[table], row));
     valid.forEach((row) => writer().put(table, row));
-    const byKey = new Map([...rows(table), ...valid].map((row) => [keyOf(table, row), row]));
-    showAndSave(table, [...byKey.values()]);
+    showAndSave(table, merged(table, rows(table), valid));
   }
 
   function remove(table: TableName, ...keys: string[]): void {

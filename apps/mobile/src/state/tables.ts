@@ -65,6 +65,22 @@ export function keyOf<Name extends TableName>(table: Name, row: Row<Name>): stri
   return KEY_READERS[table](row);
 }
 
+/** Each changed row takes the place of the row with its key, or else goes at the end. */
+export function merged<Name extends TableName>(
+  table: Name,
+  rows: readonly Row<Name>[],
+  changed: readonly Row<Name>[],
+): Row<Name>[] {
+  const readKey = KEY_READERS[table];
+  const unplaced = new Map(changed.map((row) => [readKey(row), row]));
+  const updated = rows.map((row) => {
+    const newer = unplaced.get(readKey(row));
+    if (newer) unplaced.delete(readKey(row));
+    return newer ?? row;
+  });
+  return [...updated, ...unplaced.values()];
+}
+
 /** Builds every table from a function that gives one table's rows. */
 export function tablesFrom(
   rowsOf: <Name extends TableName>(table: Name) => readonly Row<Name>[],

@@ -2,7 +2,7 @@ import type { Day } from '../days/day';
 import { daysIn, type DayRange } from '../days/ranges';
 import { dayPart } from '../days/wallClock';
 import type { CalendarEvent } from '../events/event';
-import { seriesOf } from '../events/occurrences';
+import { seriesOf, withoutPastEvents } from '../events/occurrences';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { classesOn } from '../timetables/classes';
 import type { ClassSlot, Timetable } from '../timetables/timetable';
@@ -33,7 +33,9 @@ export function agendaFor(
     agenda.get(item.day)?.push(item);
   }
 
-  for (const event of events) eventItems(event, range, options.lunarCalendar).forEach(add);
+  for (const event of withoutPastEvents(events, range.from)) {
+    eventItems(event, range, options.lunarCalendar).forEach(add);
+  }
   for (const timetable of timetables) classItems(timetable, slots, days).forEach(add);
   for (const item of phoneItems) phoneAgendaItems(item, range, options.lunarCalendar).forEach(add);
   for (const todo of todos) todoItems(todo, range, options).forEach(add);

@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '../days/day';
 import type { DayRange } from '../days/ranges';
 import type { CalendarEvent } from '../events/event';
-import { seriesOf } from '../events/occurrences';
+import { seriesOf, withoutPastEvents } from '../events/occurrences';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { daySlices } from './daySlices';
 
@@ -13,7 +13,7 @@ export function daysWithEvents(
 ): Set<Day> {
   const dayCount = daysBetween(range.from, range.to) + 1;
   const days = new Set<Day>();
-  for (const event of events) {
+  for (const event of withoutPastEvents(events, range.from)) {
     for (const { day } of daySlices(event, seriesOf(event), range, lunarCalendar)) days.add(day);
     if (days.size === dayCount) break;
   }

@@ -38,13 +38,13 @@ const sharedFields = {
 /** `start` and `end` are days, end included, when all-day. Otherwise they are wall-clock times. */
 export const EventSchema = v.pipe(
   v.variant('allDay', [
-    v.object({ allDay: v.literal(true), start: DaySchema, end: DaySchema, ...sharedFields }),
     v.object({
       allDay: v.literal(false),
       start: WallClockSchema,
       end: WallClockSchema,
       ...sharedFields,
     }),
+    v.object({ allDay: v.literal(true), start: DaySchema, end: DaySchema, ...sharedFields }),
   ]),
   v.check(({ start, end }) => start <= end),
 );

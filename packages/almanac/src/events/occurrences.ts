@@ -3,6 +3,7 @@ import { movedTo } from '../days/timing';
 import { dayPart } from '../days/wallClock';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { nextDays } from '../repeats/nearestDays';
+import { isRepeating } from '../repeats/repeatRule';
 import type { Series } from '../repeats/series';
 import type { CalendarEvent } from './event';
 
@@ -13,6 +14,11 @@ export function seriesOf(event: CalendarEvent): Series {
     repeat: event.repeat,
     lunar: month !== null && day !== null ? { month, day, leap } : null,
   };
+}
+
+/** Leaves out the single events that were over before the day, which in time is most of them. */
+export function withoutPastEvents(events: readonly CalendarEvent[], day: Day): CalendarEvent[] {
+  return events.filter(({ end, repeat }) => end >= day || isRepeating(repeat));
 }
 
 /** The event as it stands on the occurrence that starts on `startDay`. */
