@@ -5,13 +5,14 @@ import type { DayRange } from '@mistleaf/almanac/days/ranges';
 import { useMemo } from 'react';
 
 import { setTodoDone } from './setTodoDone';
+import { useLargeTable } from './useLargeTable';
 import { usePhoneItems } from './usePhoneItems';
 import { useSettings, useStores, useTable, useToday } from './useStores';
 
 /** What is on each day of a range. */
 export function useAgenda({ from, to }: DayRange): Map<Day, AgendaItem[]> {
-  const events = useTable('events');
-  const todos = useTable('todos');
+  const events = useLargeTable('events');
+  const todos = useLargeTable('todos');
   const timetables = useTable('timetables');
   const slots = useTable('slots');
   const phoneItems = usePhoneItems({ from, to });

@@ -8,6 +8,7 @@ import { SectionList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupTitle } from '../../components/rows/Group';
 import { en } from '../../locales/en';
+import { useLargeTable } from '../../state/useLargeTable';
 import { useSettings, useTable, useToday } from '../../state/useStores';
 import { ResultRow } from './ResultRow';
 
@@ -37,8 +38,8 @@ export const Results = memo(function Results({ query }: { query: string }): Reac
 });
 
 function useSearch(): Search {
-  const events = useTable('events');
-  const todos = useTable('todos');
+  const events = useLargeTable('events');
+  const todos = useLargeTable('todos');
   const timetables = useTable('timetables');
   const slots = useTable('slots');
   const { lunarCalendar } = useSettings();

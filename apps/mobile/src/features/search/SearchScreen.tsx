@@ -8,8 +8,8 @@ import { Results } from './Results';
 
 export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
-  // Typing does not wait for the results.
-  const searched = useDeferredValue(query.trim());
+  // Neither typing nor the opening of the screen waits for the results.
+  const searched = useDeferredValue(query.trim(), null);
   return (
     <FixedPage title={en.search.title}>
       <Group footnote={searched ? undefined : en.search.scope}>
@@ -25,7 +25,7 @@ export function SearchScreen(): ReactElement {
           enterKeyHint="search"
         />
       </Group>
-      <Results query={searched} />
+      {searched === null ? null : <Results query={searched} />}
     </FixedPage>
   );
 }

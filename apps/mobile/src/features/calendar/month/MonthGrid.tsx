@@ -1,5 +1,5 @@
 import type { Day } from '@mistleaf/almanac/days/day';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { numberRows } from '../../../components/pickers/PickerCell';
@@ -21,6 +21,8 @@ export const MonthGrid = memo(function MonthGrid({ days, onHold }: Props): React
   const { showEventTitles } = useSettings();
   const textScale = Math.min(useWindowDimensions().fontScale, TIGHT_TEXT_SCALE);
   const [size, measure] = useMeasuredSize();
+  // The empty grid is measured first, so that its cells are drawn once, at their true size.
+  const hasCells = useDeferredValue(true, false);
   const weeks = numberRows(0, days.length, 7);
   const layout = cellLayoutFor(size.width / 7, size.height / weeks.length, textScale);
   const leastHeight = weeks.length * LEAST_CELL_HEIGHT * Math.max(1, textScale);
@@ -30,7 +32,7 @@ export const MonthGrid = memo(function MonthGrid({ days, onHold }: Props): React
       <View onLayout={measure} style={[styles.weeks, { height: leastHeight }]}>
         {weeks.map((places) => (
           <View key={places[0]} style={styles.week}>
-            {places.map((place) => (
+            {(hasCells ? places : []).map((place) => (
               <DayCell
                 key={place}
                 {...days[place]}

@@ -8,13 +8,14 @@ import {
 import { useMemo } from 'react';
 
 import { useHolidays } from '../../../state/useHolidays';
-import { useSettings, useTable, useToday } from '../../../state/useStores';
+import { useLargeTable } from '../../../state/useLargeTable';
+import { useSettings, useToday } from '../../../state/useStores';
 import type { YearMarks } from './yearMarks';
 
 export function useYearMarks(year: number): YearMarks {
   const { lunarCalendar, yearShowEvents, yearShowLongWeekends } = useSettings();
   const today = useToday();
-  const events = useTable('events');
+  const events = useLargeTable('events');
   const holidays = useHolidays(yearWithMargins(year));
 
   const eventDays = useMemo(
