@@ -2,12 +2,10 @@ import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { blend } from '../../../theme/color';
+import { pigmentWash } from '../../../theme/pigmentWash';
 import { usePalette } from '../../../theme/usePalette';
 import { TightText } from '../TightText';
 import { CELL } from './cellLayout';
-
-const WASH_SHARE = 0.2;
 
 interface Props {
   plans: AgendaItem[];
@@ -15,11 +13,11 @@ interface Props {
 
 /** An event's title lies on a wash of its colour. A to-do's follows a small box. */
 export function PlanTitles({ plans }: Props): ReactElement[] {
-  const { pigments, surface } = usePalette();
+  const palette = usePalette();
   return plans.map((plan, place) => {
     const isTodo = plan.kind === 'todo';
     const done = isTodo && plan.done;
-    const wash = { backgroundColor: blend(surface, pigments[plan.color], WASH_SHARE) };
+    const wash = { backgroundColor: pigmentWash(palette, plan.color) };
     return (
       <View key={place} style={[styles.line, !isTodo && wash]}>
         {isTodo ? <Dot plan={plan} /> : null}
