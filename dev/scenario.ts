@@ -1,4 +1,4 @@
-import { WallClockSchema } from '@mistleaf/almanac/days/schemas';
+import { integerBetween, WallClockSchema } from '@mistleaf/almanac/days/schemas';
 import { SettingsSchema } from '@mistleaf/almanac/settings/settings';
 import { CONDITIONS } from '@mistleaf/almanac/weather/weatherDay';
 import * as v from 'valibot';
@@ -10,6 +10,8 @@ const ScenarioSchema = v.partial(
     /** A city's name, or `none`. */
     city: v.string(),
     data: v.picklist(['empty', 'sample', 'heavy']),
+    /** How many events the heavy data has. */
+    events: v.pipe(v.string(), v.toNumber(), integerBetween(0, 100_000)),
     theme: v.pipe(v.string(), v.toNumber(), SettingsSchema.entries.theme),
     show: v.literal('widgets'),
   }),

@@ -23,9 +23,13 @@ function placeNamed(city: string): Place | null {
   return place;
 }
 
-export function seedFor({ data, city, theme }: Scenario, today: Day, firstRun: boolean): Seed {
+export function seedFor(
+  { data, events, city, theme }: Scenario,
+  today: Day,
+  firstRun: boolean,
+): Seed {
   const settings: Seed['settings'] = theme ? { theme } : {};
   if (city) settings.location = placeNamed(city);
   else if (data || firstRun) settings.location = homeCity();
-  return { tables: data && DATA[data](today), settings };
+  return { tables: data && DATA[data](today, events), settings };
 }

@@ -56,10 +56,10 @@ export function manyEvents(today: Day, count: number): CalendarEvent[] {
   });
 }
 
-export function heavyData(today: Day): Partial<Tables> {
+export function heavyData(today: Day, eventCount = 10_000): Partial<Tables> {
   return {
     ...sampleData(today),
-    events: manyEvents(today, 10_000),
+    events: manyEvents(today, eventCount),
     sightings: sampleSightings(today, 120),
   };
 }

@@ -6,7 +6,7 @@ import nativeList from '@mistleaf/mobile/widgets.json';
 import { registerRootComponent } from 'expo';
 
 import { fakeHomeScreen } from '../standIns/fakeHomeScreen';
-import { Gallery } from './Gallery';
+import { Gallery, type Shelf } from './Gallery';
 
 type NativeWidget = (typeof nativeList.widgets)[number];
 
@@ -27,6 +27,13 @@ function sizesOf({ targetCellWidth, targetCellHeight, minWidth, minHeight }: Nat
   ].filter(({ height }) => height >= parseInt(minHeight));
 }
 
+/** Plays the system's timer for one widget of each kind. `npm run bench:screens` reads the stamps. */
+async function updateEachKind(shelves: Shelf[]): Promise<void> {
+  console.timeStamp('start');
+  for (const { widgets } of shelves) await widgets[0].send('WIDGET_UPDATE');
+  console.timeStamp('end');
+}
+
 async function openGallery(services: Services): Promise<void> {
   const homeScreen = fakeHomeScreen();
   connectWidgets(createStores({ ...services, homeScreen }));
@@ -36,6 +43,7 @@ async function openGallery(services: Services): Promise<void> {
       widgets: await Promise.all(sizesOf(kind).map((size) => homeScreen.place(kind.name, size))),
     })),
   );
+  await updateEachKind(shelves);
   registerRootComponent(function Root() {
     return <Gallery shelves={shelves} />;
   });

@@ -22,7 +22,7 @@ async function photosOf(cards: Tables['cards'], photos: Photos): Promise<Backup[
 }
 
 export async function makeBackup(
-  { cipher, clock, photos }: Services,
+  { cipher, clock, photos }: Pick<Services, 'cipher' | 'clock' | 'photos'>,
   tables: Tables,
   password: string,
 ): Promise<SharedFile> {

@@ -23,7 +23,7 @@ async function discard(photos: Photos, names: readonly string[]): Promise<void> 
 
 /** All or nothing: if it rejects, or the app is killed first, the old records and photos are whole. */
 export async function restoreBackup(
-  { photos, newId }: Services,
+  { photos, newId }: Pick<Services, 'photos' | 'newId'>,
   records: Records,
   backup: Backup,
 ): Promise<void> {
