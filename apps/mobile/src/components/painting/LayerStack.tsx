@@ -46,12 +46,15 @@ export function LayerStack({
         source={layerSource(paintingId, layer)}
         tintColor={layer.tint}
         contentFit="fill"
+        // The images ship with the app, so a cache would only write them to disk again.
+        cachePolicy="none"
         onLoadEnd={() => noteLoaded(at)}
-        style={[styles.image, { opacity }]}
+        style={styles.image}
       />
     );
+    // On the image itself, an opacity would cost Android an off-screen buffer for each layer.
     return (
-      <View key={at} style={[styles.placed, frame]}>
+      <View key={at} style={[styles.placed, frame, { opacity }]}>
         {layer.motion ? (
           <Drifting motion={layer.motion} size={frame} moving={moving}>
             {image}

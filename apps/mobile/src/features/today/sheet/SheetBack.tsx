@@ -34,7 +34,8 @@ export function SheetBack({ facts, numeralSize, width }: Props): ReactElement {
           />
         </Svg>
       </View>
-      <View style={styles.showThrough}>
+      {/* Android mirrors a view by turning it in 3D, which makes live text very slow to draw. */}
+      <View renderToHardwareTextureAndroid style={styles.showThrough}>
         <PrintedFrame>
           <DateBlock facts={facts} numeralSize={numeralSize} />
         </PrintedFrame>
