@@ -33,6 +33,8 @@ module.exports = {
     },
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      // With it, expo-audio would switch a call to the loudspeaker whenever a page is torn.
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -55,6 +57,8 @@ module.exports = {
         remindersPermission: false,
       },
     ],
+    // A mirrored layout would part the page's corner from its handle.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

@@ -29,7 +29,6 @@ describe('the Android project', () => {
     expect(permissionsWhere((node) => node !== 'remove').sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'READ_CALENDAR',
       'SCHEDULE_EXACT_ALARM',
       'USE_EXACT_ALARM',
@@ -38,8 +37,18 @@ describe('the Android project', () => {
     ]);
   });
 
-  it('strikes out the fine location that a library declares', () => {
-    expect(permissionsWhere((node) => node === 'remove')).toContain('ACCESS_FINE_LOCATION');
+  it.each(['ACCESS_FINE_LOCATION', 'MODIFY_AUDIO_SETTINGS'])(
+    'strikes out %s, which a library declares',
+    (permission) => {
+      expect(permissionsWhere((node) => node === 'remove')).toContain(permission);
+    },
+  );
+
+  it('is not mirrored in a right-to-left language', () => {
+    const setting = android.strings.resources.string.find(
+      ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
+    );
+    expect(setting._).toBe('false');
   });
 
   it('keeps its data out of cloud backup', () => {
