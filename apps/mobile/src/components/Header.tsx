@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { en } from '../locales/en';
 import { useAppNavigation } from '../routes/routes';
-import { SIZE, TIGHT_TEXT_SCALE } from '../theme/tokens';
+import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, useTextScale } from './Text';
 
 export interface HeaderProps {
   title: string;
@@ -15,10 +15,14 @@ export interface HeaderProps {
   right?: ReactNode;
 }
 
+/** In points, at the usual text size: a button's one short word, such as "Save". */
+const WORD_WIDTH = 42;
+
 export function Header({ title, left = <BackButton />, right }: HeaderProps): ReactElement {
+  const minWidth = WORD_WIDTH * useTextScale() + 2 * SPACE.l;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{left}</View>
+      <View style={[styles.side, { minWidth }]}>{left}</View>
       <Text
         role="heading"
         variant="title"
@@ -28,7 +32,7 @@ export function Header({ title, left = <BackButton />, right }: HeaderProps): Re
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right, { minWidth }]}>{right}</View>
     </View>
   );
 }
@@ -42,5 +46,5 @@ const styles = StyleSheet.create({
   header: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center' },
   side: { flex: 1, flexDirection: 'row' },
   right: { justifyContent: 'flex-end' },
-  title: { maxWidth: '56%' },
+  title: { flexShrink: 1 },
 });

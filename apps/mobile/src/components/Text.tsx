@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
 
 import { TYPE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -13,6 +13,11 @@ interface Props extends TextProps {
 }
 
 const LARGEST_TEXT_SCALE = 2;
+
+/** How much the phone's text size enlarges our text. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+}
 
 export function Text({
   variant = 'body',

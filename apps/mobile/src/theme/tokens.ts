@@ -20,8 +20,9 @@ export const FONT = {
   serif: 'MistleafSerif',
 } as const;
 
+/** A phone cuts text off at its box, and the serif's descenders need a line of 1.4 times its size. */
 export const TYPE = {
-  display: { fontFamily: FONT.serif, fontSize: 26, lineHeight: 34 },
+  display: { fontFamily: FONT.serif, fontSize: 26, lineHeight: 37 },
   heading: { fontFamily: FONT.serif, fontSize: 20, lineHeight: 28 },
   title: { fontFamily: FONT.strong, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 22 },

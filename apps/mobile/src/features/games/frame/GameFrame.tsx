@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   ending: { flexDirection: 'row', gap: SPACE.m },
-  verdict: { flex: 1, fontSize: 16, lineHeight: 22 },
+  verdict: { flex: 1, fontSize: 16, lineHeight: 23 },
 });

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'baseline' },
   corner: { flex: 1 },
   right: { textAlign: 'right' },
-  name: { fontSize: 24 },
+  name: { fontSize: 24, lineHeight: 34 },
   middle: {
     flexDirection: 'row',
     alignItems: 'center',
