@@ -7,6 +7,7 @@ import { themedStyles } from '../theme/usePalette';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -16,10 +17,11 @@ interface Props {
 /** A full-width banner that says what is wrong, and what to do about it. */
 export function Notice({ message, action }: Props): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View style={styles.notice}>
       <Icon shape={CircleAlert} tone="red" />
-      <Text role="alert" aria-live="polite" variant="caption" style={styles.message}>
+      <Text role="alert" variant="caption" style={styles.message}>
         {message}
       </Text>
       {action ? <Button look="plain" {...action} /> : null}

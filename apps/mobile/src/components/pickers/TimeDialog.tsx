@@ -51,7 +51,7 @@ export function TimeDialog({ label, value, onChange, onClose }: Props): ReactEle
             disabled={minute === 0}
             onPress={() => setMinute(minute - 1)}
           />
-          <Text variant="display" aria-live="polite">
+          <Text variant="display" accessibilityLiveRegion="polite">
             {formats.time(makeTime(hour, minute))}
           </Text>
           <IconButton

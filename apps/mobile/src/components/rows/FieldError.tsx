@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" tone="red">
+    <Text role="alert" variant="caption" tone="red">
       {message}
     </Text>
   );

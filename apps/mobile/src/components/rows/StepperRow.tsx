@@ -28,7 +28,7 @@ export function StepperRow({ label, value, onChange, least, most, text }: Props)
           disabled={value <= least}
           onPress={() => onChange(value - 1)}
         />
-        <Text aria-live="polite" centered style={styles.value}>
+        <Text accessibilityLiveRegion="polite" centered style={styles.value}>
           {text}
         </Text>
         <IconButton

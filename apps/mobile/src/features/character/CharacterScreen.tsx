@@ -1,6 +1,6 @@
 import { paintingOf } from '@mistleaf/almanac/paintings/catalogue';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -11,7 +11,8 @@ import Animated, {
 import { Button } from '../../components/Button';
 import { FixedPage } from '../../components/Page';
 import { Seal } from '../../components/Seal';
-import { Text } from '../../components/Text';
+import { Text, useTextScale } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useMeasuredSize } from '../../components/useMeasuredSize';
 import { en } from '../../locales/en';
 import type { ScreenProps } from '../../routes/routes';
@@ -37,9 +38,9 @@ export function CharacterScreen({ route, navigation }: ScreenProps<'Character'>)
     page.characterDone ? 'done' : 'grind',
   );
   const [room, measure] = useMeasuredSize();
-  const { fontScale } = useWindowDimensions();
-  const wordsHeight = (WORDS_ABOVE + WORDS_BELOW) * Math.min(2, fontScale) + SPACE.xl;
+  const wordsHeight = (WORDS_ABOVE + WORDS_BELOW) * useTextScale() + SPACE.xl;
   const size = Math.min(LARGEST_SQUARE, room.width - 2 * SPACE.xl, room.height - wordsHeight);
+  useAnnouncement(step === 'done' ? en.character.finished : undefined);
 
   function finish(): void {
     haptics.thud();
@@ -66,7 +67,7 @@ export function CharacterScreen({ route, navigation }: ScreenProps<'Character'>)
               <PracticeSquare glyph={glyph} size={size}>
                 <StampedSeal glyphSize={size / 16} />
               </PracticeSquare>
-              <Text variant="title" centered aria-live="polite">
+              <Text variant="title" centered>
                 {en.character.finished}
               </Text>
               <View style={styles.actions}>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { en } from '../../locales/en';
 import { useServices } from '../../state/useStores';
 import { guidesOf } from './guides';
@@ -20,6 +21,8 @@ export function Tracing({ glyph, size, onFinish }: Props): ReactElement {
   const guides = guidesOf(glyph);
   const [inkedCount, setInkedCount] = useState(0);
   const [misses, setMisses] = useState(0);
+  const strokeLabel = en.character.stroke(inkedCount + 1, guides.length);
+  useAnnouncement(strokeLabel);
 
   function inkStroke(): void {
     haptics.tick();
@@ -39,9 +42,7 @@ export function Tracing({ glyph, size, onFinish }: Props): ReactElement {
         <StrokeGuide key={`${inkedCount} ${misses}`} guide={guides[inkedCount]} size={size} />
         <TracingPaper size={size} onTrace={judge} onWriteForMe={inkStroke} />
       </PracticeSquare>
-      <Text variant="title" aria-live="polite">
-        {en.character.stroke(inkedCount + 1, guides.length)}
-      </Text>
+      <Text variant="title">{strokeLabel}</Text>
       <Text variant="caption" tone="softInk" centered>
         {misses > 0 ? en.character.missed : en.character.follow}
       </Text>

@@ -48,12 +48,11 @@ export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   return (
     <ScrollView
       ref={scroll}
-      aria-hidden={!torn}
       scrollEnabled={torn}
       bounces={false}
       contentContainerStyle={styles.content}
     >
-      <Animated.View style={[styles.painting, zoom]}>
+      <Animated.View aria-hidden={!torn} style={[styles.painting, zoom]}>
         <Painting paintingId={paintingId} look={look} size={size} moving={onShow && torn} />
       </Animated.View>
       {torn ? (
