@@ -21,6 +21,14 @@ function open<Name extends keyof Routes>(name: Name, params?: Routes[Name]): Nav
   return CommonActions.navigate(name, params, { pop: true });
 }
 
+/**
+ * A day opens over an editor rather than closing it. An alert can be tapped while a picker is open,
+ * and iOS would then fail to show the editor's question, and take no more touches.
+ */
+function openDay(day: Day): NavigationAction {
+  return CommonActions.navigate('DayList', { day });
+}
+
 /** Any app can send a link, so one that we do not know does nothing. */
 export function actionFor(link: string): NavigationAction | null {
   const detail = link.slice(link.lastIndexOf('/') + 1);
@@ -38,7 +46,7 @@ export function actionFor(link: string): NavigationAction | null {
     case linkTo.quickAdd:
       return open('QuickAdd');
     case linkTo.day(detail):
-      return isDay(detail) ? open('DayList', { day: detail }) : null;
+      return isDay(detail) ? openDay(detail) : null;
     case linkTo.timetable(detail):
       return open('TimetableEditor', { timetableId: detail });
     default:

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { en } from '../../locales/en';
@@ -31,7 +31,8 @@ export function StartUp({ children }: Props): ReactElement | null {
 
 function Running({ children }: Props): ReactElement {
   const { moment, alerts } = useStores();
-  useEffect(() => moment.run(), [moment]);
+  // Before the first frame: the stores can outlive the screen, and still hold yesterday.
+  useLayoutEffect(() => moment.run(), [moment]);
   useEffect(() => alerts.run(), [alerts]);
   useWeatherRefresh();
   useEffect(hideSplash, []);

@@ -1,10 +1,11 @@
 import { anEvent } from '@mistleaf/almanac/testing/records';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeAlerts } from '../../../../../dev/standIns/fakeAlerts';
 import { comeBackAt, fillIn, tap } from '../../testing/actions';
 import { goToDay } from '../../testing/editorActions';
-import { launchApp, launchOn } from '../../testing/launchApp';
+import { launchApp, launchOn, passTime } from '../../testing/launchApp';
 
 const events = [anEvent({ start: '2027-01-08T15:00', alert1: { on: true, minutesBefore: 1440 } })];
 
@@ -30,6 +31,13 @@ describe('when permission is refused', () => {
     await refuse();
     expect(dentist()).toBeOnTheScreen();
     expect(banner()).toBeOnTheScreen();
+  });
+
+  it('a screen reader says the banner', async () => {
+    await refuse();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/Alerts won’t ring/),
+    );
   });
 
   it('the banner leads to the phone’s settings', async () => {
@@ -70,6 +78,42 @@ it('opens on the event’s day when a tap on its alert launches the app', async 
   phone.alerts.tap(phone.alerts.scheduled[0].id);
   await launchOn(phone);
   expect(dentist()).toBeOnTheScreen();
+});
+
+it('opens an alert’s day over an unsaved editor, which keeps its draft', async () => {
+  const phone = await launchApp({ events });
+  await goToDay(phone, '2027-01-05');
+  await tap('Add event');
+  await fillIn('Title', 'Lunch');
+  act(() => phone.alerts.tap(phone.alerts.scheduled[0].id));
+  expect(dentist()).toBeOnTheScreen();
+  await tap('Back');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lunch');
+});
+
+describe('coming back in a new time zone', () => {
+  async function leaveAndTravel() {
+    const phone = await launchApp({ events });
+    act(() => phone.foreground.set(false));
+    await passTime(0);
+    jest.spyOn(phone.clock, 'followTimeZone');
+    return phone;
+  }
+
+  it('follows the zone', async () => {
+    const phone = await leaveAndTravel();
+    act(() => phone.foreground.set(true));
+    await passTime(0);
+    expect(phone.clock.followTimeZone).toHaveBeenCalled();
+  });
+
+  it('waits if an alert was tapped, so that a restart cannot lose its day', async () => {
+    const phone = await leaveAndTravel();
+    act(() => phone.foreground.set(true));
+    act(() => phone.alerts.tap(phone.alerts.scheduled[0].id));
+    await passTime(0);
+    expect(phone.clock.followTimeZone).not.toHaveBeenCalled();
+  });
 });
 
 it('leaves the waiting alerts alone when the saved data cannot be read', async () => {
