@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { en } from '../../locales/en';
 import { MATERIALS } from '../../theme/palettes';
@@ -34,7 +33,7 @@ export function Dialog({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View aria-modal onAccessibilityEscape={onClose} style={styles.card}>
           <Text role="heading" variant="title" centered style={styles.title}>
@@ -46,7 +45,7 @@ export function Dialog({
             {confirm ? <Button {...confirm} /> : null}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
