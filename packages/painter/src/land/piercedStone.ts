@@ -20,7 +20,7 @@ import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { puddles, soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
-import { drawInBreaths } from './brushwork';
+import { drawInBreaths, hangCuts } from './brushwork';
 import { insideBy } from './outline';
 import { dotMoss } from './scrub';
 import { touchAt } from './touch';
@@ -46,10 +46,10 @@ interface Worn {
 
 /** In pixels: how far the shadow of an edge reaches, and the brushes that shade a hollow. */
 const EDGE_SHADOW = 34;
-const HOLLOW_BRUSHES = [110, 64, 30];
+const HOLLOW_BRUSHES = [84, 46, 20];
 
 function wear(random: Random, sketch: Path): Path {
-  return resample(curve(roughen(random, sketch, { amount: 0.2, grain: 30 }), 0.16), 5);
+  return resample(curve(roughen(random, sketch, { amount: 0.2, grain: 34 }), 0.1), 5);
 }
 
 function carve(random: Random, stone: PiercedStone): Worn {
@@ -68,7 +68,7 @@ function shadowsOf({ box, outline, holes }: Worn): Plate {
   return softPlateOf(box, (x, y) => {
     const rims = holes.map((hole) => fading(-insideBy(hole, x + 12, y + 26)));
     const shadow = Math.max(0.6 * fading(insideBy(outline, x + 26, y + 30)), ...rims);
-    return (0.12 + 0.6 * shadow) * Math.exp(1.6 * fractal(x / 120, y / 200));
+    return (0.07 + 0.62 * shadow) * Math.exp(1.6 * fractal(x / 120, y / 200));
   });
 }
 
@@ -80,7 +80,7 @@ function shadeHollow(random: Random, wet: Deposit, lip: Path): void {
       const heading = headingOf(pointAlong(lip, along - 0.2), pointAlong(lip, along + 0.2));
       return toward(point, heading + DOWN, (width / 2) * PRESSURE.swell(along));
     });
-    const ink = (22 / width) * random.between(0.7, 1.6);
+    const ink = (15 / width) * random.between(0.5, 1.7);
     stroke(random, wet, beside, {
       width,
       ink,
@@ -115,11 +115,13 @@ function brushFace(sheet: Sheet, random: Random, worn: Worn, ink: number): void 
       stroke(random, wet, eddyOf(random, worn), { ...brush, wet: 2, side: 0.7, runOut: 0.6 });
     });
   });
-  times(lengthOf(outline) / 32, () => {
+  for (const lip of worn.lips) {
+    hangCuts(random, face, lip, { width: 30, length: 80, angle: DOWN + 0.2, ink: 0.7 });
+  }
+  times(lengthOf(outline) / 40, () => {
     const rub = { width: random.between(10, 34), ink: random.between(0.3, 0.9), side: 0.6 };
     stroke(random, face, eddyOf(random, worn), { ...rub, dry: random.between(0.7, 0.95) });
-    const wrinkle = { width: random.between(1.5, 4), ink: random.between(0.3, 1.2), pulse: 0.9 };
-    stroke(random, face, eddyOf(random, worn), { ...wrinkle, dry: 0.5 });
+    dotMoss(random, face, eddyOf(random, worn)[0], { size: 6, ink: 0.7, count: 5 });
   });
 }
 

@@ -59,7 +59,7 @@ function contourAt(random: Random, { brow, depth, scale }: Swell, down: number):
   const drift = random.spread(0.12);
   const points = times(6, (step) => {
     const { x, y } = pointAlong(brow, from + (reach * step) / 5);
-    return { x, y: y + depth * (down + drift * (step / 5 - 0.5)) + random.spread(3) };
+    return { x, y: y + depth * (down + drift * (step / 5 - 0.5)) + random.spread(6 * scale) };
   });
   return curve(points);
 }
@@ -69,7 +69,7 @@ function sweepGround({ sheet, random, misted, tone }: Hand, swell: Swell, body: 
   const width = Math.min(swell.depth * 0.4, 100 * swell.scale);
   const pen = misted(veiled(scaled(inkOn(sheet, 0.14), tone), body));
   const tint = together(scaled(into(sheet.turf), 0.55), scaled(into(sheet.ochre), 0.12));
-  soak(together(pen, misted(veiled(tint, body))), { radius: 4, dampness: 0.42 }, (wet) => {
+  soak(together(pen, misted(veiled(tint, body))), { radius: 5, dampness: 0.5 }, (wet) => {
     times(count, () => {
       const down = 0.75 * random.between(0, 1) ** 1.7;
       stroke(random, wet, contourAt(random, swell, down), {
@@ -77,7 +77,8 @@ function sweepGround({ sheet, random, misted, tone }: Hand, swell: Swell, body: 
         ink: 0.08 + 0.5 * (1 - down) * random.between(0, 1) ** 3,
         side: -0.8,
         wet: 2,
-        runOut: random.between(0.2, 0.8),
+        dry: random.between(0, 0.45),
+        runOut: random.between(0.3, 0.9),
       });
     });
   });
@@ -117,7 +118,7 @@ function flickGrass(
 export function paintMeadow(sheet: Sheet, meadow: Meadow, random: Random): void {
   const { depth, distance, wind = 0.2 } = meadow;
   const hand = handFor(sheet, meadow, random);
-  const brow = resample(roughen(random, curve(meadow.brow), { amount: 0.07, grain: 26 }), 2);
+  const brow = resample(roughen(random, curve(meadow.brow), { amount: 0.1, grain: 26 }), 2);
   const scale = mix(1.2, 0.25, distance);
   const swell = { brow, depth, scale };
   sweepGround(hand, swell, raiseGround(hand, swell));

@@ -130,7 +130,7 @@ function sprigOn(random: Random, twig: Path, leaf: number, wind: number): Sprig 
   if (random.chance(0.16)) return { at, heading: onward, leaf: leaf * 0.65 };
   const outward = Math.cos(onward) * random.between(0.3, 1.3);
   const heading = DOWN - clamp(outward + wind * 2.4, -1.5, 1.5) + random.spread(0.18);
-  const fan = mix(1, 0.5, smooth(0.25, 0.6, Math.abs(wind)));
+  const fan = mix(1, 0.66, smooth(0.25, 0.6, Math.abs(wind)));
   return { at, heading, fan, leaf: leaf * random.between(0.75, 1.2) };
 }
 

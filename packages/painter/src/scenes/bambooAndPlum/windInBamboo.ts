@@ -1,0 +1,103 @@
+import { through } from '../../ink/path';
+import type { Scene } from '../scene';
+
+/** After Yi Jeong: black bamboo strains against a gale, and its own pale shadows give way behind it. */
+export const scene: Scene = {
+  name: 'windInBamboo',
+  titleSide: 'left',
+  moon: { x: 370, y: 480 },
+  elements: [
+    {
+      kind: 'bambooGrove',
+      name: 'grove in mist',
+      distance: 0.8,
+      tone: 0.16,
+      along: through('640,2020 1240,1990'),
+      height: 330,
+      count: 24,
+      wind: 0.55,
+    },
+    {
+      kind: 'meadow',
+      name: 'far slope',
+      distance: 0.5,
+      tone: 0.25,
+      brow: through('520,2060 760,2030 1000,2020 1500,1980'),
+      depth: 110,
+      wind: 0.8,
+    },
+    {
+      kind: 'building',
+      name: 'shelter',
+      distance: 0.5,
+      form: 'thatchedPavilion',
+      at: { x: 1060, y: 2025 },
+      size: 140,
+      lantern: true,
+    },
+    {
+      kind: 'bambooGrove',
+      name: 'far grove',
+      distance: 0.48,
+      along: through('820,2030 990,2025'),
+      height: 270,
+      count: 9,
+      wind: 0.5,
+    },
+    {
+      kind: 'bamboo',
+      name: 'shadows',
+      distance: 0.3,
+      tone: 0.17,
+      wind: 0.6,
+      culms: [
+        through('-20,2050 20,1500 200,1050 520,780'),
+        through('330,2080 420,1650 680,1300 1100,1130'),
+        through('100,2050 190,1350 500,760 1000,400'),
+      ],
+    },
+    {
+      kind: 'bamboo',
+      name: 'low bamboo',
+      distance: 0.08,
+      tone: 0.9,
+      wind: 0.6,
+      fullness: 1.6,
+      culms: [
+        through('90,2050 100,1600 230,1200 480,950'),
+        through('290,2080 370,1780 560,1540 880,1420'),
+      ],
+    },
+    {
+      kind: 'bamboo',
+      name: 'bamboo',
+      distance: 0.06,
+      variant: 1,
+      tone: 1.15,
+      wind: 0.6,
+      fullness: 2.1,
+      culms: [through('190,2120 260,1450 540,950 1040,690')],
+    },
+    {
+      kind: 'rock',
+      name: 'rock',
+      distance: 0.06,
+      hand: 'axeCut',
+      lean: 0.6,
+      bushes: 0,
+      bare: 0.55,
+      outline: through(
+        '-120,2020 60,1950 220,1960 400,1920 480,1970 430,2060 560,2170 560,2300 -120,2300',
+      ),
+    },
+    {
+      kind: 'grass',
+      name: 'grass',
+      distance: 0.06,
+      along: through('20,1950 380,1920 520,2120'),
+      height: 110,
+      count: 9,
+      wind: 0.7,
+    },
+  ],
+};
