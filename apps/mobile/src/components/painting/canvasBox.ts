@@ -25,7 +25,7 @@ export function frameBox({ x, y, width, height }: Frame, canvas: Size): Box {
 }
 
 /** Width over height. Any wider, and the crop would take the summits as well as the sky. */
-const WIDEST_SHAPE = 0.79;
+const WIDEST_SHAPE = 0.74;
 
 /** In points. Side margins thinner than this would look like a mistake, not a mount. */
 const THINNEST_MOUNT = 8;

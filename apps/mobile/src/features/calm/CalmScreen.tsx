@@ -34,7 +34,8 @@ export function CalmScreen({ navigation }: ScreenProps<'Calm'>): ReactElement {
   const insets = useSafeAreaInsets();
   const [view, measure] = useMeasuredSize();
   const records = useRecords();
-  const day = useToday();
+  // Midnight must not show tomorrow's painting before its page is torn.
+  const [day] = useState(useToday());
   const look = useLiveLook();
   const paintingId = paintingIdOf(day);
   const [ambience, setAmbience] = useState<Ambience>(look.condition === 'rain' ? 'rain' : 'river');

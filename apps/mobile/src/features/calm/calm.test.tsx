@@ -44,3 +44,10 @@ it('does not count the time that the app was away', async () => {
   await passTime(1000);
   expect(minute()).toBeOnTheScreen();
 });
+
+it('keeps its painting past midnight', async () => {
+  await launchApp({ now: '2027-03-01T23:59:59' });
+  await tap('Calm');
+  await passTime(2000);
+  expect(screen.getByRole('img', { name: /High Mountains/ })).toBeOnTheScreen();
+});

@@ -1,4 +1,6 @@
+import type { Day } from '@mistleaf/almanac/days/day';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -41,6 +43,19 @@ export function MonthLink(): ReactElement {
   const open = (): void =>
     navigation.navigate('Tabs', { screen: 'Calendar', params: { view: 'month' } });
   return <PageLink icon={CalendarDays} label={en.today.month} onPress={open} />;
+}
+
+/** Says how many plans the day has, since not all may be in view, and opens their list. */
+export function PlansLink({ day, count }: { day: Day; count: number }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <PageLink
+      icon={ListChecks}
+      label={`${count}`}
+      spoken={en.today.showPlans(count)}
+      onPress={() => navigation.navigate('DayList', { day })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import type { Day } from '@mistleaf/almanac/days/day';
+import { localTimeOf } from '@mistleaf/almanac/days/wallClock';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { View } from 'react-native';
 import { useMeasuredSize, type Size } from '../../components/useMeasuredSize';
 import { markPage, markSeen } from '../../state/dailyPages';
 import { useDayAgenda } from '../../state/useAgenda';
-import { useRecords, useToday } from '../../state/useStores';
+import { useNow, useRecords, useToday } from '../../state/useStores';
 import { useLiveLook } from '../../state/useWeather';
 import { themedStyles } from '../../theme/usePalette';
 import { Beneath } from './beneath/Beneath';
@@ -15,12 +16,13 @@ import { Binding } from './Binding';
 import { numeralSizeFor } from './sheet/numeralSize';
 import { SheetBack } from './sheet/SheetBack';
 import { SheetFront } from './sheet/SheetFront';
+import { sheetPlans } from './sheetPlans';
 import { Stub } from './tear/Stub';
 import { TearOffSheet } from './tear/TearOffSheet';
 import { useDayFacts } from './useDayFacts';
 
 /** On a tablet the page keeps the shape of a leaf. On a phone it takes the whole width. */
-const LEAF_SHAPE = 0.68;
+const LEAF_SHAPE = 0.62;
 const WIDEST_PHONE = 480;
 
 export function TodayScreen(): ReactElement {
@@ -45,7 +47,7 @@ function DayPage({ day, size }: { day: Day; size: Size }): ReactElement {
   const records = useRecords();
   const facts = useDayFacts(day);
   const look = useLiveLook();
-  const plans = useDayAgenda(day).filter(({ kind }) => kind !== 'class');
+  const plans = sheetPlans(useDayAgenda(day), localTimeOf(useNow()));
   const numeralSize = numeralSizeFor(size, plans.length);
 
   function noteTorn(): void {

@@ -44,6 +44,20 @@ describe.each([
   });
 });
 
+it('lists an event that has ended after those still to come', async () => {
+  const events = [
+    anEvent({ id: 'early', title: 'Plan: dentist', start: '2027-01-04T09:00' }),
+    anEvent({
+      id: 'late',
+      title: 'Plan: party',
+      start: '2027-01-04T21:00',
+      end: '2027-01-05T00:00',
+    }),
+  ];
+  await launchApp({ now: '2027-01-04T15:00', events });
+  expect(screen.getAllByText(/^Plan:/)[0]).toHaveTextContent('Plan: party');
+});
+
 describe('the numeral', () => {
   it.each([
     ['red on a Sunday', '2027-02-21', RED],
@@ -81,7 +95,7 @@ it.each([
 
 it('says when the sun does not set', async () => {
   await launchApp({ now: '2027-06-21T07:45', settings: { location: TROMSO } });
-  expect(screen.getByText('Sun up all day')).toBeOnTheScreen();
+  expect(screen.getByText('Tromsø · Sun up all day')).toBeOnTheScreen();
 });
 
 it('hides sun times when there is no place', async () => {

@@ -31,7 +31,7 @@ export function useWeatherWords(): WeatherWords {
 
   const title = formats.temperatureRange(today);
   const note = updatedLabel(updatedAt, day, formats);
-  const clearNight = today.condition === 'clear' && light === 'night';
+  const clearNight = today.condition === 'clear' && light !== 'day';
   return {
     icon: clearNight ? Moon : WEATHER_ICONS[today.condition],
     title,

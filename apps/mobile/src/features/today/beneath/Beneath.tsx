@@ -1,6 +1,6 @@
 import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { Look } from '@mistleaf/almanac/paintings/look';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -16,7 +16,10 @@ import { useOnShow } from '../../../state/useStores';
 import { PlanList } from '../PlanList';
 import type { DayFacts } from '../useDayFacts';
 import { Caption } from './Caption';
-import { paintingSizeOn } from './paintingSize';
+import { paintingSizeIn } from './paintingSize';
+
+/** In points, until the caption is on show and can be measured. */
+const USUAL_CAPTION_HEIGHT = { plain: 98, holiday: 114 };
 
 const SETTLE = { duration: 1100, easing: Easing.inOut(Easing.cubic) };
 
@@ -34,8 +37,9 @@ interface Props {
 export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   const { torn, paintingId } = facts.page;
   const onShow = useOnShow();
-  const scroll = useRef<ScrollView>(null);
-  const size = paintingSizeOn(page, plans.length > 0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const captionHeight = measuredHeight || USUAL_CAPTION_HEIGHT[facts.holiday ? 'holiday' : 'plain'];
+  const size = paintingSizeIn({ ...page, height: page.height - captionHeight }, plans.length > 0);
   const extraScale = Math.max(page.height / size.height, page.width / size.width) - 1;
   const filling = useSharedValue(torn ? 0 : 1);
 
@@ -46,21 +50,12 @@ export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   const zoom = useAnimatedStyle(() => ({ transform: [{ scale: 1 + extraScale * filling.get() }] }));
 
   return (
-    <ScrollView
-      ref={scroll}
-      scrollEnabled={torn}
-      bounces={false}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView scrollEnabled={torn} bounces={false} contentContainerStyle={styles.content}>
       <Animated.View aria-hidden={!torn} style={[styles.painting, zoom]}>
         <Painting paintingId={paintingId} look={look} size={size} moving={onShow && torn} />
       </Animated.View>
       {torn ? (
-        <Caption
-          facts={facts}
-          planCount={plans.length}
-          onShowPlans={() => scroll.current?.scrollTo({ y: size.height })}
-        />
+        <Caption facts={facts} planCount={plans.length} onHeight={setMeasuredHeight} />
       ) : null}
       {torn && plans.length > 0 ? (
         <View>

@@ -1,5 +1,4 @@
 import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Soup from 'lucide-react-native/icons/soup';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,28 +15,33 @@ import { TERM_NAMES } from '../../../locales/termNames';
 import { useAppNavigation } from '../../../routes/routes';
 import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { CalmLink, MonthLink, PageLink } from '../PageLink';
+import { CalmLink, MonthLink, PageLink, PlansLink } from '../PageLink';
 import type { DayFacts } from '../useDayFacts';
 import { useWeatherWords } from '../useWeatherWords';
 
 interface Props {
   facts: DayFacts;
   planCount: number;
-  onShowPlans: () => void;
+  onHeight: (height: number) => void;
 }
 
 /** The mount below the painting, which keeps the sheet's facts and links in reach. */
-export function Caption({ facts, planCount, onShowPlans }: Props): ReactElement {
+export function Caption({ facts, planCount, onHeight }: Props): ReactElement {
   const palette = usePalette();
   const navigation = useAppNavigation();
   const { day, character } = facts;
   const traced = facts.page.characterDone;
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       <View style={styles.facts}>
         <DateLines facts={facts} />
         <WeatherLines />
       </View>
+      {facts.holiday ? (
+        <Text variant="small" tone={facts.red ? 'red' : 'ink'} style={styles.holiday}>
+          {facts.holiday}
+        </Text>
+      ) : null}
       <View style={styles.links}>
         <CalmLink />
         <PageLink
@@ -52,33 +56,21 @@ export function Caption({ facts, planCount, onShowPlans }: Props): ReactElement 
           onPress={() => navigation.navigate('TermTips')}
         />
         <MonthLink />
-        {planCount > 0 ? (
-          <PageLink
-            icon={ListChecks}
-            label={`${planCount}`}
-            spoken={en.today.showPlans(planCount)}
-            onPress={onShowPlans}
-          />
-        ) : null}
+        <PlansLink day={day} count={planCount} />
       </View>
     </View>
   );
 }
 
-function DateLines({
-  facts: { day, lunar, term, holiday, red },
-}: {
-  facts: DayFacts;
-}): ReactElement {
+function DateLines({ facts: { day, lunar, term, red } }: { facts: DayFacts }): ReactElement {
   const { month, dayOfMonth } = partsOf(day);
-  const tone = red ? 'red' : 'ink';
   return (
     <>
       <Text
         role="heading"
         aria-label={longDate(day)}
         variant="display"
-        tone={tone}
+        tone={red ? 'red' : 'ink'}
         allowFontScaling={false}
         style={styles.numeral}
       >
@@ -91,11 +83,6 @@ function DateLines({
         <Text variant="small" tone="softInk">
           {dotted(lunar && lunarLabel(lunar), TERM_NAMES[term.longitude].english)}
         </Text>
-        {holiday ? (
-          <Text variant="small" tone={tone}>
-            {holiday}
-          </Text>
-        ) : null}
       </View>
     </>
   );
@@ -158,5 +145,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
   },
   weatherText: { flexShrink: 1, textAlign: 'right' },
-  links: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.m },
+  holiday: { paddingHorizontal: SPACE.l },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -1,13 +1,11 @@
 import { hungSize } from '../../../components/painting/canvasBox';
 import type { Size } from '../../../components/useMeasuredSize';
 
-/** In points: the room kept under the painting for the caption, and for the first plan. */
-const CAPTION_HEIGHT = 100;
+/** In points. */
 const FIRST_PLAN_HEIGHT = 44;
 
-/** The painting's size once the page is torn. The first plan shows too, if the painting can spare it. */
-export function paintingSizeOn({ width, height }: Size, hasPlans: boolean): Size {
-  const abovePlan = hungSize({ width, height: height - CAPTION_HEIGHT - FIRST_PLAN_HEIGHT });
-  if (hasPlans && abovePlan.width === width) return abovePlan;
-  return hungSize({ width, height: height - CAPTION_HEIGHT });
+/** The painting's size in the room above the caption. The first plan shows too, if it can be spared. */
+export function paintingSizeIn(room: Size, hasPlans: boolean): Size {
+  const abovePlan = hungSize({ ...room, height: room.height - FIRST_PLAN_HEIGHT });
+  return hasPlans && abovePlan.width === room.width ? abovePlan : hungSize(room);
 }

@@ -11,7 +11,7 @@ import { SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import type { DayFacts } from '../useDayFacts';
 
-/** The font's own line, and the parts of it that digits leave empty, as shares of its size. */
+/** The numeral's line, and the parts of it that digits leave empty, as shares of its size. */
 const NUMERAL = { line: 1.44, emptyAbove: 0.33, emptyBelow: 0.23 };
 
 interface Props {

@@ -40,7 +40,7 @@ export function DayNotes({
       ) : null}
       {sun ? (
         <Text variant="small" tone="softInk" centered>
-          {sunLabel(sun, formats)}
+          {dotted(location?.label, sunLabel(sun, formats))}
         </Text>
       ) : null}
     </View>

@@ -7,7 +7,7 @@ import { en } from '../../../locales/en';
 import { withOpacity } from '../../../theme/color';
 import { SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
-import { CalmLink, MonthLink } from '../PageLink';
+import { CalmLink, MonthLink, PlansLink } from '../PageLink';
 import { PlanList } from '../PlanList';
 import type { DayFacts } from '../useDayFacts';
 import { DateBlock } from './DateBlock';
@@ -36,6 +36,7 @@ export function SheetFront({ facts, plans, numeralSize }: Props): ReactElement {
         <View style={styles.foot}>
           <CalmLink />
           <MonthLink />
+          {plans.length > 0 ? <PlansLink day={facts.day} count={plans.length} /> : null}
           <Text
             aria-hidden
             variant="small"
@@ -58,9 +59,9 @@ const useStyles = themedStyles((palette) => ({
   foot: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
-    paddingLeft: SPACE.m,
-    paddingRight: 48,
+    gap: SPACE.xs,
+    paddingLeft: SPACE.s,
+    paddingRight: 42,
   },
   hint: { flex: 1, textAlign: 'right' },
 }));
