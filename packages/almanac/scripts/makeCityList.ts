@@ -5,6 +5,7 @@ import { plainWords } from '../src/places/plainWords';
 import {
   ABBREVIATIONS,
   ENGLISH_NAMES,
+  NATIVE_NAMES,
   OTHER_COUNTRY_NAMES,
   OTHER_NAMES,
   PROVINCE_ABBREVIATIONS,
@@ -92,7 +93,7 @@ const areaRows = [...new Set(towns.map(areaRowOf))];
 function cityRowOf(town: Town): string {
   const label = ENGLISH_NAMES[town.name] ?? town.name;
   const [lon, lat] = town.loc.coordinates.map((degrees) => Number(degrees.toFixed(2)));
-  const names = [label, town.name, OTHER_NAMES[label] ?? label];
+  const names = [label, town.name, OTHER_NAMES[label] ?? label, ...(NATIVE_NAMES[label] ?? [])];
   const spellings = [...new Set(names.flatMap(spellingsOf))].join(' ');
   const row = [label, lat, lon, areaRows.indexOf(areaRowOf(town))].join('|');
   return spellings === label.toLowerCase() ? row : `${row}|${spellings}`;

@@ -103,3 +103,12 @@ describe('the nearest city', () => {
     expect(nearestCity({ lat: -18.2, lon: -179.9 }).label).toBe('Suva');
   });
 });
+
+it.each([
+  ['서울', 'Seoul'],
+  ['北京', 'Beijing'],
+  ['臺北', 'Taipei'],
+  ['東京', 'Tokyo'],
+])('finds %s in its own script', (text, label) => {
+  expect(searchCities(text, 1)[0].label).toBe(label);
+});

@@ -79,7 +79,7 @@ export function PlaceScreen({ navigation }: ScreenProps<'Place'>): ReactElement 
           <LinkRow
             key={`${city.label} ${city.lat} ${city.lon}`}
             label={city.label}
-            value={whereabouts(city)}
+            detail={whereabouts(city)}
             onPress={() => choose(city)}
           />
         ))}

@@ -13,5 +13,5 @@ export const place = {
   forget: 'Forget this place',
   search: 'City',
   searchExample: 'Type a name',
-  noMatch: 'No city has that name. Try the nearest large one.',
+  noMatch: 'No city has that name. Try its English name, or the nearest large city.',
 };
