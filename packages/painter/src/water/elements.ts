@@ -5,11 +5,23 @@ import { paintSurf, type Surf } from './foam';
 import { paintReflection, type Reflection } from './reflection';
 import { paintRiver, type River } from './river';
 import { paintSea, type Sea } from './sea';
+import { paintShoal, type Shoal } from './shoal';
 import { paintRipples, paintStillWater, type Ripples, type StillWater } from './stillWater';
+import { paintSweeps, type Sweeps } from './sweeps';
 import { type Breaker, paintBreaker } from './waves';
 
 export type WaterElement =
-  StillWater | Ripples | Reflection | Current | River | Cascade | Sea | Breaker | Surf;
+  | StillWater
+  | Ripples
+  | Reflection
+  | Current
+  | River
+  | Cascade
+  | Sea
+  | Breaker
+  | Surf
+  | Shoal
+  | Sweeps;
 
 export const WATER_PAINTERS: Painters<WaterElement> = {
   stillWater: paintStillWater,
@@ -21,4 +33,6 @@ export const WATER_PAINTERS: Painters<WaterElement> = {
   sea: paintSea,
   breaker: paintBreaker,
   surf: paintSurf,
+  shoal: paintShoal,
+  sweeps: paintSweeps,
 };

@@ -1,20 +1,23 @@
+import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
-import { into, scaled, together } from '../ink/deposit';
+import { type Deposit, into, scaled, together } from '../ink/deposit';
 import { near, type Point, toward, UP } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
-import { times } from '../ink/numbers';
-import { curve, headingAlong, type Path, resample } from '../ink/path';
-import { taper } from '../ink/pressure';
+import { fractal } from '../ink/noise';
+import { clamp, mix, smooth, times } from '../ink/numbers';
+import { thirst } from '../ink/paper';
+import { curve, type Path, pointAlong, resample, roughen } from '../ink/path';
+import { type Box, boxAround, eachPixel, newPlate, type Plate } from '../ink/plate';
+import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
-import { soak } from '../ink/wash';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 
 export type Facing = 'left' | 'right';
 
-/** White water boiling along the foot of a rock. List it after the rock. */
+/** White water leaping along the foot of a rock. List it after the rock. */
 export interface Surf extends ElementBase<'surf'> {
   along: Path;
   /** How high it leaps, in pixels. */
@@ -34,106 +37,142 @@ export interface Claw {
   curl: number;
 }
 
+const FINGERS = 4;
 const FINGER_STEPS = 9;
-const FINGERTIP = 0.55;
+/** A longer claw than this, in pixels, ends in mist. */
+const LONGEST_OUTLINED = 170;
+
+/** Surf is thrown in tiers, the tallest first. Each is a share of its height. */
+const SURF_TIERS = [1, 0.6, 0.28];
 
 export function signOf(facing: Facing): number {
   return facing === 'right' ? 1 : -1;
 }
 
-function fingerOf(random: Random, { root, angle, length, curl }: Claw, fan: number): Path {
-  const path = [root];
-  const stride = (length * random.between(0.7, 1.15) * (1 - 0.2 * fan)) / FINGER_STEPS;
-  const hook = random.between(2, 3.6);
+export function seaInkOn(sheet: Sheet): Deposit {
+  return together(inkOn(sheet, 0.8), scaled(into(sheet.indigo), 0.6));
+}
+
+function fingerOf(random: Random, { root, angle, length, curl }: Claw): Path {
+  const path = [near(random, root, length * 0.06)];
+  const stride = (length * random.between(0.55, 1.15)) / FINGER_STEPS;
+  const [fan, hook] = [random.spread(0.3), random.between(0.8, 2.8)];
   for (let step = 0; step < FINGER_STEPS; step++) {
-    const turn = fan * 0.6 + hook * (step / FINGER_STEPS) ** 2.4;
+    const turn = fan + hook * (step / FINGER_STEPS) ** 2.2;
     path.push(toward(path[step], angle + curl * turn, stride));
   }
   return curve(path, 0.25, 1);
 }
 
-/** Bare paper, with a line along its back and round its tip. The root stays open. */
-function paintFinger(sheet: Sheet, random: Random, finger: Path, claw: Claw, ink: number): void {
-  const width = claw.length * 0.22;
-  const pressure = taper(FINGERTIP);
-  stroke(random, mistOn(sheet), finger, { width, ink: 2, pressure, pulse: 0.1 });
-  const edge = (side: number): Point[] =>
-    finger.map((point, step) => {
-      const share = step / (finger.length - 1);
-      return toward(point, headingAlong(finger, share) + side * UP, (width * pressure(share)) / 2);
-    });
-  const tip = toward(finger[finger.length - 1], headingAlong(finger, 1), width * FINGERTIP * 0.7);
-  const back = edge(claw.curl).slice(finger.length * random.between(0.2, 0.5));
-  const under = edge(-claw.curl)
-    .slice(finger.length * 0.7)
-    .reverse();
-  const line = {
-    width: 1.3 + claw.length / 45,
-    ink: ink * random.between(0.35, 0.95),
+/** A flick of a half-dry brush that breaks into drops, ever finer and wider flung. */
+function fling(random: Random, white: Deposit, finger: Path, length: number): void {
+  const width = 0.55 * length ** 0.8;
+  stroke(random, white, finger, { width: width * 2.4, ink: 0.2, wet: width * 0.3, dry: 0.5 });
+  stroke(random, white, finger, {
+    width,
+    ink: 1.15,
+    pressure: PRESSURE.leaf,
     dry: 0.25,
-    pulse: 0.6,
-  };
-  stroke(random, inkOn(sheet), curve([...back, tip, ...under], 0.25, 1), line);
-}
-
-/** Foam is bare paper, so a wash goes behind it first, and flecks of spray are lifted from that. */
-export function paintFoam(sheet: Sheet, random: Random, claws: readonly Claw[], ink: number): void {
-  const white = mistOn(sheet);
-  soak(
-    together(inkOn(sheet), scaled(into(sheet.indigo), 0.6)),
-    { radius: 7, dampness: 0.8 },
-    (wet) => {
-      for (const { root, angle, length } of claws) {
-        dot(random, wet, toward(root, angle, length * 0.55), {
-          size: length * 1.2,
-          ink: 0.05 * ink,
-          stretch: 1.2,
-        });
-      }
-    },
-  );
-  for (const claw of claws) {
-    const { root, angle, length } = claw;
-    const count = Math.round(random.between(3, 5));
-    const fingers = times(count, (finger) =>
-      fingerOf(random, claw, (2 * finger) / (count - 1) - 1),
+    runOut: 0.55,
+  });
+  const largest = 1.8 * length ** 0.27;
+  for (let drops = 0.09 * length ** 1.45; drops > 0; drops--) {
+    const flung = random.between(0, 1);
+    const place = near(
+      random,
+      pointAlong(finger, random.between(0.4, 1)),
+      length * mix(0.02, 0.14, flung ** 2),
     );
-    for (const finger of fingers) paintFinger(sheet, random, finger, claw, ink);
-    dot(random, white, root, { size: length * 0.6, ink: 0.9, wet: length * 0.16 });
-    for (let flecks = 6; flecks > 0; flecks--) {
-      const fleck = near(random, toward(root, angle + claw.curl * 0.4, length * 1.2), length * 0.3);
-      dot(random, white, fleck, {
-        size: random.between(2, 3 + length / 14),
-        ink: 1.2,
-        stretch: 1.1,
-      });
-    }
+    const size = mix(largest, 1.6, Math.sqrt(flung));
+    dot(random, white, place, { size, ink: mix(1.2, 0.6, flung), angle: random.spread(1) });
   }
 }
 
-export function paintSurf(sheet: Sheet, surf: Surf, random: Random): void {
-  const { along, height } = surf;
-  const curl = signOf(surf.facing);
-  const line = resample(curve(along), height * 0.3);
-  const claws = line.map((point, step) => ({
-    root: near(random, point, height * 0.15),
-    angle: UP + curl * random.between(-0.1, 0.9),
-    length:
-      height * random.between(0.45, 1.1) * (0.5 + 0.5 * Math.sin((Math.PI * step) / line.length)),
-    curl,
-  }));
-  paintFoam(
-    sheet,
-    random,
-    claws.sort((one, other) => one.root.y - other.root.y),
-    touchAt(surf).ink,
-  );
-  const froth = line.map(({ x, y }) => ({ x, y: y + height * 0.2 }));
-  stroke(random, mistOn(sheet), froth, {
-    width: height * 0.7,
-    ink: 1.1,
-    wet: height * 0.1,
-    dry: 0.25,
-    pulse: 0.6,
+/** Foam is bare paper, so it shows only by the wash that is run up to its edge. */
+function washAround(
+  sheet: Sheet,
+  white: Plate,
+  box: Box,
+  wash: { reach: number; ink: number },
+): void {
+  eachPixel(box, (index) => {
+    white[index] = clamp(white[index]);
   });
+  const nearby = blur(white, box, wash.reach);
+  const [sea, reserve] = [seaInkOn(sheet), mistOn(sheet)];
+  eachPixel(box, (index, x, y) => {
+    if (nearby[index] < 0.002) return;
+    const load = smooth(-0.4, 0.4, fractal(x / 130 + wash.reach, y / 110));
+    const spread = smooth(0, 0.55, nearby[index] * (1 + 0.15 * thirst[index]));
+    sea(index, wash.ink * load * spread);
+    reserve(index, white[index]);
+  });
+}
+
+/** A pale, dry sweep under a finger, and sometimes a trembling line round its tip. */
+function modelFinger(
+  sheet: Sheet,
+  random: Random,
+  finger: Path,
+  length: number,
+  ink: number,
+): void {
+  const size = Math.sqrt(length);
+  stroke(random, seaInkOn(sheet), finger.slice(0, finger.length * 0.8), {
+    width: size * random.between(0.8, 2.4),
+    ink: ink * random.between(0.04, 0.24),
+    dry: 0.68,
+    wet: 1.5,
+    pulse: 0.7,
+  });
+  if (length > LONGEST_OUTLINED) return;
+  const tip = finger.slice(finger.length * random.between(0.4, 0.65));
+  stroke(
+    random,
+    inkOn(sheet),
+    curve(roughen(random, resample(tip, 14), { amount: 0.3, grain: 9 })),
+    {
+      width: 1.1 + size / 8,
+      ink: ink * random.between(0.15, 0.7),
+      dry: 0.35,
+      pulse: 0.9,
+    },
+  );
+}
+
+export function paintFoam(sheet: Sheet, random: Random, claws: readonly Claw[], ink: number): void {
+  if (claws.length === 0) return;
+  const longest = Math.max(...claws.map(({ length }) => length));
+  const box = boxAround(
+    claws.map(({ root }) => root),
+    longest * 2,
+  );
+  const hands = claws.map((claw) => ({
+    claw,
+    fingers: times(FINGERS, () => fingerOf(random, claw)),
+  }));
+  const white = newPlate();
+  for (const { claw, fingers } of hands) {
+    for (const finger of fingers) fling(random, into(white), finger, claw.length);
+  }
+  washAround(sheet, white, box, { reach: Math.round(1.2 * Math.sqrt(longest)), ink: 0.3 * ink });
+  for (const { claw, fingers } of hands) modelFinger(sheet, random, fingers[0], claw.length, ink);
+}
+
+export function paintSurf(sheet: Sheet, surf: Surf, random: Random): void {
+  const curl = signOf(surf.facing);
+  const line = curve(surf.along);
+  for (const tier of SURF_TIERS) {
+    const height = surf.height * tier;
+    const claws = resample(line, 2 * Math.sqrt(height)).map((point, step, all) => ({
+      root: near(random, point, height * 0.1),
+      angle: UP + curl * random.between(-0.3, 0.5 + (1 - tier)),
+      length:
+        height * random.between(0.5, 1.2) * (0.4 + 0.6 * Math.sin((Math.PI * step) / all.length)),
+      curl,
+    }));
+    paintFoam(sheet, random, claws, touchAt(surf).ink * mix(0.7, 1, tier));
+  }
+  const width = 5 * Math.sqrt(surf.height);
+  stroke(random, mistOn(sheet), line, { width, ink: 0.9, wet: width * 0.1, dry: 0.5, pulse: 0.3 });
 }

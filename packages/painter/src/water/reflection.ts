@@ -1,22 +1,28 @@
 import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
-import { into } from '../ink/deposit';
+import type { Coat } from '../ink/color';
+import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
+import type { Point } from '../ink/geometry';
 import { fractal, noise } from '../ink/noise';
-import { mix, smooth } from '../ink/numbers';
+import { clamp, mix, smooth, times } from '../ink/numbers';
+import { curve, type Path } from '../ink/path';
 import {
   type Box,
   eachPixel,
   growBox,
   indexAt,
+  newPlate,
   PAGE,
   type Plate,
   plateOf,
   WIDTH,
 } from '../ink/plate';
+import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
-import { puddles } from '../ink/wash';
+import { bleed, puddles } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
+import { levelThrough } from './stillWater';
 
 /** What is painted so far above a shore, brushed again below it in thin, wet ink. */
 export interface Reflection extends ElementBase<'reflection'> {
@@ -30,63 +36,135 @@ export interface Reflection extends ElementBase<'reflection'> {
   strength?: number;
 }
 
-/** A plate turned over about the shore, without its detail, wavering and fading downward. */
-function mirror(plate: Plate, box: Box, { shore, depth, squash = 0.65 }: Reflection): Plate {
-  const masses = blur(
-    plate,
-    growBox({ ...PAGE, top: shore - depth / squash, bottom: shore }, 4),
-    5,
-  );
+/** Pixels of depth for each mark of its kind. */
+const DEPTH_PER = { sweep: 5, ripple: 1.6, breeze: 170 };
+
+/** The index of what is seen in the water at a point. */
+function sourceOf({ shore, squash = 0.65 }: Reflection, x: number, y: number): number {
+  const below = y - shore;
+  const sway = (4 + below * 0.02) * fractal(x / 260, y / 55);
+  return indexAt(x + sway, shore - below / squash);
+}
+
+/** A plate turned over about the shore, without its detail, and fading downward. */
+function mirror(plate: Plate, box: Box, reflection: Reflection): Plate {
+  const { shore, depth } = reflection;
+  const masses = blur(plate, { ...PAGE, bottom: shore }, 3);
   return plateOf(box, (_, x, y) => {
-    const below = y - shore;
-    const sway = (3 + below * 0.028) * noise(x / 170, y / 9);
-    const fade = smooth(depth, depth * 0.6, below) * smooth(0, 14, below);
-    return Math.min(1, masses[indexAt(x + sway, shore - below / squash)]) * fade;
+    const reach = depth * (0.9 + 0.14 * fractal(x / 240, y / 300));
+    const fade = smooth(reach, reach * 0.6, y - shore) * smooth(0, 10, y - shore);
+    return masses[sourceOf(reflection, x, y)] * fade;
   });
 }
 
-/** Level strokes over the wash, each as dark as the place where it lands. */
-function brushAcross(random: Random, wash: Plate, tone: Plate, box: Box): void {
-  for (let count = (box.bottom - box.top) * 1.3; count > 0; count--) {
-    const [x, y] = [random.between(0, WIDTH), random.between(box.top, box.bottom)];
-    const ink = tone[indexAt(x, y)] * random.between(0.12, 0.36);
-    const reach = random.between(14, 52);
-    if (ink < 0.025) continue;
+function mirrorLeaves(
+  { cover, colors }: Coat,
+  still: Plate,
+  box: Box,
+  reflection: Reflection,
+): void {
+  eachPixel(box, (index, x, y) => {
+    const source = sourceOf(reflection, x + 9 * noise(x / 60, y / 4), y);
+    const seen = cover[source] * still[index] * smooth(260, 40, y - reflection.shore);
+    if (seen <= cover[index]) return;
+    cover[index] = seen;
+    colors.copyWithin(index * 3, source * 3, source * 3 + 3);
+  });
+}
+
+function placeIn(random: Random, box: Box): Point {
+  return { x: random.between(0, WIDTH), y: random.between(box.top, box.bottom) };
+}
+
+/** A loaded brush pulled straight down, as light is on water. */
+function sweepDown(random: Random, wet: Deposit, box: Box): void {
+  for (let count = (box.bottom - box.top) / DEPTH_PER.sweep; count > 0; count--) {
+    const { x, y } = placeIn(random, box);
+    const reach = random.between(70, 220);
     stroke(
       random,
-      into(wash),
+      wet,
       [
-        { x: x - reach, y },
-        { x: x + reach, y },
+        { x, y: y - reach },
+        { x: x + random.spread(6), y: y + reach },
       ],
-      { width: random.between(4, 14), ink, wet: 1.4, dry: 0.2 },
+      {
+        width: random.between(24, 80),
+        ink: random.between(0.12, 0.4),
+        pressure: PRESSURE.nail,
+        side: random.spread(0.7),
+        wet: 3,
+        runOut: 0.5,
+      },
     );
   }
+}
+
+/** Level touches where the tone changes, so that a shape's edge trembles and its heart lies still. */
+function rippleEdges(random: Random, deposit: Deposit, tone: Plate, box: Box): void {
+  for (let count = (box.bottom - box.top) / DEPTH_PER.ripple; count > 0; count--) {
+    const { x, y } = placeIn(random, box);
+    const contrast = Math.abs(tone[indexAt(x - 24, y - 10)] - tone[indexAt(x + 24, y + 10)]);
+    if (contrast < 0.1) continue;
+    const size = mix(0.6, 1.5, (y - box.top) / (box.bottom - box.top));
+    stroke(random, deposit, levelThrough(random, { x, y }, size * random.between(50, 150)), {
+      width: size * random.between(4, 13),
+      ink: contrast * random.between(0.2, 0.6),
+      wet: 2,
+      dry: 0.3,
+      runOut: 0.4,
+      pulse: 0.6,
+    });
+  }
+}
+
+/** How much of the reflection shows: a breeze drags dry streaks of bare paper through it. */
+function stillness(random: Random, box: Box, strength: number): Plate {
+  const breeze = newPlate();
+  for (let count = (box.bottom - box.top) / DEPTH_PER.breeze; count > 0; count--) {
+    const path = levelThrough(random, placeIn(random, box), random.between(300, 800));
+    stroke(random, into(breeze), path, {
+      width: random.between(5, 24),
+      ink: 0.75,
+      dry: 0.55,
+      wet: 1.5,
+      pulse: 0.6,
+    });
+  }
+  return plateOf(box, (index) => strength * (1 - clamp(breeze[index])));
 }
 
 export function paintReflection(sheet: Sheet, reflection: Reflection, random: Random): void {
   const { shore, depth, strength = 0.36 } = reflection;
   const box = growBox({ ...PAGE, top: shore, bottom: shore + depth }, 0);
-  const seed = random.between(0, 8);
   // A peak is mirrored as a whole shape, however bare its faces.
   const shapes = plateOf(
     { ...PAGE, bottom: shore },
     (index) =>
-      0.45 * Math.min(1, sheet.ink[index]) + 0.8 * sheet.solid[index] * sheet.nearness[index],
+      0.85 * Math.min(1.6, sheet.ink[index]) + 0.3 * sheet.solid[index] * sheet.nearness[index],
   );
   const tone = mirror(shapes, box, reflection);
   const color = mirror(sheet.turf, box, reflection);
-  const wash = puddles(random, tone, box, { levels: [0.08, 0.22, 0.42, 0.7], unrest: 0.6 });
+  const still = stillness(random, box, strength);
+
+  const wash = puddles(
+    random,
+    plateOf(box, (index) => 0.6 * tone[index]),
+    box,
+    { levels: [0.04, 0.13, 0.28, 0.5, 0.8] },
+  );
+  sweepDown(random, veiled(into(wash), tone), box);
+  bleed(random, wash, box, { radius: 10, dampness: 0.75 });
+  rippleEdges(random, into(wash), tone, box);
+
+  const water = together(
+    into(sheet.ink),
+    scaled(into(sheet.snowInk), 0.3),
+    scaled(into(sheet.indigo), 0.35),
+  );
   eachPixel(box, (index) => {
-    wash[index] = mix(tone[index], wash[index], 0.5);
+    water(index, wash[index] * still[index]);
+    sheet.turf[index] += color[index] * still[index];
   });
-  brushAcross(random, wash, tone, box);
-  eachPixel(box, (index, x, y) => {
-    // A breeze rules streaks of bare paper across it.
-    const still = strength * smooth(0.55, 0.25, fractal(x / 1100 + seed, y / 46));
-    sheet.ink[index] += wash[index] * still;
-    sheet.snowInk[index] += wash[index] * still * 0.3;
-    sheet.indigo[index] += wash[index] * still * 0.3;
-    sheet.turf[index] += color[index] * still;
-  });
+  for (const leaves of Object.values(sheet.foliage)) mirrorLeaves(leaves, still, box, reflection);
 }

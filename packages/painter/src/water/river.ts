@@ -1,30 +1,23 @@
 import { stroke } from '../ink/brush';
-import { veiled } from '../ink/deposit';
+import { into, scaled, together, veiled } from '../ink/deposit';
 import { near, type Point, toward } from '../ink/geometry';
 import { inkOn, landOn, reserveOn, waterOn } from '../ink/marks';
-import { fractal, kinked, noise } from '../ink/noise';
-import { clamp, mix, smooth, times } from '../ink/numbers';
+import { fractal } from '../ink/noise';
+import { clamp, smooth, times } from '../ink/numbers';
 import { thirst } from '../ink/paper';
-import { curve, type Path, shift } from '../ink/path';
-import {
-  type Box,
-  boxAround,
-  eachPixel,
-  indexAt,
-  type Plate,
-  plateOf,
-  softPlateOf,
-} from '../ink/plate';
+import { type Path, shift } from '../ink/path';
+import { eachPixel, indexAt } from '../ink/plate';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
+import { dot } from '../ink/touches';
 import { soak } from '../ink/wash';
 import { drawInBreaths } from '../land/brushwork';
-import { bottomOf, topOf } from '../land/outline';
-import { GROUND_SQUASH, type Ribbon, stationsOf } from '../land/ribbon';
-import { dotMoss } from '../land/scrub';
+import type { Ribbon } from '../land/ribbon';
+import { dotMoss, paintBush } from '../land/scrub';
 import { paintStone } from '../land/stones';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
+import { type Channel, digChannel, followShore, shorePoints } from './channel';
 import { drawFlow } from './current';
 
 /** A river or brook between its own low banks. Run its near end off the page, or behind land. */
@@ -33,47 +26,10 @@ export interface River extends ElementBase<'river'>, Ribbon {
   bankWidth?: number;
   /** How many stones lie along its edges. */
   stones?: number;
+  /** Seen from far above: the water is bare paper, between banks dark with woods. */
+  fromAbove?: boolean;
   /** At the near end. It pales towards the far one. */
   ink?: number;
-}
-
-interface Channel {
-  box: Box;
-  /** How far into the water each pixel lies, in pixels of ground; negative on land. */
-  insets: Plate;
-  /** How much of the banks shows, 0 to 1. */
-  banks: Plate;
-  /** The size of things at a height on the page, where 1 is the near end. */
-  sizeAt: (y: number) => number;
-}
-
-const FURTHEST_SIZE = 0.35;
-
-function digChannel(random: Random, river: River): Channel {
-  const { course, nearWidth, bankWidth = 380 } = river;
-  const [top, bottom] = [topOf(course), bottomOf(course)];
-  const sizeAt = (y: number): number => mix(FURTHEST_SIZE, 1, clamp((y - top) / (bottom - top)));
-  const box = { ...boxAround(course, nearWidth + bankWidth), top: Math.floor(top) };
-  const stations = stationsOf(river, 14);
-  const seed = random.between(0, 200);
-  const insets = softPlateOf(box, (x, y) => {
-    let inset = -Infinity;
-    for (const station of stations) {
-      const away = Math.sqrt((x - station.x) ** 2 + ((y - station.y) / GROUND_SQUASH) ** 2);
-      inset = Math.max(inset, station.width / 2 - away);
-    }
-    const spits = kinked(x / 300 + seed, y / 26) + 0.2 * noise(x / 60, y / 14 + seed);
-    return inset + spits * sizeAt(y) ** 2 * Math.min(60, nearWidth * 0.16);
-  });
-  const banks = plateOf(box, (index, x, y) => {
-    const inland = -insets[index] / (bankWidth * sizeAt(y));
-    return (
-      smooth(1, -2, insets[index]) *
-      smooth(1, 0.15, inland + 0.5 * fractal(x / 330, y / 70)) *
-      smooth(0, 90, y - top)
-    );
-  });
-  return { box, insets, banks, sizeAt };
 }
 
 function floodChannel(sheet: Sheet, { box, insets, banks, sizeAt }: Channel): void {
@@ -93,35 +49,6 @@ function floodChannel(sheet: Sheet, { box, insets, banks, sizeAt }: Channel): vo
     sheet.turf[index] += 0.36 * grass;
     sheet.ochre[index] += banks[index] * 0.08;
   });
-}
-
-/** Walks along the water's edge from a point on it. */
-function followShore({ insets }: Channel, start: Point, length: number): Path {
-  const insetAt = (x: number, y: number): number => insets[indexAt(x, y)];
-  const path = [start];
-  for (let step = 0; step < length / 4; step++) {
-    const { x, y } = path[step];
-    const slopeX = (insetAt(x + 3, y) - insetAt(x - 3, y)) / 6;
-    const slopeY = (insetAt(x, y + 3) - insetAt(x, y - 3)) / 6;
-    const waterward = Math.atan2(slopeY, slopeX);
-    const ashore = toward(
-      { x, y },
-      waterward,
-      clamp(-insetAt(x, y) / (Math.hypot(slopeX, slopeY) + 0.1), -3, 3),
-    );
-    path.push(toward(ashore, waterward + Math.PI / 2, 4));
-  }
-  return curve(path, 0.25, 1);
-}
-
-/** Points on the water's edge, from far to near. */
-function shorePoints(random: Random, { box, insets }: Channel): Point[] {
-  const points: Point[] = [];
-  eachPixel({ ...box, top: box.top + 40 }, (index, x, y) => {
-    const crosses = insets[index] * insets[indexAt(x + 1, y + 1)] < 0;
-    if (crosses && random.chance(1 / 55)) points.push({ x, y });
-  });
-  return points;
 }
 
 /** A level drag of the brush, somewhere inland of a point. */
@@ -187,11 +114,59 @@ function paintBanks(
   }
 }
 
+/** Broad wet drags over the banks, with woods dropped into them and bushes along the water. */
+function paintWoods(
+  sheet: Sheet,
+  random: Random,
+  { banks, sizeAt }: Channel,
+  shore: Point[],
+  ink: number,
+): void {
+  const wash = together(inkOn(sheet, 0.15), scaled(into(sheet.indigo), 0.3));
+  soak(wash, { radius: 5, dampness: 0.5 }, (wet) => {
+    for (const point of shore) {
+      const size = sizeAt(point.y);
+      for (const inland of [0, 90, 200]) {
+        const drag = dragNear(
+          random,
+          near(random, point, inland * size, inland * size * 0.3),
+          size,
+        );
+        const load = ink * random.between(0.05, 0.22);
+        stroke(random, veiled(wet, banks), drag, {
+          width: 70 * size,
+          ink: load,
+          wet: 2.5,
+          dry: 0.3,
+          side: -0.8,
+        });
+      }
+      const copse = near(random, point, 90 * size, 30 * size);
+      for (const tree of times(random.between(0, 14), () =>
+        near(random, copse, 26 * size, 6 * size),
+      )) {
+        dot(random, wet, tree, {
+          size: size * random.between(7, 20),
+          ink: 0.8 * ink * size * banks[indexAt(tree.x, tree.y)],
+          wet: 1.5,
+        });
+      }
+    }
+  });
+  for (const point of shore.filter(({ x, y }) => fractal(x / 160, y / 110) > 0.15)) {
+    paintBush(sheet, random, point, { size: 36 * sizeAt(point.y), ink: 0.7 * sizeAt(point.y) });
+  }
+}
+
 export function paintRiver(sheet: Sheet, river: River, random: Random): void {
   const touch = touchAt(river);
-  const channel = digChannel(random, river);
+  const channel = digChannel(random, river, river.bankWidth ?? 380);
   const shore = shorePoints(random, channel);
   floodChannel(sheet, channel);
+  if (river.fromAbove) {
+    paintWoods(sheet, random, channel, shore, touch.ink);
+    return;
+  }
   drawFlow(random, veiled(inkOn(sheet), sheet.water), river, touch);
   paintBanks(sheet, random, channel, shore, touch.ink);
   const feet = times(river.stones ?? 0, () => near(random, random.pick(shore), 22, 6));

@@ -1,11 +1,11 @@
 import { stroke } from '../ink/brush';
 import { into, scaled, together } from '../ink/deposit';
-import { near } from '../ink/geometry';
+import { near, type Point } from '../ink/geometry';
 import { inkOn, waterOn } from '../ink/marks';
 import type { Blot } from '../ink/mist';
 import { fractal } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
-import { curve } from '../ink/path';
+import { curve, type Path } from '../ink/path';
 import { eachPixel, growBox, HEIGHT, PAGE, WIDTH } from '../ink/plate';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
@@ -31,6 +31,12 @@ export interface Ripples extends ElementBase<'ripples'> {
 
 const BELOW_PAGE = HEIGHT + 100;
 
+/** The path of a level stroke, drawn either way by a hand that is not quite steady. */
+export function levelThrough(random: Random, { x, y }: Point, length: number): Path {
+  const run = length * random.sign();
+  return curve(times(5, (step) => ({ x: x + run * (step / 4 - 0.5), y: y + random.spread(1.6) })));
+}
+
 /** Marks a band of the page as water, except where land already stands in it. */
 export function markWater(sheet: Sheet, top: number, bottom = BELOW_PAGE): void {
   const water = waterOn(sheet);
@@ -49,23 +55,14 @@ export function paintStillWater(sheet: Sheet, water: StillWater, random: Random)
     const nearness = random.between(0, 1) ** 1.5;
     const y = mix(top + 16, bottom - 30, nearness);
     const x = random.between(0, WIDTH);
-    const reach = random.sign() * random.between(140, 400);
-    stroke(
-      random,
-      pale,
-      [
-        { x: x - reach, y },
-        { x: x + reach, y: y + random.spread(3) },
-      ],
-      {
-        width: random.between(10, 26) * (1 + 1.5 * nearness),
-        ink: random.between(0.015, 0.038),
-        wet: 4,
-        dry: 0.42,
-        side: random.spread(0.3),
-        pulse: 0.15,
-      },
-    );
+    stroke(random, pale, levelThrough(random, { x, y }, random.between(280, 800)), {
+      width: random.between(10, 26) * (1 + 1.5 * nearness),
+      ink: random.between(0.015, 0.038),
+      wet: 4,
+      dry: 0.42,
+      side: random.spread(0.3),
+      pulse: 0.15,
+    });
   }
 }
 

@@ -1,201 +1,182 @@
 import { stroke } from '../ink/brush';
-import { type Deposit, into, together } from '../ink/deposit';
-import { near, type Point, pointBetween } from '../ink/geometry';
-import { inkOn, reserveOn, waterOn } from '../ink/marks';
+import { type Deposit, together } from '../ink/deposit';
+import { near, type Point, pointBetween, UP } from '../ink/geometry';
+import { inkOn, mistOn, reserveOn, waterOn } from '../ink/marks';
 import { noise } from '../ink/noise';
-import { mix, smooth, times } from '../ink/numbers';
-import { curve, headingAlong, type Path, pointAlong, resample, shift, through } from '../ink/path';
-import { WIDTH } from '../ink/plate';
+import { mix, times } from '../ink/numbers';
+import { curve, lengthOf, type Path, pointAlong, resample, roughen, through } from '../ink/path';
+import { PRESSURE } from '../ink/pressure';
 import type { Random } from '../ink/random';
-import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { type Claw, type Facing, paintFoam, signOf } from './foam';
+import { type Claw, type Facing, paintFoam, seaInkOn, signOf } from './foam';
 
 export interface Wave {
-  /** The middle of its foot. */
-  at: Point;
-  /** Both in pixels. */
-  width: number;
+  /** From left to right. The wave dies away at both ends. */
+  crest: Path;
+  /** From the middle of its crest down to its trough, in pixels. */
   height: number;
   /** The way that it rolls. */
   facing: Facing;
+  /** 0 is a smooth swell, and 1 is hollow and buried in foam. */
+  breaking: number;
+  ink: number;
 }
 
-/** One great wave that curls over and breaks into claws of foam, after Ma Yuan. */
-export interface Breaker extends ElementBase<'breaker'>, Wave {
+/** One great wave: sweeps of dark water, hung from a crest of bare paper. */
+export interface Breaker extends ElementBase<'breaker'>, Pick<Wave, 'crest' | 'height' | 'facing'> {
+  breaking?: number;
   ink?: number;
 }
 
-/** Shapes are of a wave rolling right, in half widths and in heights. */
-const SWELL_CREST = through(
-  '-1.1,0 -0.7,-0.05 -0.3,-0.36 0.02,-0.96 0.15,-1.06 0.24,-0.5 0.52,-0.08 1,0.02',
-);
-
-/** A lower swell than this, in pixels, never breaks. */
-const WHITECAP_HEIGHT = 38;
-
-/** Both lines run from the foot to the lip. */
-const CURLING = {
-  back: through('-1.05,0.05 -0.66,-0.12 -0.36,-0.58 -0.06,-0.96 0.2,-1.02 0.38,-0.86'),
-  face: through('1,0.1 0.5,0.06 0.18,-0.18 0.1,-0.52 0.22,-0.74 0.38,-0.76'),
+/** Lines down the face of a wave that rolls right, in heights from its crest. */
+const FACES = {
+  slack: through('0,0 0.3,0.3 0.8,0.66 1.6,0.92 2.8,1'),
+  hollow: through('0,0 -0.26,0.25 -0.16,0.68 0.45,1 1.4,1.2'),
 };
 
-function seaInkOn(sheet: Sheet): Deposit {
-  return together(inkOn(sheet), into(sheet.indigo));
+/** The brushes for a face, wettest first. `width` and `spacing` are in heights of the wave. */
+const COATS = [
+  { width: 0.44, spacing: 0.34, ink: 0.4, reach: 0.6, dry: 0.2, dampness: 0.56 },
+  { width: 0.34, spacing: 0.7, ink: 0.45, reach: 1, dry: 0.66, dampness: 0.15 },
+];
+
+/** The share of its height that a wave has, part of the way along its crest. */
+function riseAt(share: number): number {
+  return 0.15 + 0.85 * Math.sin(Math.PI * share);
 }
 
-function place(path: Path, { at, width, height, facing }: Wave): Point[] {
-  const placed = path.map(({ x, y }) => ({
-    x: at.x + (signOf(facing) * x * width) / 2,
-    y: at.y + y * height,
-  }));
-  return resample(curve(placed, 0.25, 3), 6).map(({ x, y }) => ({
-    x,
-    y: y + Math.min(height * 0.16, 9 + height * 0.04) * noise((x * 4) / width, (y * 0.8) / height),
-  }));
-}
-
-/** A line up the wave, from its back (0) round to its face (1). */
-function ribOf(wave: Wave, share: number): Point[] {
-  return place(
-    CURLING.back.map((point, step) => pointBetween(point, CURLING.face[step], share)),
-    wave,
+function ribAt({ crest, height, facing, breaking }: Wave, share: number): Point[] {
+  const top = pointAlong(crest, share);
+  const size = height * riseAt(share);
+  const shape = FACES.slack.map((point, step) =>
+    pointBetween(point, FACES.hollow[step], breaking * riseAt(share)),
   );
-}
-
-/** Hides the water behind a wave, and less of it towards the wave's foot. */
-function clearWater(sheet: Sheet, shape: Path, { at, height }: Wave): void {
-  const [reserve, water] = [reserveOn(sheet), waterOn(sheet)];
-  fillShape((index, cover) => {
-    const amount = cover * smooth(-10, Math.min(20, height * 0.3), at.y - index / WIDTH);
-    reserve(index, amount);
-    water(index, amount);
-  }, shape);
-}
-
-function crestClaws(random: Random, crest: Path, wave: Wave, length: number): Claw[] {
-  const curl = signOf(wave.facing);
-  return resample(crest, length * 0.42).map((point, step, all) => {
-    const share = step / (all.length - 1);
-    return {
-      root: near(random, point, length * 0.1),
-      angle: headingAlong(crest, share) - curl * random.between(0.1, 0.7),
-      length: length * mix(0.55, 1.1, share) * random.between(0.75, 1.2),
-      curl,
-    };
+  return resample(curve(shape), 0.1).map((point) => {
+    const x = top.x + signOf(facing) * point.x * size;
+    const y = top.y + point.y * size;
+    const heave = noise(x / (height * 1.1), y / (height * 1.5)) + 0.12 * noise(x / 70, y / 90);
+    return { x, y: y + 0.2 * size * point.y * heave };
   });
 }
 
-/** A peaked swell: a firm crest, and slacker lines sagging under it. */
-export function paintSwell(sheet: Sheet, random: Random, wave: Wave, ink: number): void {
-  const { height } = wave;
-  const lineAt = (sunk: number): Point[] =>
-    place(
-      SWELL_CREST.map(({ x, y }) => ({
-        x: x - 0.22 * sunk,
-        y: y * (1 - 0.8 * sunk) + 0.42 * sunk,
-      })),
-      wave,
-    );
-  const crest = lineAt(0);
-  const wash = seaInkOn(sheet);
-  clearWater(sheet, crest, wave);
-  for (const sunk of [0.2, 0.5]) {
-    stroke(random, wash, lineAt(sunk), {
-      width: height * 0.55,
-      ink: ink * random.between(0.09, 0.28) * (1 - sunk),
-      wet: 1 + height / 30,
-      dry: 0.3,
-      side: 0.6 * signOf(wave.facing),
-    });
-  }
-  const pen = inkOn(sheet);
-  const width = 1.3 + height / 26;
-  stroke(random, pen, crest, {
-    width: width * 1.2,
-    ink: ink * random.between(0.5, 1.3),
-    dry: 0.38,
-    pulse: 0.7,
-  });
-  const count = Math.min(7, height / 7);
-  for (let echo = 1; echo < count; echo++) {
-    const line = lineAt((echo + random.spread(0.15)) / count);
-    const drawn = line.slice(
-      line.length * random.between(0, 0.2),
-      line.length * random.between(0.65, 1),
-    );
-    stroke(random, pen, drawn, {
-      width: width * 0.65,
-      ink: ink * random.between(0.25, 0.6),
-      dry: 0.3,
-      pulse: 0.6,
-    });
-  }
-  if (height < WHITECAP_HEIGHT || random.chance(0.7)) return;
-  const cap = crest.slice(crest.length * 0.36, crest.length * 0.66);
-  paintFoam(sheet, random, crestClaws(random, cap, wave, 14 + height * 0.25), ink);
+function sharesAlong(random: Random, { crest, height }: Wave, spacing: number): number[] {
+  const count = Math.ceil(lengthOf(crest) / (height * spacing));
+  return times(count, (step) => (step + random.between(0, 1)) / count);
 }
 
-function washBreaker(sheet: Sheet, random: Random, wave: Wave, ink: number): void {
-  soak(seaInkOn(sheet), { radius: 4, dampness: 0.45 }, (wet) => {
-    for (let share = 0.08; share < 0.97; share += 0.055) {
-      stroke(random, wet, ribOf(wave, share).reverse(), {
-        width: wave.width * random.between(0.04, 0.08),
-        ink: ink * mix(0.06, 0.2, share) * random.between(0.5, 1.4),
-        wet: 2,
-        runOut: 0.6,
+/** A line along the wave, from 0 at its crest to 1 in its trough. */
+function lineAlong(wave: Wave, down: number): Path {
+  return resample(curve(times(12, (step) => pointAlong(ribAt(wave, step / 11), down))), 10);
+}
+
+/** Hides the water behind the wave, and floods its body with ink that is left to run. */
+function floodBody(sheet: Sheet, random: Random, wave: Wave): void {
+  const { height, ink } = wave;
+  const clear = together(reserveOn(sheet), waterOn(sheet));
+  stroke(random, clear, lineAlong(wave, 0.15), {
+    width: height * 0.5,
+    ink: 0.8,
+    wet: height * 0.05,
+  });
+  soak(seaInkOn(sheet), { radius: Math.round(Math.sqrt(height)), dampness: 0.62 }, (wet) => {
+    for (const down of [0.1, 0.25, 0.45, 0.7]) {
+      stroke(random, wet, lineAlong(wave, down), {
+        width: height * random.between(0.3, 0.55),
+        ink: ink * mix(0.26, 0.04, down) * random.between(0.6, 1.3),
+        side: 0.6,
+        dry: 0.3,
+        wet: 3,
+        pulse: 0.6,
       });
     }
   });
 }
 
-export function paintBreaker(sheet: Sheet, breaker: Breaker, random: Random): void {
-  const { ink } = touchAt(breaker);
-  const { width, height } = breaker;
-  const back = ribOf(breaker, 0);
-  clearWater(sheet, [...back, ...ribOf(breaker, 1).reverse()], breaker);
-  washBreaker(sheet, random, breaker, ink);
-  const count = Math.round(width / 30);
-  for (let line = 0; line <= count; line++) {
-    const rib = ribOf(breaker, (line + random.spread(0.2)) / count).reverse();
-    const weight = line % 5 === 0 ? 1.6 : random.between(0.6, 1);
-    const brush = {
-      width: (1.6 + height / 200) * weight,
-      ink: 0.55 * ink * weight,
-      dry: 0.42,
-      pulse: 0.7,
-    };
-    stroke(
-      random,
-      inkOn(sheet),
-      rib.slice(rib.length * random.between(0, 0.2), rib.length * random.between(0.75, 1)),
-      brush,
-    );
+function sweepFace(random: Random, wet: Deposit, wave: Wave, coat: (typeof COATS)[number]): void {
+  // No brush is as broad as a great wave, which takes more sweeps instead.
+  const fineness = Math.min(1, (90 / wave.height) ** 0.5);
+  for (const share of sharesAlong(random, wave, coat.spacing * fineness)) {
+    const rib = ribAt(wave, share);
+    const load = riseAt(share) * (1 + 0.9 * noise(rib[0].x / (wave.height * 2), rib[0].y / 90));
+    stroke(random, wet, rib.slice(0, 3 + rib.length * coat.reach * random.between(0.4, 1)), {
+      width: wave.height * coat.width * fineness * riseAt(share) * random.between(0.6, 1.3),
+      ink: wave.ink * coat.ink * load * random.between(0.5, 1.3),
+      pressure: PRESSURE.leaf,
+      side: 0.7 * signOf(wave.facing),
+      dry: coat.dry,
+      runOut: 0.55,
+      wet: 3 * coat.dampness,
+    });
   }
-  const length = 22 + height * 0.08;
-  const claws = times(5, (tier) => {
-    const rib = ribOf(breaker, tier * 0.17);
-    return crestClaws(random, rib.slice(rib.length * (0.5 + 0.07 * tier)), breaker, length);
+}
+
+function drawRibs(random: Random, pen: Deposit, wave: Wave): void {
+  for (const share of sharesAlong(random, wave, 100 / wave.height)) {
+    const rib = ribAt(wave, share);
+    stroke(random, pen, rib.slice(rib.length * random.between(0, 0.4)), {
+      width: 1.4 + wave.height / 110,
+      ink: wave.ink * riseAt(share) * random.between(0.2, 0.8),
+      dry: 0.38,
+      pulse: 0.8,
+    });
+  }
+}
+
+/** Old foam, drawn up the face in broken threads. */
+function laceFace(random: Random, white: Deposit, wave: Wave): void {
+  for (const share of sharesAlong(random, wave, 95 / wave.height)) {
+    const rib = ribAt(wave, share);
+    const thread = roughen(random, resample(rib.slice(rib.length * random.between(0, 0.35)), 40), {
+      amount: 0.1,
+      grain: 24,
+    });
+    stroke(random, white, curve(thread), {
+      width: Math.sqrt(wave.height) * random.between(0.5, 1.8),
+      ink: 0.6,
+      dry: 0.85,
+      pulse: 1,
+    });
+  }
+}
+
+/** One tier of foam. `tumbled` runs from 0, leaping off the crest, to 1, falling down the face. */
+function clawsOf(random: Random, wave: Wave, tumbled: number): Claw[] {
+  const curl = signOf(wave.facing);
+  const size = wave.breaking * 2.6 * wave.height ** 0.68;
+  return sharesAlong(random, wave, (0.2 * size) / wave.height).flatMap((share) => {
+    const { x, y } = pointAlong(wave.crest, share);
+    const fury =
+      riseAt(share) ** 1.5 * (0.55 + 0.4 * wave.breaking + 1.1 * noise(x / 150, y / 200 + tumbled));
+    if (fury < 0.6 - 0.45 * wave.breaking + 0.3 * tumbled) return [];
+    const length = size * fury * random.between(0.7, 1.2);
+    const root = near(
+      random,
+      { x: x + curl * length * (tumbled * 0.5 - 0.2), y: y + length * tumbled * 0.2 },
+      length * 0.08,
+    );
+    return [
+      { root, angle: UP + curl * (mix(0.7, 1.9, tumbled) + random.spread(0.25)), length, curl },
+    ];
   });
-  const lip = pointAlong(back, 1);
-  const tumble = [lip, ...place(through('0.48,-0.78 0.54,-0.66 0.55,-0.55'), breaker)];
-  paintFoam(
-    sheet,
-    random,
-    [
-      ...[0, 1].flatMap((rank) =>
-        crestClaws(
-          random,
-          shift(tumble, -signOf(breaker.facing) * rank * length * 0.6, 0),
-          breaker,
-          length * 0.8,
-        ).reverse(),
-      ),
-      ...claws.flatMap((tier) => tier.reverse()),
-    ],
-    ink,
-  );
+}
+
+export function paintWave(sheet: Sheet, random: Random, drawn: Wave): void {
+  const wave = { ...drawn, crest: resample(curve(drawn.crest), 6) };
+  floodBody(sheet, random, wave);
+  for (const coat of COATS) {
+    const dampness = { radius: Math.round(2 + wave.height / 60), dampness: coat.dampness };
+    soak(seaInkOn(sheet), dampness, (wet) => sweepFace(random, wet, wave, coat));
+  }
+  drawRibs(random, inkOn(sheet), wave);
+  laceFace(random, mistOn(sheet), wave);
+  for (const tumbled of wave.breaking > 0.6 ? [1, 0.5, 0] : [0.4]) {
+    paintFoam(sheet, random, clawsOf(random, wave, tumbled), wave.ink * 0.85);
+  }
+}
+
+export function paintBreaker(sheet: Sheet, breaker: Breaker, random: Random): void {
+  paintWave(sheet, random, { breaking: 1, ...breaker, ink: touchAt(breaker).ink });
 }

@@ -1,0 +1,85 @@
+import { type Point, toward } from '../ink/geometry';
+import { fractal, kinked, noise } from '../ink/noise';
+import { clamp, mix, smooth } from '../ink/numbers';
+import { curve, type Path } from '../ink/path';
+import {
+  type Box,
+  boxAround,
+  eachPixel,
+  indexAt,
+  type Plate,
+  plateOf,
+  softPlateOf,
+} from '../ink/plate';
+import type { Random } from '../ink/random';
+import { bottomOf, topOf } from '../land/outline';
+import { GROUND_SQUASH, type Ribbon, stationsOf } from '../land/ribbon';
+
+/** Where a river's water and its banks lie. */
+export interface Channel {
+  box: Box;
+  /** How far into the water each pixel lies, in pixels of ground; negative on land. */
+  insets: Plate;
+  /** How much of the banks shows, 0 to 1. */
+  banks: Plate;
+  /** The size of things at a height on the page, where 1 is the near end. */
+  sizeAt: (y: number) => number;
+}
+
+const FURTHEST_SIZE = 0.35;
+
+export function digChannel(random: Random, river: Ribbon, bankWidth: number): Channel {
+  const { course, nearWidth } = river;
+  const [top, bottom] = [topOf(course), bottomOf(course)];
+  const sizeAt = (y: number): number => mix(FURTHEST_SIZE, 1, clamp((y - top) / (bottom - top)));
+  const box = { ...boxAround(course, nearWidth + bankWidth), top: Math.floor(top) };
+  const stations = stationsOf(river, 14);
+  const seed = random.between(0, 200);
+  const insets = softPlateOf(box, (x, y) => {
+    let inset = -Infinity;
+    for (const station of stations) {
+      const away = Math.sqrt((x - station.x) ** 2 + ((y - station.y) / GROUND_SQUASH) ** 2);
+      inset = Math.max(inset, station.width / 2 - away);
+    }
+    const spits = kinked(x / 300 + seed, y / 26) + 0.2 * noise(x / 60, y / 14 + seed);
+    return inset + spits * sizeAt(y) ** 2 * Math.min(60, nearWidth * 0.16);
+  });
+  const banks = plateOf(box, (index, x, y) => {
+    const inland = -insets[index] / (bankWidth * sizeAt(y));
+    return (
+      smooth(1, -2, insets[index]) *
+      smooth(1, 0.15, inland + 0.5 * fractal(x / 330, y / 70)) *
+      smooth(0, 90, y - top)
+    );
+  });
+  return { box, insets, banks, sizeAt };
+}
+
+/** Walks along the water's edge from a point on it. */
+export function followShore({ insets }: Channel, start: Point, length: number): Path {
+  const insetAt = (x: number, y: number): number => insets[indexAt(x, y)];
+  const path = [start];
+  for (let step = 0; step < length / 4; step++) {
+    const { x, y } = path[step];
+    const slopeX = (insetAt(x + 3, y) - insetAt(x - 3, y)) / 6;
+    const slopeY = (insetAt(x, y + 3) - insetAt(x, y - 3)) / 6;
+    const waterward = Math.atan2(slopeY, slopeX);
+    const ashore = toward(
+      { x, y },
+      waterward,
+      clamp(-insetAt(x, y) / (Math.hypot(slopeX, slopeY) + 0.1), -3, 3),
+    );
+    path.push(toward(ashore, waterward + Math.PI / 2, 4));
+  }
+  return curve(path, 0.25, 1);
+}
+
+/** Points on the water's edge, from far to near. */
+export function shorePoints(random: Random, { box, insets }: Channel): Point[] {
+  const points: Point[] = [];
+  eachPixel({ ...box, top: box.top + 40 }, (index, x, y) => {
+    const crosses = insets[index] * insets[indexAt(x + 1, y + 1)] < 0;
+    if (crosses && random.chance(1 / 55)) points.push({ x, y });
+  });
+  return points;
+}
