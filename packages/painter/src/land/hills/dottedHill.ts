@@ -1,152 +1,197 @@
-import type { Deposit } from '../../ink/deposit';
+import { stroke } from '../../ink/brush';
+import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
 import { foliageOn, inkOn } from '../../ink/marks';
-import { noise } from '../../ink/noise';
-import { smooth, times } from '../../ink/numbers';
-import { type Path, pointAlong, resample, roughen } from '../../ink/path';
-import { indexAt, WIDTH } from '../../ink/plate';
+import { fractal } from '../../ink/noise';
+import { mix, smooth, times } from '../../ink/numbers';
+import { curve, type Path, pointAlong, resample, shift } from '../../ink/path';
+import {
+  type Box,
+  boxAround,
+  eachPixel,
+  indexAt,
+  newPlate,
+  type Plate,
+  WIDTH,
+} from '../../ink/plate';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { dab } from '../../ink/touches';
-import { soak } from '../../ink/wash';
+import { bleed, puddles, soak } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
-import { scrubColors } from '../scrub';
+import { bottomOf, topOf } from '../outline';
+import { drawRidgePine, scrubColors } from '../scrub';
 import { type Touch, touchAt } from '../touch';
 import { type BonelessHill, raise, type Raised } from './boneless';
-import { type Lobe, runDown } from './lobe';
+import { humpRidge, type Lobe } from './lobe';
 
-/** The Mi family's hill: a pale wet cone under coats of level dots. */
+/** The Mi family's hill: wet folds, each dark along its crest under coats of level dots. */
 export interface DottedHill extends ElementBase<'dottedHill'>, BonelessHill {}
 
-/**
- * Each coat is smaller, darker, drier and closer to the spurs. `size`, `scatter` and `radius` are
- * in pixels, `area` is square pixels of hill for each dot, and `reach` is a share of each spur.
- */
-const COATS = [
-  {
-    size: 26,
-    ink: 0.13,
-    scatter: 38,
-    reach: 0.9,
-    area: 800,
-    radius: 7,
-    dampness: 0.72,
-    underSnow: 0.1,
-  },
-  {
-    size: 16,
-    ink: 0.32,
-    scatter: 28,
-    reach: 0.75,
-    area: 600,
-    radius: 3,
-    dampness: 0.6,
-    underSnow: 0.2,
-  },
-  {
-    size: 11,
-    ink: 0.8,
-    scatter: 10,
-    reach: 0.55,
-    area: 1200,
-    radius: 2,
-    dampness: 0.46,
-    underSnow: 0.7,
-  },
-];
-
-/** Square pixels of hill for each drift of trees in the season's colour. */
-const AREA_PER_DRIFT = 28_000;
-
-function spursOf(random: Random, lobe: Lobe): Path[] {
-  const inner = times(3, (spur) => {
-    const run = runDown(
-      lobe,
-      { across: (spur + random.between(0.2, 0.8)) / 3, down: 0 },
-      lobe.height,
-      random.spread(0.35),
-    );
-    return resample(roughen(random, resample(run, 130), { amount: 0.4, grain: 50 }), 4);
-  });
-  return [...lobe.flanks, ...inner];
+interface Hillside extends Raised, Touch {
+  box: Box;
+  /** The skyline, then the crests of the spurs in front of it. */
+  crests: Path[];
+  /** How thickly each pixel is wooded, 0 to about 1. */
+  woods: Plate;
 }
 
-/** A dot is weighted by the hill but never clipped to it: dots must break the skyline. */
-function layDot(
+/**
+ * Each coat is smaller, darker and drier, and its `shyness` keeps it closer to the crests. `size` is
+ * in pixels, and `area` is square pixels of the thickest woods for each run of dots.
+ */
+const COATS = [
+  { size: 20, ink: 0.16, area: 800, shyness: 1.2, dampness: 0.58, underSnow: 0.1 },
+  { size: 13, ink: 0.4, area: 380, shyness: 2.6, dampness: 0.52, underSnow: 0.2 },
+  { size: 8, ink: 0.9, area: 520, shyness: 4, dampness: 0.36, underSnow: 0.8 },
+];
+
+/** Square pixels of hill for each of these. */
+const AREA_PER = { spur: 70_000, drift: 30_000, copse: 260_000 };
+
+function spursOf(random: Random, lobe: Lobe, scale: number): Path[] {
+  const count = Math.ceil((lobe.width * lobe.height) / scale ** 2 / AREA_PER.spur);
+  const spurs = times(count, (spur) => {
+    const { x, y } = pointAlong(lobe.ridge, mix(0.2, 0.8, (spur + random.between(0, 1)) / count));
+    const room = lobe.top + lobe.height - y;
+    const height = Math.min(lobe.height * 0.55, 300 * scale) * random.between(0.7, 1.1);
+    const summit = { x, y: y + room * random.between(0.18, 0.55) };
+    const width = 1.3 * height * (lobe.width / lobe.height);
+    return resample(curve(humpRidge(random, { summit, width, height, blunt: 0.3 })), 4);
+  });
+  return spurs.sort((one, other) => topOf(one) - topOf(other));
+}
+
+/** Each fold pales downward, and so sets off the crest of the next. */
+function woodsOf(random: Random, crests: Path[], body: Plate): Plate {
+  const woods = newPlate();
+  for (const crest of crests) {
+    const [top, foot] = [topOf(crest), bottomOf(crest)];
+    const seed = random.between(0, 8);
+    const depths = new Float32Array(WIDTH);
+    fillShape((index, cover) => {
+      const [x, y] = [index % WIDTH, index / WIDTH];
+      depths[x] += cover;
+      const load =
+        mix(1.15, 0.6, (y - top) / (foot - top)) + 0.5 * fractal(x / 210 + seed, y / 150);
+      const own = load * mix(0.07, 1, Math.exp((-4.4 * depths[x]) / (foot - top))) * body[index];
+      woods[index] = mix(woods[index], own, cover * smooth(foot, mix(top, foot, 0.25), y));
+    }, crest);
+  }
+  return woods;
+}
+
+function stretchOf(random: Random, crest: Path, drop: number): Path {
+  const from = random.between(0, 0.8) * crest.length;
+  return shift(crest.slice(from, from + random.between(25, 70)), 0, drop);
+}
+
+function washFolds(sheet: Sheet, random: Random, hill: Hillside): void {
+  const { box, woods, crests, ink, scale } = hill;
+  const wash = puddles(random, woods, box, { levels: [0.05, 0.16, 0.32, 0.52, 0.78] });
+  for (const crest of crests) {
+    for (let count = crest.length / 16; count > 0; count--) {
+      const path = curve(resample(stretchOf(random, crest, scale * random.between(10, 110)), 40));
+      const brush = random.chance(0.5)
+        ? { width: 44 * scale, ink: 0.35, wet: 2, dry: 0.3 }
+        : { width: 22 * scale, ink: 0.8, dry: 0.75 };
+      stroke(random, veiled(into(wash), woods), path, { ...brush, side: 0.7 });
+    }
+  }
+  bleed(random, wash, box, { radius: 5, dampness: 0.4 });
+  const pen = together(scaled(inkOn(sheet, 0.1), 0.5 * ink), scaled(into(sheet.indigo), 0.16));
+  eachPixel(box, (index) => {
+    pen(index, wash[index]);
+    // Colour keeps to the woods, so that the hollows stay paper.
+    sheet.turf[index] *= mix(1, 0.75 * Math.sqrt(woods[index]), Math.sqrt(hill.body[index]));
+  });
+}
+
+/** A place that is taken as often as it is wooded, to the power of `shyness`. */
+function placesIn(
+  random: Random,
+  { box, woods, scale }: Hillside,
+  area: number,
+  shyness: number,
+): Point[] {
+  const tries = ((box.right - box.left) * (box.bottom - box.top)) / scale ** 2 / area;
+  return times(tries, () => ({
+    x: random.between(box.left, box.right),
+    y: random.between(box.top, box.bottom),
+  })).filter(({ x, y }) => random.chance(woods[indexAt(x, y)] ** shyness));
+}
+
+/** A few dots from one load of the brush, each paler. They are not clipped: they break the skyline. */
+function layDots(
   random: Random,
   deposit: Deposit,
-  { body }: Raised,
-  { x, y }: Point,
-  touch: { size: number; ink: number },
+  first: Point,
+  { size, ink }: { size: number; ink: number },
 ): void {
-  const weight = body[indexAt(x, y + 3)];
-  if (weight === 0) return;
-  const width = touch.size * random.between(0.55, 1.25);
-  dab(
-    random,
-    deposit,
-    { x, y: y + width * 0.3 },
-    {
-      angle: random.spread(0.1),
-      length: width * random.between(1.5, 2.9),
-      width,
-      ink: weight * touch.ink * random.between(0.55, 1.35),
-      wet: 1.2,
-      side: 0.25,
-    },
-  );
+  const load = ink * random.between(0.6, 1.4);
+  for (let turn = 0, count = random.between(1, 4); turn < count; turn++) {
+    const width = size * random.between(0.55, 1.2);
+    dab(
+      random,
+      deposit,
+      near(random, { x: first.x, y: first.y + turn * size }, size * 0.8, size * 0.15),
+      {
+        angle: random.spread(0.12),
+        length: width * random.between(1.5, 3),
+        width,
+        ink: load * 0.8 ** turn,
+        wet: 1.1,
+        side: 0.3,
+      },
+    );
+  }
 }
 
 /** Woods in the season's colour, dropped into the hill while it is wet. */
-function dropColor(
-  sheet: Sheet,
-  random: Random,
-  raised: Raised,
-  center: Point,
-  { ink, scale }: Touch,
-): void {
-  soak(foliageOn(sheet, scrubColors(random, center)), { radius: 3, dampness: 0.6 }, (wet) => {
-    for (let count = random.between(10, 28); count > 0; count--) {
-      layDot(random, wet, raised, near(random, center, 24, 12), {
-        size: 8 * scale,
-        ink: 0.34 * ink,
-      });
-    }
-  });
-}
-
-export function paintDottedHill(sheet: Sheet, hill: DottedHill, random: Random): void {
-  const touch = touchAt(hill);
-  const { ink, scale } = touch;
-  const raised = raise(sheet, random, hill, 0.13);
-  const { lobe, body } = raised;
-  const spurs = spursOf(random, lobe);
-  const area = (lobe.width * lobe.height) / scale ** 2;
-
-  soak(inkOn(sheet, 0.1), { radius: 6, dampness: 0.55 }, (wet) => {
-    fillShape((index) => {
-      const summit = smooth(lobe.height * 0.8, 0, index / WIDTH - lobe.top);
-      wet(index, ink * body[index] * (0.1 + 0.24 * summit));
-    }, lobe.ridge);
-  });
-  for (const coat of COATS) {
-    soak(inkOn(sheet, coat.underSnow), coat, (wet) => {
-      for (let count = area / coat.area; count > 0; count--) {
-        const onSpur = pointAlong(random.pick(spurs), random.between(0, coat.reach));
-        const place = near(random, onSpur, coat.scatter, coat.scatter * 0.7);
-        const load = 1 + noise(place.x / 110, place.y / 90);
-        layDot(random, wet, raised, place, { size: coat.size * scale, ink: coat.ink * ink * load });
+function dropColor(sheet: Sheet, random: Random, hill: Hillside): void {
+  const { body, ink, scale } = hill;
+  for (const center of placesIn(random, hill, AREA_PER.drift, 0.4)) {
+    soak(foliageOn(sheet, scrubColors(random, center)), { radius: 3, dampness: 0.4 }, (wet) => {
+      for (let count = random.between(14, 34); count > 0; count--) {
+        const place = near(random, center, 38 * scale, 15 * scale);
+        const strength = 0.28 * Math.sqrt(ink) * body[indexAt(place.x, place.y)];
+        layDots(random, wet, place, { size: 6 * scale, ink: strength });
       }
     });
   }
-  for (let drifts = area / AREA_PER_DRIFT; drifts > 0; drifts--) {
-    dropColor(
-      sheet,
-      random,
-      raised,
-      pointAlong(random.pick(spurs), random.between(0.25, 0.7)),
-      touch,
-    );
+}
+
+function plantCopses(random: Random, pen: Deposit, { lobe, body, ink, scale }: Hillside): void {
+  for (let copses = (lobe.width * lobe.height) / AREA_PER.copse; copses > 0; copses--) {
+    const share = random.between(0.25, 0.75);
+    for (let trees = random.between(2, 6); trees > 0; trees--) {
+      const { x, y } = pointAlong(lobe.ridge, share + random.spread(0.008));
+      const tree = {
+        size: scale * random.between(20, 56),
+        ink: 1.2 * ink * body[indexAt(x, y + 8)],
+      };
+      drawRidgePine(random, pen, { x, y: y + tree.size * 0.25 }, tree);
+    }
   }
+}
+
+export function paintDottedHill(sheet: Sheet, element: DottedHill, random: Random): void {
+  const { ink, scale } = touchAt(element);
+  const { lobe, body } = raise(sheet, random, element, 0.13);
+  const crests = [lobe.ridge, ...spursOf(random, lobe, scale)];
+  const box = boxAround(lobe.ridge, 20);
+  const hill = { lobe, body, ink, scale, box, crests, woods: woodsOf(random, crests, body) };
+
+  washFolds(sheet, random, hill);
+  dropColor(sheet, random, hill);
+  for (const coat of COATS) {
+    soak(inkOn(sheet, coat.underSnow), { radius: 3, dampness: coat.dampness }, (wet) => {
+      for (const place of placesIn(random, hill, coat.area, coat.shyness)) {
+        const strength = coat.ink * ink * body[indexAt(place.x, place.y)];
+        layDots(random, wet, place, { size: coat.size * scale, ink: strength });
+      }
+    });
+  }
+  plantCopses(random, inkOn(sheet), hill);
 }
