@@ -214,6 +214,7 @@ export const scene: Scene = {
       at: { x: 870, y: 1900 },
       size: 66,
       facing: 'left',
+      robe: 'blue',
     },
     {
       kind: 'grove',
