@@ -13,7 +13,7 @@ function filesIn(folder: string): string[] {
 
 function checkSize(what: string, files: string[], mostMegabytes: number): void {
   const megabytes = files.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6;
-  console.log(`${what}: ${megabytes.toFixed(1)} MB of ${mostMegabytes}`);
+  console.log(`${what}: ${megabytes.toFixed(2)} MB of ${mostMegabytes}`);
   assert.ok(megabytes <= mostMegabytes, `${what}: over budget`);
 }
 

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { schemaResolver } from '../../components/editors/schemaResolver';
 import { Notice } from '../../components/Notice';
 import { Inset, Page } from '../../components/Page';
 import { Group } from '../../components/rows/Group';
@@ -35,7 +35,7 @@ export function BackupExportScreen(): ReactElement {
   const [shown, setShown] = useState(false);
   const [offeredName, setOfferedName] = useState<string | null>(null);
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: valibotResolver(NewPasswordSchema),
+    resolver: schemaResolver(NewPasswordSchema),
     defaultValues: { password: '', again: '' },
   });
 
