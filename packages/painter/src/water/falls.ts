@@ -20,6 +20,9 @@ export interface Fall {
 /** Pixels of fall between one boulder and the next. */
 const BANK_SPACING = 150;
 
+/** Grey veils widen with the fall, so more than this would dull a broad one. */
+const MOST_VEILS = 5;
+
 /** Water spreads quickly as it leaves the lip, and then drops almost straight. */
 function widthAt({ lipWidth, footWidth }: Fall, share: number): number {
   return mix(lipWidth, footWidth, share ** 0.75);
@@ -114,7 +117,7 @@ export function fallingWater(random: Random, falls: readonly Fall[]): Plate {
         dry: 0.25,
       });
     }
-    for (let veil = 0; veil < fall.footWidth / 14; veil++) {
+    for (let veil = 0; veil < Math.min(MOST_VEILS, fall.footWidth / 14); veil++) {
       const from = random.between(0, 0.6);
       const strand = strandOf(
         fall,

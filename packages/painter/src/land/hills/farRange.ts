@@ -11,6 +11,7 @@ import type { Sheet } from '../../ink/sheet';
 import { bleed, puddles } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
 import { bottomOf, insideBy, topOf } from '../outline';
+import { drawSkeleton, shadeGullies, skeletonOf } from './spurs';
 
 /** Mountains without bones: one loaded brush along the ridge, drawn down with clear water. */
 export interface FarRange extends ElementBase<'farRange'> {
@@ -21,6 +22,8 @@ export interface FarRange extends ElementBase<'farRange'> {
   indigo?: number;
   /** 1 is craggy and 0 is smooth. */
   rugged?: number;
+  /** Gives it bones: wooded spurs this many pixels apart, from 50 far off to 180 near. */
+  spurs?: number;
 }
 
 /** How many pixels each place lies under the skyline. */
@@ -83,6 +86,8 @@ export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): vo
     const crest = 0.45 + 0.4 * Math.exp(-insets[index] / 45);
     return height[index] * crest * (1 + 0.6 * fractal(x / 110, y / 300 + seed));
   });
+  const skeleton = range.spurs && skeletonOf(random.fork('spurs'), insets, box, range.spurs);
+  if (skeleton) shadeGullies(tone, skeleton);
   const wash = puddles(random, tone, box, { levels: [0.08, 0.22, 0.4, 0.6, 0.85], unrest: 0.8 });
   eachPixel(box, (index) => {
     wash[index] = mix(tone[index], wash[index], 0.45);
@@ -103,4 +108,5 @@ export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): vo
     sheet.indigo[index] += amount * indigo;
     sheet.turf[index] += amount * ink * 0.5;
   });
+  if (skeleton) drawSkeleton(sheet, random.fork('bones'), skeleton, { ink, seen: height });
 }

@@ -140,6 +140,9 @@ export function carveTerrace(random: Random, block: Block, top: Path): void {
   }
 }
 
+/** The inner wall of a hole shows beds of stone this many pixels thick. */
+const BED_THICKNESS = 64;
+
 /** Bores through the block. We look in from one side, and see a crescent of the inner wall. */
 export function pierce(random: Random, block: Block, hole: Path): void {
   const { crag, depth } = block;
@@ -148,9 +151,11 @@ export function pierce(random: Random, block: Block, hole: Path): void {
   const thickness = (right - left) * 0.2;
   fillShape((index) => {
     if (crag[index] === PART.air) return;
-    [crag[index], block.facet[index]] = [PART.innerWall, 0];
-    depth[index] = block.core[index] - 40 - thickness;
-    [block.right[index], block.up[index], block.descent[index]] = [0.9, -0.3, 0.3];
+    const bed = Math.floor((index / WIDTH + 4 * block.foldY[index]) / BED_THICKNESS);
+    const jut = Math.sin(bed * 2.4);
+    [crag[index], block.facet[index]] = [PART.innerWall, bed];
+    depth[index] = block.core[index] - 40 - thickness + 30 * jut;
+    [block.right[index], block.up[index], block.descent[index]] = [0.6 - 0.3 * jut, -0.3, 0.3];
   }, rim);
   fillShape(
     (index) => {

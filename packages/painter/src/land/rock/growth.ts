@@ -63,15 +63,16 @@ export function plantPines(sheet: Sheet, plan: Plan, random: Random): void {
 }
 
 /** A thicket hides where each fall comes from. */
-export function hideSources(sheet: Sheet, { rock }: Plan, random: Random): void {
+export function hideSources(sheet: Sheet, { rock, relief }: Plan, random: Random): void {
   for (const { course, lipWidth } of rock.falls ?? []) {
     for (let count = 3 + lipWidth / 20; count > 0; count--) {
       const foot = near(
         random,
-        { x: course[0].x + random.sign() * lipWidth * 0.5, y: course[0].y + 12 },
+        { x: course[0].x + random.sign() * (lipWidth * 0.5 + 12), y: course[0].y + 12 },
         10,
         7,
       );
+      if (relief.crag[indexAt(foot.x, foot.y)] === PART.air) continue;
       dotMoss(random, inkOn(sheet), foot, { size: 6, ink: 1.6 * rock.ink, count: 7 });
       paintBush(sheet, random, foot, { size: random.between(18, 30), ink: rock.ink });
     }

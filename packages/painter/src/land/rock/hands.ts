@@ -48,6 +48,8 @@ export interface Hand extends Geology, Textures {
   /** Pigment densities. Much above 0.2, it turns into a Western watercolour. */
   ochre: number;
   indigo: number;
+  /** How much of the season's colour lies on it. */
+  turf: number;
 }
 
 const USUAL: Hand = {
@@ -68,6 +70,7 @@ const USUAL: Hand = {
   pines: 0,
   ochre: 0.14,
   indigo: 0.07,
+  turf: 1,
 };
 
 export const HANDS = {
@@ -155,6 +158,24 @@ export const HANDS = {
     pines: 32,
     ochre: 0.17,
     indigo: 0.2,
+  },
+  /** Hongren: squared, flat-topped blocks in a thin dry line, with hardly any wash. */
+  ironWire: {
+    ...USUAL,
+    tall: 2.2,
+    blocky: 3,
+    buds: 1,
+    line: 3.8,
+    wash: 0.4,
+    dampness: 0.1,
+    bare: 0.75,
+    splashed: 0,
+    joints: 1.2,
+    rubbing: 0.5,
+    moss: 0.2,
+    bushes: 0,
+    ochre: 0.07,
+    turf: 0.35,
   },
   /** Squat stones at our feet, in a heavy line. */
   boulders: {

@@ -70,3 +70,8 @@ it('grows bushes that colour in autumn and are bare in winter', () => {
   expect(meanIn(foliage.autumn.cover, PAGE)).toBeGreaterThan(0);
   expect(meanIn(foliage.winter.cover, PAGE)).toBe(0);
 });
+
+it("takes less of the season's colour when asked for less turf", () => {
+  const { turf } = painted({ ...ROCK, turf: 0.5 });
+  expect(meanIn(turf, FACE)).toBeCloseTo(meanIn(plain.turf, FACE) / 2);
+});

@@ -107,7 +107,7 @@ function printColor(sheet: Sheet, plan: Plan, work: Brushwork, random: Random): 
     const turf = clamp(
       0.55 * growth + brow * (1 - 0.55 * quiet[index]) + 0.3 * shade - 0.35 * warmth[index],
     );
-    sheet.turf[index] += 0.62 * shown * turf * smooth(-0.2, 0.9, rock.ink);
+    sheet.turf[index] += 0.62 * rock.turf * shown * turf * smooth(-0.2, 0.9, rock.ink);
   });
 }
 
