@@ -1,0 +1,126 @@
+import { through } from '../../ink/path';
+import type { Scene } from '../scene';
+
+/** Seen from above, long ridges lap one another like swells, from our feet to the horizon. */
+export const scene: Scene = {
+  name: 'longRidge',
+  titleSide: 'right',
+  moon: { x: 330, y: 480 },
+  elements: [
+    {
+      kind: 'farRange',
+      name: 'last ridge',
+      distance: 0.98,
+      ink: 0.08,
+      rugged: 0.5,
+      ridge: through('-150,770 100,660 260,680 480,600 600,630 700,580 900,660 1100,680 1450,770'),
+    },
+    {
+      kind: 'farRange',
+      name: 'eighth ridge',
+      distance: 0.9,
+      ink: 0.14,
+      indigo: 0.16,
+      rugged: 0.6,
+      ridge: through('200,880 480,770 640,760 860,690 960,740 1080,720 1300,780 1500,880'),
+    },
+    {
+      kind: 'farRange',
+      name: 'seventh ridge',
+      distance: 0.82,
+      ink: 0.2,
+      indigo: 0.2,
+      rugged: 0.7,
+      ridge: through('-300,980 -40,780 120,750 260,810 380,800 560,870 740,890 1000,980'),
+    },
+    {
+      kind: 'farRange',
+      name: 'sixth ridge',
+      distance: 0.7,
+      ink: 0.22,
+      indigo: 0.3,
+      spurs: 50,
+      ridge: through(
+        '160,1130 460,1010 640,970 760,910 880,930 1020,860 1150,910 1300,920 1500,1130',
+      ),
+    },
+    {
+      kind: 'farRange',
+      name: 'fifth ridge',
+      distance: 0.58,
+      ink: 0.3,
+      indigo: 0.3,
+      spurs: 68,
+      ridge: through(
+        '-300,1320 -60,1040 80,980 220,1030 340,1020 500,1110 660,1130 860,1220 1000,1320',
+      ),
+    },
+    {
+      kind: 'farRange',
+      name: 'long ridge',
+      distance: 0.42,
+      ink: 0.52,
+      indigo: 0.34,
+      spurs: 100,
+      ridge: through(
+        '-200,1640 60,1430 240,1390 380,1300 500,1310 660,1200 790,1160 900,1070 970,1090 1050,1170 1160,1160 1340,1270 1600,1640',
+      ),
+    },
+    {
+      kind: 'building',
+      name: 'beacon',
+      distance: 0.42,
+      form: 'farPagoda',
+      at: { x: 470, y: 1290 },
+      size: 76,
+    },
+    {
+      kind: 'farRange',
+      name: 'second ridge',
+      distance: 0.28,
+      ink: 0.7,
+      indigo: 0.3,
+      spurs: 135,
+      ridge: through(
+        '-300,2060 -80,1600 70,1530 200,1600 330,1590 500,1700 640,1755 800,1760 1000,1870 1300,2060',
+      ),
+    },
+    {
+      kind: 'grove',
+      name: 'saddle wood',
+      distance: 0.28,
+      along: through('520,1715 840,1780'),
+      height: 110,
+      count: 9,
+      trees: ['peach', 'pine', 'maple', 'apricot'],
+    },
+    {
+      kind: 'building',
+      name: 'hut',
+      distance: 0.27,
+      form: 'cottage',
+      at: { x: 730, y: 1784 },
+      size: 104,
+    },
+    {
+      kind: 'farRange',
+      name: 'near ridge',
+      distance: 0.12,
+      ink: 1.1,
+      indigo: 0.3,
+      spurs: 175,
+      ridge: through(
+        '-200,2360 160,2120 330,2070 480,2100 640,2060 800,1990 960,1980 1140,1850 1240,1820 1400,1880 1600,2360',
+      ),
+    },
+    {
+      kind: 'birds',
+      name: 'geese',
+      distance: 0.3,
+      form: 'far',
+      places: through('880,1640 935,1622 975,1640 1020,1600 1065,1590 1105,1565'),
+      size: 34,
+      lastSize: 22,
+    },
+  ],
+};
