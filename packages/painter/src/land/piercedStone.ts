@@ -86,8 +86,8 @@ function shadeHollow(random: Random, wet: Deposit, lip: Path): void {
       ink,
       side: -0.8,
       wet: 1.5,
-      dry: 0.2,
-      runOut: 0.4,
+      dry: 0.34,
+      runOut: 0.55,
       pulse: 0,
     });
   }
@@ -103,11 +103,10 @@ function eddyOf(random: Random, { outline, lips }: Worn): Path {
 
 function brushFace(sheet: Sheet, random: Random, worn: Worn, ink: number): void {
   const { box, body, outline } = worn;
-  const mixed = together(scaled(inkOn(sheet, 0.6), ink), scaled(into(sheet.indigo), 0.1));
-  const face = veiled(mixed, body);
+  const face = veiled(scaled(inkOn(sheet, 0.6), ink), body);
   const shadows = shadowsOf(worn);
   const wash = puddles(random, shadows, box, { levels: [0.14, 0.3, 0.55, 0.9, 1.3] });
-  eachPixel(box, (index) => face(index, 0.65 * wash[index] + 0.2 * shadows[index]));
+  eachPixel(box, (index) => face(index, 0.35 * wash[index] + 0.35 * shadows[index]));
   soak(face, { radius: 4, dampness: 0.45 }, (wet) => {
     for (const lip of worn.lips) shadeHollow(random, wet, lip);
     times(lengthOf(outline) / 80, () => {
@@ -118,7 +117,7 @@ function brushFace(sheet: Sheet, random: Random, worn: Worn, ink: number): void 
   for (const lip of worn.lips) {
     hangCuts(random, face, lip, { width: 30, length: 80, angle: DOWN + 0.2, ink: 0.7 });
   }
-  times(lengthOf(outline) / 40, () => {
+  times(lengthOf(outline) / 22, () => {
     const rub = { width: random.between(10, 34), ink: random.between(0.3, 0.9), side: 0.6 };
     stroke(random, face, eddyOf(random, worn), { ...rub, dry: random.between(0.7, 0.95) });
     dotMoss(random, face, eddyOf(random, worn)[0], { size: 6, ink: 0.7, count: 5 });
@@ -146,7 +145,7 @@ function drawEdges(sheet: Sheet, random: Random, worn: Worn, ink: number): void 
 export function paintPiercedStone(sheet: Sheet, stone: PiercedStone, random: Random): void {
   const { ink } = touchAt(stone);
   const worn = carve(random, stone);
-  const land = veiled(together(landOn(sheet), scaled(into(sheet.ochre), 0.06)), worn.body);
+  const land = veiled(together(landOn(sheet), scaled(into(sheet.ochre), 0.04)), worn.body);
   eachPixel(worn.box, (index) => land(index, 1));
   brushFace(sheet, random, worn, ink);
   drawEdges(sheet, random, worn, ink);

@@ -16,6 +16,7 @@ import { paintFold } from './hills/fold';
 import { humpRidge } from './hills/lobe';
 import { laneOf, type Ribbon, type Station, stationsOf } from './ribbon';
 import { dotMoss } from './scrub';
+import { paintStone } from './stones';
 import { type Touch, touchAt } from './touch';
 
 interface Way extends Ribbon {
@@ -71,18 +72,23 @@ function cutSteps(random: Random, pen: Deposit, stations: readonly Station[], in
     );
     stroke(random, pen, tread, {
       width: 1.4 + width / 26,
-      ink: ink * random.between(0.4, 1.4),
+      ink: ink * random.between(0.3, 1.1),
       dry: 0.4,
       pulse: 0.7,
       pressure: PRESSURE.even,
     });
     stroke(random, pen, shift(tread, 0, width * 0.06), {
-      width: width * 0.11,
-      ink: 0.3 * ink,
+      width: width * 0.08,
+      ink: 0.18 * ink,
       dry: 0.45,
     });
     last = station;
   }
+}
+
+/** Worn stone is almost bare paper, and catches the light at night. */
+function treadOn(sheet: Sheet): Deposit {
+  return together(landOn(sheet), scaled(into(sheet.ochre), 0.08), scaled(into(sheet.mist), 0.8));
 }
 
 export function paintFootpath(sheet: Sheet, path: Footpath, random: Random): void {
@@ -91,7 +97,10 @@ export function paintFootpath(sheet: Sheet, path: Footpath, random: Random): voi
   const stations = stationsOf(path, STATION_SPACING);
   const [left, right] = vergesOf(random, stations);
   const pen = veiled(inkOn(sheet, 0.7), veil);
-  fillShape(veiled(earthOn(sheet), veil), [...left, ...right.toReversed()], 0.88);
+  const shade = veiled(veiled(inkOn(sheet, 0.8), sheet.solid), veil);
+  const brush = { width: path.nearWidth * 0.6, ink: 0.4 * touch.ink, wet: 4, pulse: 0.9 };
+  for (const verge of [left, right]) stroke(random, shade, verge, brush);
+  fillShape(veiled(treadOn(sheet), veil), [...left, ...right.toReversed()]);
   if (path.steps) cutSteps(random, pen, stations, touch.ink);
   for (const verge of [left, right]) drawVerge(random, pen, verge, touch);
 }
@@ -113,6 +122,33 @@ function paintFooting(sheet: Sheet, random: Random, { x, y, width }: Station, to
     moss: 1.2,
     grounded: true,
   });
+}
+
+/** Dry strokes run along the walk, and stones guard its ends and its foot. */
+function weather(sheet: Sheet, random: Random, stations: Station[], { ink }: Touch): void {
+  const pen = veiled(inkOn(sheet, 0.15), sheet.solid);
+  for (let count = stations.length / 9; count > 0; count--) {
+    const from = Math.floor(random.between(0, 0.85) * stations.length);
+    const lane = laneOf(stations, random.sign() * random.between(0.2, 0.7));
+    stroke(random, pen, lane.slice(from, from + random.between(20, 50)), {
+      width: stations[from].width * random.between(0.06, 0.18),
+      ink: ink * random.between(0.25, 0.7),
+      dry: random.between(0.5, 0.85),
+      side: 0.6,
+    });
+  }
+  const guarded = stations.filter(
+    (_, step) => step % (stations.length - 1) === 0 || random.chance(0.05),
+  );
+  for (const { x, y, width } of guarded) {
+    const foot = { x, y: y + width * random.between(0.24, 0.36) };
+    paintStone(sheet, random, {
+      foot,
+      width: width * random.between(0.35, 0.7),
+      grain: 'stony',
+      ink,
+    });
+  }
 }
 
 export function paintCauseway(sheet: Sheet, causeway: Causeway, random: Random): void {
@@ -152,4 +188,5 @@ export function paintCauseway(sheet: Sheet, causeway: Causeway, random: Random):
     });
     drawVerge(random, inkOn(sheet, 0.5), verge, touch);
   }
+  weather(sheet, random, stations, touch);
 }

@@ -18,7 +18,7 @@ export interface MirroredPlants extends ElementBase<'mirroredPlants'> {
 /** Whatever is further off than this stands on another shore. */
 const DISTANCE_TOLERANCE = 0.12;
 /** Pixels up and down over which the water smears an image. */
-const SMEAR = [-4, -2, 0, 2, 4];
+const SMEAR = [-3, -2, -1, 0, 1, 2, 3];
 
 function copyColor({ cover, colors }: Coat, from: number, to: number, share: number): void {
   const added = cover[from] * share * (1 - cover[to]);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { findGround } from '../ink/ground';
 import { landOn } from '../ink/marks';
 import { through } from '../ink/path';
 import { boxOfMarks, eachPixel } from '../ink/plate';
@@ -68,6 +69,19 @@ describe('through the year', () => {
     expect(red).toBeGreaterThan(1.3 * green);
   });
 
+  it('strips a willow bough to its wands in winter', () => {
+    const bough = {
+      trunk: through('100,60 300,60'),
+      girth: 14,
+      tresses: [through('300,60 300,500')],
+    };
+    const { ink, foliage } = paint({ ...base, ...bough, kind: 'willowBough' });
+    const below = { ...AREA, top: 200 };
+    expect(meanIn(ink, below)).toBeGreaterThan(0);
+    expect(meanIn(foliage.summer.cover, below)).toBeGreaterThan(0);
+    expect(meanIn(foliage.winter.cover, below)).toBe(0);
+  });
+
   it('lets a lotus die back to its stalks in winter', () => {
     const { summer, winter } = paint({ ...stand, kind: 'lotus' }).foliage;
     const shareLeft = meanIn(winter.cover, AREA) / meanIn(summer.cover, AREA);
@@ -102,7 +116,43 @@ describe('on the ground', () => {
   });
 });
 
+describe('a meadow', () => {
+  const meadow = { ...base, kind: 'meadow', brow: through('0,200 600,200'), depth: 200 } as const;
+
+  it('can be stood on at its brow', () => {
+    const ground = findGround(paint(meadow), { x: 300, y: 0 });
+    expect(ground?.y).toBeGreaterThan(180);
+    expect(ground?.y).toBeLessThan(220);
+  });
+
+  it('has dissolved by its depth', () => {
+    expect(boxOfMarks(paint(meadow).ink)?.bottom).toBeLessThan(420);
+  });
+});
+
+describe('in still water', () => {
+  const mirror = { ...base, kind: 'mirroredPlants', shore: 420, depth: 180 } as const;
+  const water = { ...AREA, top: 430 };
+
+  it('mirrors a tree’s leaves only in the seasons that it has them', () => {
+    const { autumn, winter } = paint(mirror, paint(maple)).foliage;
+    expect(meanIn(autumn.cover, water)).toBeGreaterThan(0);
+    expect(meanIn(winter.cover, water)).toBe(0);
+  });
+
+  it('leaves out a tree on a further shore', () => {
+    const farShore = paint(maple, { ...newSheet(), distance: 0.8 });
+    expect(meanIn(paint(mirror, { ...farShore, distance: 0 }).ink, water)).toBe(0);
+  });
+});
+
 describe('in weather', () => {
+  it('caps a withered lotus leaf with snow', () => {
+    const leaf = { stalk: through('300,550 300,200'), radius: 120, openness: 0.5, ink: 1 };
+    const { snow } = paint({ ...base, kind: 'nearLotus', leaves: [leaf], flowers: [] });
+    expect(meanIn(snow, { left: 290, top: 185, right: 310, bottom: 195 })).toBeGreaterThan(0.3);
+  });
+
   it('lays snow on top of a level limb', () => {
     const { snow } = paint({
       ...base,

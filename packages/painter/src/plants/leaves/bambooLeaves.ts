@@ -124,3 +124,10 @@ export function inkSprigs(hand: Hand, sprigs: Sprig[]): void {
     }
   }
 }
+
+export function inkStrayLeaf({ random, line, tone }: Hand, place: Point, leaf: number): void {
+  const length = leaf * random.between(0.5, 0.9);
+  const blade = bowed(place, { heading: random.spread(0.5), bend: random.spread(0.6), length });
+  const ink = tone * random.between(0.4, 2);
+  stroke(random, line, blade, { width: length * 0.14, ink, pressure: BLADE, runOut: 0.3 });
+}

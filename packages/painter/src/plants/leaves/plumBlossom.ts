@@ -1,6 +1,6 @@
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, headingOf, type Point, toward } from '../../ink/geometry';
+import { DOWN, headingOf, near, type Point, toward } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
@@ -53,12 +53,18 @@ function drawFlower(random: Random, palette: Palette, heart: Point, size: number
     const beside = toward(heart, facing + DOWN, Math.sin(angle) * size * 0.29);
     return toward(beside, facing, Math.cos(angle) * size * 0.29 * foreshortening);
   });
-  const round = { size: size * 0.42, stretch: 1, wet: 0.1 };
-  for (const center of centers) dot(random, palette.chalk, center, { ...round, ink: 1.1 });
+  const wrist = random.fork(heart.x);
+  const ground = { size: size * (palette.isOutlined ? 0.42 : 0.3), stretch: 1, wet: 0.1, ink: 0.9 };
+  for (const center of centers) dot(random, palette.chalk, center, ground);
   for (const center of centers) {
     const angle = headingOf(heart, center);
-    const tint = palette.isOutlined ? 0.12 : ink * random.between(0.7, 1.3);
-    dot(random, palette.petal, center, { ...round, ink: tint, angle });
+    const tint = palette.isOutlined ? 0.12 : ink * random.between(0.4, 1.5);
+    const petal = { size: size * wrist.between(0.33, 0.5), stretch: 1.05, wet: size * 0.015 };
+    dot(random, palette.petal, near(wrist, center, size * 0.03), {
+      ...petal,
+      ink: tint,
+      angle: angle + wrist.spread(1.2),
+    });
     if (!palette.isOutlined) continue;
     const rim = times(8, (step) => toward(center, angle + (step - 3.5) * 0.52, size * 0.21));
     stroke(random, palette.ink, rim, { width: 0.6 + size * 0.04, ink: 0.4 + ink });

@@ -48,11 +48,13 @@ interface Bed {
 /** Lotus at arm's length, drawn stalk by stalk. */
 export interface NearLotus extends PlantBase<'nearLotus'>, Bed {}
 
+const SERE = { pale: HUES.gamboge.pale, pure: '#7f6238', deep: HUES.withered.deep };
+
 /** `growth` and `ink` are shares of a summer leaf's, and `floating` counts the pads by each. */
 const YEAR = {
-  spring: { hues: [HUES.sprout], growth: 0.8, ink: 0.9, floating: 3 },
-  summer: { hues: [HUES.indigo], growth: 1, ink: 1, floating: 2 },
-  autumn: { hues: [HUES.ochre, HUES.withered], growth: 0.92, ink: 0.95, floating: 1 },
+  spring: { hue: HUES.sprout, growth: 0.8, ink: 1.15, floating: 3 },
+  summer: { hue: HUES.indigo, growth: 1, ink: 1, floating: 2 },
+  autumn: { hue: SERE, growth: 0.92, ink: 1, floating: 1 },
 };
 
 /** One flower, or its pod, to this many leaves. */
@@ -88,11 +90,11 @@ function paintLeaf(hand: Hand, leaf: LotusLeaf): void {
   const tilt = turnBetween(UP, headingAlong(stalk, 1)) * 0.7;
   const disc = { ...leaf, center: pointAlong(stalk, 1), tilt };
   for (const season of LEAFY_SEASONS) {
-    const { hues, growth, ink, floating } = YEAR[season];
-    const pigment = pigmentOf(hand, season, random.pick(hues));
+    const { hue, growth, ink, floating } = YEAR[season];
+    const pigment = pigmentOf(hand, season, hue);
     times(floating, () => {
       const center = near(random, stalk[0], radius * 0.8, radius * 0.15);
-      floatLeaf(random, pigment, center, radius * random.between(0.3, 0.7));
+      floatLeaf(random, pigment, center, Math.sqrt(radius) * random.between(4, 10));
     });
     splashLeaf(random, pigment, { ...disc, radius: radius * growth, ink: leaf.ink * ink });
   }

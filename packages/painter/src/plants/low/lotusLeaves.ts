@@ -26,7 +26,7 @@ interface Disc {
 /** The flatter a leaf is seen, the more its rim shows as a hanging skirt. */
 function onDisc({ center, radius, openness, tilt }: Disc, angle: number, share: number): Point {
   const ripple = noise(Math.cos(angle) * 1.3 + center.x, Math.sin(angle) * 1.3 + center.y);
-  const reach = radius * share * (1 + 0.36 * ripple * share);
+  const reach = radius * share * (1 + 0.27 * ripple * share);
   const sag = radius * (1 - openness) * 0.6 * share * (share - 0.4) * (1 + ripple);
   const beside = toward(center, tilt, Math.cos(angle) * reach);
   return toward(beside, tilt + DOWN, Math.sin(angle) * reach * openness + sag);

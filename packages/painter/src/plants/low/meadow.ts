@@ -68,7 +68,7 @@ function sweepGround({ sheet, random, misted, tone }: Hand, swell: Swell, body: 
   const count = lengthOf(swell.brow) / (55 * swell.scale);
   const width = Math.min(swell.depth * 0.4, 100 * swell.scale);
   const pen = misted(veiled(scaled(inkOn(sheet, 0.14), tone), body));
-  const tint = together(scaled(into(sheet.turf), 0.55), scaled(into(sheet.ochre), 0.12));
+  const tint = together(scaled(into(sheet.turf), 0.4), scaled(into(sheet.ochre), 0.12));
   soak(together(pen, misted(veiled(tint, body))), { radius: 5, dampness: 0.5 }, (wet) => {
     times(count, () => {
       const down = 0.75 * random.between(0, 1) ** 1.7;

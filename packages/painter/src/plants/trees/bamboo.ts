@@ -13,7 +13,7 @@ import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase, thinned } from '../hand';
-import { colorSprigs, inkSprigs, type Sprig } from '../leaves/bambooLeaves';
+import { colorSprigs, inkSprigs, inkStrayLeaf, type Sprig } from '../leaves/bambooLeaves';
 import { evergreenTint } from '../leaves/pigments';
 import { feetOf, groundNear, type Stand } from '../scatter';
 import { turnBetween } from '../wood/limb';
@@ -26,6 +26,8 @@ export interface Bamboo extends PlantBase<'bamboo'> {
   wind?: number;
   /** How leafy it is; 1 unless given. */
   fullness?: number;
+  /** Places of leaves that the wind has torn off. */
+  strays?: Path;
 }
 
 /** Bamboo from afar: fine stems under nodding plumes. */
@@ -155,6 +157,7 @@ export function paintBamboo(sheet: Sheet, bamboo: Bamboo, clumpRandom: Random): 
     for (const twig of twigs) stroke(random, hand.line, twig, { ...brush, pulse: 0.8 });
     inkSprigs(hand, sprigs);
   });
+  for (const place of bamboo.strays ?? []) inkStrayLeaf(clumpHand, place, leaf);
 }
 
 /** Tiers of small leaves, which droop away from the culm and dwindle to its tip like a feather. */

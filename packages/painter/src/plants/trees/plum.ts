@@ -32,6 +32,8 @@ export interface Plum extends PlantBase<'plum'>, Standing, Flowering {}
 export interface OldPlum extends PlantBase<'oldPlum'>, Drawn, Flowering {
   /** A flower's width in pixels. Unless given, it suits the tree. */
   flower?: number;
+  /** The heading that its long shoots seek, in radians; upward unless given. */
+  sweep?: number;
 }
 
 /** In pixels. A tree with larger flowers is near enough to show the shape of its leaves. */
@@ -55,13 +57,13 @@ function growElbows(random: Random, parent: Limb, count: number, reach: number):
 }
 
 /** The year's shoots are straight as whips. Most are short thorns, and a few reach for the sky. */
-function growShoots(random: Random, parent: Limb, flower: number): Limb[] {
+function growShoots(random: Random, parent: Limb, flower: number, sweep: number): Limb[] {
   return times(parent.length / (flower * 2.5), () => {
     const along = random.between(0.35, 1);
     const sideways = headingAlong(parent.spine, along) + random.sign() * random.between(0.4, 1);
     const vigor = random.between(0, 1) ** 2;
     const shoot = bowed(pointAlong(parent.spine, along), {
-      heading: sideways + turnBetween(sideways, UP) * mix(0.1, 0.8, vigor),
+      heading: sideways + turnBetween(sideways, sweep) * mix(0.1, 0.8, vigor),
       bend: random.spread(0.18),
       length: Math.min(parent.length, flower * mix(1.2, 8.5, vigor)),
     });
@@ -85,10 +87,10 @@ function brushPlumWood(
   hand: Hand,
   trunk: Limb,
   boughs: Limb[],
-  plum: Flowering & { flower: number },
+  plum: Flowering & { flower: number; sweep?: number },
 ): void {
   const { random } = hand;
-  const { flower, blossom = 'pink' } = plum;
+  const { flower, blossom = 'pink', sweep = UP } = plum;
   const branches = [trunk, ...boughs].flatMap((limb) =>
     growElbows(
       random,
@@ -99,7 +101,7 @@ function brushPlumWood(
   );
   const ends = [trunk, ...boughs].map((limb) => endOf(limb, flower * 7));
   const shoots = [...boughs, ...ends, ...branches].flatMap((limb) =>
-    growShoots(random, limb, flower),
+    growShoots(random, limb, flower, sweep),
   );
   const young = [...branches, ...shoots];
   const tips = [...young, ...ends].map((limb) => pointAlong(limb.spine, 0.85));

@@ -64,7 +64,7 @@ export const scene: Scene = {
       wind: 0.6,
       fullness: 1.6,
       culms: [
-        through('90,2050 100,1600 230,1200 480,950'),
+        through('90,2050 100,1500 260,1000 600,640'),
         through('290,2080 370,1780 560,1540 880,1420'),
       ],
     },
@@ -76,6 +76,7 @@ export const scene: Scene = {
       tone: 1.15,
       wind: 0.6,
       fullness: 2.1,
+      strays: through('950,1020 1110,960 1190,1030 1040,1330 1150,1470 1090,1520'),
       culms: [through('190,2120 260,1450 540,950 1040,690')],
     },
     {

@@ -90,6 +90,15 @@ export const scene: Scene = {
       wind: -0.08,
     },
     {
+      kind: 'stones',
+      name: 'bridge foot',
+      distance: 0.3,
+      at: { x: 1100, y: 1610 },
+      size: 130,
+      count: 3,
+      spread: 90,
+    },
+    {
       kind: 'cascade',
       name: 'little fall',
       distance: 0.14,

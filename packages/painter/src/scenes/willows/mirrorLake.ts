@@ -20,7 +20,7 @@ export const scene: Scene = {
       name: 'wooded hill',
       distance: 0.78,
       ink: 0.5,
-      ridge: through('-320,960 -60,680 90,590 200,620 330,740 620,960'),
+      ridge: through('-320,960 -80,720 30,690 130,580 210,610 280,720 620,960'),
     },
     {
       kind: 'building',
