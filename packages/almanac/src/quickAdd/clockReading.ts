@@ -64,7 +64,8 @@ export function readRange(groups: Groups, earliestHour: number): Times | null {
   if (start.isOpen && namesHalfOfDay(groups.end)) {
     return { start: (end.minutes - length + MINUTES_PER_DAY) % MINUTES_PER_DAY, end: end.minutes };
   }
-  const minutes = noEarlierThan(earliestHour, start);
+  // With an end such as 14:00, the start is on the 24-hour clock too.
+  const minutes = end.isOpen ? noEarlierThan(earliestHour, start) : start.minutes;
   const isTwelveHour = end.isOpen && (start.isOpen || namesHalfOfDay(groups.start));
   return { start: minutes, end: isTwelveHour ? minutes + length : end.minutes };
 }

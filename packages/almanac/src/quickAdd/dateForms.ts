@@ -1,19 +1,27 @@
-import { addDays, earlierOf, MONDAY, partsOf, type Day } from '../days/day';
-import { monthOf, stepMonth, weekOf } from '../days/ranges';
-import { nextWeekday, startsOnWeekday, type NamedDate, type NamedDates } from './namedDate';
+import { addDays, earlierOf, partsOf, type Day } from '../days/day';
+import { monthOf, stepMonth } from '../days/ranges';
+import {
+  mondayOf,
+  nextWeekday,
+  startsOnWeekday,
+  type NamedDate,
+  type NamedDates,
+} from './namedDate';
+import { NUMERIC_DATE, readNumericDate } from './numericDates';
 import { CLAIMED, phrase, WORD_END, WORD_START, type Form, type Groups } from './phrases';
 import {
   COUNT,
   countNamed,
+  LEAD_IN,
   MONTH,
   monthNamed,
   NOT_A_LABEL,
+  PART_OF_DAY,
   UP_TO,
   WEEKDAY,
   weekdayNamed,
 } from './words';
 
-const LEAD_IN = '(?:(?:on|from|for|by) )?';
 const SUFFIX = '(?:st|nd|rd|th)';
 const DAY = `\\d{1,2}${SUFFIX}?`;
 const ORDINAL = `\\d{1,2}${SUFFIX}`;
@@ -26,8 +34,9 @@ const NO_COUNT_AFTER = `(?!(?<=${WORD_START}${NOT_A_LABEL}${DAY} )${MONTH}\\.? $
 
 // The dash in "dec 20 - 3rd birthday" only sets the title apart.
 const NOT_A_TITLE = `(?!(?<=\\d) - ${ORDINAL} [a-z])`;
-// "night" belongs to the date in "film tomorrow night", but to the title in "tomorrow night shift".
-const PART_OF_DAY = `(?: (?:morning|afternoon|evening|night)(?! [a-z]))?`;
+
+/** As in "3 days". */
+export const STRETCH = `(?<count>${COUNT}) ?(?<unit>day|week|month)s?`;
 
 const ISO_DATE = phrase(
   LEAD_IN,
@@ -50,19 +59,21 @@ const WEEKDAY_AND_ORDINAL = phrase(LEAD_IN, `(?<weekday>${WEEKDAY}),? (?:the )?(
 // "the 3rd" is a date, but "the 3rd floor" is not.
 const ORDINAL_ALONE = phrase(
   LEAD_IN,
-  `the (?<day>${ORDINAL})`,
+  `(?:the|on) (?<day>${ORDINAL})`,
   `(?=$|[,.;:!?)]|${UP_TO}| (?:${CLAIMED}|(?:at|with|for|in) ))`,
 );
-const DAY_AFTER_TOMORROW = phrase(LEAD_IN, '(?:the )?day after tomorrow');
+const DAY_AFTER_TOMORROW = phrase(LEAD_IN, '(?:the |a )?day after tomorrow');
 const TOMORROW = phrase(LEAD_IN, '(?:tomm?orr?ow|tmrw?)', PART_OF_DAY);
 const TODAY = phrase(LEAD_IN, '(?:today|tonight|this (?:morning|afternoon|evening))');
-const FROM_NOW = phrase(`in (?<count>${COUNT}) ?(?<unit>day|week|month)s?`);
-const WEEKDAY_THEN_NEXT_WEEK = phrase(LEAD_IN, `(?<weekday>${WEEKDAY}),? next week`);
-const NEXT_WEEKDAY = phrase(
+const FROM_NOW = phrase(`(?:in )?${STRETCH} from now`);
+const IN_A_WHILE = phrase(`in ${STRETCH}`);
+const WEEKDAY_THEN_WEEK = phrase(LEAD_IN, `(?<weekday>${WEEKDAY}),? (?<way>next|last) week`);
+const WEEK_THEN_WEEKDAY = phrase(
   LEAD_IN,
-  `next (?:week,? (?:on )?)?(?<weekday>${WEEKDAY})`,
+  `(?<way>next|last(?= week)) (?:week,? (?:on )?)?(?<weekday>${WEEKDAY})`,
   PART_OF_DAY,
 );
+const LAST_WEEKDAY = phrase(LEAD_IN, `last (?<weekday>${WEEKDAY})`, PART_OF_DAY);
 const PLAIN_WEEKDAY = phrase(LEAD_IN, `(?:this )?(?:coming )?(?<weekday>${WEEKDAY})`, PART_OF_DAY);
 
 function calendarDate({ year, month, day = '' }: Groups): NamedDate {
@@ -101,15 +112,19 @@ function readWeekdayAndOrdinal(groups: Groups, today: Day): NamedDates | null {
   return startsOnWeekday(date, weekdayNamed(groups.weekday ?? ''), today) ? date : null;
 }
 
-function dayFromNow({ count = '', unit }: Groups, today: Day): Day {
-  const amount = countNamed(count);
-  if (unit !== 'month') return addDays(today, unit === 'week' ? amount * 7 : amount);
-  const month = monthOf(stepMonth(today, amount));
-  return earlierOf(addDays(month.from, partsOf(today).dayOfMonth - 1), month.to);
+export function dayCountedFrom(origin: Day, { count = '1', unit, way }: Groups): Day {
+  const amount = way === 'before' ? -countNamed(count) : countNamed(count);
+  if (unit !== 'month') return addDays(origin, unit === 'week' ? amount * 7 : amount);
+  const month = monthOf(stepMonth(origin, amount));
+  return earlierOf(addDays(month.from, partsOf(origin).dayOfMonth - 1), month.to);
 }
 
-function dayOfNextWeek({ weekday = '' }: Groups, today: Day): Day {
-  return nextWeekday(weekdayNamed(weekday), addDays(weekOf(today, MONDAY).to, 1));
+function dayOfOtherWeek({ weekday = '', way }: Groups, today: Day): Day {
+  return nextWeekday(weekdayNamed(weekday), mondayOf(way, today));
+}
+
+function lastWeekday({ weekday = '' }: Groups, today: Day): Day {
+  return nextWeekday(weekdayNamed(weekday), addDays(today, -7));
 }
 
 function relative(day: Day): NamedDates {
@@ -127,14 +142,17 @@ export function dateForms(today: Day): Form<NamedDates>[] {
     { pattern: MONTH_FIRST, read: readMonthFirst },
     { pattern: DAY_FIRST, read: readDayFirst },
     { pattern: MONTH_DASH_DAY, read: readMonthFirst },
+    { pattern: NUMERIC_DATE, read: readNumericDate },
     { pattern: WEEKDAY_AND_ORDINAL, read: (groups) => readWeekdayAndOrdinal(groups, today) },
     { pattern: ORDINAL_ALONE, read: readDayFirst },
     { pattern: DAY_AFTER_TOMORROW, read: () => relative(addDays(today, 2)) },
     { pattern: TOMORROW, read: () => relative(addDays(today, 1)) },
     { pattern: TODAY, read: () => relative(today) },
-    { pattern: FROM_NOW, read: (groups) => relative(dayFromNow(groups, today)) },
-    { pattern: WEEKDAY_THEN_NEXT_WEEK, read: (groups) => relative(dayOfNextWeek(groups, today)) },
-    { pattern: NEXT_WEEKDAY, read: (groups) => relative(dayOfNextWeek(groups, today)) },
+    { pattern: FROM_NOW, read: (groups) => relative(dayCountedFrom(today, groups)) },
+    { pattern: IN_A_WHILE, read: (groups) => relative(dayCountedFrom(today, groups)) },
+    { pattern: WEEKDAY_THEN_WEEK, read: (groups) => relative(dayOfOtherWeek(groups, today)) },
+    { pattern: WEEK_THEN_WEEKDAY, read: (groups) => relative(dayOfOtherWeek(groups, today)) },
+    { pattern: LAST_WEEKDAY, read: (groups) => relative(lastWeekday(groups, today)) },
     { pattern: PLAIN_WEEKDAY, read: readWeekday },
   ];
 }

@@ -1,6 +1,14 @@
 import { MINUTES_PER_DAY } from '../days/wallClock';
 import { namesHalfOfDay, readRange, readTime, type Times } from './clockReading';
-import { findPhrases, phrase, WORD_END, WORD_START, type Form, type Span } from './phrases';
+import {
+  findPhrases,
+  phrase,
+  WORD_END,
+  WORD_START,
+  type Form,
+  type Groups,
+  type Span,
+} from './phrases';
 import { MONTH, NOT_A_LABEL, UP_TO, WEEKDAY } from './words';
 
 export type TimePhrase = Times & Span & { namesHalfOfDay: boolean };
@@ -20,6 +28,13 @@ const NOT_A_DATE = `(?!(?<=${MONTH_WITHOUT_DAY})\\d+ - )`;
 // "at 10" is a time, but "at 10 Downing Street" is not.
 const NEXT_PHRASE = `on|in|with|for|this|next|today|tonight|tomorrow|${WEEKDAY}|${MONTH} \\d+(?!:)`;
 const ENDS_THE_THOUGHT = `(?=$|[,;!?)]|\\.(?!\\d)| (?:${NEXT_PHRASE})${WORD_END})`;
+// Straight after a date, plain numbers are hours: "Tue 9-5".
+const DATE_ENDING = `${WEEKDAY}|today|tonight|tomorrow|${MONTH} \\d\\d?|\\d\\d?(?:st|nd|rd|th|/\\d+)`;
+const AFTER_A_DATE = `(?<=${WORD_START}(?:${DATE_ENDING})[.,]? )`;
+// Unless they number something else: "Fri 10-12 people", "Mon 20-22 dec", "Fri at 10 High Street".
+const UNIT = 'people|guests|kids|children|years?|days?|hours?|km|miles|kg|euros?|dollars?';
+const STREET = '(?:\\S+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|square)';
+const NOTHING_NUMBERED = `(?![-/.:]\\d| ?[%€]| (?:${UNIT}|${STREET}|(?:of )?${MONTH})${WORD_END})`;
 
 const BETWEEN = phrase(`between (?<start>${CLOCK}|${DIGITS}) and (?<end>${CLOCK})`);
 const RANGE = phrase(
@@ -36,30 +51,58 @@ const SPOKEN = phrase(
   LEAD_IN,
   `(?<start>${DIGITS})(?: ?o'?clock| in the (?:morning|afternoon|evening)){1,2}`,
 );
-const AT_WITH_COLON = phrase(AT, `(?<start>${WITH_COLON})`);
-const TWENTY_FOUR_HOUR = phrase(LEAD_IN, `(?<start>${WITH_COLON})`);
+const COLON_TIME = phrase(`(?:@ ?|${LEAD_IN})`, `(?<start>${WITH_COLON})`);
 const AT_BARE_HOUR = phrase(AT, `(?<start>${DIGITS})`, ENDS_THE_THOUGHT);
+const AT_BEFORE_TITLE = phrase(
+  `(?:^|${AFTER_A_DATE}|(?<=\\d ${MONTH} ))`,
+  `${AT}(?<start>${DIGITS})${NOTHING_NUMBERED}`,
+);
+// Away from a date, only a quarter hour that is plainly on the 24-hour clock: "15.30", not "3.30".
+const BEFORE_A_QUARTER = `${LEAD_IN}${NOT_A_LABEL}(?=(?:0\\d|1[3-9]|2[0-3])\\.(?:00|15|30|45))`;
+const BARE_RANGE = phrase(
+  `(?:${AFTER_A_DATE}|${BEFORE_A_QUARTER}|(?<!${MONTH_WITHOUT_DAY})from )`,
+  `(?<start>${DIGITS})${UP_TO}(?<end>${DIGITS})${NOTHING_NUMBERED}`,
+);
+const POINT_TIME = phrase(
+  `(?:${AFTER_A_DATE}|${BEFORE_A_QUARTER})`,
+  `(?<start>\\d\\d?\\.\\d[05])${NOTHING_NUMBERED}`,
+);
 
 const LATE_IN_THE_DAY = phrase(`tonight|evening|afternoon|dinner|(?:tomorrow|${WEEKDAY}) night`);
-const EARLY_IN_THE_DAY = phrase('morning|breakfast');
+const EARLY_IN_THE_DAY = phrase('morning|breakfast|sunrise|wake|get up');
+const AN_EVENING_OUT = phrase('supper|drinks|party|concert|gig|pub|cinema|movie');
+const ABOUT_MONEY = phrase('pay|paid|owes?|costs?|price|refund');
 const TONIGHT = phrase('tonight');
 
 const NOON_HOUR = 12;
 /** "At 6" is taken for the evening, "at 7" for the morning, and "tonight 1am" for tomorrow. */
 const WAKING_HOUR = 7;
+/** A party at 9 is in the evening, but one at 10 may well be a child's. */
+const GOING_OUT_HOUR = 10;
+
+/** A time with no am or pm that comes before this hour is after noon. */
+function earliestHourIn(text: string): number {
+  if (text.search(LATE_IN_THE_DAY) >= 0) return NOON_HOUR;
+  if (text.search(EARLY_IN_THE_DAY) >= 0) return 0;
+  return text.search(AN_EVENING_OUT) >= 0 ? GOING_OUT_HOUR : WAKING_HOUR;
+}
 
 function timeForms(text: string): Form<Times>[] {
-  const written = text.search(LATE_IN_THE_DAY) >= 0 ? NOON_HOUR : 0;
-  const spoken = text.search(EARLY_IN_THE_DAY) >= 0 ? written : Math.max(written, WAKING_HOUR);
+  const earliestHour = earliestHourIn(text);
+  const range = (groups: Groups): Times | null => readRange(groups, earliestHour);
+  const time = (groups: Groups): Times | null => readTime(groups, earliestHour);
+  const isAboutMoney = text.search(ABOUT_MONEY) >= 0;
   return [
-    { pattern: BETWEEN, read: (groups) => readRange(groups, written) },
-    { pattern: RANGE, read: (groups) => readRange(groups, written) },
-    { pattern: RANGE_TO_BARE_HOUR, read: (groups) => readRange(groups, written) },
-    { pattern: TWELVE_HOUR, read: (groups) => readTime(groups, written) },
-    { pattern: SPOKEN, read: (groups) => readTime(groups, spoken) },
-    { pattern: AT_WITH_COLON, read: (groups) => readTime(groups, spoken) },
-    { pattern: TWENTY_FOUR_HOUR, read: (groups) => readTime(groups, written) },
-    { pattern: AT_BARE_HOUR, read: (groups) => readTime(groups, spoken) },
+    { pattern: BETWEEN, read: range },
+    { pattern: RANGE, read: range },
+    { pattern: RANGE_TO_BARE_HOUR, read: range },
+    { pattern: TWELVE_HOUR, read: time },
+    { pattern: SPOKEN, read: time },
+    { pattern: COLON_TIME, read: time },
+    { pattern: BARE_RANGE, read: range },
+    { pattern: AT_BARE_HOUR, read: time },
+    { pattern: AT_BEFORE_TITLE, read: time },
+    { pattern: POINT_TIME, read: (groups) => (isAboutMoney ? null : time(groups)) },
   ];
 }
 

@@ -1,5 +1,5 @@
-import { addDays, isDay, makeDay, partsOf, weekdayOf, type Day } from '../days/day';
-import { stepMonth, type DayRange } from '../days/ranges';
+import { addDays, isDay, makeDay, MONDAY, partsOf, weekdayOf, type Day } from '../days/day';
+import { stepMonth, weekOf, type DayRange } from '../days/ranges';
 
 interface CalendarDate {
   kind: 'calendar';
@@ -37,6 +37,11 @@ function nearestFit(date: CalendarDate, origin: Day, direction: 1 | -1): Day | n
 
 export function nextWeekday(weekday: number, from: Day): Day {
   return addDays(from, (weekday - weekdayOf(from) + 7) % 7);
+}
+
+/** Of last week if `way` is "last", and otherwise of next week. */
+export function mondayOf(way: string | undefined, today: Day): Day {
+  return addDays(weekOf(today, MONDAY).from, way === 'last' ? -7 : 7);
 }
 
 /** The date's next occurrence, counting `from` itself, or null if there is no such date. */

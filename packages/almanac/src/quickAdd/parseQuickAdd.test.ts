@@ -3,7 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { parseQuickAdd } from './parseQuickAdd';
 
 const mondayAtTen = new Date(2027, 0, 4, 10, 0);
-const parse = (text) => parseQuickAdd(text, mondayAtTen);
+
+function parse(text) {
+  const { title, allDay, start, end } = parseQuickAdd(text, mondayAtTen);
+  return { title, allDay, start, end };
+}
 
 const allDay = (title, start, end = start) => ({ title, allDay: true, start, end });
 const timed = (title, start, end) => ({ title, allDay: false, start, end });

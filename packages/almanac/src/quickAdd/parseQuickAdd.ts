@@ -8,10 +8,12 @@ import {
   minutesIntoDay,
   wallClockAt,
 } from '../days/wallClock';
+import type { RepeatRule } from '../repeats/repeatRule';
 import type { Times } from './clockReading';
-import { findDate, type DatePhrase } from './findDate';
-import { findTimes, type TimePhrase } from './findTimes';
+import { findParts, type Parts } from './findParts';
+import { seriesOver } from './findWeekdays';
 import { nextRangeNamed } from './namedDate';
+import { findUnclearDate, type UnclearDate } from './numericDates';
 import { withClaimed } from './phrases';
 import { evenlySpaced, plainCopy, withoutLookalikes } from './plainText';
 import { titleWithout } from './titleWithout';
@@ -19,6 +21,11 @@ import { titleWithout } from './titleWithout';
 export interface QuickAdd extends Timing {
   /** Empty when nothing but a date was typed. It is never cut short to fit a title's limit. */
   title: string;
+  /** The words that name its date, if any do. */
+  dateWords?: string;
+  repeat?: RepeatRule;
+  /** Figures that were left in the title, because they could be either of two days. */
+  unclear?: UnclearDate;
 }
 
 const USUAL_MINUTES = 60;
@@ -33,29 +40,32 @@ export function parseQuickAdd(text: string, now: Date): QuickAdd {
 
   const typed = evenlySpaced(whole);
   const plain = withoutLookalikes(plainCopy(typed));
-  const allTimes = findTimes(plain);
-  const date = findDate(withClaimed(plain, allTimes), today);
-  const times = timesMeant(allTimes, date);
-  const title = titleWithout(typed, date ? [date, ...times] : times);
+  const parts = findParts(plain, today);
+  const { date, weekdays, times, spans } = parts;
+  const named = daysNamed(parts, now);
+  const series = weekdays && seriesOver(named, weekdays);
+  const days = series ? { from: series.firstDay, to: series.firstDay } : named;
+  const dateSpan = date ?? weekdays;
 
-  const [time, endTime] = [times.at(0), times.at(1)];
-  // Only a weekday or a bare time moves on once its time has passed. "Jan 4 9am" does not wait a year.
-  const hasPassed = time && time.start <= minutesIntoDay(localTimeOf(now));
+  return {
+    title: titleWithout(typed, spans),
+    ...timingOver(days, times),
+    dateWords: dateSpan && plain.slice(dateSpan.from, dateSpan.to),
+    repeat: series?.repeat,
+    unclear: findUnclearDate(withClaimed(plain, spans), today),
+  };
+}
+
+/** Only a weekday or a bare time moves on once its time has passed. "Jan 4 9am" does not wait a year. */
+function daysNamed({ date, times }: Parts, now: Date): DayRange {
+  const today = localDayOf(now);
+  const hasPassed = times && times.start <= minutesIntoDay(localTimeOf(now));
   const earliest = hasPassed && date?.first.kind !== 'calendar' ? addDays(today, 1) : today;
-  const days = (date && nextRangeNamed(date, earliest)) ?? { from: earliest, to: earliest };
-
-  if (!time) return { title, allDay: true, start: days.from, end: days.to };
-  return { title, ...timedOver(days, { start: time.start, end: endTime?.start ?? time.end }) };
+  return (date && nextRangeNamed(date, earliest)) ?? { from: earliest, to: earliest };
 }
 
-/** A range of days may have a time at each end. Otherwise "7pm" is a surer time than "3:16". */
-function timesMeant(times: TimePhrase[], date: DatePhrase | undefined): TimePhrase[] {
-  if (date?.last) return times.slice(0, 2);
-  const sure = times.filter((time) => time.namesHalfOfDay);
-  return (sure.length > 0 ? sure : times).slice(0, 1);
-}
-
-function timedOver(days: DayRange, times: Times): Timing {
+function timingOver(days: DayRange, times: Times | undefined): Timing {
+  if (!times) return { allDay: true, start: days.from, end: days.to };
   const start = addMinutes(wallClockAt(days.from, '00:00'), times.start);
   let end = addMinutes(wallClockAt(days.to, '00:00'), times.end ?? times.start + USUAL_MINUTES);
   while (end < start) end = addMinutes(end, MINUTES_PER_DAY);

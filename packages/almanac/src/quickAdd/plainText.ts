@@ -16,6 +16,9 @@ const LOOKALIKES = phrase(
   [
     '(?:https?://|www\\.)\\S+',
     '[\\w.+-]+@[\\w-]+\\.[a-z]{2,}',
+    '24/7(?!/)',
+    `(?:first|second|third|fourth|last|1st|2nd|3rd|4th) ${WEEKDAY} of`,
+    `(?:the|my|his|her|our) last ${WEEKDAY}`,
     'the (?:sun|sat)',
     'sun[ -](?:cream|screen|block|lotion|hats?|glasses|dried|salutations?)',
     'sat[ -](?:prep|nav)',
