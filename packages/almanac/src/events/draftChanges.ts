@@ -2,7 +2,7 @@
 import { dayPart } from '../days/wallClock';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { lunarDateOf } from '../lunar/lunarDate';
-import { NO_REPEAT, type RepeatRule, type RepeatType } from '../repeats/repeatRule';
+import { isRepeating, NO_REPEAT, type RepeatRule, type RepeatType } from '../repeats/repeatRule';
 import { ruleFollowing } from '../repeats/rulePattern';
 import type { DateMode, EventKind } from './event';
 import type { EventDraft } from './eventDraft';
@@ -10,12 +10,17 @@ import { withAllDay, type TimingDraft } from './timingDraft';
 
 const YEARLY: Record<DateMode, RepeatType> = { solar: 'yearly', lunar: 'lunarYearly' };
 
-function isYearly({ repeat, dateMode }: EventDraft): boolean {
-  return repeat.type === YEARLY[dateMode];
+function isYearly({ type }: RepeatRule): boolean {
+  return type === YEARLY.solar || type === YEARLY.lunar;
 }
 
-function yearlyRule(draft: EventDraft, dateMode: DateMode): RepeatRule {
-  return { ...(isYearly(draft) ? draft.repeat : NO_REPEAT), type: YEARLY[dateMode] };
+/** Only a yearly repeat has its like in the other calendar. Any other is set aside, not lost. */
+function withRepeatInMode(draft: EventDraft): EventDraft {
+  const { repeat, solarRepeat, dateMode } = draft;
+  if (isYearly(repeat)) return { ...draft, repeat: { ...repeat, type: YEARLY[dateMode] } };
+  const rule = isRepeating(repeat) ? repeat : solarRepeat;
+  if (dateMode === 'lunar') return { ...draft, repeat: NO_REPEAT, solarRepeat: rule };
+  return { ...draft, repeat: rule, solarRepeat: NO_REPEAT };
 }
 
 /** On the day that was opened it is the saved one, which this year may only come near. */
@@ -32,14 +37,30 @@ function withLunarDateOfStart(
   return { ...draft, lunar: date && { month: date.month, day: date.day, leap: date.leap } };
 }
 
-/** An ordinary event that becomes a birthday or a memorial also becomes all-day and yearly. */
+/** An ordinary event is all-day and yearly for as long as it is a birthday or a memorial. */
 export function withKind(draft: EventDraft, kind: EventKind): EventDraft {
-  if (draft.kind !== 'normal' || kind === 'normal') return { ...draft, kind };
-  const repeat = yearlyRule(draft, draft.dateMode);
-  return { ...draft, kind, repeat, timing: withAllDay(draft.timing, true) };
+  if (kind === 'normal') return { ...asOrdinaryAgain(draft), kind };
+  return { ...(draft.kind === 'normal' ? asAnniversary(draft) : draft), kind };
 }
 
-/** The day stays. Only a yearly repeat has its like in the other calendar. */
+function asAnniversary(draft: EventDraft): EventDraft {
+  const { repeat, timing, dateMode } = draft;
+  return {
+    ...draft,
+    repeat: isYearly(repeat) ? repeat : { ...NO_REPEAT, type: YEARLY[dateMode] },
+    timing: withAllDay(timing, true),
+    asOrdinary: { repeat, allDay: timing.allDay },
+  };
+}
+
+function asOrdinaryAgain(draft: EventDraft): EventDraft {
+  if (!draft.asOrdinary) return draft;
+  const { repeat, allDay } = draft.asOrdinary;
+  const timing = withAllDay(draft.timing, allDay);
+  return withRepeatInMode({ ...draft, repeat, timing, asOrdinary: null });
+}
+
+/** The day stays. */
 export function withDateMode(
   draft: EventDraft,
   dateMode: DateMode,
@@ -47,8 +68,7 @@ export function withDateMode(
   calendar: LunarCalendar,
 ): EventDraft {
   if (dateMode === draft.dateMode) return draft;
-  const repeat = isYearly(draft) ? yearlyRule(draft, dateMode) : NO_REPEAT;
-  return withLunarDateOfStart({ ...draft, dateMode, repeat }, opened, calendar);
+  return withLunarDateOfStart(withRepeatInMode({ ...draft, dateMode }), opened, calendar);
 }
 
 /** A new first day takes the lunar date along, and the rule that the editor was `opened` with. */
@@ -62,6 +82,12 @@ export function withTiming(
   if (move.from === move.to) return { ...draft, timing };
 
   const origin = { day: dayPart(opened.timing.start), repeat: opened.repeat };
-  const repeat = ruleFollowing(draft.repeat, move, origin);
-  return withLunarDateOfStart({ ...draft, timing, repeat }, opened, calendar);
+  const follow = (rule: RepeatRule): RepeatRule => ruleFollowing(rule, move, origin);
+  const { repeat, solarRepeat, asOrdinary } = draft;
+  const rules = {
+    repeat: follow(repeat),
+    solarRepeat: follow(solarRepeat),
+    asOrdinary: asOrdinary && { ...asOrdinary, repeat: follow(asOrdinary.repeat) },
+  };
+  return withLunarDateOfStart({ ...draft, ...rules, timing }, opened, calendar);
 }

@@ -1,3 +1,4 @@
+import { earlierOf } from '../days/day';
 import { dayPart } from '../days/wallClock';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { lunarDateOf } from '../lunar/lunarDate';
@@ -20,13 +21,15 @@ export function editSeries(
   target: EditTarget,
 ): EventChanges {
   const updatedAt = target.now.toISOString();
-  const untouched = deleteFromSeries(series, target).save;
+  const part = editedPart(series, edited, target);
+  // A series that carries on from an earlier day takes over from there, so the two never overlap.
+  const day = isRepeating(part.repeat) ? earlierOf(target.day, dayPart(edited.start)) : target.day;
+  const untouched = deleteFromSeries(series, { ...target, day }).save;
   const identity =
     untouched.length > 0
       ? { id: target.newId, createdAt: updatedAt }
       : { id: series.id, createdAt: series.createdAt };
-  const changed = { ...editedPart(series, edited, target), ...identity, updatedAt };
-  return { save: [...untouched, changed], remove: [] };
+  return { save: [...untouched, { ...part, ...identity, updatedAt }], remove: [] };
 }
 
 function editedPart(

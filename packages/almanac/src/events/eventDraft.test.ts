@@ -1,9 +1,11 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { movedTo } from '../days/timing';
 import { withChoice } from '../repeats/repeatChoice';
 import { anEvent, aRepeat } from '../testing/records';
 import { withDateMode, withKind, withTiming } from './draftChanges';
+import { DATE_MODES, EVENT_KINDS } from './event';
 import { eventDraftOf, eventFrom } from './eventDraft';
 import { occurrenceOn } from './occurrences';
 import { withAllDay } from './timingDraft';
@@ -86,6 +88,30 @@ describe('the calendar', () => {
       lunarLeap: false,
       repeat: { type: 'yearly' },
     });
+  });
+});
+
+describe('a weekly event', () => {
+  const opened = eventDraftOf(nightShifts);
+  const choose = (draft, choice) =>
+    DATE_MODES.includes(choice) ? inMode(draft, choice, opened) : withKind(draft, choice);
+
+  it('is as it was after any tour of the kinds and calendars', () => {
+    const anyTour = fc.array(fc.constantFrom(...DATE_MODES, ...EVENT_KINDS));
+    const anyWayBack = fc.shuffledSubarray(['solar', 'normal'], { minLength: 2 });
+    fc.assert(
+      fc.property(anyTour, anyWayBack, (tour, wayBack) => {
+        expect([...tour, ...wayBack].reduce(choose, opened)).toEqual(opened);
+      }),
+    );
+  });
+
+  it.each([
+    ['lunar', 'solar'],
+    ['birthday', 'normal'],
+  ])('turns its weekdays with a move made while it was %s', (away, back) => {
+    const draft = moved(choose(opened, away), '2027-03-02', opened);
+    expect(choose(draft, back).repeat.weekdays).toEqual([2, 4]);
   });
 });
 

@@ -21,6 +21,10 @@ export interface EventDraft {
   lunar: LunarAnniversary | null;
   timing: TimingDraft;
   repeat: RepeatRule;
+  /** A rule that the lunar calendar lacks. It waits here for the event to be solar again. */
+  solarRepeat: RepeatRule;
+  /** What it goes back to, if it was made a birthday or a memorial and that is undone. */
+  asOrdinary: { repeat: RepeatRule; allDay: boolean } | null;
   alert1: AlertDraft;
   alert2: AlertDraft;
   note: string;
@@ -35,6 +39,8 @@ export function blankEventDraft(timing: TimingDraft): EventDraft {
     lunar: null,
     timing,
     repeat: NO_REPEAT,
+    solarRepeat: NO_REPEAT,
+    asOrdinary: null,
     alert1: FIRST_ALERT,
     alert2: SECOND_ALERT,
     note: '',
@@ -50,6 +56,8 @@ export function eventDraftOf(event: CalendarEvent): EventDraft {
     lunar: seriesOf(event).lunar ?? null,
     timing: timingDraftOf(event),
     repeat: event.repeat ?? NO_REPEAT,
+    solarRepeat: NO_REPEAT,
+    asOrdinary: null,
     alert1: alertDraftOf(event.alert1, event.allDay),
     alert2: alertDraftOf(event.alert2, event.allDay),
     note: event.note,

@@ -113,6 +113,11 @@ describe('moving the date', () => {
     expect(monthDaysOf(edit(mondays, '2027-03-15', scope, at('2027-03-16T18:00')))).toEqual(days);
   });
 
+  it('of following back past earlier dates leaves no overlap', () => {
+    const saved = edit(mondays, '2027-03-15', 'following', at('2027-03-05T18:00'));
+    expect(monthDaysOf(saved)).toEqual(['03-01', '03-05', '03-19', '03-26']);
+  });
+
   it('keeps the old weekdays if the edit names them', () => {
     const changes = { ...at('2027-03-16T18:00'), repeat: mondays.repeat };
     expect(datesOf(edit(mondays, '2027-03-15', 'all', changes))).toEqual(datesOf([mondays]));

@@ -4,6 +4,7 @@ import {
   addMinutes,
   dayPart,
   makeTime,
+  MINUTES_PER_DAY,
   minutesBetween,
   timePart,
   timeParts,
@@ -20,16 +21,24 @@ export interface TimingDraft extends Timing {
 
 const USUAL_HOURS = { start: '09:00', end: '10:00' };
 const LAST_HOUR = 23;
+/** 22:00 to 1:00 is a night. 9:00 to 8:00 is more likely a slip. */
+const LONGEST_NIGHT_MINUTES = 12 * 60;
 
 export function timingDraftOf({ allDay, start, end }: Timing): TimingDraft {
   const hours = allDay ? USUAL_HOURS : { start: timePart(start), end: timePart(end) };
   return { allDay, start, end, hours };
 }
 
-/** An hour in the morning, or the next whole hour if the day is today. */
+/** The next whole hour, or the time itself if the day has none left. */
+function startAfter(time: Time): Time {
+  const { hour } = timeParts(time);
+  return hour < LAST_HOUR ? makeTime(hour + 1, 0) : time;
+}
+
+/** An hour in the morning, or one that is still to come if the day is today. */
 export function usualTimingOn(day: Day, now: WallClock): TimingDraft {
-  const nextHour = Math.min(timeParts(timePart(now)).hour + 1, LAST_HOUR);
-  const start = wallClockAt(day, day === dayPart(now) ? makeTime(nextHour, 0) : USUAL_HOURS.start);
+  const time = day === dayPart(now) ? startAfter(timePart(now)) : USUAL_HOURS.start;
+  const start = wallClockAt(day, time);
   return timingDraftOf({ allDay: false, start, end: addMinutes(start, 60) });
 }
 
@@ -65,5 +74,14 @@ export function withEndDay(timing: TimingDraft, day: Day): TimingDraft {
 }
 
 export function withEndTime(timed: TimingDraft, time: Time): TimingDraft {
-  return { ...timed, end: wallClockAt(dayPart(timed.end), time) };
+  return { ...timed, end: wallClockAt(endDayFor(timed, time), time) };
+}
+
+/** An event of under a day ends when the clock next shows the time. A longer one keeps its last day. */
+function endDayFor({ start, end }: Timing, time: Time): Day {
+  if (minutesBetween(start, end) >= MINUTES_PER_DAY) return dayPart(end);
+  if (time > timePart(start)) return dayPart(start);
+  const nextDay = addDays(dayPart(start), 1);
+  const isOneNight = minutesBetween(start, wallClockAt(nextDay, time)) <= LONGEST_NIGHT_MINUTES;
+  return isOneNight ? nextDay : dayPart(end);
 }

@@ -10,6 +10,13 @@ export function characterCount(text: string): number {
   return Array.from(text).length;
 }
 
+/** Spaces, and characters that print nothing: soft hyphens, zero-width marks and fillers. */
+const NOTHING_TO_SEE = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
+
+export function isBlank(text: string): boolean {
+  return NOTHING_TO_SEE.test(text);
+}
+
 export function fitsIn(limit: number, text: string): boolean {
   return text.length <= limit || characterCount(text) <= limit;
 }

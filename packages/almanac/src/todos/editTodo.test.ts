@@ -59,6 +59,17 @@ describe('a repeating to-do', () => {
     expect(marchOf(saved)).toEqual(['03✓', '10', '17', '23', '30']);
   });
 
+  it('does not overlap its earlier dates when it moves back past them', () => {
+    const saved = edit(wednesdays, '2027-03-31', { due: '2027-03-19' });
+    expect(marchOf(saved)).toEqual(['03✓', '10', '17', '19', '26']);
+  });
+
+  it('keeps the tick of a date that it moves back past and still falls on', () => {
+    const ticked = { ...wednesdays, doneDates: ['2027-03-24'] };
+    const saved = edit(ticked, '2027-03-31', { due: today });
+    expect(marchOf(saved)).toEqual(['17', '24✓', '31']);
+  });
+
   it('brings no old missed date on to today when it moves', () => {
     expect(marchOf(edit(wednesdays, today, { due: '2027-03-18' }))).toEqual(['03✓', '18', '25']);
   });

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../days/day';
+import { addDays, earlierOf, type Day } from '../days/day';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { latestDay } from '../repeats/nearestDays';
 import { isRepeating, type RepeatRule } from '../repeats/repeatRule';
@@ -35,8 +35,10 @@ function rescheduled(todo: Todo, draft: TodoDraft, target: TodoTarget): Todo[] {
   if (repeat && due === target.day && samePattern(todo.repeat, repeat))
     return [{ ...todo, repeat }];
 
-  const doneDates = repeat ? ticksFrom(todo, target) : [];
-  return [{ ...unticked, doneDates }, ...earlierPart(todo, todo.repeat, target)];
+  // A series that carries on from an earlier day takes over from there, so the two never overlap.
+  const parting = repeat ? { ...target, day: earlierOf(target.day, draft.due) } : target;
+  const doneDates = repeat ? ticksFrom(todo, parting) : [];
+  return [{ ...unticked, doneDates }, ...earlierPart(todo, todo.repeat, parting)];
 }
 
 function latestDueDay(todo: Todo, day: Day, calendar: LunarCalendar): Day | null {

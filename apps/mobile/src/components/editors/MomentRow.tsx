@@ -24,6 +24,10 @@ interface Props {
   onChangeTime: (time: Time) => void;
 }
 
+/** Each holds its longest value, so that the chips of one row line up with those of the next. */
+const DAY_WIDTH = 142;
+const TIME_WIDTHS = { 12: 82, 24: 57 };
+
 /** A day, and beside it a time if the value has one. */
 export function MomentRow(props: Props): ReactElement {
   const { labels, value, calendar, error, onChangeDay, onChangeTime } = props;
@@ -38,6 +42,7 @@ export function MomentRow(props: Props): ReactElement {
         <PickerChip
           label={labels.day}
           value={dateIn(calendar, day)}
+          leastWidth={DAY_WIDTH}
           renderDialog={(close) => (
             <DayDialog
               label={labels.day}
@@ -52,6 +57,7 @@ export function MomentRow(props: Props): ReactElement {
           <PickerChip
             label={labels.time}
             value={formats.time(time)}
+            leastWidth={TIME_WIDTHS[formats.clock]}
             renderDialog={(close) => (
               <TimeDialog
                 label={labels.time}

@@ -1,21 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
+import { RADIUS, SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Text, useTextScale } from '../Text';
 
 interface Props {
   label: string;
   value: string;
+  /** At the usual text size. */
+  leastWidth?: number;
   renderDialog: (close: () => void) => ReactElement;
 }
 
 /** A value that opens a dialog, for a row that holds more than one. */
-export function PickerChip({ label, value, renderDialog }: Props): ReactElement {
+export function PickerChip({ label, value, leastWidth = 0, renderDialog }: Props): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const minWidth = leastWidth * Math.min(useTextScale(), TIGHT_TEXT_SCALE);
   return (
     <>
       <Tappable
@@ -26,8 +29,8 @@ export function PickerChip({ label, value, renderDialog }: Props): ReactElement 
         }}
         style={styles.target}
       >
-        <View style={styles.chip}>
-          <Text variant="caption" style={styles.value}>
+        <View style={[styles.chip, { minWidth }]}>
+          <Text variant="caption" centered style={styles.value}>
             {value}
           </Text>
         </View>

@@ -60,6 +60,7 @@ function RuleRows(props: Props & { value: RepeatingRule }): ReactElement {
       {choiceOf(value) === 'daily' ? null : (
         <StepperRow
           label={words.interval}
+          name={words.intervalName}
           value={value.interval}
           text={words.intervals[value.type](value.interval)}
           least={1}

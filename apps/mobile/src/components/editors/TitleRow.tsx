@@ -11,5 +11,5 @@ interface Props extends Omit<FieldProps<string>, 'label'> {
 
 /** It has no `maxLength`, which would cut a pasted title short without a word. */
 export function TitleRow(props: Props): ReactElement {
-  return <TextRow label={en.editors.title} enterKeyHint="done" {...props} />;
+  return <TextRow label={en.editors.title} wraps enterKeyHint="done" {...props} />;
 }

@@ -1,5 +1,11 @@
 import type { Timing } from '@mistleaf/almanac/days/timing';
-import { characterCount, fitsIn, NOTE_LIMIT, TITLE_LIMIT } from '@mistleaf/almanac/records/fields';
+import {
+  characterCount,
+  fitsIn,
+  isBlank,
+  NOTE_LIMIT,
+  TITLE_LIMIT,
+} from '@mistleaf/almanac/records/fields';
 import type { RepeatRule } from '@mistleaf/almanac/repeats/repeatRule';
 
 import { en } from '../../locales/en';
@@ -16,7 +22,7 @@ export function lengthFault(limit: number, text: string): Fault {
 }
 
 export function titleFault(title: string): Fault {
-  return title.trim() === '' ? words.noTitle : lengthFault(TITLE_LIMIT, title.trim());
+  return isBlank(title) ? words.noTitle : lengthFault(TITLE_LIMIT, title.trim());
 }
 
 export function noteFault(note: string): Fault {

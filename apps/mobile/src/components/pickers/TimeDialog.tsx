@@ -1,5 +1,5 @@
 import { twoDigits } from '@mistleaf/almanac/days/day';
-import { makeTime, timeParts, type Time } from '@mistleaf/almanac/days/wallClock';
+import { makeTime, MINUTES_PER_DAY, timeParts, type Time } from '@mistleaf/almanac/days/wallClock';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -36,6 +36,12 @@ export function TimeDialog({ label, value, onChange, onClose }: Props): ReactEle
   const half = hour - (hour % 12);
   const hourRows = numberRows(formats.clock === 12 ? half : 0, formats.clock, 6);
 
+  function step(minutes: number): void {
+    const total = (hour * 60 + minute + minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+    setHour(Math.floor(total / 60));
+    setMinute(total % 60);
+  }
+
   function finish(): void {
     onClose();
     onChange(makeTime(hour, minute));
@@ -45,21 +51,11 @@ export function TimeDialog({ label, value, onChange, onClose }: Props): ReactEle
     <Dialog title={label} onClose={onClose} confirm={{ label: en.common.done, onPress: finish }}>
       <ScrollView contentContainerStyle={styles.body}>
         <View style={styles.reading}>
-          <IconButton
-            icon={Minus}
-            label={words.minuteEarlier}
-            disabled={minute === 0}
-            onPress={() => setMinute(minute - 1)}
-          />
+          <IconButton icon={Minus} label={words.minuteEarlier} onPress={() => step(-1)} />
           <Text variant="display" accessibilityLiveRegion="polite">
             {formats.time(makeTime(hour, minute))}
           </Text>
-          <IconButton
-            icon={Plus}
-            label={words.minuteLater}
-            disabled={minute === 59}
-            onPress={() => setMinute(minute + 1)}
-          />
+          <IconButton icon={Plus} label={words.minuteLater} onPress={() => step(1)} />
         </View>
         {formats.clock === 12 ? (
           <Segmented

@@ -15,16 +15,19 @@ interface Props extends FieldProps<number> {
   most: number;
   /** The value in words, as in "2 weeks". */
   text: string;
+  /** What its buttons change, where the label is no name for it. */
+  name?: string;
 }
 
-export function StepperRow({ label, value, onChange, least, most, text }: Props): ReactElement {
+export function StepperRow(props: Props): ReactElement {
+  const { label, value, onChange, least, most, text, name = label } = props;
   return (
     <Row label={label}>
       <View style={styles.stepper}>
         <IconButton
           icon={Minus}
           tone="accent"
-          label={en.common.less(label)}
+          label={en.common.less(name)}
           disabled={value <= least}
           onPress={() => onChange(value - 1)}
         />
@@ -34,7 +37,7 @@ export function StepperRow({ label, value, onChange, least, most, text }: Props)
         <IconButton
           icon={Plus}
           tone="accent"
-          label={en.common.more(label)}
+          label={en.common.more(name)}
           disabled={value >= most}
           onPress={() => onChange(value + 1)}
         />

@@ -13,11 +13,21 @@ interface Props
     FieldProps<string>,
     Omit<TextInputProps, 'value' | 'onChange' | 'onFocus' | 'onBlur' | 'style'> {
   error?: string;
+  /** One paragraph, which runs on to more lines as it grows. Return still submits it. */
+  wraps?: boolean;
   ref?: Ref<TextInput>;
 }
 
+const WRAPPING: TextInputProps = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  blurOnSubmit: true,
+};
+
+const LINE_BREAKS = /[\r\n]+/g;
+
 /** A text field with its label above it and its error below. */
-export function TextRow({ label, error, onChange, ...input }: Props): ReactElement {
+export function TextRow({ label, error, wraps, onChange, ...input }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -29,14 +39,15 @@ export function TextRow({ label, error, onChange, ...input }: Props): ReactEleme
       </Text>
       <TextInput
         aria-label={label}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(wraps ? text.replace(LINE_BREAKS, ' ') : text)}
         placeholderTextColor={palette.softInk}
         cursorColor={palette.accent}
         keyboardAppearance={palette.dark ? 'dark' : 'light'}
+        {...(wraps && WRAPPING)}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, input.multiline && styles.multiline]}
+        style={[styles.input, wraps && styles.wrapping, input.multiline && styles.multiline]}
       />
       <FieldError message={error} />
     </View>
@@ -60,5 +71,7 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // A phone sets such text at the top of its box, so the padding stands in for centring.
+  wrapping: { paddingVertical: SPACE.m, maxHeight: 180 },
   multiline: { minHeight: 88, paddingVertical: SPACE.m, textAlignVertical: 'top' },
 }));

@@ -56,7 +56,7 @@ export function EventForm({ edit, opened }: Props): ReactElement {
         />
       </Group>
       <View onLayout={placeOf('timing')}>
-        <Group>
+        <Group footnote={isLunar ? words.lunarNotes[draft.kind] : undefined}>
           <DateModeRow
             value={draft.dateMode}
             error={errorOf('dateMode')}

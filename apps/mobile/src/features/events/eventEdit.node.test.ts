@@ -19,6 +19,7 @@ const faultsOf = (fields) => eventFaults(draftOf(fields), newEvent);
 describe('a draft', () => {
   it.each([
     ['title', { title: ' 　\n' }, 'Give it a title.'],
+    ['title', { title: '\u200b \u2060' }, 'Give it a title.'],
     ['title', { title: 'a'.repeat(203) }, 'The limit is 200 characters. Take out 3.'],
     ['note', { note: 'a'.repeat(10_001) }, 'The limit is 10000 characters. Take out 1.'],
     ['timing', { end: '2027-02-28' }, 'The end must not be before the start.'],

@@ -35,10 +35,24 @@ export function changesOf(draft: EventDraft, edit: EventEdit, scope: SeriesScope
   return editSeries(edit.saved, edited, { ...edit, scope });
 }
 
-/** Read from the event as it would be saved, which knows its deleted dates and its February 29. */
+/** The edited event as it would be saved, which knows its deleted dates and its February 29. */
+export function editedEvent(draft: EventDraft, edit: EventEdit, scope: SeriesScope): CalendarEvent {
+  const { save } = changesOf(draft, edit, scope);
+  return save[save.length - 1];
+}
+
 function datesFrom(day: Day, draft: EventDraft, edit: EventEdit): Day[] {
-  const edited = changesOf(draft, edit, 'following').save.at(-1);
-  return edited ? nextDatesOf(edited, day, PREVIEW_COUNT, edit.lunarCalendar) : [];
+  return nextDatesOf(editedEvent(draft, edit, 'following'), day, PREVIEW_COUNT, edit.lunarCalendar);
+}
+
+export function hasDates(draft: EventDraft, edit: EventEdit, scope: SeriesScope): boolean {
+  const event = editedEvent(draft, edit, scope);
+  return nextDatesOf(event, dayPart(event.start), 1, edit.lunarCalendar).length > 0;
+}
+
+/** One date has no repeat of its own, so it would take nothing from such a change. */
+export function differsOnlyInRepeat(draft: EventDraft, opened: EventDraft): boolean {
+  return JSON.stringify({ ...draft, repeat: opened.repeat }) === JSON.stringify(opened);
 }
 
 /** The next three dates from today. If they are all past, the first three. */
@@ -49,13 +63,12 @@ export function previewDates(draft: EventDraft, edit: EventEdit): Day[] {
 }
 
 export function eventFaults(draft: EventDraft, edit: EventEdit): Faults<EventDraft> {
-  const hasDates = datesFrom(dayPart(draft.timing.start), draft, edit).length > 0;
   const lacksLunarDate = draft.dateMode === 'lunar' && !draft.lunar;
   return {
     title: titleFault(draft.title),
     dateMode: lacksLunarDate ? en.editors.errors.noLunarDate : undefined,
     timing: timingFault(draft.timing),
-    repeat: repeatFault(draft.repeat, hasDates),
+    repeat: repeatFault(draft.repeat, hasDates(draft, edit, 'all')),
     note: noteFault(draft.note),
   };
 }

@@ -1,5 +1,3 @@
-import { nextDatesOf } from '@mistleaf/almanac/events/occurrences';
-import { anEvent, aRepeat } from '@mistleaf/almanac/testing/records';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
@@ -26,7 +24,7 @@ describe('a new event', () => {
     const phone = await startNewEvent();
     await choose('Repeat', 'On chosen weekdays');
     await tap('Monday', 'checkbox');
-    await tap('Increase Every');
+    await tap('Increase repeat interval');
     await tap('Stop on a date', 'switch');
     await choose('Until', /July 9/);
     await tap('Alert 2', 'switch');
@@ -72,6 +70,33 @@ describe('a new event', () => {
     await tap('Leap month 5', 'radio');
     await tap('Day 10', 'radio');
     expect(screen.getAllByText(/Jul 2, 2028|Jun 21, 2029|Jun 10, 2030/)).toHaveLength(3);
+  });
+
+  it('says how to reach a leap month for a lunar birthday', async () => {
+    await startNewEvent();
+    await choose('Kind', 'Birthday');
+    await tap('Lunar', 'radio');
+    expect(screen.getByText(/leap month or day 30.*year of birth/)).toBeOnTheScreen();
+  });
+
+  it('steps its time back across the hour', async () => {
+    await startNewEvent();
+    await tap(/^Start time/);
+    await tap('One minute earlier');
+    await tap('Done');
+    expect(screen.getByRole('button', { name: 'Start time 8:59' })).toBeOnTheScreen();
+  });
+
+  it('keeps a pasted title to one paragraph', async () => {
+    await startNewEvent('Dentist\r\nGate 4');
+    expect(screen.getByLabelText('Title').props.value).toBe('Dentist Gate 4');
+  });
+
+  it('is shown on the day that it first falls on', async () => {
+    await startNewEvent();
+    await choose('Repeat', 'Last day of the month');
+    await tap('Save');
+    expect(screen.getByRole('button', { name: /Dentist/ })).toBeOnTheScreen();
   });
 
   it('is saved once, and goes back one screen, on a double tap', async () => {
@@ -127,70 +152,5 @@ describe('leaving', () => {
     await tap('Back');
     await tap('Discard');
     expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
-  });
-});
-
-describe('a saved event', () => {
-  async function openSwim(fields) {
-    const phone = await launchApp({ events: [anEvent({ title: 'Swim', ...fields })] });
-    await goToDay(phone, '2027-03-08');
-    await tap(/Swim/);
-    return phone;
-  }
-
-  async function occurrences(phone) {
-    const datesOf = (event) => nextDatesOf(event, '2027-01-01', 9, 'chinese');
-    return (await savedRows(phone, 'events'))
-      .flatMap((event) => datesOf(event).map((day) => `${day.slice(8)} ${event.title}`))
-      .sort();
-  }
-
-  const threeMondays = { start: '2027-03-01', repeat: aRepeat({ until: '2027-03-15' }) };
-
-  it.each([
-    ['This one', ['01 Swim', '08 Run', '15 Swim']],
-    ['This and following', ['01 Swim', '08 Run', '15 Run']],
-    ['All', ['01 Run', '08 Run', '15 Run']],
-  ])('that repeats is changed for "%s"', async (scope, expected) => {
-    const phone = await openSwim(threeMondays);
-    await fillIn('Title', 'Run');
-    await tap('Save');
-    await tap(scope);
-    expect(await occurrences(phone)).toEqual(expected);
-  });
-
-  it.each([
-    ['This one', ['01 Swim', '15 Swim']],
-    ['This and following', ['01 Swim']],
-    ['All', []],
-  ])('that repeats is deleted for "%s"', async (scope, expected) => {
-    const phone = await openSwim(threeMondays);
-    await tap('Delete event');
-    await tap(scope);
-    expect(await occurrences(phone)).toEqual(expected);
-  });
-
-  it('can still be saved after the question of which dates is cancelled', async () => {
-    await openSwim(threeMondays);
-    await fillIn('Title', 'Run');
-    await tap('Save');
-    await tap('Cancel');
-    await tap('Save');
-    await tap('All');
-    expect(screen.getByRole('button', { name: /Run/ })).toBeOnTheScreen();
-  });
-
-  it('is saved when only its date has changed', async () => {
-    const phone = await openSwim({ start: '2027-03-08' });
-    await choose('Start date', /March 10/);
-    await tap('Save');
-    expect(await occurrences(phone)).toEqual(['10 Swim']);
-  });
-
-  it('that does not repeat is deleted after one question', async () => {
-    const phone = await openSwim({ start: '2027-03-08' });
-    await tap('Delete event');
-    await tap('Delete');
-    expect(await occurrences(phone)).toEqual([]);
   });
 });

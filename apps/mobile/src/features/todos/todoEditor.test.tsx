@@ -34,6 +34,13 @@ describe('a new to-do', () => {
     expect(tickBox()).not.toBeChecked();
   });
 
+  it('is shown on the day that it is due', async () => {
+    await startNewTodo();
+    await choose('Due', /January 12/);
+    await tap('Save');
+    expect(tickBox()).toBeOnTheScreen();
+  });
+
   it('needs a title', async () => {
     await startNewTodo('');
     await tap('Save');
@@ -50,8 +57,8 @@ describe('a new to-do', () => {
 });
 
 describe('a repeating to-do', () => {
-  async function openSecondDate() {
-    const todos = [aTodo({ title: 'Bins', due: '2027-03-01', repeat: aRepeat() })];
+  async function openSecondDate(repeat = aRepeat()) {
+    const todos = [aTodo({ title: 'Bins', due: '2027-03-01', repeat })];
     const phone = await launchApp({ todos });
     await goToDay(phone, '2027-03-08');
     await tap(/Bins/);
@@ -65,6 +72,13 @@ describe('a repeating to-do', () => {
     expect(tickBox()).toBeChecked();
     await goToDay(phone, '2027-03-01');
     expect(tickBox()).not.toBeChecked();
+  });
+
+  it('can be ended before the date that was opened', async () => {
+    const phone = await openSecondDate(aRepeat({ until: '2027-03-29' }));
+    await choose('Until', /March 3,/);
+    await tap('Save');
+    expect(await savedRows(phone, 'todos')).toMatchObject([{ repeat: { until: '2027-03-03' } }]);
   });
 
   it('is deleted whole, after a question that says so', async () => {

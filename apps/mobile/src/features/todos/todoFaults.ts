@@ -1,11 +1,16 @@
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { nextDays } from '@mistleaf/almanac/repeats/nearestDays';
+import type { Todo } from '@mistleaf/almanac/todos/todo';
 import type { TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
 
 import { repeatFault, titleFault, type Faults } from '../../components/editors/fieldRules';
 
-export function todoFaults(draft: TodoDraft, calendar: LunarCalendar): Faults<TodoDraft> {
-  const { title, hasDue, due, repeat } = draft;
+/** Takes the to-do as it would be saved, which may begin before the date that was opened. */
+export function todoFaults(
+  { title, due, repeat }: Todo,
+  calendar: LunarCalendar,
+): Faults<TodoDraft> {
+  if (!due || !repeat) return { title: titleFault(title) };
   const hasDates = nextDays({ firstDay: due, repeat }, due, 1, calendar).length > 0;
-  return { title: titleFault(title), repeat: hasDue ? repeatFault(repeat, hasDates) : undefined };
+  return { title: titleFault(title), repeat: repeatFault(repeat, hasDates) };
 }

@@ -37,6 +37,7 @@ export const editors = {
     },
     weekdays: 'Days of the week',
     interval: 'Every',
+    intervalName: 'repeat interval',
     intervals: {
       weekdays: (count: number): string => counted(count, 'week'),
       weekly: (count: number): string => counted(count, 'week'),
@@ -60,12 +61,27 @@ export const editors = {
     editTitles: { normal: 'Edit event', birthday: 'Edit birthday', memorial: 'Edit memorial' },
     kind: 'Kind',
     kinds: { normal: 'Event', birthday: 'Birthday', memorial: 'Memorial' },
+    lunarNotes: {
+      normal: undefined,
+      birthday: 'For a leap month or day 30, start it in the year of birth.',
+      memorial: 'For a leap month or day 30, start it in the year that it happened.',
+    },
     note: 'Note',
     delete: 'Delete event',
     deleteQuestion: 'Delete this event?',
     deleteScope: 'Delete which dates?',
     editScope: 'Change which dates?',
     scopes: { one: 'This one', following: 'This and following', all: 'All' },
+    scopeNotes: {
+      sameRule: 'Dates changed apart from the rest become a separate event.',
+      newEnd: '“This one” leaves the repeat as it was.',
+      newPattern: '“This one” leaves the repeat as it was. “All” replaces the earlier dates too.',
+      noRepeat:
+        '“This one” leaves the repeat as it was. “This and following” deletes the later dates. “All” deletes all the other dates.',
+    },
+    endQuestion: (date: string): string => `End this event on ${date}?`,
+    endNote: 'Its later dates are deleted, this one too.',
+    end: 'End it',
     gone: 'This event is no longer here',
   },
   todo: {
@@ -74,7 +90,8 @@ export const editors = {
     hasDue: 'Due date',
     due: 'Due',
     undatedNote: 'With no due date, it waits on today’s page until it is done.',
-    seriesNote: 'A new date or repeat applies from this date on.',
+    seriesNote:
+      'A new date or repeat applies from this date on. Earlier dates become a separate to-do.',
     priority: 'Priority',
     priorities: { none: 'None', low: 'Low', high: 'High' },
     done: 'Done',
@@ -84,5 +101,6 @@ export const editors = {
     deleteSeriesQuestion: 'Delete this to-do and all its dates?',
     gone: 'This to-do is no longer here',
   },
+  splitOffNote: 'Any dates that were split off by a change are kept.',
   goneMessage: 'It was deleted, or replaced by a backup.',
 };
