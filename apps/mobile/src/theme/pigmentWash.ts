@@ -3,7 +3,19 @@ import type { Pigment } from '@mistleaf/almanac/records/pigment';
 import { blend, type Color } from './color';
 import type { Palette } from './palettes';
 
-/** The ground of a class or a plan: its pigment, thinned until soft ink reads on it. */
-export function pigmentWash({ surface, pigments }: Palette, pigment: Pigment): Color {
-  return blend(surface, pigments[pigment], 0.17);
+/** Brighter than the pigments themselves, whose blues and greens would thin to grey on warm paper. */
+const TINTS: Record<Pigment, Color> = {
+  indigo: '#3D78FF',
+  vermilion: '#EB5530',
+  ochre: '#D69514',
+  pine: '#4E9E3C',
+  teal: '#14A3B0',
+  plum: '#A055E0',
+  rose: '#E84A8C',
+  slate: '#78828E',
+};
+
+/** The ground of a class or a plan: its colour, thinned until soft ink reads on it. */
+export function pigmentWash({ surface }: Palette, pigment: Pigment): Color {
+  return blend(surface, TINTS[pigment], 0.22);
 }

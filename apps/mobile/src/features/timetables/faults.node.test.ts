@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { classFaults, periodFault, timetableFaults } from './faults';
 
 it('refuses a name of spaces alone', () => {
-  expect(timetableFaults(aTimetable({ name: '  ' })).name).toBe('Give the timetable a name.');
+  expect(timetableFaults(aTimetable({ name: ' \u200b ' })).name).toBe('Give the timetable a name.');
 });
 
 it('refuses a term that ends before it starts', () => {

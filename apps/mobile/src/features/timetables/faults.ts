@@ -1,4 +1,4 @@
-import { TITLE_LIMIT } from '@mistleaf/almanac/records/fields';
+import { isBlank, TITLE_LIMIT } from '@mistleaf/almanac/records/fields';
 import type { ClassDetails } from '@mistleaf/almanac/timetables/cellChanges';
 import { periodOverlapping } from '@mistleaf/almanac/timetables/periods';
 import type { Period, Timetable } from '@mistleaf/almanac/timetables/timetable';
@@ -9,7 +9,7 @@ import { en } from '../../locales/en';
 const words = en.timetables.settings;
 
 function textFault(text: string, whenEmpty?: string): Fault {
-  return text.trim() === '' ? whenEmpty : lengthFault(TITLE_LIMIT, text.trim());
+  return isBlank(text) ? whenEmpty : lengthFault(TITLE_LIMIT, text.trim());
 }
 
 export function periodFault(period: Period, periods: readonly Period[]): Fault {

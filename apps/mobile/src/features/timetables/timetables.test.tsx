@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { linkTo } from '../../routes/links';
 import { fillIn, openTab, tap } from '../../testing/actions';
+import { choose, goToDay } from '../../testing/editorActions';
 import { launchApp, passTime, restartApp } from '../../testing/launchApp';
 
 const button = (name) => screen.getByRole('button', { name });
@@ -182,4 +183,22 @@ it('answers a link to a deleted timetable with a message', async () => {
   act(() => phone.links.open(linkTo.timetable('gone')));
   await passTime(0);
   expect(screen.getByText('This timetable is no longer here')).toBeOnTheScreen();
+});
+
+it('opens a class from the calendar in that day’s week', async () => {
+  const slots = [aSlot({ week: 'A' }), aSlot({ id: 'art', week: 'B', subject: 'Art' })];
+  const phone = await launchApp({ timetables: [aTimetable({ twoWeek: true })], slots });
+  await goToDay(phone, '2027-01-11');
+  await tap(/Art/);
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Art');
+});
+
+it('marks a term that ends before it starts at once', async () => {
+  await openList();
+  await tap('Create a timetable');
+  await choose('Term starts', /January 29/);
+  await tap(/^Term ends/);
+  for (let count = 0; count < 4; count++) await tap('Previous month');
+  await tap(/January 12/, 'radio');
+  expect(screen.getByRole('alert')).toHaveTextContent(/cannot end/);
 });

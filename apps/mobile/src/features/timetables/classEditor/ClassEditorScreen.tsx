@@ -58,7 +58,8 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
   const { isInBothWeeks, save, remove } = useCellActions(timetable, contents, finish);
 
   const weeks = isInBothWeeks ? words.bothWeeks : en.timetables.week(week);
-  const when = dotted(
+  const place = dotted(
+    timetable.name,
     en.timetables.period(periodNumber(period.index, timetable.periods)),
     formats.timeSpan(period.start, period.end),
     timetable.twoWeek && weeks,
@@ -75,7 +76,7 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
       }
       scrollRef={scrollRef}
     >
-      <Group title={when}>
+      <Group title={place}>
         <TextRow
           label={words.subject}
           placeholder={words.subjectPlaceholder}

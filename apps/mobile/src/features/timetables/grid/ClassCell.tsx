@@ -10,15 +10,20 @@ import { RADIUS } from '../../../theme/tokens';
 import { themedStyles, usePalette } from '../../../theme/usePalette';
 import { GridText } from './GridText';
 import { GRID } from './measures';
+import { SubjectText } from './SubjectText';
 
 interface Props {
   weekday: number;
   periodNumber: number;
   slot: ClassSlot | undefined;
+  width: number;
   onPress: () => void;
 }
 
-export function ClassCell({ weekday, periodNumber, slot, onPress }: Props): ReactElement {
+const MARGIN = 1;
+const PADDING = 2;
+
+export function ClassCell({ weekday, periodNumber, slot, width, onPress }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const contents = slot ? [slot.subject, slot.room, slot.teacher] : [en.timetables.grid.free];
@@ -32,20 +37,18 @@ export function ClassCell({ weekday, periodNumber, slot, onPress }: Props): Reac
   const backgroundColor = pigmentWash(palette, slot.color);
   return (
     <Tappable aria-label={label} onPress={onPress} style={[styles.cell, { backgroundColor }]}>
-      <GridText strong text={slot.subject} lines={2} />
+      <SubjectText text={slot.subject} width={width - 2 * (MARGIN + PADDING)} />
       <GridText text={slot.room} />
       <GridText text={slot.teacher} />
     </Tappable>
   );
 }
 
-const MARGIN = 1;
-
 const useStyles = themedStyles((palette) => ({
   cell: {
     height: GRID.rowHeight - 2 * MARGIN,
     margin: MARGIN,
-    paddingHorizontal: 2,
+    paddingHorizontal: PADDING,
     justifyContent: 'center',
     borderRadius: RADIUS.small,
   },

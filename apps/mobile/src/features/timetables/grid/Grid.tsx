@@ -8,7 +8,7 @@ import {
   type WeekLetter,
 } from '@mistleaf/almanac/timetables/weekLetter';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -16,7 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useToday } from '../../../state/useStores';
-import { SPACE } from '../../../theme/tokens';
+import { SIZE, SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
 import { ClassCell } from './ClassCell';
 import { DayHead, PeriodHead } from './GridHeads';
@@ -35,6 +35,8 @@ export function Grid({ timetable, slots, week, onOpen }: Props): ReactElement {
   const today = useToday();
   const isThisWeek = !timetable.twoWeek || week === weekLetter(today, timetable.anchorA);
   const periods = periodsByTime(timetable.periods);
+  const daysWidth = Math.min(useWindowDimensions().width, SIZE.column) - GRID.timesWidth - SPACE.xs;
+  const dayWidth = Math.max(GRID.leastDayWidth, daysWidth / TIMETABLE_WEEKDAYS.length);
 
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -55,7 +57,7 @@ export function Grid({ timetable, slots, week, onOpen }: Props): ReactElement {
       </View>
       <ScrollView horizontal contentContainerStyle={styles.days}>
         {TIMETABLE_WEEKDAYS.map((weekday) => (
-          <View key={weekday} style={styles.day}>
+          <View key={weekday} style={{ width: dayWidth }}>
             <Animated.View aria-hidden style={[styles.head, pinned]}>
               <DayHead weekday={weekday} isToday={isThisWeek && weekday === weekdayOf(today)} />
             </Animated.View>
@@ -67,6 +69,7 @@ export function Grid({ timetable, slots, week, onOpen }: Props): ReactElement {
                   weekday={weekday}
                   periodNumber={at + 1}
                   slot={slotInCell(timetable, slots, cell)}
+                  width={dayWidth}
                   onPress={() => onOpen(cell)}
                 />
               );
@@ -81,11 +84,6 @@ export function Grid({ timetable, slots, week, onOpen }: Props): ReactElement {
 const useStyles = themedStyles((palette) => ({
   body: { flexDirection: 'row', paddingBottom: SPACE.xl },
   times: { paddingTop: GRID.headHeight },
-  days: {
-    width: TIMETABLE_WEEKDAYS.length * GRID.leastDayWidth + SPACE.xs,
-    minWidth: '100%',
-    paddingRight: SPACE.xs,
-  },
-  day: { flex: 1 },
+  days: { paddingRight: SPACE.xs },
   head: { height: GRID.headHeight, zIndex: 1, backgroundColor: palette.background },
 }));

@@ -4,21 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
 import { TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 
-interface Props {
-  text: string;
-  strong?: boolean;
-  lines?: number;
-}
-
-export function GridText({ text, strong, lines = 1 }: Props): ReactElement | null {
+export function GridText({ text }: { text: string }): ReactElement | null {
   if (!text) return null;
   return (
     <Text
-      variant={strong ? 'label' : 'small'}
-      tone={strong ? 'ink' : 'softInk'}
+      variant="small"
+      tone="softInk"
       centered
-      numberOfLines={lines}
-      android_hyphenationFrequency="full"
+      numberOfLines={1}
       maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
       style={styles.text}
     >

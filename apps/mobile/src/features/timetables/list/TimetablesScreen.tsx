@@ -39,7 +39,7 @@ export function TimetablesScreen({ navigation }: TabProps<'Timetables'>): ReactE
     <FixedPage
       title={en.common.tabs.Timetables}
       left={timetables.length > 0 ? editButton : null}
-      right={<IconButton icon={Plus} tone="accent" label={words.add} onPress={create} />}
+      right={<IconButton icon={Plus} label={words.add} onPress={create} />}
     >
       <FlatList
         data={timetables}

@@ -18,6 +18,7 @@ import { useRecords, useTable, useToday } from '../../../state/useStores';
 import { useDeleteTimetable } from '../deleting';
 import { timetableFaults } from '../faults';
 import { PeriodFields } from './PeriodFields';
+import { termStartingOn } from './termStartingOn';
 import { WeekFields } from './WeekFields';
 
 const words = en.timetables.settings;
@@ -87,13 +88,13 @@ export function TimetableSettingsScreen({
         <DateRow
           label={words.termStart}
           value={draft.termStart}
-          onChange={(termStart) => change({ termStart })}
+          onChange={(day) => change(termStartingOn(day, draft))}
         />
         <DateRow
           label={words.termEnd}
           value={draft.termEnd}
           onChange={(termEnd) => change({ termEnd })}
-          error={errorOf('termEnd')}
+          error={timetableFaults(draft).termEnd}
         />
       </Group>
       <WeekFields draft={draft} change={change} hasWeekB={slots.some(({ week }) => week === 'B')} />
