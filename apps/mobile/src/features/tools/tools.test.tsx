@@ -105,6 +105,22 @@ describe('anniversaries', () => {
     ).toBeOnTheScreen();
   });
 
+  it('give the year of a date in another year', async () => {
+    const events = [anEvent({ title: 'Gran', kind: 'birthday', start: '2028-07-02' })];
+    await openTool('Anniversaries', { events });
+    expect(screen.getByText('Sun, Jul 2, 2028')).toBeOnTheScreen();
+  });
+
+  it('stay in sight when one is added on another day', async () => {
+    await openTool('Anniversaries');
+    await tap('Add an anniversary');
+    await tap('Birthday');
+    await fillIn('Title', 'Gran');
+    await choose('Start date', /January 12/);
+    await tap('Save');
+    expect(screen.getByRole('button', { name: /^Gran.*In 8 days$/ })).toBeOnTheScreen();
+  });
+
   it('add a memorial that is all-day and yearly', async () => {
     const phone = await openTool('Anniversaries');
     await tap('Add an anniversary');

@@ -34,6 +34,7 @@ export const tools = {
     tooFar: 'That falls outside the years 1000 to 9999.',
   },
   converter: {
+    title: 'Solar and lunar',
     direction: 'Direction',
     directions: { solar: 'Solar to lunar', lunar: 'Lunar to solar' },
     solarDate: 'Solar date',

@@ -8,6 +8,7 @@ import { useAsk } from '../../../components/dialogs/useAsk';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { FixedPage } from '../../../components/Page';
+import { ListedRow } from '../../../components/rows/ListedRow';
 import { en } from '../../../locales/en';
 import type { ScreenProps } from '../../../routes/routes';
 import { useSettings, useTable, useToday } from '../../../state/useStores';
@@ -43,7 +44,11 @@ export function AnniversariesScreen({ navigation }: ScreenProps<'Anniversaries'>
       <FlatList
         data={anniversaries}
         keyExtractor={({ event }) => event.id}
-        renderItem={({ item }) => <AnniversaryRow {...item} />}
+        renderItem={({ item, index }) => (
+          <ListedRow index={index} count={anniversaries.length}>
+            <AnniversaryRow {...item} />
+          </ListedRow>
+        )}
         ListEmptyComponent={
           <EmptyState
             icon={Cake}

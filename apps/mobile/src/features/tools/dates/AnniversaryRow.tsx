@@ -1,3 +1,4 @@
+import { partsOf } from '@mistleaf/almanac/days/day';
 import { seriesOf } from '@mistleaf/almanac/events/occurrences';
 import Cake from 'lucide-react-native/icons/cake';
 import Flower from 'lucide-react-native/icons/flower';
@@ -12,6 +13,7 @@ import { en } from '../../../locales/en';
 import { dotted } from '../../../locales/en/common';
 import { lunarLabel } from '../../../locales/lunarWords';
 import { useAppNavigation } from '../../../routes/routes';
+import { useToday } from '../../../state/useStores';
 import type { Anniversary } from './anniversaries';
 
 const words = en.tools.anniversaries;
@@ -20,7 +22,11 @@ export function AnniversaryRow({ event, day, daysToGo }: Anniversary): ReactElem
   const navigation = useAppNavigation();
   const { lunar } = seriesOf(event);
   const isOver = daysToGo < 0;
-  const date = dotted(isOver ? mediumDate(day) : weekdayAndDate(day), lunar && lunarLabel(lunar));
+  const isThisYear = partsOf(day).year === partsOf(useToday()).year;
+  const date = dotted(
+    isOver || !isThisYear ? mediumDate(day) : weekdayAndDate(day),
+    lunar && lunarLabel(lunar),
+  );
   return (
     <Tappable
       aria-label={dotted(event.title, date, isOver ? words.past : en.tools.daysToGo(daysToGo))}

@@ -35,7 +35,7 @@ export function LunarConverterScreen(): ReactElement {
   const [day, setDay] = useState(useToday());
   const Direction = from === 'solar' ? SolarToLunar : LunarToSolar;
   return (
-    <Page title={en.tools.names.LunarConverter}>
+    <Page title={words.title}>
       <Inset>
         <Segmented
           label={words.direction}
