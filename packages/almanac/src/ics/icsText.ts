@@ -23,15 +23,21 @@ export function icsText(
 ): string {
   const today = localDayOf(now);
   const stampLine = instantLine('DTSTAMP', now);
-  const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Mistleaf//Calendar//EN'];
+  const blocks = [blockOf(['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Mistleaf//Calendar//EN'])];
   for (const event of events) {
     const details = detailLines(event);
     for (const { uid, dateLines } of entriesOf(event, today, lunarCalendar)) {
       const uidLine = foldLine(`UID:${uid}@mistleaf`);
-      lines.push('BEGIN:VEVENT', uidLine, stampLine, ...dateLines, ...details, 'END:VEVENT');
+      blocks.push(
+        blockOf(['BEGIN:VEVENT', uidLine, stampLine].concat(dateLines, details, 'END:VEVENT')),
+      );
     }
   }
-  lines.push('END:VCALENDAR');
+  blocks.push(blockOf(['END:VCALENDAR']));
+  return blocks.join('');
+}
+
+function blockOf(lines: string[]): string {
   return `${lines.join('\r\n')}\r\n`;
 }
 
