@@ -24,6 +24,8 @@ export interface Surf extends ElementBase<'surf'> {
   height: number;
   /** The way that it is thrown. */
   facing: Facing;
+  /** The strength of the wash around it. Unless given, it follows from the distance. */
+  ink?: number;
 }
 
 /** A spurt of foam, like a hand with its fingers curling over. */

@@ -3,9 +3,9 @@ import { stroke } from '../ink/brush';
 import type { Coat } from '../ink/color';
 import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
 import type { Point } from '../ink/geometry';
+import { inkOn } from '../ink/marks';
 import { fractal, noise } from '../ink/noise';
-import { clamp, mix, smooth, times } from '../ink/numbers';
-import { curve, type Path } from '../ink/path';
+import { clamp, mix, smooth } from '../ink/numbers';
 import {
   type Box,
   eachPixel,
@@ -157,11 +157,7 @@ export function paintReflection(sheet: Sheet, reflection: Reflection, random: Ra
   bleed(random, wash, box, { radius: 10, dampness: 0.75 });
   rippleEdges(random, into(wash), tone, box);
 
-  const water = together(
-    into(sheet.ink),
-    scaled(into(sheet.snowInk), 0.3),
-    scaled(into(sheet.indigo), 0.35),
-  );
+  const water = together(inkOn(sheet, 0.45), scaled(into(sheet.indigo), 0.35));
   eachPixel(box, (index) => {
     water(index, wash[index] * still[index]);
     sheet.turf[index] += color[index] * still[index];

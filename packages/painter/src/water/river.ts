@@ -9,7 +9,6 @@ import { type Path, shift } from '../ink/path';
 import { eachPixel, indexAt } from '../ink/plate';
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
-import { dot } from '../ink/touches';
 import { soak } from '../ink/wash';
 import { drawInBreaths } from '../land/brushwork';
 import type { Ribbon } from '../land/ribbon';
@@ -19,6 +18,7 @@ import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 import { type Channel, digChannel, followShore, shorePoints } from './channel';
 import { drawFlow } from './current';
+import { levelThrough } from './stillWater';
 
 /** A river or brook between its own low banks. Run its near end off the page, or behind land. */
 export interface River extends ElementBase<'river'>, Ribbon {
@@ -114,47 +114,57 @@ function paintBanks(
   }
 }
 
-/** Broad wet drags over the banks, with woods dropped into them and bushes along the water. */
-function paintWoods(
+/** Broad wet drags over the plain, and dry ones that fray its edge into the water. */
+function washPlain(
   sheet: Sheet,
   random: Random,
-  { banks, sizeAt }: Channel,
+  channel: Channel,
   shore: Point[],
   ink: number,
 ): void {
-  const wash = together(inkOn(sheet, 0.15), scaled(into(sheet.indigo), 0.3));
-  soak(wash, { radius: 5, dampness: 0.5 }, (wet) => {
+  const wash = together(inkOn(sheet, 0.2), scaled(into(sheet.indigo), 0.3));
+  soak(scaled(wash, ink), { radius: 4, dampness: 0.45 }, (wet) => {
     for (const point of shore) {
-      const size = sizeAt(point.y);
-      for (const inland of [0, 90, 200]) {
+      const size = channel.sizeAt(point.y);
+      for (const inland of [0, 110, 240]) {
         const drag = dragNear(
           random,
           near(random, point, inland * size, inland * size * 0.3),
           size,
         );
-        const load = ink * random.between(0.05, 0.22);
-        stroke(random, veiled(wet, banks), drag, {
+        const brush = {
           width: 70 * size,
-          ink: load,
+          ink: random.between(0.06, 0.19),
           wet: 2.5,
-          dry: 0.3,
+          dry: 0.4,
           side: -0.8,
-        });
+        };
+        stroke(random, veiled(wet, channel.banks), drag, brush);
       }
-      const copse = near(random, point, 90 * size, 30 * size);
-      for (const tree of times(random.between(0, 14), () =>
-        near(random, copse, 26 * size, 6 * size),
-      )) {
-        dot(random, wet, tree, {
-          size: size * random.between(7, 20),
-          ink: 0.8 * ink * size * banks[indexAt(tree.x, tree.y)],
-          wet: 1.5,
-        });
-      }
+      const spit = levelThrough(random, point, size * random.between(70, 200));
+      stroke(random, wet, spit, {
+        width: size * random.between(6, 20),
+        ink: size * random.between(0.15, 0.55),
+        dry: 0.5,
+        side: 0.6,
+      });
     }
   });
-  for (const point of shore.filter(({ x, y }) => fractal(x / 160, y / 110) > 0.15)) {
-    paintBush(sheet, random, point, { size: 36 * sizeAt(point.y), ink: 0.7 * sizeAt(point.y) });
+}
+
+function dotCopses(sheet: Sheet, random: Random, { banks, sizeAt }: Channel, shore: Point[]): void {
+  const pen = inkOn(sheet, 0.8);
+  for (const point of shore) {
+    const size = sizeAt(point.y);
+    const copse = near(random, point, 90 * size, 30 * size);
+    if (banks[indexAt(copse.x, copse.y - 30 * size)] < 0.5) continue;
+    dotMoss(random, veiled(pen, banks), copse, {
+      size: 8 * size,
+      ink: 1.3 * size,
+      count: random.between(4, 16),
+    });
+    if (random.chance(0.4 * banks[indexAt(copse.x, copse.y)]))
+      paintBush(sheet, random, copse, { size: 38 * size, ink: 0.7 * size });
   }
 }
 
@@ -164,7 +174,8 @@ export function paintRiver(sheet: Sheet, river: River, random: Random): void {
   const shore = shorePoints(random, channel);
   floodChannel(sheet, channel);
   if (river.fromAbove) {
-    paintWoods(sheet, random, channel, shore, touch.ink);
+    washPlain(sheet, random, channel, shore, touch.ink);
+    dotCopses(sheet, random, channel, shore);
     return;
   }
   drawFlow(random, veiled(inkOn(sheet), sheet.water), river, touch);

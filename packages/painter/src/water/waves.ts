@@ -37,7 +37,7 @@ const FACES = {
   hollow: through('0,0 -0.26,0.25 -0.16,0.68 0.45,1 1.4,1.2'),
 };
 
-/** The brushes for a face, wettest first. `width` and `spacing` are in heights of the wave. */
+/** A wet brush and a dry one. `width` and `spacing` are in heights, and `reach` is a share of a face. */
 const COATS = [
   { width: 0.44, spacing: 0.34, ink: 0.4, reach: 0.6, dry: 0.2, dampness: 0.56 },
   { width: 0.34, spacing: 0.7, ink: 0.45, reach: 1, dry: 0.66, dampness: 0.15 },
@@ -48,6 +48,7 @@ function riseAt(share: number): number {
   return 0.15 + 0.85 * Math.sin(Math.PI * share);
 }
 
+/** The line that water takes from a place on the crest down to the trough. */
 function ribAt({ crest, height, facing, breaking }: Wave, share: number): Point[] {
   const top = pointAlong(crest, share);
   const size = height * riseAt(share);

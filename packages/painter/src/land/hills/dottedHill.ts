@@ -43,7 +43,7 @@ interface Hillside extends Raised, Touch {
  */
 const COATS = [
   { size: 20, ink: 0.16, area: 800, shyness: 1.2, dampness: 0.58, underSnow: 0.1 },
-  { size: 13, ink: 0.4, area: 380, shyness: 2.6, dampness: 0.52, underSnow: 0.2 },
+  { size: 13, ink: 0.4, area: 380, shyness: 2.6, dampness: 0.52, underSnow: 0.36 },
   { size: 8, ink: 0.9, area: 520, shyness: 4, dampness: 0.36, underSnow: 0.8 },
 ];
 
@@ -100,7 +100,7 @@ function washFolds(sheet: Sheet, random: Random, hill: Hillside): void {
     }
   }
   bleed(random, wash, box, { radius: 5, dampness: 0.4 });
-  const pen = together(scaled(inkOn(sheet, 0.1), 0.5 * ink), scaled(into(sheet.indigo), 0.16));
+  const pen = together(scaled(inkOn(sheet, 0.18), 0.5 * ink), scaled(into(sheet.indigo), 0.16));
   eachPixel(box, (index) => {
     pen(index, wash[index]);
     // Colour keeps to the woods, so that the hollows stay paper.
@@ -155,21 +155,21 @@ function dropColor(sheet: Sheet, random: Random, hill: Hillside): void {
     soak(foliageOn(sheet, scrubColors(random, center)), { radius: 3, dampness: 0.4 }, (wet) => {
       for (let count = random.between(14, 34); count > 0; count--) {
         const place = near(random, center, 38 * scale, 15 * scale);
-        const strength = 0.28 * Math.sqrt(ink) * body[indexAt(place.x, place.y)];
+        const strength = 0.28 * Math.sqrt(ink) * body[indexAt(place.x, place.y)] ** 2;
         layDots(random, wet, place, { size: 6 * scale, ink: strength });
       }
     });
   }
 }
 
-function plantCopses(random: Random, pen: Deposit, { lobe, body, ink, scale }: Hillside): void {
+function plantCopses(random: Random, pen: Deposit, { lobe, woods, ink, scale }: Hillside): void {
   for (let copses = (lobe.width * lobe.height) / AREA_PER.copse; copses > 0; copses--) {
     const share = random.between(0.25, 0.75);
     for (let trees = random.between(2, 6); trees > 0; trees--) {
       const { x, y } = pointAlong(lobe.ridge, share + random.spread(0.008));
       const tree = {
         size: scale * random.between(20, 56),
-        ink: 1.2 * ink * body[indexAt(x, y + 8)],
+        ink: 1.3 * ink * woods[indexAt(x, y + 8)] ** 2,
       };
       drawRidgePine(random, pen, { x, y: y + tree.size * 0.25 }, tree);
     }
