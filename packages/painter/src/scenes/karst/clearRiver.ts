@@ -21,7 +21,7 @@ export const scene: Scene = {
       kind: 'wetPeak',
       name: 'far towers',
       distance: 0.74,
-      ink: 0.34,
+      ink: 0.28,
       ridge: through('620,1520 730,970 780,900 830,980 860,1170 910,1130 950,1200 1030,1520'),
     },
     {
@@ -36,7 +36,7 @@ export const scene: Scene = {
       kind: 'wetPeak',
       name: 'middle towers',
       distance: 0.56,
-      ink: 0.58,
+      ink: 0.46,
       ridge: through('300,1680 430,760 500,660 530,730 590,700 650,860 680,1220 730,1300 800,1680'),
     },
     {
@@ -48,15 +48,15 @@ export const scene: Scene = {
       halo: 0.8,
       indigo: 0.32,
       brow: 0.05,
-      cragSize: 78,
+      cragSize: 70,
       joints: 0.4,
       outline: through(
-        '540,1600 500,1200 450,960 400,880 380,580 330,430 250,400 190,490 150,700 80,620 10,660 -120,1000 -120,1600',
+        '-120,1600 -120,700 -10,520 60,500 120,590 180,420 270,390 330,480 360,660 420,740 460,1000 500,1200 540,1600',
       ),
       fade: { from: 1020, to: 1440 },
       splashes: [
-        { x: 280, y: 540, radiusX: 150, radiusY: 190, strength: 0.6 },
-        { x: 400, y: 1020, radiusX: 80, radiusY: 120, strength: 0.45 },
+        { x: 230, y: 540, radiusX: 190, radiusY: 170, strength: 0.55 },
+        { x: 400, y: 940, radiusX: 80, radiusY: 160, strength: 0.5 },
       ],
     },
     {
@@ -107,7 +107,8 @@ export const scene: Scene = {
       species: 'peach',
       foot: { x: 290, y: 1800 },
       height: 210,
-      lean: 0.6,
+      lean: 0.9,
+      variant: 1,
     },
     {
       kind: 'reflection',

@@ -48,7 +48,7 @@ export const scene: Scene = {
     {
       kind: 'wetPeak',
       name: 'host',
-      distance: 0.52,
+      distance: 0.46,
       ink: 0.85,
       ridge: through(
         '40,1540 130,980 180,720 240,600 290,640 320,720 370,690 420,780 460,1000 580,1540',
@@ -73,9 +73,9 @@ export const scene: Scene = {
       name: 'village trees',
       distance: 0.42,
       along: through('330,1262 800,1262'),
-      height: 105,
-      count: 18,
-      trees: ['peach', 'misty', 'maple', 'willow'],
+      height: 125,
+      count: 20,
+      trees: ['peach', 'misty', 'peach', 'maple'],
     },
     {
       kind: 'village',
@@ -88,7 +88,7 @@ export const scene: Scene = {
     {
       kind: 'reflection',
       name: 'reflections',
-      distance: 0.45,
+      distance: 0.38,
       shore: 1275,
       depth: 885,
       squash: 1.05,

@@ -28,6 +28,13 @@ export const scene: Scene = {
       nearWidth: 470,
     },
     {
+      kind: 'ripples',
+      name: 'ripples',
+      distance: 0.25,
+      area: { x: 830, y: 2020, radiusX: 160, radiusY: 80 },
+      count: 9,
+    },
+    {
       kind: 'wetPeak',
       name: 'far left towers',
       distance: 0.76,
@@ -84,14 +91,14 @@ export const scene: Scene = {
       outline: through(
         '720,1720 770,1460 820,1400 860,1420 880,1200 950,1130 1030,1170 1060,1330 1120,1380 1200,1720',
       ),
-      fade: { from: 1480, to: 1650 },
+      fade: { from: 1440, to: 1600 },
       splashes: [{ x: 970, y: 1230, radiusX: 90, radiusY: 100, strength: 0.55 }],
     },
     {
       kind: 'grove',
       name: 'orchard',
       distance: 0.34,
-      along: through('540,1490 880,1590'),
+      along: through('560,1465 900,1560'),
       height: 76,
       count: 14,
       trees: ['peach', 'misty', 'maple'],
@@ -101,7 +108,7 @@ export const scene: Scene = {
       name: 'village',
       distance: 0.33,
       roofs: 'tiled',
-      houses: through('630,1510 700,1525 660,1542 765,1560'),
+      houses: through('640,1490 705,1505 660,1522 770,1538'),
       size: 70,
     },
     {

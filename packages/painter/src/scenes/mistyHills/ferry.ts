@@ -129,8 +129,8 @@ export const scene: Scene = {
       name: 'shelter',
       distance: 0.15,
       form: 'thatchedPavilion',
-      at: { x: 185, y: 1735 },
-      size: 210,
+      at: { x: 215, y: 1735 },
+      size: 200,
       lantern: true,
     },
     {

@@ -106,7 +106,7 @@ export const scene: Scene = {
       crest: through('-360,1640 -120,1520 100,1370 300,1300 480,1330 620,1450 780,1580 1020,1690'),
       height: 490,
       facing: 'right',
-      ink: 1.4,
+      ink: 1.6,
     },
     {
       kind: 'breaker',

@@ -11,9 +11,9 @@ export const scene: Scene = {
       kind: 'haze',
       name: 'sky',
       distance: 1,
-      ink: 0.07,
-      indigo: 0.24,
-      blots: [{ x: 700, y: 900, radiusX: 900, radiusY: 190 }],
+      ink: 0.09,
+      indigo: 0.34,
+      blots: [{ x: 760, y: 930, radiusX: 900, radiusY: 270 }],
     },
     {
       kind: 'farRange',
@@ -69,7 +69,11 @@ export const scene: Scene = {
         '-120,900 30,930 120,1060 200,1160 400,1180 490,1250 540,1400 620,1720 -120,1720',
       ),
       holes: [through('190,1740 215,1470 280,1350 370,1345 430,1470 450,1740')],
-      splashes: [{ x: 30, y: 1080, radiusX: 130, radiusY: 160, strength: 0.55 }],
+      splashes: [
+        { x: 30, y: 1080, radiusX: 130, radiusY: 160, strength: 0.55 },
+        { x: 540, y: 1560, radiusX: 90, radiusY: 120, strength: 0.5 },
+        { x: 80, y: 1590, radiusX: 150, radiusY: 70, strength: 0.5 },
+      ],
     },
     {
       kind: 'grove',
@@ -118,7 +122,7 @@ export const scene: Scene = {
       splashed: 1,
       bushes: 0,
       waterline: 1660,
-      outline: through('640,1740 670,1600 715,1500 745,1530 755,1595 800,1590 860,1740'),
+      outline: through('650,1740 680,1580 735,1440 765,1500 770,1590 830,1570 890,1740'),
     },
     {
       kind: 'surf',
@@ -145,7 +149,7 @@ export const scene: Scene = {
       height: 210,
       facing: 'left',
       breaking: 0.65,
-      ink: 1.1,
+      ink: 1.35,
     },
   ],
 };
