@@ -18,8 +18,8 @@ const LANTERN_ON_STICK: Drawing = {
 };
 
 const LANTERN_ON_POLE: Drawing = {
-  pole: { brush: 'dark', width: [1.8, 1], strokes: ['0,0 0,-30 3,-46 12,-51'] },
-  light: { drawing: LANTERN, at: '11,-51' },
+  cane: { brush: 'fold', width: 1.8, strokes: ['0,0 1,-24 6,-43 16,-54'] },
+  light: { drawing: LANTERN, at: '13,-51', scale: 0.92 },
 };
 
 export function lanternHeldAt(hand: string, scale = 1): Inset {

@@ -13,6 +13,7 @@ import {
   SLEEPING_GOOSE,
   WATCHFUL_GOOSE,
 } from './geese';
+import { CALLING_GULL, GLIDING_GULL, HUNCHED_GULL, PREENING_GULL, RISING_GULL } from './gulls';
 import {
   CROW_WINGS_DOWN,
   CROW_WINGS_UP,
@@ -22,13 +23,7 @@ import {
   HUNCHED_CROW,
   PERCHED_CROW,
 } from './smallBirds';
-import {
-  FLYING_EGRET,
-  GLIDING_GULL,
-  RISING_GULL,
-  STANDING_EGRET,
-  STANDING_GULL,
-} from './waterBirds';
+import { FLYING_EGRET, STANDING_EGRET } from './waterBirds';
 
 /** The birds of a group take their form's poses in turn. */
 const POSES = {
@@ -42,7 +37,7 @@ const POSES = {
   flyingCrows: [CROW_WINGS_UP, CROW_WINGS_DOWN, CROW_WINGS_UP],
   perchedCrows: [PERCHED_CROW, HUNCHED_CROW],
   flyingGulls: [GLIDING_GULL, RISING_GULL, GLIDING_GULL],
-  standingGulls: [STANDING_GULL],
+  standingGulls: [HUNCHED_GULL, CALLING_GULL, PREENING_GULL],
   flyingEgrets: [FLYING_EGRET],
   standingEgrets: [STANDING_EGRET],
 };

@@ -25,7 +25,7 @@ const WING: Drawing = {
 };
 
 const BODY_IN_FLIGHT: Drawing = {
-  breast: { wash: 'down', shape: '22,-3 6,-7 -14,-5 -34,0 / -16,7 2,10 16,6 22,-3' },
+  breast: { brush: 'ochre', width: [5, 13, 11, 3], strokes: ['21,0 2,3 -26,2'] },
   belly: { brush: 'grey', width: [3, 8, 6, 1], strokes: ['24,0 12,4 -4,6 -22,4'] },
   back: { brush: 'dark', width: [4, 8, 7, 2], strokes: ['20,-2 2,-4 -28,-1'] },
   tail: { brush: 'quill', width: 3.4, from: '-26,-1 -39,-3', to: '-25,2 -37,5', count: 3 },

@@ -20,12 +20,12 @@ const LIFTED_HEAD: Drawing = {
     wash: 'horn',
     shape: '-4,-1 2,-2 10,1.6 20,5 23,9 20,13.4 10,14.6 0,14 -6,7 -4,-1',
   },
-  jaw: { brush: 'sweep', width: [9, 11, 7, 3], strokes: ['-2,5 2,9.6 9,11 16,12'] },
+  jaw: { brush: 'brimming', width: [9, 11, 7, 3], strokes: ['-2,5 2,9.6 9,11 16,12'] },
   brow: { brush: 'wet', width: [7, 8.6, 6, 5.4], strokes: ['-1,1.4 5,3.4 11,5.6 15.4,7.2'] },
   nose: { brush: 'wet', width: [1.6, 3.6, 2], strokes: ['19,5 21.6,7.4 21.6,10.4'] },
   lip: { brush: 'fold', width: 1.4, strokes: ['22,11.6 19,13.6 13,14'] },
-  eyelid: { wash: 'down', shape: '3,6.4 6,5.6 8.4,8 / 5.4,8.8 3,6.4' },
-  eye: { brush: 'jet', width: [2, 2.4], strokes: ['5.6,6.8 6.6,7.4'] },
+  eyelid: { wash: 'horn', shape: '3.6,7.4 5.6,5.8 7.8,7.4 / 5.8,8.6 3.6,7.4' },
+  eye: { brush: 'jet', width: [2.2, 2.4], strokes: ['5.4,7 6.2,7.2'] },
   ear: { brush: 'quill', width: 6, strokes: ['-3,6 -9,7 -15,10.6'] },
   horn: { drawing: HORN, at: '-1.4,0', tilt: 4 },
   poll: { brush: 'wet', width: [4, 6.6, 4], strokes: ['-3,0.4 0.6,-0.6 5,0.4'] },
@@ -33,13 +33,19 @@ const LIFTED_HEAD: Drawing = {
 
 /** He has his back to us and his hat slung on it, and plays a flute. His origin is his seat. */
 const BOY: Drawing = {
-  shin: { wash: 'skin', shape: '9,6 / 17,5 / 14,15 11,22 / 17,27 / 6,25 / 7,14 9,6' },
-  shorts: { wash: 'down', shape: '-13,-7 / 8,-9 16,-4 20,5 / 9,9 / 2,3 -12,2' },
+  shin: { wash: 'skin', shape: '10,6 / 18,4 / 15,13 10,20 / 14,26 / 9,25 5,21 / 7,13 10,6' },
+  shinLines: { brush: 'fold', width: 1.5, strokes: ['18,5 15,13 10,20 / 14,26', '10,8 7,13 5,21'] },
+  shorts: { wash: 'hemp', shape: '-13,-7 / 8,-9 16,-4 20,5 / 9,9 / 2,3 -12,2' },
   shortsLine: { brush: 'line', width: 2.4, strokes: ['7,-9 16,-4 20,5', '1,-3 8,1 10,7'] },
   forearms: {
     brush: 'flesh',
     width: [5, 4.4, 3, 4],
     strokes: ['13,-20 19,-26 19,-34', '12,-28 24,-25 31,-31'],
+  },
+  armLines: {
+    brush: 'fold',
+    width: 1.4,
+    strokes: ['14,-17 21,-24 / 21,-33', '18,-23 25,-23 / 32,-30'],
   },
   jacket: {
     wash: 'robe',
@@ -53,24 +59,20 @@ const BOY: Drawing = {
   cheek: { brush: 'flesh', width: [9, 12, 9], strokes: ['5,-42 6,-38'] },
   hair: { brush: 'wet', width: [6, 11, 7], strokes: ['8,-47 2,-45 0,-39'] },
   tuft: { brush: 'fold', width: 3.4, strokes: ['1,-49 -1,-54 -5,-56', '2,-49 3,-55'] },
-  hat: { wash: 'deck', shape: '-8,-38 2,-31 3,-18 -6,-10 -18,-13 -23,-24 -18,-35 -8,-38' },
+  hat: { wash: 'rushes', shape: '-7,-38 -1,-30 -3,-17 -11,-9 -19,-13 -20,-25 -15,-35 -7,-38' },
   plaiting: {
-    brush: 'fine',
-    width: 1.3,
-    strokes: [
-      '-13,-25 -9,-36',
-      '-13,-25 0,-27',
-      '-13,-25 -3,-14',
-      '-13,-25 -16,-14',
-      '-13,-25 -21,-29',
-    ],
+    brush: 'straw',
+    width: 1.2,
+    from: '-20,-26 -14,-32 -6,-37',
+    to: '-20,-26 -17,-17 -11,-10',
+    count: 9,
   },
-  brim: {
-    brush: 'scrub',
-    width: 3,
-    strokes: ['-7,-38 -18,-35 -23,-24 -18,-13 -8,-10', '-5,-37 2,-31 3,-18 -4,-11'],
+  brim: { brush: 'line', width: 2.2, strokes: ['-9,-38 -1,-31 -3,-17 -12,-9'] },
+  crown: {
+    brush: 'fold',
+    width: 2.6,
+    strokes: ['-24,-27 -16,-33 -7,-39', '-23,-28 -19,-17 -12,-8'],
   },
-  knot: { brush: 'jet', width: [3.4, 3], strokes: ['-14,-26 -12.6,-24'] },
   flute: { brush: 'post', width: 2.2, strokes: ['10,-37 46,-29'] },
 };
 

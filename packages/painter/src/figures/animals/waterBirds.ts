@@ -19,55 +19,6 @@ export const DRYING_CORMORANT: Drawing = {
   ...CORMORANT,
 };
 
-const GULL_BODY: Drawing = {
-  body: { wash: 'paper', shape: '22,-1 16,-5 6,-3 -8,-2 -25,0 / -24,5 / -8,7 8,7 17,2 22,-1' },
-  outline: { brush: 'fold', width: 1.5, strokes: ['22,-1.5 16,-5 7,-3', '20,1 8,7 -8,7 -25,4'] },
-  bill: { brush: 'vermilion', width: [3, 1], strokes: ['21,-1 29,1'] },
-  eye: { brush: 'jet', width: [1.5, 1.5], strokes: ['17,-2 17.6,-2'] },
-  tail: { brush: 'silver', width: [3, 6], strokes: ['-10,2 -26,2'] },
-};
-
-export const GLIDING_GULL: Drawing = {
-  farWing: { brush: 'silver', width: [9, 10, 6, 1], strokes: ['4,-2 17,-20 / 50,-25'] },
-  ...GULL_BODY,
-  wing: { brush: 'silver', width: [12, 12, 7, 1], strokes: ['0,0 -13,-19 / -52,-17'] },
-  leadingEdges: {
-    brush: 'fold',
-    width: 1.8,
-    strokes: ['5,-2 -10,-24 / -44,-20', '3,-7 15,-24 / 44,-26'],
-  },
-  tips: { brush: 'jet', width: [5, 4, 0.6], strokes: ['-39,-18 -57,-15', '39,-24 55,-24'] },
-};
-
-export const RISING_GULL: Drawing = {
-  farWing: { brush: 'silver', width: [8, 10, 6, 1], strokes: ['5,-2 13,-22 / 4,-50'] },
-  ...GULL_BODY,
-  wing: { brush: 'silver', width: [13, 13, 8, 1], strokes: ['-1,0 -3,-22 / -32,-45'] },
-  leadingEdges: {
-    brush: 'fold',
-    width: 1.8,
-    strokes: ['6,-1 2,-25 / -26,-43', '12,-6 17,-23 / 7,-45'],
-  },
-  tips: { brush: 'jet', width: [5, 4, 0.6], strokes: ['-22,-37 -38,-49', '7,-40 1,-56'] },
-};
-
-export const STANDING_GULL: Drawing = {
-  legs: { brush: 'post', width: 2, strokes: ['6,-22 6,0 / 14,0', '-3,-22 -4,0 / 3,0'] },
-  body: {
-    wash: 'paper',
-    shape: '34,-63 25,-71 15,-65 10,-52 -16,-43 -42,-34 / -12,-22 14,-23 29,-38 29,-55 34,-63',
-  },
-  outline: {
-    brush: 'fold',
-    width: 2.2,
-    strokes: ['34,-64 25,-71 15,-65 10,-52', '31,-58 29,-38 14,-23 -12,-22 -38,-32'],
-  },
-  wing: { brush: 'silver', width: [10, 20, 14, 4], strokes: ['14,-44 -6,-39 -36,-36'] },
-  tips: { brush: 'jet', width: [7, 5, 1], strokes: ['-28,-37 -54,-40', '-28,-35 -49,-33'] },
-  bill: { brush: 'vermilion', width: [5, 1.4], strokes: ['33,-62 47,-59'] },
-  eye: { brush: 'jet', width: [2.6, 2.6], strokes: ['26,-64 27,-64'] },
-};
-
 export const STANDING_EGRET: Drawing = {
   legs: { brush: 'post', width: 1.3, strokes: ['-2,-40 -3,-20 / 0,0', '-6,-40 -11,-21 / -9,0'] },
   body: {

@@ -15,16 +15,17 @@ export const SKIFF: Drawing = {
 };
 
 const BOATMAN_AND_GUEST: Drawing = {
-  boatman: { drawing: POLER, at: '-36,-8.5', scale: 0.33, robe: 'ochre' },
-  guest: { drawing: LISTENER, at: '29,-6.5', scale: 0.33 },
+  boatman: { drawing: POLER, at: '-39,-7.4', scale: 0.31, robe: 'ochre' },
+  guest: { drawing: LISTENER, at: '27,-5', scale: 0.34 },
 };
 
 export const AWNING_BOAT: Drawing = {
-  inside: { drawing: FAR_SIDE },
-  awning: { drawing: AWNING, at: '-6,-5' },
-  lantern: lanternPlantedAt('44,-10', 0.38),
+  inside: { drawing: FAR_SIDE, scale: 0.8, stretch: 1.3 },
+  sternAwning: { drawing: AWNING, at: '-17,-3.6', scale: 0.74, stretch: 0.85, tilt: 3 },
+  awning: { drawing: AWNING, at: '-2,-3.4', scale: 0.92, stretch: 0.8 },
+  lantern: lanternPlantedAt('45,-8', 0.38),
   crew: { drawing: BOATMAN_AND_GUEST },
-  hull: { drawing: NEAR_SIDE },
+  hull: { drawing: NEAR_SIDE, scale: 0.8, stretch: 1.3 },
   mooring: { drawing: MOORING },
 };
 

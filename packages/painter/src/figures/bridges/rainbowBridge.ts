@@ -3,6 +3,10 @@ import { lanternPlantedAt } from '../lantern';
 
 /** The left half of the arch's ring, stone by stone. */
 const RING: Drawing = {
+  stones: {
+    wash: 'daub',
+    shape: '-32,8 -30.6,-11 -23,-23 -11.4,-30.4 0,-32 / 0,-28 / -10,-26 -19.6,-19.6 -25.6,-9 -27,8',
+  },
   joints: {
     brush: 'line',
     width: 0.7,
@@ -16,11 +20,7 @@ const RING: Drawing = {
       '-4,-27.6 -4.6,-32',
     ],
   },
-  darkStones: {
-    brush: 'grey',
-    width: [4, 4.4],
-    strokes: ['-28.6,-5 -28,-8.6', '-20,-22.6 -17.6,-24.6'],
-  },
+  damp: { brush: 'damp', width: 4, strokes: ['-28,-9 -29,6', '-17,-25 -24,-17', '-2,-30 -10,-28'] },
   back: { brush: 'masonry', width: 1, strokes: ['-32,4 -30.6,-11 -23,-23 -11.4,-30.4 0,-32'] },
   soffit: { brush: 'line', width: 1.9, strokes: ['2,-28 -10,-26 -19.6,-19.6 -25.6,-9 -27,8'] },
 };
@@ -46,11 +46,23 @@ const SPANDREL: Drawing = {
 /** One thin, high arch of old stone, 100 units long, which springs from rock on both sides. */
 export const RAINBOW_BRIDGE: Drawing = {
   vault: {
-    wash: 'hollow',
+    wash: 'mossyStone',
     shape: '-27,8 -25.6,-9 -19.6,-19.6 -10,-26 2,-28 14,-25 / 2,-24 -9,-19 -16,-8 -18,5',
   },
+  gloom: {
+    brush: 'drag',
+    width: [3, 7, 8, 5],
+    strokes: ['8,-26 -8,-23.6 -19,-14 -23,4', '-14,-21 -21,-9 -21,5'],
+  },
+  vaultCourses: {
+    brush: 'masonry',
+    width: 1,
+    from: '-20,-19 -11,-17',
+    to: '-27,2 -18,0',
+    count: 6,
+  },
   face: {
-    wash: 'stone',
+    wash: 'mossyStone',
     shape:
       '-60,8 / -60,-21 / -38,-26 -16,-33 0,-35 16,-33 38,-26 60,-21 / 60,8 / 27,8 / 25.6,-9 19.6,-19.6 10,-26 0,-28 -10,-26 -19.6,-19.6 -25.6,-9 -27,8',
   },
@@ -75,8 +87,20 @@ export const RAINBOW_BRIDGE: Drawing = {
   },
   posts: {
     brush: 'post',
-    width: 1.5,
-    strokes: ['-41,-30 -40.6,-25', '-27,-34.6 -27,-29.6', '25,-35 25,-30', '39.6,-30 39,-25.6'],
+    width: 1.3,
+    strokes: [
+      '-41,-31 -40.6,-25',
+      '-27,-35.6 -27,-29.6',
+      '-13,-39.6 -13,-34',
+      '12,-39.6 12,-34',
+      '25,-36 25,-30',
+      '39.6,-31 39,-25.6',
+    ],
+  },
+  rail: {
+    brush: 'scrub',
+    width: 1,
+    strokes: ['-54,-27 -38,-31 -13,-38.4', '12,-38.6 38,-31 54,-27'],
   },
   moss: {
     brush: 'blot',

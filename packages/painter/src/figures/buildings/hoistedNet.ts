@@ -1,5 +1,4 @@
 import type { Drawing } from '../hand/drawing';
-import { LANTERN } from '../lantern';
 
 /** A seine hauled up a mast 100 units tall, and staked out like a tent. */
 export const HOISTED_NET: Drawing = {
@@ -73,5 +72,4 @@ export const HOISTED_NET: Drawing = {
   },
   stakes: { brush: 'fold', width: 1.5, strokes: ['-29,1 -32,-29', '6,3 4.6,-20', '46,0 51.6,-37'] },
   lashing: { brush: 'fold', width: 1.4, strokes: ['-1.4,-92 3,-90', '2,-91 6,-88 11,-89'] },
-  lantern: { drawing: LANTERN, at: '52,-35', scale: 0.4 },
 };

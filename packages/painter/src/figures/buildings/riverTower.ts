@@ -35,9 +35,10 @@ const FLYING_EAVES: Drawing = {
 const TOP_ROOF: Drawing = {
   ...FLYING_EAVES,
   gable: { wash: 'timber', shape: '-29,-14 -24,-22 -21,-33 / -16,-20 -9,-10' },
-  slope: {
+  front: {
     wash: 'tile',
-    shape: '-21,-33 2,-32.6 22,-36 / 26,-23 33,-12 / -8,-8 / -16,-20 -21,-33',
+    shape:
+      '-21,-33 2,-32.6 22,-36 / 26,-23 33,-13 / 43,-9.6 56,-11 / 43,-2.6 10,2 -16,0 / -9,-10 / -16,-20 -21,-33',
   },
   upperTiles: {
     brush: 'tiles',
@@ -49,7 +50,12 @@ const TOP_ROOF: Drawing = {
   verges: {
     brush: 'fold',
     width: 2.6,
-    strokes: ['-21,-33 -24,-22 -31,-13', '22,-36 26,-23 33,-13'],
+    strokes: [
+      '-21,-33 -24,-22 -31,-13',
+      '-21,-33 -16,-20 -9,-10',
+      '-9,-10 -30,-14',
+      '22,-36 26,-23 33,-13',
+    ],
   },
   ridge: { brush: 'ridge', width: 3.2, strokes: ['-21,-40 -23,-34 / 2,-32.6 23,-36 / 22,-42'] },
 };
@@ -58,7 +64,8 @@ const TOP_ROOF: Drawing = {
 const ROOM: Drawing = {
   side: { wash: 'hemp', shape: '-34,-2 / -33,-31 / -12,-27 / -12,4' },
   front: { wash: 'daub', shape: '-12,4 / -12,-27 / 35,-31 / 36,-2' },
-  bays: { wash: 'window', shape: '-1,1 / -1,-20 / 22,-22 / 22,-1' },
+  bays: { wash: 'window', shape: '0,-7 / 0,-20 / 21,-22 / 21,-9' },
+  bars: { brush: 'post', width: 1.2, from: '3,-21 3,-7', to: '18,-22 18,-8', count: 6 },
   lattice: { brush: 'thread', width: 0.9, from: '-31,-24 -31,-4', to: '-15,-21 -15,0', count: 6 },
   lacquer: { brush: 'vermilion', width: 2.8, from: '-11,-26 -11,3', to: '34,-29 35,-2', count: 5 },
   columns: { brush: 'line', width: 1.6, from: '-12,-26 -12.4,4', to: '35,-30 36,-2', count: 5 },

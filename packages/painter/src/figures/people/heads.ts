@@ -16,7 +16,8 @@ export const SCHOLAR_HEAD: Drawing = {
     width: 1.2,
     strokes: ['-4,-13 -9,-9.5 -13,-10 -18,-7', '-4,-12 -7,-6 -13,-3'],
   },
-  beard: { brush: 'fold', width: 1.7, strokes: ['4.8,-2.4 6.6,1.5 6.4,7'] },
+  eye: { brush: 'fold', width: 0.7, strokes: ['2,-7.4 4.4,-6.8'] },
+  beard: { brush: 'fold', width: 1.2, strokes: ['5,-2.8 6.8,1.5 6.4,7.6', '3,-1.6 4.8,2 5,6'] },
 };
 
 export const SHAVEN_HEAD: Drawing = {
@@ -33,10 +34,10 @@ export const CHILD_HEAD: Drawing = {
 
 /** Its origin is the middle of its brim. */
 export const STRAW_HAT: Drawing = {
-  straw: { wash: 'thatch', shape: '-16,0 -7,-4.5 0,-10 / 7,-4 16,2 / 0,3 -16,0' },
-  ribs: { brush: 'straw', width: 0.9, from: '-1,-8 -9,1', to: '1,-8 9,2', count: 4 },
-  crown: { brush: 'fold', width: 1.9, strokes: ['0,-10.5 -7,-4.5 -17,0', '0,-10 7,-4 17,2'] },
-  brim: { brush: 'line', width: 2, strokes: ['-16,0 0,3 16,2'] },
+  straw: { wash: 'rushes', shape: '-16,0 -7,-4 0,-8.6 / 7,-3.6 16,2 / 0,3 -16,0' },
+  ribs: { brush: 'straw', width: 0.8, from: '-1,-7 -11,1', to: '1,-7 11,2', count: 7 },
+  crown: { brush: 'fold', width: 1.8, strokes: ['0.6,-9.6 -7,-4 -17,0', '0,-8.6 7,-3.6 15,1'] },
+  brim: { brush: 'line', width: 2, strokes: ['-18,-0.4 0,3 17,2'] },
 };
 
 export const HATTED_HEAD: Drawing = {

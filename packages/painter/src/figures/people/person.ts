@@ -3,7 +3,7 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
 import { LISTENER, READER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
-import { ANGLER, ATTENDANT, MONK, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
+import { ATTENDANT, BANK_ANGLER, MONK, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
 
 const PEOPLE = {
   scholar: SCHOLAR,
@@ -12,7 +12,7 @@ const PEOPLE = {
   zitherPlayer: ZITHER_PLAYER,
   listener: LISTENER,
   reader: READER,
-  angler: ANGLER,
+  angler: BANK_ANGLER,
   porter: PORTER,
   monk: MONK,
   teaPicker: TEA_PICKER,

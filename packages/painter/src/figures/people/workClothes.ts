@@ -51,24 +51,41 @@ export const SLEEVE: Drawing = {
 
 /** A hatted head over a rain cape. Its origin is the middle of the hem. */
 export const STRAW_CAPE: Drawing = {
-  cape: { wash: 'thatch', shape: '0,-45 -14,-37 -22,-20 -29,-1 / -8,1 12,-2 / 17,-20 10,-41' },
-  shade: { brush: 'grey', width: 9, strokes: ['-7,-37 -15,-20 -19,-3'] },
+  cape: {
+    wash: 'rushes',
+    shape: '0,-45 -13,-38 -21,-25 / -19,-20 -26,-3 / -8,0 11,-3 / 15,-20 10,-41',
+  },
+  shade: { brush: 'grey', width: 10, strokes: ['-7,-37 -14,-20 -19,-3', '-14,-20 0,-17 12,-19'] },
   skirt: {
-    brush: 'fold',
+    brush: 'straw',
     width: 1.7,
-    from: '-19,-24 -25,-11 -34,1',
-    to: '10,-22 12,-11 12,3',
-    count: 9,
+    from: '-17,-23 -25,-11 -35,-1',
+    to: '9,-21 12,-10 11,3',
+    count: 17,
+  },
+  hem: {
+    brush: 'fold',
+    width: 1.5,
+    strokes: [
+      '-19,-16 -26,-6 -35,1',
+      '-11,-11 -15,-4 -21,2',
+      '-8,-10 -10,-3 -14,3',
+      '5,-9 5,-3 3,3',
+    ],
   },
   shoulders: {
     brush: 'straw',
-    width: 2,
-    from: '-4,-43 -17,-34 -28,-18',
-    to: '8,-41 15,-31 20,-18',
-    count: 10,
+    width: 1.7,
+    from: '-4,-43 -18,-35 -30,-21',
+    to: '8,-40 15,-31 19,-17',
+    count: 18,
   },
-  back: { brush: 'fold', width: 2.8, strokes: ['-1,-45 -15,-37 -27,-20'] },
-  head: { drawing: HATTED_HEAD, at: '5,-38', tilt: 8, scale: 1.25 },
+  back: {
+    brush: 'fold',
+    width: 2.4,
+    strokes: ['-1,-45 -15,-38 -30,-23', '-9,-36 -17,-27 -24,-16', '-2,-31 -6,-23 -11,-15'],
+  },
+  head: { drawing: HATTED_HEAD, at: '6,-36', tilt: 12, scale: 1.25 },
 };
 
 /** Its origin is the middle of its rim. */

@@ -102,5 +102,23 @@ export const ANGLER: Drawing = {
   knees: { brush: 'wet', width: [10, 9, 4], strokes: ['4,-6 18,-12 / 25,-1'] },
   arm: { drawing: SLEEVE, at: '2,-26', tilt: -22, scale: 0.9 },
   ...STRAW_CAPE,
-  lantern: lanternPlantedAt('-52,0'),
+};
+
+/** He sits high over the water, with a creel at his back. */
+export const BANK_ANGLER: Drawing = {
+  lantern: { ...lanternPlantedAt('-48,2', 0.7), stretch: -1 },
+  creel: { drawing: BASKET, at: '-42,-14', scale: 0.9, tilt: -6 },
+  ...ANGLER,
+  line: { brush: 'thread', width: 0.7, strokes: ['134,-59 137,0 136,76'] },
+  float: { brush: 'crimson', width: [1, 2.2, 1], strokes: ['136,71 136,77'] },
+  rings: {
+    brush: 'ripple',
+    width: 0.9,
+    strokes: [
+      '131,75.6 127,78 136,80 146,77.6',
+      '122,74 114,79 130,84 148,83.6',
+      '150,74 160,78 156,82',
+      '104,82 120,88.6 146,89.6 170,84',
+    ],
+  },
 };
