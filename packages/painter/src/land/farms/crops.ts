@@ -1,10 +1,14 @@
+import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
+import { near, type Point } from '../../ink/geometry';
 import { inkOn } from '../../ink/marks';
 import { fractal } from '../../ink/noise';
 import { tooth } from '../../ink/paper';
 import { WIDTH } from '../../ink/plate';
+import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
+import type { Touch } from '../touch';
 
 /** Densities of ink and pigment, and the share of the season's colour. */
 const PLOTS = {
@@ -31,4 +35,21 @@ export function cropOn(sheet: Sheet, random: Random): Deposit {
     sheet.ochre[index] += load * plot.ochre;
     sheet.turf[index] += load * plot.turf;
   };
+}
+
+/** Two flicks of the tip. */
+export function drawSeedling(
+  random: Random,
+  pen: Deposit,
+  foot: Point,
+  { ink, scale }: Touch,
+): void {
+  for (const splay of [-2.5, 2.5]) {
+    const tip = near(random, { x: foot.x + splay * scale, y: foot.y - 10 * scale }, 1.2);
+    stroke(random, pen, [foot, tip], {
+      width: 2.2 * scale,
+      ink: ink * random.between(0.3, 0.9),
+      pressure: PRESSURE.nail,
+    });
+  }
 }

@@ -6,7 +6,6 @@ import { fractal, noise } from '../../ink/noise';
 import { mix, smooth, times } from '../../ink/numbers';
 import { curve, type Path, pointAlong } from '../../ink/path';
 import { boxAround, softPlateOf, WIDTH } from '../../ink/plate';
-import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
@@ -15,7 +14,7 @@ import { drawInBreaths } from '../brushwork';
 import { bottomOf, insideBy, topOf } from '../outline';
 import { dotMoss } from '../scrub';
 import { type Touch, touchAt } from '../touch';
-import { cropOn } from './crops';
+import { cropOn, drawSeedling } from './crops';
 
 /** Level paddies between low dykes, dwindling into the distance. */
 export interface Fields extends ElementBase<'fields'> {
@@ -71,12 +70,7 @@ function layOutPlots(random: Random, { outline, plotWidth }: Fields): Plot[] {
   return plots;
 }
 
-function plantSeedlings(
-  random: Random,
-  pen: Deposit,
-  { back, front }: Plot,
-  { ink, scale }: Touch,
-): void {
+function plantSeedlings(random: Random, pen: Deposit, { back, front }: Plot, touch: Touch): void {
   for (const row of [0.35, 0.6, 0.85]) {
     for (let along = 0.08; along < 0.95; along += random.between(0.04, 0.09)) {
       const foot = near(
@@ -84,14 +78,7 @@ function plantSeedlings(
         pointBetween(pointAlong(back, along), pointAlong(front, along), row),
         1,
       );
-      for (const splay of [-2.5, 2.5]) {
-        const tip = near(random, { x: foot.x + splay * scale, y: foot.y - 10 * scale }, 1.2);
-        stroke(random, pen, [foot, tip], {
-          width: 2.2 * scale,
-          ink: ink * random.between(0.3, 0.9),
-          pressure: PRESSURE.nail,
-        });
-      }
+      drawSeedling(random, pen, foot, touch);
     }
   }
 }

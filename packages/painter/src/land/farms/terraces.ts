@@ -1,7 +1,7 @@
 import { stroke } from '../../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
-import { near, pointBetween } from '../../ink/geometry';
-import { inkOn, landOn } from '../../ink/marks';
+import { near, type Point, pointBetween } from '../../ink/geometry';
+import { inkOn, landOn, waterOn } from '../../ink/marks';
 import { type Mist, mistVeil } from '../../ink/mist';
 import { noise } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
@@ -15,7 +15,7 @@ import type { ElementBase } from '../../scenes/element';
 import { drawInBreaths } from '../brushwork';
 import { dotMoss } from '../scrub';
 import { type Touch, touchAt } from '../touch';
-import { cropOn } from './crops';
+import { cropOn, drawSeedling } from './crops';
 
 /** A hillside cut into rice paddies. Hide its foot with `fade`, nearer land or the page's edge. */
 export interface Terraces extends ElementBase<'terraces'>, Mist {
@@ -29,16 +29,20 @@ export interface Terraces extends ElementBase<'terraces'>, Mist {
   ink?: number;
 }
 
-/** How far a lip strays, in pixels: with its neighbours round a spur, and by itself. */
-const STRAY = { together: 30, alone: 9 };
+/** How far a lip strays, in pixels: with its neighbours, by itself, and in or out of the hill. */
+const STRAY = { together: 44, alone: 10, sideways: 70 };
+const FLOODED_SHARE = 0.33;
+/** How far across a paddy each row of rice stands, from its lip. */
+const RICE_ROWS = [0.15, 0.36, 0.57];
 
 /** The lip that lies `share` of the way down the hill. */
 function lipAt({ highest, lowest }: Terraces, share: number, seed: number): Path {
   const guides = highest.map((point, place) => pointBetween(point, lowest[place], share));
+  const jut = STRAY.sideways * noise(share * 5, seed);
   return resample(curve(guides, 0.25, 3), 6).map(({ x, y }) => {
-    const spur = noise((x + y * 0.5) / 150 + seed, y / 300);
+    const spur = noise((x + y * 0.5) / 210 + seed, y / 260);
     const whim = noise(x / 120, share * 40 + seed);
-    return { x: x + STRAY.alone * whim * 2, y: y + STRAY.together * spur + STRAY.alone * whim };
+    return { x: x + jut + STRAY.alone * whim, y: y + STRAY.together * spur + STRAY.alone * whim };
   });
 }
 
@@ -49,8 +53,9 @@ function drawBank(random: Random, pen: Deposit, lip: Path, height: number, touch
     ink: touch.ink * random.between(0.4, 1),
     pressure: PRESSURE.even,
     pulse: 0.9,
-    wet: 2.5,
+    wet: 3.5,
     dry: 0.3,
+    side: 0.5,
   });
   for (let count = lengthOf(lip) / 14; count > 0; count--) {
     const top = pointAlong(lip, random.between(0, 1));
@@ -74,6 +79,20 @@ function drawLip(random: Random, pen: Deposit, lip: Path, { ink, scale }: Touch)
   }
 }
 
+/** The rice comes up in patches, and only the near paddies show it. */
+function plantRow(random: Random, pen: Deposit, row: Path, touch: Touch): void {
+  if (touch.scale < 1) return;
+  const isPlanted = ({ x, y }: Point): boolean => noise(x / 260, y / 140) > 0;
+  for (const foot of resample(row, 20).filter(isPlanted)) {
+    drawSeedling(random, pen, near(random, foot, 1.5), touch);
+  }
+}
+
+/** A flooded paddy mirrors the sky, and so shines at night. */
+function floodOn(sheet: Sheet): Deposit {
+  return together(into(sheet.mist), waterOn(sheet));
+}
+
 export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random): void {
   const { highest, lowest, count, step } = terraces;
   const box = boxAround([...highest, ...lowest], 100);
@@ -85,14 +104,20 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
     box,
     (x, y) =>
       veil[indexAt(x, y)] *
-      mix(0.2, 1.5, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
+      mix(0.35, 1.8, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
   );
-  const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.turf), 0.8)), shade);
+  const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.turf), 0.45)), shade);
+  const gloom = veiled(scaled(inkOn(sheet, 0), 0.08 * touch.ink), shade);
   for (let level = count - 1; level >= 0; level--) {
     const own = random.fork(level);
-    const lip = lipAt(terraces, (level + own.between(-0.3, 0.3)) / (count - 1), seed);
+    const share = (level + own.between(-0.3, 0.3)) / (count - 1);
+    const lip = lipAt(terraces, share, seed);
     drawBank(own, pen, lip, step * own.between(0.5, 1.4), touch);
-    fillShape(veiled(together(landOn(sheet), cropOn(sheet, own)), veil), lip);
+    const paddy = own.chance(FLOODED_SHARE) ? floodOn(sheet) : veiled(cropOn(sheet, own), shade);
+    fillShape(together(veiled(together(landOn(sheet), paddy), veil), gloom), lip);
     drawLip(own, pen, lip, touch);
+    for (const across of RICE_ROWS) {
+      plantRow(own, pen, lipAt(terraces, share - across / count, seed), touch);
+    }
   }
 }

@@ -1,7 +1,7 @@
 import { through } from '../../ink/path';
 import type { Scene } from '../scene';
 
-/** Stone steps cross from ridge to ridge up a mountain that fills the page, and vanish into cloud. */
+/** Stone steps cross from ridge to ridge, up to a temple in the clouds. */
 export const scene: Scene = {
   name: 'mountainPath',
   titleSide: 'left',
@@ -19,6 +19,7 @@ export const scene: Scene = {
       kind: 'rock',
       name: 'summit',
       distance: 0.66,
+      variant: 3,
       hand: 'splashedInk',
       ink: 0.55,
       tall: 2.6,
@@ -32,7 +33,7 @@ export const scene: Scene = {
     },
     {
       kind: 'building',
-      name: 'gate',
+      name: 'temple',
       distance: 0.44,
       form: 'hall',
       at: { x: 980, y: 890 },
@@ -62,10 +63,10 @@ export const scene: Scene = {
       name: 'upper steps',
       distance: 0.44,
       steps: true,
-      course: through('975,895 910,980 1020,1050 820,1110 740,1200 560,1270'),
-      farWidth: 28,
-      nearWidth: 50,
-      fade: { from: 1200, to: 1330 },
+      course: through('975,895 905,970 1000,1040 830,1120 760,1210 600,1300'),
+      farWidth: 40,
+      nearWidth: 74,
+      fade: { from: 1230, to: 1360 },
     },
     {
       kind: 'cloud',
@@ -73,7 +74,7 @@ export const scene: Scene = {
       distance: 0.42,
       blots: [
         { x: 680, y: 940, radiusX: 230, radiusY: 62 },
-        { x: 1220, y: 930, radiusX: 200, radiusY: 60 },
+        { x: 1290, y: 960, radiusX: 190, radiusY: 60 },
       ],
     },
     {
@@ -100,9 +101,18 @@ export const scene: Scene = {
       distance: 0.28,
       steps: true,
       course: through('420,1335 290,1410 360,1480 520,1530 470,1620 640,1740'),
-      farWidth: 48,
-      nearWidth: 80,
+      farWidth: 66,
+      nearWidth: 100,
       fade: { from: 1640, to: 1800 },
+    },
+    {
+      kind: 'grove',
+      name: 'trees by the steps',
+      distance: 0.27,
+      along: through('80,1520 250,1560'),
+      height: 150,
+      count: 4,
+      trees: ['peach', 'maple'],
     },
     {
       kind: 'tallPine',
@@ -145,8 +155,8 @@ export const scene: Scene = {
       distance: 0.12,
       steps: true,
       course: through('860,1815 970,1890 860,1980 690,2050 660,2200'),
-      farWidth: 80,
-      nearWidth: 140,
+      farWidth: 96,
+      nearWidth: 160,
     },
     {
       kind: 'person',
@@ -155,7 +165,7 @@ export const scene: Scene = {
       form: 'walker',
       at: { x: 865, y: 1825 },
       size: 145,
-      robe: 'red',
+      robe: 'blue',
       facing: 'left',
       lantern: true,
     },

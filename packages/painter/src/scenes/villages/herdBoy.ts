@@ -18,7 +18,7 @@ export const scene: Scene = {
       name: 'far hills',
       distance: 0.9,
       ink: 0.15,
-      ridge: through('620,1450 860,1330 980,1320 1130,1220 1240,1270 1480,1450'),
+      ridge: through('620,1450 860,1330 980,1320 1090,1240 1170,1260 1270,1210 1480,1450'),
     },
     { kind: 'stillWater', name: 'ford', distance: 0.5, top: 1500, wash: 0.7 },
     {
@@ -96,7 +96,7 @@ export const scene: Scene = {
       form: 'herdBoy',
       at: { x: 720, y: 1930 },
       size: 560,
-      robe: 'ochre',
+      robe: 'red',
       settles: false,
     },
     {
