@@ -5,8 +5,14 @@ import type { Scene } from '../scene';
 export const scene: Scene = {
   name: 'oldPlum',
   titleSide: 'right',
-  moon: { x: 970, y: 470 },
+  moon: { x: 960, y: 560 },
   elements: [
+    {
+      kind: 'mist',
+      name: 'river mist',
+      distance: 0.8,
+      blots: [{ x: 700, y: 1330, radiusX: 640, radiusY: 260, strength: 0.8, slope: 0.3 }],
+    },
     { kind: 'stillWater', name: 'stream', distance: 0.5, top: 1720, wash: 0.7 },
     {
       kind: 'ripples',

@@ -5,8 +5,14 @@ import type { Scene } from '../scene';
 export const scene: Scene = {
   name: 'lotusPond',
   titleSide: 'left',
-  moon: { x: 390, y: 480 },
+  moon: { x: 340, y: 500 },
   elements: [
+    {
+      kind: 'mist',
+      name: 'pond mist',
+      distance: 0.8,
+      blots: [{ x: 620, y: 1150, radiusX: 640, radiusY: 300, strength: 0.75, slope: -0.2 }],
+    },
     { kind: 'stillWater', name: 'pond', distance: 0.6, top: 1420, wash: 0.4 },
     {
       kind: 'grove',
@@ -66,7 +72,7 @@ export const scene: Scene = {
       name: 'lotus',
       distance: 0.06,
       leaves: [
-        { stalk: through('540,2040 500,1900 370,1790'), radius: 240, openness: 0.28, ink: 0.8 },
+        { stalk: through('700,2040 680,1930 600,1830'), radius: 190, openness: 0.28, ink: 0.8 },
         { stalk: through('1090,2070 1130,1900 1190,1730'), radius: 290, openness: 0.6, ink: 0.9 },
         {
           stalk: through('1010,2060 1070,1650 1040,1360 920,1130'),

@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 export const scene: Scene = {
   name: 'mirrorLake',
   titleSide: 'right',
-  moon: { x: 800, y: 500 },
+  moon: { x: 400, y: 470 },
   elements: [
     {
       kind: 'farRange',

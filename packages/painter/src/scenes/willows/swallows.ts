@@ -7,6 +7,12 @@ export const scene: Scene = {
   titleSide: 'left',
   moon: { x: 330, y: 560 },
   elements: [
+    {
+      kind: 'mist',
+      name: 'damp air',
+      distance: 0.8,
+      blots: [{ x: 480, y: 1330, radiusX: 520, radiusY: 230, strength: 0.8, slope: 0.3 }],
+    },
     { kind: 'stillWater', name: 'pool', distance: 0.5, top: 1870, wash: 0.8 },
     {
       kind: 'grove',

@@ -79,11 +79,11 @@ export const scene: Scene = {
       kind: 'boat',
       name: 'boat',
       distance: 0.22,
-      form: 'awning',
+      form: 'ferry',
       at: { x: 1010, y: 1830 },
       size: 290,
       facing: 'left',
-      robe: 'red',
+      robe: 'blue',
       lantern: true,
     },
     {
