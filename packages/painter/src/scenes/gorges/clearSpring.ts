@@ -39,7 +39,7 @@ export const scene: Scene = {
       foot: { x: 380, y: 1230 },
       height: 720,
       lean: -0.04,
-      mist: { fade: { from: 1050, to: 1250 } },
+      mist: { fade: { from: 900, to: 1190 } },
     },
     {
       kind: 'grove',
@@ -48,8 +48,8 @@ export const scene: Scene = {
       tone: 0.4,
       along: through('460,1120 1100,1100'),
       height: 300,
-      count: 11,
-      trees: ['misty', 'peach', 'misty'],
+      count: 7,
+      trees: ['misty', 'maple', 'misty'],
       mist: { fade: { from: 1040, to: 1130 } },
     },
     {
@@ -141,7 +141,6 @@ export const scene: Scene = {
       boughs: [
         through('985,830 900,800 820,840 720,840'),
         through('950,500 880,440 790,420 700,370'),
-        through('900,280 1000,200 1080,210'),
       ],
     },
     {
@@ -161,9 +160,9 @@ export const scene: Scene = {
       kind: 'broadleaf',
       name: 'maple',
       distance: 0.2,
-      species: 'maple',
+      species: 'peach',
       foot: { x: 60, y: 1300 },
-      height: 500,
+      height: 440,
       lean: 0.35,
     },
     {
@@ -194,6 +193,20 @@ export const scene: Scene = {
       facing: 'left',
     },
     {
+      kind: 'mist',
+      name: 'froth',
+      distance: 0.08,
+      blots: [{ x: 560, y: 1975, radiusX: 270, radiusY: 50, strength: 1.5 }],
+    },
+    {
+      kind: 'stones',
+      name: 'sill stones',
+      distance: 0.06,
+      at: { x: 650, y: 2020 },
+      size: 150,
+      count: 2,
+    },
+    {
       kind: 'rock',
       name: 'near stone',
       distance: 0.05,
@@ -215,16 +228,6 @@ export const scene: Scene = {
       halo: 0.7,
       outline: through('1000,2120 1030,1920 1140,1820 1280,1790 1400,1820 1400,2120'),
       waterline: 2040,
-    },
-    {
-      kind: 'shrubs',
-      name: 'azaleas',
-      distance: 0.06,
-      species: 'peach',
-      leaves: 'pepper',
-      along: through('1150,1830 1290,1800'),
-      height: 130,
-      count: 3,
     },
     {
       kind: 'ripples',

@@ -34,7 +34,7 @@ export const scene: Scene = {
     {
       kind: 'rock',
       name: 'top step',
-      distance: 0.58,
+      distance: 0.46,
       ...WET_WALL,
       cragSize: 66,
       line: 3.6,
@@ -50,13 +50,13 @@ export const scene: Scene = {
     {
       kind: 'mist',
       name: 'first spray',
-      distance: 0.5,
+      distance: 0.4,
       blots: [{ x: 540, y: 975, radiusX: 200, radiusY: 44, strength: 1.4, slope: 0.15 }],
     },
     {
       kind: 'rock',
       name: 'middle step',
-      distance: 0.42,
+      distance: 0.35,
       ...WET_WALL,
       cragSize: 86,
       line: 4.6,
@@ -79,7 +79,7 @@ export const scene: Scene = {
     {
       kind: 'grove',
       name: 'high wood',
-      distance: 0.42,
+      distance: 0.35,
       along: through('930,900 1290,1000'),
       height: 110,
       count: 12,
@@ -99,7 +99,7 @@ export const scene: Scene = {
       ...WET_WALL,
       cragSize: 105,
       ink: 1.15,
-      variant: 1,
+      variant: 2,
       outline: through(
         '-100,1200 60,1230 200,1370 340,1420 440,1545 650,1560 800,1570 860,1640 1100,1660 1200,1620 1400,1700 1400,2250 -100,2250',
       ),
@@ -110,7 +110,7 @@ export const scene: Scene = {
         { x: -40, y: 1900, radiusX: 200, radiusY: 200 },
       ],
       falls: [
-        { course: through('560,1490 520,1580 485,1750 470,2050'), lipWidth: 160, footWidth: 300 },
+        { course: through('570,1460 520,1580 485,1750 470,2050'), lipWidth: 160, footWidth: 300 },
       ],
     },
     {

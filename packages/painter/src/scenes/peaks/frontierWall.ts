@@ -154,13 +154,19 @@ export const scene: Scene = {
       count: 4,
     },
     {
+      kind: 'mist',
+      name: 'near mist',
+      distance: 0.16,
+      blots: [{ x: 1060, y: 2090, radiusX: 330, radiusY: 90, slope: -0.15 }],
+    },
+    {
       kind: 'grove',
       name: 'wood',
       distance: 0.14,
-      along: through('800,2230 1290,2190'),
-      height: 300,
-      count: 11,
-      trees: ['fir', 'apricot', 'pine', 'maple'],
+      along: through('860,2240 1290,2180'),
+      height: 290,
+      count: 9,
+      trees: ['apricot', 'pine', 'maple', 'peach'],
     },
     {
       kind: 'broadleaf',

@@ -8,6 +8,16 @@ export const scene: Scene = {
   moon: { x: 400, y: 500 },
   elements: [
     {
+      kind: 'cloud',
+      name: 'high cloud',
+      distance: 0.95,
+      shade: 0.45,
+      blots: [
+        { x: 1000, y: 900, radiusX: 460, radiusY: 100, strength: 1.3, slope: -0.15 },
+        { x: 350, y: 1230, radiusX: 520, radiusY: 130, strength: 1.3, slope: -0.15 },
+      ],
+    },
+    {
       kind: 'farRange',
       name: 'far spires',
       distance: 0.92,

@@ -16,14 +16,20 @@ const NEEDLES = {
 export const scene: Scene = {
   name: 'cranes',
   titleSide: 'right',
-  moon: { x: 860, y: 540 },
+  moon: { x: 880, y: 640 },
   elements: [
+    {
+      kind: 'mist',
+      name: 'bright air',
+      distance: 0.97,
+      blots: [{ x: 620, y: 1100, radiusX: 520, radiusY: 300, strength: 0.8, slope: 0.6 }],
+    },
     {
       kind: 'haze',
       name: 'sky',
       distance: 0.95,
-      ink: 0.13,
-      indigo: 0.8,
+      ink: 0.08,
+      indigo: 0.95,
       blots: [
         { x: 400, y: 1080, radiusX: 760, radiusY: 380, slope: 0.3 },
         { x: 1200, y: 1450, radiusX: 400, radiusY: 240, strength: 0.6 },

@@ -1,7 +1,7 @@
 import { through } from '../../ink/path';
 import type { Scene } from '../scene';
 
-/** A stair climbs a knife ridge to a doorway clean through the mountain, where the moon comes to stand. */
+/** A stair climbs to a doorway clean through the mountain, where the moon comes to stand. */
 export const scene: Scene = {
   name: 'heavensGate',
   titleSide: 'left',
@@ -108,7 +108,6 @@ export const scene: Scene = {
       bare: 0.25,
       splashed: 0.4,
       bushes: 0.4,
-      pines: 40,
       outline: through(
         '440,2050 540,1760 640,1690 720,1580 820,1540 880,1470 950,1500 1000,1620 1070,1660 1180,2050',
       ),
@@ -124,6 +123,14 @@ export const scene: Scene = {
       farWidth: 30,
       nearWidth: 50,
       fade: { from: 1780, to: 1900 },
+    },
+    {
+      kind: 'tallPine',
+      name: 'ridge pine',
+      distance: 0.3,
+      foot: { x: 950, y: 1530 },
+      height: 150,
+      lean: 0.3,
     },
     {
       kind: 'rock',
