@@ -73,7 +73,7 @@ export function linearLayoutStyle({ orientation, gravity = 0 }: Props): CSSPrope
 
 /** In ems, from the font files: a line, and how far the tallest glyphs reach beyond it. */
 const INTER = { line: 1.21, above: 0.14, below: 0.09 };
-const SERIF = { line: 1.437, above: 0.656, below: 0.761 };
+const SERIF = { line: 1.001, above: 0.874, below: 0.979 };
 
 /** A TextView pads its text out to the font's tallest glyphs, and centres it both ways or neither. */
 export function textStyle({

@@ -12,6 +12,7 @@ import { Group } from '../../components/rows/Group';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { TextRow } from '../../components/rows/TextRow';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTask } from '../../components/useTask';
 import { en } from '../../locales/en';
 import { useStores } from '../../state/useStores';
@@ -34,6 +35,7 @@ export function BackupExportScreen(): ReactElement {
   const task = useTask(describeFailure);
   const [shown, setShown] = useState(false);
   const [offeredName, setOfferedName] = useState<string | null>(null);
+  useAnnouncement(offeredName ? words.offered(offeredName) : undefined);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: schemaResolver(NewPasswordSchema),
     defaultValues: { password: '', again: '' },
@@ -86,7 +88,7 @@ export function BackupExportScreen(): ReactElement {
       <Inset>
         <Button icon={Lock} label={words.submit} busy={task.busy} onPress={submit} />
         {offeredName ? (
-          <Text aria-live="polite" variant="caption" tone="softInk" centered>
+          <Text variant="caption" tone="softInk" centered>
             {words.offered(offeredName)}
           </Text>
         ) : null}

@@ -84,5 +84,5 @@ const useStyles = themedStyles((palette) => ({
   numeral: { width: SIZE.touch, marginRight: -SPACE.s, alignItems: 'center' },
   figures: { minWidth: 28, fontSize: 22, lineHeight: 32 },
   words: { flex: 1 },
-  weekday: { fontFamily: FONT.serif, lineHeight: 20 },
+  weekday: { fontFamily: FONT.serif, lineHeight: 23 },
 }));
