@@ -42,6 +42,11 @@ function servicesFor({ now, weather, data }: Scenario): Services {
 }
 
 async function start(scenario: Scenario): Promise<void> {
+  // A phone's multiline field grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
   const services = servicesFor(scenario);
   const firstRun = (await services.storage.keys()).length === 0;
   await seedStorage(services, seedFor(scenario, localDayOf(services.clock.now()), firstRun));
