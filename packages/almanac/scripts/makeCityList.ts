@@ -107,5 +107,6 @@ writeGenerated('places/generated/cityList.ts', [
   `export const AREAS: string = \`${areaRows.join('\n')}\`;`,
   '',
   '/** Largest first: name, latitude, longitude, row of its area, and spellings if not just the name. */',
-  `export const CITY_ROWS: string = \`${towns.map(cityRowOf).join('\n')}\`;`,
+  // One string a row, since a single accent doubles the size of a whole string in Hermes bytecode.
+  `export const CITY_ROWS: string[] = ${JSON.stringify(towns.map(cityRowOf), null, 2)};`,
 ]);

@@ -36,7 +36,7 @@ function readEntries(): Entry[] {
     const [country, province, words] = row.split('|');
     return { country, province: province || null, areaWords: words.split(' ') };
   });
-  return CITY_ROWS.split('\n').map((row) => {
+  return CITY_ROWS.map((row) => {
     const [label, lat, lon, areaIndex, spellings] = row.split('|');
     const { country, province, areaWords } = areas[Number(areaIndex)];
     return {

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import * as v from 'valibot';
 import { Button } from '../../components/Button';
 import { optionsOf } from '../../components/choice';
 import { useLeaveGuard } from '../../components/dialogs/useLeaveGuard';
+import { schemaResolver } from '../../components/editors/schemaResolver';
 import { Notice } from '../../components/Notice';
 import { Inset, Page } from '../../components/Page';
 import { LookChoices } from '../../components/painting/LookChoices';
@@ -34,7 +34,7 @@ const PANEL_OPTIONS = optionsOf(PANELS, en.cards.panels);
 
 type Panel = (typeof PANELS)[number];
 
-const resolver = valibotResolver(v.object({ text: GreetingSchema }));
+const resolver = schemaResolver(v.object({ text: GreetingSchema }));
 
 export function CardEditorScreen({ navigation }: ScreenProps<'CardEditor'>): ReactElement {
   const stores = useStores();
