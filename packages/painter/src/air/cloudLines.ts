@@ -7,7 +7,7 @@ import { type Box, indexAt, type Plate } from '../ink/plate';
 import type { Random } from '../ink/random';
 
 /** A cloud that is already reserved on the paper. */
-interface Billows {
+export interface Billows {
   box: Box;
   thickness: Plate;
   /** The thickness at which its edge lies. */
