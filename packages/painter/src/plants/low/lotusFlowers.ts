@@ -2,7 +2,7 @@ import type { Season } from '@mistleaf/almanac/solarTerms/season';
 
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
+import { DOWN, near, pointBetween, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { curve, headingAlong, type Path, pointAlong } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
