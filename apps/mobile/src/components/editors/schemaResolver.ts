@@ -1,5 +1,4 @@
-import { toNestErrors } from '@hookform/resolvers';
-import type { FieldValues, Resolver } from 'react-hook-form';
+import { set, type FieldValues, type Resolver } from 'react-hook-form';
 import * as v from 'valibot';
 
 /**
@@ -9,13 +8,13 @@ import * as v from 'valibot';
 export function schemaResolver<Values extends FieldValues>(
   schema: v.GenericSchema<Values>,
 ): Resolver<Values> {
-  return (values, _context, options) => {
+  return (values) => {
     const result = v.safeParse(schema, values, { abortPipeEarly: true });
     if (result.success) return { values: result.output, errors: {} };
-    const errors = result.issues.map((issue) => [
-      v.getDotPath(issue),
-      { type: issue.type, message: issue.message },
-    ]);
-    return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
+    const errors = {};
+    for (const issue of result.issues) {
+      set(errors, v.getDotPath(issue) ?? 'form', { type: issue.type, message: issue.message });
+    }
+    return { values: {}, errors };
   };
 }

@@ -1,4 +1,3 @@
-import { toNestErrors } from '@hookform/resolvers';
 import { useRef } from 'react';
 import {
   useForm,
@@ -62,11 +61,11 @@ export function useEditor<Draft extends FieldValues>(
 function resolverOf<Draft extends FieldValues>(
   faultsOf: (draft: Draft) => Faults<Draft>,
 ): Resolver<Draft> {
-  return (draft, _context, options) => {
+  return (draft) => {
     const errors = Object.entries(faultsOf(draft))
       .filter(([, message]) => message !== undefined)
       .map(([field, message]) => [field, { type: 'validate', message }]);
     if (errors.length === 0) return { values: draft, errors: {} };
-    return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
+    return { values: {}, errors: Object.fromEntries(errors) };
   };
 }
