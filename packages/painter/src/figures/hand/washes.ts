@@ -51,6 +51,7 @@ export const WASHES = {
   timber: { ink: 0.22, ochre: 0.28, bare: 0.32 },
   tile: { ink: 1.6, inkAtFoot: 0.6, indigo: 0.1, bare: 0.27, holdsSnow: true },
   wornTile: { ink: 0.8, inkAtFoot: 0.22, indigo: 0.12, bare: 0.38, holdsSnow: true },
+  paleTile: { ink: 0.5, inkAtFoot: 0.1, indigo: 0.08, bare: 0.45, run: 1, holdsSnow: true },
   thatch: { ink: 0.32, inkAtFoot: 0.06, ochre: 0.6, bare: 0.34, holdsSnow: true },
   rushes: { ink: 0.36, inkAtFoot: 0.1, ochre: 0.45, bare: 0.38, holdsSnow: true },
   matting: { ink: 0.7, inkAtFoot: 0.05, ochre: 0.4, bare: 0.36, holdsSnow: true },

@@ -7,7 +7,6 @@ import { noise } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, shift } from '../../ink/path';
 import { boxAround, indexAt, softPlateOf } from '../../ink/plate';
-import { PRESSURE } from '../../ink/pressure';
 import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
@@ -32,6 +31,7 @@ export interface Terraces extends ElementBase<'terraces'>, Mist {
 /** How far a lip strays, in pixels: with its neighbours, by itself, and in or out of the hill. */
 const STRAY = { together: 44, alone: 10, sideways: 70 };
 const FLOODED_SHARE = 0.33;
+const LOST_SHARE = 0.22;
 /** How far across a paddy each row of rice stands, from its lip. */
 const RICE_ROWS = [0.15, 0.36, 0.57];
 
@@ -46,13 +46,30 @@ function lipAt({ highest, lowest }: Terraces, share: number, seed: number): Path
   });
 }
 
+/** The stretches of a lip that the brush follows. The eye supplies the rest. */
+function stretchesOf(random: Random, lip: Path): Path[] {
+  const stretches: Path[] = [];
+  for (let from = 0; from < lip.length - 10;) {
+    const to = from + Math.round(random.between(25, 90));
+    if (!random.chance(LOST_SHARE)) stretches.push(lip.slice(from, to));
+    from = to - 4;
+  }
+  return stretches;
+}
+
+/** A pale sweep under the whole lip, which keeps its shape where the line is lost. */
+function castShadow(random: Random, pen: Deposit, lip: Path, step: number, { ink }: Touch): void {
+  const brush = { width: step * 2.2, ink: 0.16 * ink, wet: 4, dry: 0.25, pulse: 0.7 };
+  stroke(random, pen, shift(lip, 0, step * 0.6), brush);
+}
+
 /** The bank under a lip: one wet band, combed downward. */
 function drawBank(random: Random, pen: Deposit, lip: Path, height: number, touch: Touch): void {
   stroke(random, pen, shift(lip, 0, height * 0.4), {
     width: height,
-    ink: touch.ink * random.between(0.4, 1),
-    pressure: PRESSURE.even,
-    pulse: 0.9,
+    ink: touch.ink * random.between(0.3, 0.9),
+    pulse: 0.6,
+    runOut: 0.3,
     wet: 3.5,
     dry: 0.3,
     side: 0.5,
@@ -104,18 +121,21 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
     box,
     (x, y) =>
       veil[indexAt(x, y)] *
-      mix(0.35, 1.8, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
+      mix(0.14, 1.8, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
   );
   const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.turf), 0.45)), shade);
-  const gloom = veiled(scaled(inkOn(sheet, 0), 0.08 * touch.ink), shade);
   for (let level = count - 1; level >= 0; level--) {
     const own = random.fork(level);
     const share = (level + own.between(-0.3, 0.3)) / (count - 1);
     const lip = lipAt(terraces, share, seed);
-    drawBank(own, pen, lip, step * own.between(0.5, 1.4), touch);
+    castShadow(own, pen, lip, step, touch);
+    const stretches = stretchesOf(own, lip);
+    for (const stretch of stretches) {
+      drawBank(own, scaled(pen, own.between(0.3, 1.3)), stretch, step * own.between(0.5, 2), touch);
+    }
     const paddy = own.chance(FLOODED_SHARE) ? floodOn(sheet) : veiled(cropOn(sheet, own), shade);
-    fillShape(together(veiled(together(landOn(sheet), paddy), veil), gloom), lip);
-    drawLip(own, pen, lip, touch);
+    fillShape(veiled(together(landOn(sheet), paddy), veil), lip);
+    for (const stretch of stretches) drawLip(own, pen, stretch, touch);
     for (const across of RICE_ROWS) {
       plantRow(own, pen, lipAt(terraces, share - across / count, seed), touch);
     }

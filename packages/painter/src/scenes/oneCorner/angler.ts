@@ -1,19 +1,19 @@
 import { through } from '../../ink/path';
 import type { Scene } from '../scene';
 
-/** One stone, one bough and one angler: only the fish tell us that the bare paper is water. */
+/** One stone, one vine and one angler: only the fish tell us that the bare paper is water. */
 export const scene: Scene = {
   name: 'angler',
-  titleSide: 'right',
-  moon: { x: 880, y: 560 },
+  titleSide: 'left',
+  moon: { x: 400, y: 680 },
   elements: [
     { kind: 'stillWater', name: 'river', distance: 0.6, top: 1150, wash: 0 },
     {
       kind: 'farRange',
       name: 'far shore',
       distance: 0.95,
-      ink: 0.1,
-      ridge: through('760,1160 960,1090 1060,1100 1190,1030 1290,1070 1460,1160'),
+      ink: 0.12,
+      ridge: through('-160,1160 20,1050 110,1085 220,1070 320,1115 540,1160'),
     },
     {
       kind: 'haze',
@@ -25,20 +25,25 @@ export const scene: Scene = {
     },
     {
       kind: 'oldTree',
-      name: 'peach bough',
+      name: 'old vine',
       distance: 0.12,
-      variant: 3,
-      species: 'peach',
+      species: 'parasol',
       fullness: 0.9,
-      girth: 46,
-      trunk: through('-60,520 90,600 150,730 300,770 400,900 560,940 660,1050'),
+      girth: 58,
+      trunk: through('1380,330 1230,500 1100,480 980,600 850,590 730,690'),
       boughs: [
-        through('100,610 230,570 350,610'),
-        through('160,735 130,880 210,1010'),
-        through('400,890 520,800 620,810'),
-        through('300,770 380,690 470,680'),
-        through('400,900 370,1020 430,1110'),
+        through('1230,500 1200,660 1090,740 1080,850'),
+        through('1110,485 1020,400 900,410'),
+        through('1200,660 1270,790'),
       ],
+    },
+    {
+      kind: 'vines',
+      name: 'wisteria',
+      distance: 0.12,
+      along: through('790,645 850,600 980,600 1090,500 1220,525'),
+      height: 520,
+      count: 8,
     },
     {
       kind: 'reeds',
@@ -89,6 +94,7 @@ export const scene: Scene = {
       at: { x: 430, y: 1562 },
       size: 300,
       lantern: true,
+      tone: 1.2,
       settles: false,
     },
     {

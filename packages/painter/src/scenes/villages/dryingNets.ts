@@ -20,14 +20,6 @@ export const scene: Scene = {
       ink: 0.14,
       ridge: through('560,1170 760,1030 860,1045 980,960 1060,975 1130,1020 1230,1000 1460,1170'),
     },
-    {
-      kind: 'farRange',
-      name: 'hill over the hamlet',
-      distance: 0.76,
-      ink: 0.28,
-      rugged: 0.7,
-      ridge: through('-240,1190 -40,940 60,960 150,930 260,1060 480,1190'),
-    },
     { kind: 'stillWater', name: 'river', distance: 0.6, top: 1180 },
     {
       kind: 'sandbar',
@@ -132,7 +124,7 @@ export const scene: Scene = {
       form: 'hoistedNet',
       at: { x: 500, y: 1830 },
       size: 1000,
-      tone: 0.9,
+      tone: 1.15,
       settles: false,
     },
     {
@@ -142,7 +134,7 @@ export const scene: Scene = {
       form: 'teaPicker',
       at: { x: 830, y: 1860 },
       size: 165,
-      robe: 'red',
+      robe: 'blue',
       facing: 'left',
     },
     {
@@ -166,6 +158,18 @@ export const scene: Scene = {
       lantern: true,
       facing: 'left',
       tilt: 2,
+    },
+    {
+      kind: 'rock',
+      name: 'stones at the landing',
+      distance: 0.08,
+      hand: 'boulders',
+      cragSize: 70,
+      ink: 1.15,
+      splashed: 1,
+      bushes: 0,
+      ochre: 0.07,
+      outline: through('-100,2000 60,1990 170,2060 300,2090 380,2260 -100,2260'),
     },
     {
       kind: 'oldWillow',
@@ -194,9 +198,9 @@ export const scene: Scene = {
       kind: 'reeds',
       name: 'reeds',
       distance: 0.06,
-      along: through('20,2190 380,2200'),
+      along: through('260,2190 480,2200'),
       height: 220,
-      count: 26,
+      count: 16,
     },
   ],
 };
