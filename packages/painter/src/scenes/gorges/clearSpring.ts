@@ -7,7 +7,8 @@ const WET_STONE = {
   bare: 0.15,
   splashed: 1,
   dampness: 0.8,
-  moss: 1.2,
+  moss: 0.6,
+  rubbing: 0,
   bushes: 0,
   turf: 0.7,
 } as const;
@@ -135,7 +136,7 @@ export const scene: Scene = {
       kind: 'pine',
       name: 'guest pine',
       distance: 0.2,
-      tone: 0.6,
+      tone: 0.48,
       girth: 44,
       trunk: through('1050,1450 1010,1200 1020,950 950,720 950,460 880,220'),
       boughs: [

@@ -67,6 +67,8 @@ export const scene: Scene = {
       line: 4.4,
       moss: 0.6,
       joints: 2,
+      rubbing: 0,
+      hemp: 0.9,
       outline: through(
         '790,1900 810,1500 890,1470 900,1120 970,1090 980,560 1060,470 1500,440 1500,1900',
       ),

@@ -8,14 +8,10 @@ export const scene: Scene = {
   moon: { x: 400, y: 500 },
   elements: [
     {
-      kind: 'cloud',
-      name: 'high cloud',
+      kind: 'mist',
+      name: 'high mist',
       distance: 0.95,
-      shade: 0.45,
-      blots: [
-        { x: 1000, y: 900, radiusX: 460, radiusY: 100, strength: 1.3, slope: -0.15 },
-        { x: 350, y: 1230, radiusX: 520, radiusY: 130, strength: 1.3, slope: -0.15 },
-      ],
+      blots: [{ x: 620, y: 1100, radiusX: 700, radiusY: 280, strength: 0.75, slope: -0.3 }],
     },
     {
       kind: 'farRange',

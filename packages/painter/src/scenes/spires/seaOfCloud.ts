@@ -143,9 +143,9 @@ export const scene: Scene = {
       name: 'clinging peach',
       distance: 0.2,
       species: 'peach',
-      foot: { x: 700, y: 1880 },
-      height: 190,
-      lean: -0.8,
+      foot: { x: 625, y: 1880 },
+      height: 200,
+      lean: -0.9,
     },
     {
       kind: 'cloudSea',
