@@ -3,6 +3,7 @@ import { daysIn, type DayRange } from '../days/ranges';
 import { extraDaysOf, type Timing } from '../days/timing';
 import { timePart, type Time } from '../days/wallClock';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
+import { seriesIn } from '../repeats/lunarSeries';
 import { repeatDays } from '../repeats/repeatDays';
 import type { Series } from '../repeats/series';
 
@@ -29,7 +30,8 @@ export function daySlices(
     return days.map((day) => ({ day, startDay: day, startTime, endTime }));
   }
 
-  const daysBack = Math.min(extraDays, daysBetween(series.firstDay, range.from));
+  const { firstDay } = seriesIn(series, lunarCalendar);
+  const daysBack = Math.min(extraDays, daysBetween(firstDay, range.from));
   const reaching = { from: addDays(range.from, -daysBack), to: range.to };
   return repeatDays(series, reaching, lunarCalendar).flatMap((startDay) => {
     const lastDay = addDays(startDay, extraDays);

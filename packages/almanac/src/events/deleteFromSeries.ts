@@ -2,6 +2,7 @@ import { addDays, earlierOf } from '../days/day';
 import { dayPart } from '../days/wallClock';
 import { isRepeating, type RepeatRule } from '../repeats/repeatRule';
 import type { CalendarEvent } from './event';
+import { eventIn, withFirmEnd } from './lunarEvent';
 import { nextDatesOf } from './occurrences';
 import type { EventChanges, SeriesTarget } from './seriesChange';
 
@@ -14,12 +15,14 @@ function ruleWithout(repeat: RepeatRule, { day, scope }: SeriesTarget): RepeatRu
 }
 
 /** A series left with no occurrence is removed, so that no record lingers out of sight. */
-export function deleteFromSeries(series: CalendarEvent, target: SeriesTarget): EventChanges {
+export function deleteFromSeries(stored: CalendarEvent, target: SeriesTarget): EventChanges {
+  const { lunarCalendar, now } = target;
+  const series = eventIn(stored, lunarCalendar);
   const removal = { save: [], remove: [series.id] };
   if (target.scope === 'all' || !isRepeating(series.repeat)) return removal;
 
   const repeat = ruleWithout(series.repeat, target);
-  const rest = { ...series, repeat, updatedAt: target.now.toISOString() };
-  const daysLeft = nextDatesOf(rest, dayPart(rest.start), 1, target.lunarCalendar);
+  const rest = withFirmEnd({ ...series, repeat, updatedAt: now.toISOString() }, lunarCalendar);
+  const daysLeft = nextDatesOf(rest, dayPart(rest.start), 1, lunarCalendar);
   return daysLeft.length > 0 ? { save: [rest], remove: [] } : removal;
 }

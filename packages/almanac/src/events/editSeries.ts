@@ -1,11 +1,10 @@
 import { earlierOf } from '../days/day';
 import { dayPart } from '../days/wallClock';
-import type { LunarCalendar } from '../lunar/lunarCalendar';
-import { lunarDateOf } from '../lunar/lunarDate';
 import { isRepeating } from '../repeats/repeatRule';
 import { reschedule } from '../repeats/reschedule';
 import { deleteFromSeries } from './deleteFromSeries';
 import type { CalendarEvent } from './event';
+import { eventIn, withFirmEnd } from './lunarEvent';
 import { occurrenceOn, seriesOf } from './occurrences';
 import type { EventChanges, SeriesTarget } from './seriesChange';
 
@@ -14,14 +13,15 @@ interface EditTarget extends SeriesTarget {
   newId: string;
 }
 
-/** `edited` is `occurrenceOn(series, target.day)` with the user's changes. */
+/** `edited` is `eventIn`'s occurrence on `target.day`, with the user's changes. */
 export function editSeries(
-  series: CalendarEvent,
+  stored: CalendarEvent,
   edited: CalendarEvent,
   target: EditTarget,
 ): EventChanges {
   const updatedAt = target.now.toISOString();
-  const part = editedPart(series, edited, target);
+  const series = eventIn(stored, target.lunarCalendar);
+  const part = withFirmEnd(editedPart(series, edited, target), target.lunarCalendar);
   // A series that carries on from an earlier day takes over from there, so the two never overlap.
   const day = isRepeating(part.repeat) ? earlierOf(target.day, dayPart(edited.start)) : target.day;
   const untouched = deleteFromSeries(series, { ...target, day }).save;
@@ -38,7 +38,7 @@ function editedPart(
   { day, scope, lunarCalendar }: SeriesTarget,
 ): CalendarEvent {
   if (!isRepeating(series.repeat)) return edited;
-  if (scope === 'one' || !isRepeating(edited.repeat)) return onItsOwn(edited, lunarCalendar);
+  if (scope === 'one' || !isRepeating(edited.repeat)) return { ...edited, repeat: null };
 
   const { firstDay, repeat } = reschedule({
     before: { ...seriesOf(series), repeat: series.repeat },
@@ -48,12 +48,4 @@ function editedPart(
     lunarCalendar,
   });
   return { ...occurrenceOn(edited, firstDay), repeat };
-}
-
-/** A series may name a leap month or a day 30 that this year lacks; one event names its real date. */
-function onItsOwn(event: CalendarEvent, calendar: LunarCalendar): CalendarEvent {
-  const single = { ...event, repeat: null };
-  const date = event.dateMode === 'lunar' ? lunarDateOf(dayPart(event.start), calendar) : null;
-  if (!date) return single;
-  return { ...single, lunarMonth: date.month, lunarDay: date.day, lunarLeap: date.leap };
 }

@@ -16,9 +16,14 @@ export function seriesOf(event: CalendarEvent): Series {
   };
 }
 
-/** Leaves out the single events that were over before the day, which in time is most of them. */
+/**
+ * Leaves out the single events that were over before the day, which in time is most of them.
+ * A lunar one stays, since another calendar may put it later than it was saved.
+ */
 export function withoutPastEvents(events: readonly CalendarEvent[], day: Day): CalendarEvent[] {
-  return events.filter(({ end, repeat }) => end >= day || isRepeating(repeat));
+  return events.filter(
+    ({ end, repeat, dateMode }) => end >= day || isRepeating(repeat) || dateMode === 'lunar',
+  );
 }
 
 /** The event as it stands on the occurrence that starts on `startDay`. */

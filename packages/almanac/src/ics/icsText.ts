@@ -2,6 +2,7 @@ import { alertLeadsOf } from '../alerts/alertLeads';
 import { localDayOf, type Day } from '../days/day';
 import { dayPart, MINUTES_PER_DAY } from '../days/wallClock';
 import type { CalendarEvent } from '../events/event';
+import { eventIn } from '../events/lunarEvent';
 import { nextDatesOf, occurrenceOn } from '../events/occurrences';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { isRepeating } from '../repeats/repeatRule';
@@ -26,7 +27,11 @@ export function icsText(
   const blocks = [blockOf(['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Mistleaf//Calendar//EN'])];
   for (const event of events) {
     const details = detailLines(event);
-    for (const { uid, dateLines } of entriesOf(event, today, lunarCalendar)) {
+    for (const { uid, dateLines } of entriesOf(
+      eventIn(event, lunarCalendar),
+      today,
+      lunarCalendar,
+    )) {
       const uidLine = foldLine(`UID:${uid}@mistleaf`);
       blocks.push(
         blockOf(['BEGIN:VEVENT', uidLine, stampLine].concat(dateLines, details, 'END:VEVENT')),

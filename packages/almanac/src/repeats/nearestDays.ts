@@ -1,5 +1,6 @@
 import { addDays, daysBetween, earlierOf, laterOf, type Day } from '../days/day';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
+import { seriesIn } from './lunarSeries';
 import { repeatDays } from './repeatDays';
 import { isRepeating } from './repeatRule';
 import type { Series } from './series';
@@ -12,7 +13,7 @@ const REACH_GROWTH = 8;
 
 /** The next `count` start days on or after `day`, or fewer if the series ends. */
 export function nextDays(series: Series, day: Day, count: number, calendar: LunarCalendar): Day[] {
-  const { firstDay, repeat } = series;
+  const { firstDay, repeat } = seriesIn(series, calendar);
   if (!isRepeating(repeat)) return firstDay >= day ? [firstDay] : [];
 
   const from = laterOf(day, firstDay);
@@ -26,7 +27,7 @@ export function nextDays(series: Series, day: Day, count: number, calendar: Luna
 
 /** The last start day on or before `day`. */
 export function latestDay(series: Series, day: Day, calendar: LunarCalendar): Day | null {
-  const { firstDay, repeat } = series;
+  const { firstDay, repeat } = seriesIn(series, calendar);
   if (!isRepeating(repeat)) return firstDay <= day ? firstDay : null;
 
   const to = earlierOf(day, repeat.until ?? day);

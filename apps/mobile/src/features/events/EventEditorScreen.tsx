@@ -6,6 +6,7 @@ import {
   eventDraftOf,
   type EventDraft,
 } from '@mistleaf/almanac/events/eventDraft';
+import { eventIn } from '@mistleaf/almanac/events/lunarEvent';
 import { occurrenceOn } from '@mistleaf/almanac/events/occurrences';
 import { usualTimingOn } from '@mistleaf/almanac/events/timingDraft';
 import { useState, type ReactElement } from 'react';
@@ -33,7 +34,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
   return <EventForm edit={edit} opened={firstDraft(edit, kind)} />;
 }
 
-function firstDraft({ saved, day, now }: EventEdit, kind: EventKind): EventDraft {
-  if (saved) return eventDraftOf(occurrenceOn(saved, day));
+function firstDraft({ saved, day, now, lunarCalendar }: EventEdit, kind: EventKind): EventDraft {
+  if (saved) return eventDraftOf(occurrenceOn(eventIn(saved, lunarCalendar), day));
   return withKind(blankEventDraft(usualTimingOn(day, wallClockOf(now))), kind);
 }

@@ -52,6 +52,12 @@ describe('the preview', () => {
     expect(previewDates(draft, newEvent)).toEqual(['2027-09-15', '2028-10-03', '2029-09-22']);
   });
 
+  it('stops at an end date on which another calendar would have one more', () => {
+    const repeat = aRepeat({ type: 'lunarYearly', until: '2027-02-06' });
+    const draft = draftOf({ start: '2026-02-17', lunarMonth: 1, lunarDay: 1, repeat });
+    expect(previewDates(draft, { ...newEvent, lunarCalendar: 'korean' })).toEqual(['2026-02-17']);
+  });
+
   it('knows a February 29 birthday that was opened on the 28th', () => {
     const saved = anEvent({ start: '2016-02-29', repeat: aRepeat({ type: 'yearly' }) });
     const day = '2027-02-28';

@@ -3,6 +3,7 @@ import { dayPart } from '@mistleaf/almanac/days/wallClock';
 import { editSeries } from '@mistleaf/almanac/events/editSeries';
 import type { CalendarEvent } from '@mistleaf/almanac/events/event';
 import { eventFrom, type EventDraft } from '@mistleaf/almanac/events/eventDraft';
+import { withFirmEnd } from '@mistleaf/almanac/events/lunarEvent';
 import { nextDatesOf } from '@mistleaf/almanac/events/occurrences';
 import type { EventChanges, SeriesScope } from '@mistleaf/almanac/events/seriesChange';
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
@@ -31,7 +32,7 @@ const PREVIEW_COUNT = 3;
 
 export function changesOf(draft: EventDraft, edit: EventEdit, scope: SeriesScope): EventChanges {
   const edited = eventFrom(draft, edit.newId, edit.now);
-  if (!edit.saved) return { save: [edited], remove: [] };
+  if (!edit.saved) return { save: [withFirmEnd(edited, edit.lunarCalendar)], remove: [] };
   return editSeries(edit.saved, edited, { ...edit, scope });
 }
 

@@ -108,3 +108,16 @@ describe('a saved event', () => {
     expect(await occurrences(phone)).toEqual([]);
   });
 });
+
+it('renames a lunar birthday that was saved, and ended, under another calendar', async () => {
+  const repeat = aRepeat({ type: 'lunarYearly', until: '2027-02-06' });
+  const newYear = { dateMode: 'lunar', lunarMonth: 1, lunarDay: 1, start: '2027-02-06', repeat };
+  const events = [anEvent({ title: 'Gran', ...newYear })];
+  const phone = await launchApp({ events, settings: { lunarCalendar: 'korean' } });
+  await goToDay(phone, '2027-02-07');
+  await tap(/Gran/);
+  await fillIn('Title', 'Halmeoni');
+  await tap('Save');
+  await tap('All');
+  expect(screen.getByRole('button', { name: /Halmeoni/ })).toBeOnTheScreen();
+});
