@@ -36,7 +36,8 @@ export type Routes = {
   EventEditor: { day: Day; eventId?: string; kind?: EventKind };
   /** With an id, `day` is the due date to edit. Without, it is a new to-do's. */
   TodoEditor: { day: Day | null; todoId?: string };
-  QuickAdd: undefined;
+  /** `day` is where a plan goes if its text names no date. */
+  QuickAdd: { day: Day } | undefined;
   Search: undefined;
   LongWeekends: undefined;
 

@@ -40,7 +40,10 @@ export function DayListScreen({ route, navigation }: ScreenProps<'DayList'>): Re
             icon={Feather}
             title={en.calendar.emptyDay}
             message={en.calendar.emptyDayHint}
-            action={{ label: en.calendar.quickAdd, onPress: () => navigation.navigate('QuickAdd') }}
+            action={{
+              label: en.calendar.quickAdd,
+              onPress: () => navigation.navigate('QuickAdd', { day }),
+            }}
           />
         }
       />

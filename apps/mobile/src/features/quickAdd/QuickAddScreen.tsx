@@ -1,37 +1,38 @@
-import { dayPart } from '@mistleaf/almanac/days/wallClock';
 import { blankEventDraft, eventFrom } from '@mistleaf/almanac/events/eventDraft';
+import { isBlank } from '@mistleaf/almanac/records/fields';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { TimingRows } from '../../components/editors/TimingRows';
-import { TitleRow } from '../../components/editors/TitleRow';
 import { useEditor } from '../../components/editors/useEditor';
 import { Page } from '../../components/Page';
 import { Group } from '../../components/rows/Group';
 import { TextRow } from '../../components/rows/TextRow';
 import { en } from '../../locales/en';
 import type { ScreenProps } from '../../routes/routes';
-import { useRecords, useServices } from '../../state/useStores';
+import { useRecords, useServices, useSettings } from '../../state/useStores';
 import { Examples } from './Examples';
-import { quickDraftOf, quickFaults, withText, type QuickDraft } from './quickDraft';
+import { Preview } from './Preview';
+import { blankQuickDraft, firstDateOf, quickFaults, withText, type QuickDraft } from './quickDraft';
 
-export function QuickAddScreen({ navigation }: ScreenProps<'QuickAdd'>): ReactElement {
+export function QuickAddScreen({ route, navigation }: ScreenProps<'QuickAdd'>): ReactElement {
   const records = useRecords();
   const { clock, newId } = useServices();
-  const [opened] = useState(() => quickDraftOf('', clock.now()));
-  const editor = useEditor(opened, quickFaults);
-  const { draft, change, errorOf, placeOf, scrollRef, submit, finish } = editor;
-  const isBlank = draft.text.trim() === '';
+  const { lunarCalendar } = useSettings();
+  const [opened] = useState(() => blankQuickDraft(route.params?.day, clock.now()));
+  const editor = useEditor(opened, (each: QuickDraft) => quickFaults(each, lunarCalendar));
+  const { draft, change, errorOf, scrollRef, submit, finish } = editor;
+  const isEmpty = isBlank(draft.text);
 
   function type(text: string): void {
-    change(withText(draft, text, clock.now()));
+    change(withText(isBlank(text) ? opened : draft, text, clock.now()));
   }
 
-  function saveValid({ title, timing }: QuickDraft): void {
+  function saveValid(valid: QuickDraft): void {
+    const event = { ...blankEventDraft(valid.timing), title: valid.title, repeat: valid.repeat };
+    const day = firstDateOf(valid, lunarCalendar);
     finish(() => {
-      records.put('events', eventFrom({ ...blankEventDraft(timing), title }, newId(), clock.now()));
-      navigation.navigate('DayList', { day: dayPart(timing.start) });
+      records.put('events', eventFrom(event, newId(), clock.now()));
+      if (day) navigation.navigate('DayList', { day });
     });
   }
 
@@ -46,31 +47,15 @@ export function QuickAddScreen({ navigation }: ScreenProps<'QuickAdd'>): ReactEl
           label={en.quickAdd.field}
           placeholder={en.quickAdd.placeholder}
           value={draft.text}
-          error={isBlank ? errorOf('title') : undefined}
+          error={isEmpty ? errorOf('title') : undefined}
           onChange={type}
+          wraps
           autoFocus
           enterKeyHint="done"
           onSubmitEditing={() => submit(saveValid)}
         />
       </Group>
-      {isBlank ? (
-        <Examples onPick={type} />
-      ) : (
-        <View onLayout={placeOf('timing')}>
-          <Group title={en.quickAdd.preview}>
-            <TitleRow
-              value={draft.title}
-              error={errorOf('title')}
-              onChange={(title) => change({ title })}
-            />
-            <TimingRows
-              value={draft.timing}
-              calendar={null}
-              onChange={(timing) => change({ timing })}
-            />
-          </Group>
-        </View>
-      )}
+      {isEmpty ? <Examples day={opened.chosen?.day} onPick={type} /> : <Preview {...editor} />}
     </Page>
   );
 }

@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { linkTo } from '../../routes/links';
 import { fillIn, tap } from '../../testing/actions';
-import { chooseHour, doubleTap, followLink, savedRows } from '../../testing/editorActions';
+import {
+  choose,
+  chooseHour,
+  doubleTap,
+  followLink,
+  goToDay,
+  savedRows,
+} from '../../testing/editorActions';
 import { launchApp, passTime } from '../../testing/launchApp';
 
 const type = (text) => fillIn('What and when', text);
@@ -39,6 +46,13 @@ describe('an adjusted time', () => {
     ]);
   });
 
+  it('stays when a date is typed', async () => {
+    await startQuickAdd('tea 3pm');
+    await chooseHour('Start time', 17);
+    await type('tea 3pm Thu');
+    expect(button('Start time 17:00')).toBeOnTheScreen();
+  });
+
   it('gives way to a time that is typed afterwards', async () => {
     await startQuickAdd('tea Thu 3pm');
     await chooseHour('Start time', 17);
@@ -47,12 +61,48 @@ describe('an adjusted time', () => {
   });
 });
 
+describe('an adjusted date', () => {
+  it.each(['vet', 'vet Thu'])('stays when a time is typed after "%s"', async (text) => {
+    await startQuickAdd(text);
+    await choose('Start date', /January 19/);
+    await type(`${text} 6am`);
+    expect(button('Start date Tue, Jan 19, 2027')).toBeOnTheScreen();
+  });
+
+  it('gives way to a date that is typed afterwards', async () => {
+    await startQuickAdd('vet');
+    await choose('Start date', /January 19/);
+    await type('vet today');
+    expect(button('Start date Mon, Jan 4, 2027')).toBeOnTheScreen();
+  });
+});
+
+it('says why a date in figures was left in the title', async () => {
+  await startQuickAdd('party 3/4');
+  expect(screen.getByText(/“3\/4” could be Mar 4 or Apr 3/)).toBeOnTheScreen();
+});
+
 describe('saving', () => {
   it('shows the event on its day', async () => {
     await startQuickAdd('party 20 dec');
     await tap('Save');
     expect(screen.getByRole('heading', { name: 'December 2027' })).toBeOnTheScreen();
     expect(button(/^party/)).toBeOnTheScreen();
+  });
+
+  it('puts a plan with no date on the day that it was opened from', async () => {
+    const phone = await launchApp();
+    await goToDay(phone, '2027-03-22');
+    await tap('Quick add');
+    await type('dentist 3pm');
+    await tap('Save');
+    expect(await savedRows(phone, 'events')).toMatchObject([{ start: '2027-03-22T15:00' }]);
+  });
+
+  it('keeps a repeat that was typed', async () => {
+    const phone = await startQuickAdd('yoga every Tuesday 7pm');
+    await tap('Save');
+    expect(await savedRows(phone, 'events')).toMatchObject([{ repeat: { weekdays: [2] } }]);
   });
 
   it('leaves no form to go back to', async () => {
