@@ -74,16 +74,16 @@ function bushesOf(random: Random, { path, height }: Hedge, body: Plate, ink: num
   let load = 1;
   for (let share = 0; share < 1; share += stride * random.between(0.6, 1.1)) {
     load = mix(load, 0.45, 0.12);
-    if (random.chance(0.09)) {
-      share += stride * random.between(0.3, 1.6);
+    if (random.chance(0.13)) {
+      share += stride * random.between(0.5, 2.4);
       load = random.between(1, 1.6);
     }
-    const { x, y } = near(random, pointAlong(path, share), height * 0.07);
-    const vigor = clamp(0.9 + 0.8 * noise(x / 260, y / 190), 0.2, 1.3);
+    const { x, y } = near(random, pointAlong(path, share), height * 0.14);
+    const vigor = clamp(0.8 + 1.3 * noise(x / 260, y / 190), 0.2, 1.4);
     bushes.push({
       x,
       y,
-      height: height * random.between(0.7, 1.2),
+      height: height * random.between(0.6, 1.3) * Math.sqrt(0.2 + load),
       angle: headingAlong(path, Math.min(share, 1)),
       ink: ink * load * vigor * body[indexAt(x, y + height / 2)],
     });
@@ -153,7 +153,7 @@ export function paintTeaHill(sheet: Sheet, hill: TeaHill, random: Random): void 
     const { path, height } = hedge;
     stroke(random, earth, shift(path, 0, height * 0.7), {
       width: height,
-      ink: 0.1 * ink,
+      ink: 0.05 * ink,
       dry: 0.55,
     });
     const bushes = bushesOf(random, hedge, body, ink);

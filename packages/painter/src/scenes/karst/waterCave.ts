@@ -15,11 +15,11 @@ export const scene: Scene = {
       ridge: through('-120,1300 0,980 60,900 120,960 170,1020 230,800 300,730 360,800 480,1300'),
     },
     {
-      kind: 'wetPeak',
-      name: 'tower behind',
-      distance: 0.78,
-      ink: 0.26,
-      ridge: through('880,1000 970,560 1040,470 1090,300 1140,260 1200,420 1270,380 1440,1000'),
+      kind: 'farRange',
+      name: 'range behind',
+      distance: 0.8,
+      ink: 0.24,
+      ridge: through('860,960 1000,560 1060,590 1130,480 1190,570 1260,530 1440,960'),
     },
     { kind: 'stillWater', name: 'water', distance: 0.5, top: 1560, wash: 0.6 },
     {
