@@ -4,13 +4,23 @@ import { foldText } from './foldText';
 import { searchEntries, type SearchEntry, type SearchResult } from './searchEntries';
 import { distinctWords, nearSpellings } from './spellings';
 
-/** The plans that hold every word of the query, by date. An undated to-do counts as today's. */
+/** The plans that hold every word of the query, by date and time. An undated to-do counts as today's. */
 export type Search = (query: string) => SearchResult[];
+
+/** As in a day's list: all-day, then by the clock, then to-dos. */
+function byTimeOfDay(one: SearchResult, other: SearchResult): number {
+  return (
+    Number(one.kind === 'todo') - Number(other.kind === 'todo') ||
+    compareText(one.time ?? '', other.time ?? '')
+  );
+}
 
 /** Dates and sorts the plans once, so that each keystroke only has to filter them. */
 export function createSearch(plans: Partial<Plans>, options: AgendaOptions): Search {
-  const entries = searchEntries(plans, options).sort((one, other) =>
-    compareText(one.result.day ?? options.today, other.result.day ?? options.today),
+  const entries = searchEntries(plans, options).sort(
+    (one, other) =>
+      compareText(one.result.day ?? options.today, other.result.day ?? options.today) ||
+      byTimeOfDay(one.result, other.result),
   );
   let knownWords: string[] | undefined;
 

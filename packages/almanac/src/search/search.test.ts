@@ -77,6 +77,28 @@ describe('results', () => {
     expect(daysFound(plans, 'park')).toEqual([day]);
   });
 
+  it('come by the clock within a day, with to-dos last', () => {
+    const starts = ['2027-03-15T19:15', '2027-03-15T08:00', '2027-03-15'];
+    const plans = {
+      events: starts.map((start) => anEvent({ title: 'Maths', start })),
+      todos: [aTodo({ title: 'Maths', due: '2027-03-15' })],
+      timetables: [aTimetable()],
+      slots: [aSlot()],
+    };
+    expect(search(plans, 'maths').map(({ kind, time }) => time ?? kind)).toEqual([
+      'event',
+      '08:00',
+      '09:00',
+      '19:15',
+      'todo',
+    ]);
+  });
+
+  it('hold the classes of a timetable that is named', () => {
+    const plans = { timetables: [aTimetable({ name: 'Mina' })], slots: [aSlot()] };
+    expect(search(plans, 'mina')).toMatchObject([{ title: 'Maths' }]);
+  });
+
   it('come by date across events, to-dos and classes', () => {
     const plans = {
       events: [anEvent({ title: 'Maths exam', start: '2027-04-01' })],

@@ -1,5 +1,6 @@
 import { addDays, earlierOf, laterOf, type Day } from '../days/day';
 import { daysIn } from '../days/ranges';
+import { timePart, type Time } from '../days/wallClock';
 import type { AgendaOptions, Plans } from '../agenda/agendaItem';
 import { PRIORITY_PIGMENTS } from '../agenda/todoItems';
 import type { CalendarEvent } from '../events/event';
@@ -11,11 +12,20 @@ import type { ClassSlot, Timetable } from '../timetables/timetable';
 import type { Todo } from '../todos/todo';
 import { foldText } from './foldText';
 
-export type SearchResult = { key: string; title: string; color: Pigment } & (
-  | { kind: 'event'; day: Day; event: CalendarEvent }
-  | { kind: 'todo'; day: Day | null; todo: Todo }
-  | { kind: 'class'; day: Day; slot: ClassSlot; timetable: Timetable }
-);
+interface Found {
+  key: string;
+  title: string;
+  color: Pigment;
+  /** When it starts, if it has a time. */
+  time: Time | null;
+}
+
+export type SearchResult = Found &
+  (
+    | { kind: 'event'; day: Day; event: CalendarEvent }
+    | { kind: 'todo'; day: Day | null; todo: Todo }
+    | { kind: 'class'; day: Day; slot: ClassSlot; timetable: Timetable }
+  );
 
 export interface SearchEntry {
   result: SearchResult;
@@ -38,8 +48,9 @@ export function searchEntries(plans: Partial<Plans>, options: AgendaOptions): Se
 function eventEntry(event: CalendarEvent, options: AgendaOptions): SearchEntry {
   const { id, title, note, color } = event;
   const day = nextOrLastDay(seriesOf(event), options.today, options.lunarCalendar);
+  const time = event.allDay ? null : timePart(event.start);
   return {
-    result: { kind: 'event', key: `event:${id}`, title, color, day, event },
+    result: { kind: 'event', key: `event:${id}`, title, color, day, time, event },
     text: foldText(`${title}\n${note}`),
   };
 }
@@ -49,7 +60,7 @@ function todoEntry(todo: Todo, options: AgendaOptions): SearchEntry {
   const day = due && nextOrLastDay({ firstDay: due, repeat }, options.today, options.lunarCalendar);
   const color = PRIORITY_PIGMENTS[priority];
   return {
-    result: { kind: 'todo', key: `todo:${id}`, title, color, day, todo },
+    result: { kind: 'todo', key: `todo:${id}`, title, color, day, time: null, todo },
     text: foldText(title),
   };
 }
@@ -61,18 +72,26 @@ function classEntries(
 ): SearchEntry[] {
   const nearest = laterOf(timetable.termStart, earlierOf(today, timetable.termEnd));
   const around = { from: addDays(nearest, -CYCLE_DAYS), to: addDays(nearest, CYCLE_DAYS) };
-  const slotDays = new Map<ClassSlot, Day>();
+  const meetings = new Map<ClassSlot, { day: Day; time: Time }>();
   for (const day of daysIn(around)) {
-    for (const { slot } of classesOn(timetable, slots, day)) {
-      const known = slotDays.get(slot);
-      if (!known || known < today) slotDays.set(slot, day);
+    for (const { slot, period } of classesOn(timetable, slots, day)) {
+      const known = meetings.get(slot);
+      if (!known || known.day < today) meetings.set(slot, { day, time: period.start });
     }
   }
-  return [...slotDays].map(([slot, day]) => {
+  return [...meetings].map(([slot, when]) => {
     const { id, subject, room, teacher, color } = slot;
     return {
-      result: { kind: 'class', key: `class:${id}`, title: subject, color, day, slot, timetable },
-      text: foldText(`${subject}\n${room}\n${teacher}`),
+      result: {
+        kind: 'class',
+        key: `class:${id}`,
+        title: subject,
+        color,
+        ...when,
+        slot,
+        timetable,
+      },
+      text: foldText(`${subject}\n${room}\n${teacher}\n${timetable.name}`),
     };
   });
 }

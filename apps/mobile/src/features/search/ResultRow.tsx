@@ -1,7 +1,6 @@
-import { timePart } from '@mistleaf/almanac/days/wallClock';
 import { isRepeating } from '@mistleaf/almanac/repeats/repeatRule';
 import type { SearchResult } from '@mistleaf/almanac/search/searchEntries';
-import { isDone } from '@mistleaf/almanac/todos/dueDays';
+import { isDone, isDonePerDate } from '@mistleaf/almanac/todos/dueDays';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Table2 from 'lucide-react-native/icons/table-2';
@@ -11,8 +10,8 @@ import { LinkRow } from '../../components/rows/LinkRow';
 import { mediumDate } from '../../locales/dateWords';
 import { en } from '../../locales/en';
 import { dotted } from '../../locales/en/common';
-import type { Formats } from '../../locales/formats';
 import { useFormats } from '../../locales/useFormats';
+import { openClass } from '../../routes/openItem';
 import { useAppNavigation, type Navigation } from '../../routes/routes';
 
 const ICONS = { event: CalendarDays, todo: SquareCheck, class: Table2 };
@@ -29,23 +28,21 @@ export const ResultRow = memo(function ResultRow({
     <LinkRow
       icon={ICONS[result.kind]}
       label={result.title}
-      detail={dotted(date, detailOf(result, formats))}
+      detail={dotted(date, result.time && formats.time(result.time), detailOf(result))}
       onPress={() => open(navigation, result)}
     />
   );
 });
 
-function detailOf(result: SearchResult, formats: Formats): string {
+function detailOf(result: SearchResult): string {
   switch (result.kind) {
-    case 'event': {
-      const { allDay, start, repeat } = result.event;
-      return dotted(
-        !allDay && formats.time(timePart(start)),
-        isRepeating(repeat) && en.search.repeats,
-      );
-    }
+    case 'event':
+      return isRepeating(result.event.repeat) ? en.search.repeats : '';
     case 'todo':
-      return isDone(result.todo, result.day) ? en.common.done : en.search.todo;
+      return dotted(
+        isDone(result.todo, result.day) ? en.common.done : en.search.todo,
+        isDonePerDate(result.todo) && en.search.repeats,
+      );
     case 'class':
       return dotted(result.timetable.name, result.slot.room, result.slot.teacher);
   }
@@ -58,6 +55,6 @@ function open(navigation: Navigation, result: SearchResult): void {
     case 'todo':
       return navigation.navigate('TodoEditor', { todoId: result.todo.id, day: result.day });
     case 'class':
-      return navigation.navigate('TimetableEditor', { timetableId: result.timetable.id });
+      return openClass(navigation, result);
   }
 }

@@ -7,6 +7,7 @@ import { SectionList } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { GroupTitle } from '../../components/rows/Group';
+import { ListedRow } from '../../components/rows/ListedRow';
 import { en } from '../../locales/en';
 import { useLargeTable } from '../../state/useLargeTable';
 import { useSettings, useTable, useToday } from '../../state/useStores';
@@ -24,7 +25,11 @@ export const Results = memo(function Results({ query }: { query: string }): Reac
       key={query}
       sections={sectionsOf(search(query), today)}
       renderSectionHeader={({ section }) => <GroupTitle title={section.title} />}
-      renderItem={({ item }) => <ResultRow result={item} />}
+      renderItem={({ item, index, section }) => (
+        <ListedRow index={index} count={section.data.length}>
+          <ResultRow result={item} />
+        </ListedRow>
+      )}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title={en.search.nothing} message={en.search.nothingHint} />
       }

@@ -11,7 +11,10 @@ const plans = {
     anEvent({ id: 'delivery', title: 'Piano delivery', start: '2025-05-05' }),
     anEvent({ id: 'concert', title: 'Piano concert', start: '2026-12-20' }),
   ],
-  todos: [aTodo({ title: 'Piano tuning' })],
+  todos: [
+    aTodo({ title: 'Piano tuning' }),
+    aTodo({ id: 'bins', title: 'Bins', due: '2027-01-05', repeat: aRepeat() }),
+  ],
   timetables: [aTimetable()],
   slots: [aSlot({ subject: 'Piano class', weekday: 5 })],
 };
@@ -41,6 +44,11 @@ it('dates a series by its next time', async () => {
   expect(screen.getByText('Wed, Jan 6, 2027 · 17:00 · Repeats')).toBeOnTheScreen();
 });
 
+it('says that a to-do repeats', async () => {
+  await searchFor('bins');
+  expect(screen.getByText(/^Tue, Jan 5, 2027 .* Repeats$/)).toBeOnTheScreen();
+});
+
 it('finds a word in a note, however it is typed', async () => {
   await searchFor('  CAFE ');
   expect(titles()).toEqual(['Piano exam']);
@@ -65,8 +73,8 @@ it.each(['Piano exam', 'Piano tuning'])('opens %s to edit, and shows the change'
   expect(titles()).toEqual([`${title} at home`]);
 });
 
-it('opens a class’s timetable', async () => {
+it('opens a class’s editor', async () => {
   await searchFor('class');
   await tap('Piano class');
-  expect(screen.getByRole('heading', { name: 'School' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Piano class');
 });

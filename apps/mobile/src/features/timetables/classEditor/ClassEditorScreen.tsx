@@ -58,8 +58,7 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
   const { isInBothWeeks, save, remove } = useCellActions(timetable, contents, finish);
 
   const weeks = isInBothWeeks ? words.bothWeeks : en.timetables.week(week);
-  const place = dotted(
-    timetable.name,
+  const when = dotted(
     en.timetables.period(periodNumber(period.index, timetable.periods)),
     formats.timeSpan(period.start, period.end),
     timetable.twoWeek && weeks,
@@ -76,7 +75,7 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
       }
       scrollRef={scrollRef}
     >
-      <Group title={place}>
+      <Group title={`${timetable.name}\n${when}`}>
         <TextRow
           label={words.subject}
           placeholder={words.subjectPlaceholder}
