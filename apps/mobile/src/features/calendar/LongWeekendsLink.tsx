@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { FONT, SIZE } from '../../theme/tokens';
 import { TightText } from './TightText';
 
-export function LongWeekendsLink({ text }: { text: string }): ReactElement {
+export function LongWeekendsLink({ text, label }: { text: string; label: string }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Tappable
-      aria-label={en.calendar.findLongWeekends}
+      aria-label={label}
       onPress={() => navigation.navigate('LongWeekends')}
       style={styles.link}
     >

@@ -77,6 +77,12 @@ describe('the month', () => {
     expect(forecastDays()).toHaveLength(9);
   });
 
+  it('dates its weather, which stays above any month', async () => {
+    await launchCalendar({ settings: { location: SEOUL } });
+    expect(forecastDays()[0]).toHaveTextContent(/^Today/);
+    expect(forecastDays()[8]).toHaveTextContent(/^Tue 12/);
+  });
+
   it('has no weather strip without a forecast', async () => {
     await launchCalendar({ settings: { location: SEOUL }, services: { weather: null } });
     expect(forecastDays()).toHaveLength(0);

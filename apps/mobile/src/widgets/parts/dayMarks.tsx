@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
 import { shortWeekdayName } from '../../locales/dateWords';
+import { RADIUS } from '../../theme/tokens';
 import { notesFor, type SceneProps } from '../scene';
 import { CENTRED } from './layout';
 import { Label, Serif } from './lettering';
@@ -25,30 +26,28 @@ export function WeekdayName({
 
 interface NumeralProps extends SceneProps {
   day: Day;
-  /** Of the disc that marks today. */
-  diameter: number;
+  /** Of the block that marks today. */
+  side: number;
 }
 
-export function DayNumeral({ scene, day, diameter }: NumeralProps): ReactElement {
+export function DayNumeral({ scene, day, side }: NumeralProps): ReactElement {
   const { palette, today } = scene;
-  const isRed = notesFor(scene, day).red;
-  const ink = isRed ? palette.red : palette.ink;
-  const disc = isRed ? palette.red : palette.accent;
-  const backgroundColor = day === today ? disc : undefined;
+  const ink = notesFor(scene, day).red ? palette.red : palette.ink;
+  const backgroundColor = day === today ? ink : undefined;
   return (
     <FlexWidget
       style={{
         ...CENTRED,
-        width: diameter,
-        height: diameter,
-        borderRadius: diameter / 2,
+        width: side,
+        height: side,
+        borderRadius: RADIUS.small,
         backgroundColor,
       }}
     >
       <Serif
         text={`${partsOf(day).dayOfMonth}`}
         color={day === today ? palette.onAccent : ink}
-        size={diameter * 0.68}
+        size={side * 0.68}
       />
     </FlexWidget>
   );

@@ -31,7 +31,7 @@ export function MonthWidget({ scene }: SceneProps): ReactElement {
   const rowHeight = (scene.height - HEADING_HEIGHT - WEEKDAYS_HEIGHT - MARGIN) / weeks.length;
   const isTall = rowHeight >= TALL_ROW;
   const numeralRoom = rowHeight - DOTS_HEIGHT - (isTall ? LUNAR_HEIGHT : 0);
-  const diameter = Math.min(26, numeralRoom, scene.width / 9);
+  const side = Math.min(26, numeralRoom, scene.width / 9);
 
   function drawDay(day: Day): ReactElement {
     const plans = plansByDay.get(day);
@@ -39,7 +39,7 @@ export function MonthWidget({ scene }: SceneProps): ReactElement {
     const lunarDate = isTall && shortLunarLabel(notesFor(scene, day));
     return (
       <FlexWidget key={day} style={{ ...EQUAL_COLUMN, ...CENTRED }}>
-        <DayNumeral scene={scene} day={day} diameter={diameter} />
+        <DayNumeral scene={scene} day={day} side={side} />
         {lunarDate ? (
           <Label text={lunarDate} color={palette.softInk} size={9} style={{ marginBottom: -2 }} />
         ) : null}

@@ -64,7 +64,7 @@ function DayColumn({ scene, day, plans }: DayProps): ReactElement {
   return (
     <FlexWidget style={{ ...EQUAL_COLUMN, ...CENTRED }}>
       <WeekdayName scene={scene} weekday={weekdayOf(day)} />
-      <DayNumeral scene={scene} day={day} diameter={24} />
+      <DayNumeral scene={scene} day={day} side={24} />
       <PlanDots scene={scene} plans={plans} />
     </FlexWidget>
   );
@@ -72,12 +72,12 @@ function DayColumn({ scene, day, plans }: DayProps): ReactElement {
 
 function DayLine({ scene, day, plans }: DayProps): ReactElement {
   const { width, height, palette } = scene;
-  const diameter = Math.min(24, (height - HEADING_HEIGHT - SPACE.s) / 7 - 1);
+  const side = Math.min(24, (height - HEADING_HEIGHT - SPACE.s) / 7 - 1);
   const shown = plans.slice(0, Math.max(1, Math.floor((width - DATE_WIDTH) / LEAST_TITLE_WIDTH)));
   const hiddenCount = plans.length - shown.length;
   const chip = {
     ...SHARE_OF_ROW,
-    height: diameter - 3,
+    height: side - 3,
     marginLeft: 3,
     paddingHorizontal: 6,
     borderRadius: RADIUS.small,
@@ -96,7 +96,7 @@ function DayLine({ scene, day, plans }: DayProps): ReactElement {
         <WeekdayName scene={scene} weekday={weekdayOf(day)} />
       </FlexWidget>
       <FlexWidget style={{ marginRight: SPACE.xs }}>
-        <DayNumeral scene={scene} day={day} diameter={diameter} />
+        <DayNumeral scene={scene} day={day} side={side} />
       </FlexWidget>
       {shown.map(({ key, title, color }) => (
         <FlexWidget

@@ -58,7 +58,7 @@ const useStyles = themedStyles((palette) => ({
   sideBySide: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: CELL.gap,
     paddingHorizontal: CELL.gap,
   },
   numeral: { fontSize: 17, lineHeight: CELL.numeral },

@@ -59,15 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     overflow: 'hidden',
   },
-  // Wider than its line, which cuts it off: an ellipsis would take the room of two letters.
-  title: {
-    width: '200%',
-    maxWidth: '200%',
-    flexShrink: 0,
-    fontSize: 9.5,
-    lineHeight: CELL.line - 1,
-    letterSpacing: -0.2,
-  },
+  title: { flex: 1, fontSize: 9.5, lineHeight: CELL.line - 1, letterSpacing: -0.3 },
   done: { textDecorationLine: 'line-through' },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: CELL.gap },
   dot: { width: CELL.dot, height: CELL.dot, marginVertical: CELL.gap, borderRadius: CELL.dot },

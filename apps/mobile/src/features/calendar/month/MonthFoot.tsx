@@ -25,7 +25,7 @@ export function MonthFoot({ notes }: { notes: DayNotes[] }): ReactElement {
           </View>
         ))}
       </View>
-      <LongWeekendsLink text={en.longWeekends.title} />
+      <LongWeekendsLink text={en.longWeekends.title} label={en.calendar.findLongWeekends} />
     </View>
   );
 }

@@ -25,11 +25,11 @@ export const MonthGrid = memo(function MonthGrid({ days, onHold }: Props): React
   const hasCells = useDeferredValue(true, false);
   const weeks = numberRows(0, days.length, 7);
   const layout = cellLayoutFor(size.width / 7, size.height / weeks.length, textScale);
-  const leastHeight = weeks.length * LEAST_CELL_HEIGHT * Math.max(1, textScale);
+  const leastWeekHeight = LEAST_CELL_HEIGHT * Math.max(1, textScale) + StyleSheet.hairlineWidth;
   return (
     <View style={styles.sheet}>
       <WeekdayHeads />
-      <View onLayout={measure} style={[styles.weeks, { height: leastHeight }]}>
+      <View onLayout={measure} style={[styles.weeks, { height: weeks.length * leastWeekHeight }]}>
         {weeks.map((places) => (
           <View key={places[0]} style={styles.week}>
             {(hasCells ? places : []).map((place) => (

@@ -1,4 +1,4 @@
-import { weekdayOf } from '@mistleaf/almanac/days/day';
+import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
 import { FORECAST_DAYS } from '@mistleaf/almanac/weather/forecast';
 import type { WeatherDay } from '@mistleaf/almanac/weather/weatherDay';
 import { memo, type ReactElement } from 'react';
@@ -57,15 +57,17 @@ function DayWeather({ weather, isToday, showLow }: DayProps): ReactElement {
   const styles = useStyles();
   const { temperature, temperatureRange } = useFormats();
   const { date, condition, tMin, tMax } = weather;
+  const shortDay = `${shortWeekdayName(weekdayOf(date))} ${partsOf(date).dayOfMonth}`;
   const label = [weekdayAndDate(date), en.sky.conditions[condition], temperatureRange(weather)];
   return (
     <View accessible role="img" aria-label={label.join(', ')} style={styles.day}>
       <TightText
         variant={isToday ? 'label' : 'small'}
         tone={isToday ? 'accent' : 'softInk'}
-        style={styles.figure}
+        adjustsFontSizeToFit
+        style={styles.date}
       >
-        {shortWeekdayName(weekdayOf(date))}
+        {isToday ? en.dates.today : shortDay}
       </TightText>
       <Icon
         shape={WEATHER_ICONS[condition]}
@@ -87,6 +89,7 @@ const useStyles = themedStyles((palette) => ({
   roomy: { paddingTop: SPACE.xs, paddingBottom: 2, gap: 2 },
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center' },
+  date: { fontSize: 9.5, lineHeight: 13, letterSpacing: -0.4 },
   figure: { fontSize: 10, lineHeight: 13 },
   source: { fontSize: 9, lineHeight: 11, paddingHorizontal: SPACE.m, textAlign: 'right' },
 }));

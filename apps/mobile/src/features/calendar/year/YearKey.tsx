@@ -13,7 +13,7 @@ export function YearKey(): ReactElement {
     <View style={useStyles().key}>
       <SettingChip setting="yearShowEvents" label={en.calendar.events} />
       <SettingChip setting="yearShowLongWeekends" label={en.longWeekends.title} />
-      <LongWeekendsLink text={en.calendar.find} />
+      <LongWeekendsLink text={en.calendar.list} label={en.calendar.listLongWeekends} />
     </View>
   );
 }
