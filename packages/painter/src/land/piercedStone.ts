@@ -45,11 +45,11 @@ interface Worn {
 }
 
 /** In pixels: how far the shadow of an edge reaches, and the brushes that shade a hollow. */
-const EDGE_SHADOW = 34;
-const HOLLOW_BRUSHES = [84, 46, 20];
+const EDGE_SHADOW = 18;
+const HOLLOW_BRUSHES = [54, 26];
 
 function wear(random: Random, sketch: Path): Path {
-  return resample(curve(roughen(random, sketch, { amount: 0.2, grain: 34 }), 0.1), 5);
+  return resample(curve(roughen(random, sketch, { amount: 0.2, grain: 30 }), 0.04), 3);
 }
 
 function carve(random: Random, stone: PiercedStone): Worn {
@@ -80,14 +80,13 @@ function shadeHollow(random: Random, wet: Deposit, lip: Path): void {
       const heading = headingOf(pointAlong(lip, along - 0.2), pointAlong(lip, along + 0.2));
       return toward(point, heading + DOWN, (width / 2) * PRESSURE.swell(along));
     });
-    const ink = (15 / width) * random.between(0.5, 1.7);
+    const ink = (22 / width) * random.between(0.5, 1.7);
     stroke(random, wet, beside, {
       width,
       ink,
       side: -0.8,
-      wet: 1.5,
-      dry: 0.34,
-      runOut: 0.55,
+      dry: 0.6,
+      runOut: 0.3,
       pulse: 0,
     });
   }
@@ -106,19 +105,19 @@ function brushFace(sheet: Sheet, random: Random, worn: Worn, ink: number): void 
   const face = veiled(scaled(inkOn(sheet, 0.6), ink), body);
   const shadows = shadowsOf(worn);
   const wash = puddles(random, shadows, box, { levels: [0.14, 0.3, 0.55, 0.9, 1.3] });
-  eachPixel(box, (index) => face(index, 0.35 * wash[index] + 0.35 * shadows[index]));
+  eachPixel(box, (index) => face(index, 0.45 * wash[index]));
   soak(face, { radius: 4, dampness: 0.45 }, (wet) => {
     for (const lip of worn.lips) shadeHollow(random, wet, lip);
     times(lengthOf(outline) / 80, () => {
-      const brush = { width: random.between(20, 60), ink: 0.05 + 0.9 * random.between(0, 1) ** 4 };
+      const brush = { width: random.between(14, 40), ink: 0.05 + 0.5 * random.between(0, 1) ** 4 };
       stroke(random, wet, eddyOf(random, worn), { ...brush, wet: 2, side: 0.7, runOut: 0.6 });
     });
   });
   for (const lip of worn.lips) {
-    hangCuts(random, face, lip, { width: 30, length: 80, angle: DOWN + 0.2, ink: 0.7 });
+    hangCuts(random, face, lip, { width: 20, length: 62, angle: DOWN + 0.2, ink: 1 });
   }
   times(lengthOf(outline) / 22, () => {
-    const rub = { width: random.between(10, 34), ink: random.between(0.3, 0.9), side: 0.6 };
+    const rub = { width: random.between(8, 22), ink: random.between(0.3, 0.9), side: 0.6 };
     stroke(random, face, eddyOf(random, worn), { ...rub, dry: random.between(0.7, 0.95) });
     dotMoss(random, face, eddyOf(random, worn)[0], { size: 6, ink: 0.7, count: 5 });
   });
@@ -128,17 +127,17 @@ function drawEdges(sheet: Sheet, random: Random, worn: Worn, ink: number): void 
   const { body, outline, holes, lips } = worn;
   const pen = scaled(inkOn(sheet), ink);
   for (const edge of [outline, ...holes]) {
-    drawInBreaths(random, pen, edge, { width: 7.5, ink: 2, dry: 0.4 });
+    drawInBreaths(random, pen, edge, { width: 6, ink: 2, dry: 0.5 });
   }
   for (const lip of lips) {
-    drawInBreaths(random, veiled(pen, body), lip, { width: 5, ink: 1.6, dry: 0.4 });
+    drawInBreaths(random, veiled(pen, body), lip, { width: 3.6, ink: 1.6, dry: 0.4 });
   }
   const facesUp = ({ x, y }: Point): boolean =>
     [-14, 14].every((aside) => body[indexAt(x + aside, y + 18)] > 0.5);
   for (const ledge of [outline, ...holes].flat().filter(facesUp)) {
-    if (random.chance(0.06)) dotMoss(random, pen, ledge, { size: 11, ink: 2.2, count: 6 });
+    if (random.chance(0.04)) dotMoss(random, pen, ledge, { size: 8, ink: 2.2, count: 6 });
     const drift = [-9, 9].map((aside) => ({ x: ledge.x + aside, y: ledge.y + 2 }));
-    stroke(random, snowOn(sheet), drift, { width: 30, ink: 0.9, wet: 1.5 });
+    stroke(random, snowOn(sheet), drift, { width: 20, ink: 0.9, wet: 1.5 });
   }
 }
 
