@@ -1,4 +1,4 @@
-import { inkOn, mistOn } from '../ink/marks';
+import { mistOn } from '../ink/marks';
 import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
@@ -7,23 +7,20 @@ import { eachPixel, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plat
 import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
-import { type Billows, drawBillows } from './cloudLines';
 import { pourTone } from './mist';
 
-interface CloudStyle {
+interface Shaded {
   /** The grey washed behind the billows, so that they show against bare paper. 1 is usual. */
   shade?: number;
-  /** Draws the billows in curling lines, as well as reserving them. */
-  outlined?: boolean;
 }
 
 /** A bank of cloud in front of what is painted: billowing on top, dissolving underneath. */
-export interface Cloud extends ElementBase<'cloud'>, CloudStyle {
+export interface Cloud extends ElementBase<'cloud'>, Shaded {
   blots: Blot[];
 }
 
 /** Rank upon rank of billows, right across the page between two heights. */
-export interface CloudSea extends ElementBase<'cloudSea'>, CloudStyle {
+export interface CloudSea extends ElementBase<'cloudSea'>, Shaded {
   top: number;
   bottom: number;
   /** The height of a billow in the furthest rank and in the nearest, in pixels. */
@@ -46,7 +43,7 @@ function thicknessOf(blots: Blot[], seed: number): (x: number, y: number) => num
 }
 
 /** Reserves one rank of cloud, and adds the shadow behind its crown to `shadows`. */
-function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): Billows {
+function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): void {
   const box = boxAroundBlots(blots, blots[0].radiusY);
   const seed = random.between(0, 8);
   const thickness = softPlateOf(box, thicknessOf(blots, seed), 3);
@@ -73,37 +70,28 @@ function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): Bi
     shadows[index] = Math.max(shadows[index], shadow * load) * (1 - cover);
     white(index, cover);
   });
-  return { box, thickness, edge: EDGE, size: blots[0].radiusY };
 }
 
-function paintRanks(sheet: Sheet, random: Random, ranks: Blot[][], style: CloudStyle): void {
-  const { shade = 1, outlined } = style;
+function paintRanks(sheet: Sheet, random: Random, ranks: Blot[][], shade: number): void {
   const shadows = newPlate();
-  for (const blots of ranks) {
-    const billows = billow(sheet, random, blots, shadows);
-    if (outlined) drawBillows(random, inkOn(sheet, 0.8), billows);
-  }
+  for (const blots of ranks) billow(sheet, random, blots, shadows);
   pourTone(sheet, random, shadows, boxAroundBlots(ranks.flat(), 100), {
     ink: 0.15 * shade,
     indigo: 0.08 * shade,
   });
 }
 
-export function paintCloud(
-  sheet: Sheet,
-  { blots, shade = 0.6, outlined }: Cloud,
-  random: Random,
-): void {
+export function paintCloud(sheet: Sheet, { blots, shade = 0.6 }: Cloud, random: Random): void {
   paintRanks(
     sheet,
     random,
     blots.map((blot) => [{ strength: 1.3, ...blot }]),
-    { shade, outlined },
+    shade,
   );
 }
 
 export function paintCloudSea(sheet: Sheet, sea: CloudSea, random: Random): void {
-  const { top, bottom, farBillow, nearBillow } = sea;
+  const { top, bottom, farBillow, nearBillow, shade = 1 } = sea;
   const ranks: Blot[][] = [];
   for (let y = top + farBillow; y < bottom;) {
     const size = mix(farBillow, nearBillow, (y - top) / (bottom - top));
@@ -119,5 +107,5 @@ export function paintCloudSea(sheet: Sheet, sea: CloudSea, random: Random): void
     ranks.push(rank);
     y += size * 1.5;
   }
-  paintRanks(sheet, random, ranks, sea);
+  paintRanks(sheet, random, ranks, shade);
 }

@@ -3,10 +3,14 @@ import type { Scene } from '../scene';
 
 const WET_STONE = {
   hand: 'boulders',
-  blocky: 0.4,
-  bare: 0.15,
-  splashed: 1,
-  dampness: 0.8,
+  blocky: 0,
+  buds: 1,
+  bare: 0.3,
+  axe: 0,
+  hemp: 0.8,
+  woods: 0.25,
+  splashed: 2,
+  dampness: 1,
   moss: 0.6,
   rubbing: 0,
   bushes: 0,

@@ -1,7 +1,7 @@
 import { through } from '../../ink/path';
 import type { Scene } from '../scene';
 
-/** After Jeong Seon: one white column drops the height of the page, and dwarfs those who watch it. */
+/** After Jeong Seon: a fall strikes one ledge, drops the height of the page, and dwarfs those who watch it. */
 export const scene: Scene = {
   name: 'highFall',
   titleSide: 'left',
@@ -54,22 +54,27 @@ export const scene: Scene = {
       ),
       fade: { from: 1450, to: 1920 },
       clouds: [
-        { x: 280, y: 1500, radiusX: 300, radiusY: 330, strength: 1.4, slope: -0.3 },
-        { x: 1330, y: 1400, radiusX: 260, radiusY: 420, strength: 1.1 },
+        { x: 220, y: 1500, radiusX: 280, radiusY: 330, strength: 1.4, slope: -0.3 },
+        { x: 1250, y: 1330, radiusX: 300, radiusY: 300, strength: 1.2 },
       ],
       splashes: [
         { x: 640, y: 620, radiusX: 100, radiusY: 300, strength: 0.4 },
         { x: 950, y: 900, radiusX: 110, radiusY: 500, strength: 0.45 },
       ],
       falls: [
-        { course: through('785,370 785,480 790,1100 790,1880'), lipWidth: 84, footWidth: 200 },
+        { course: through('790,370 795,480 815,800'), lipWidth: 60, footWidth: 96 },
+        { course: through('800,790 750,880 725,1200 720,1880'), lipWidth: 100, footWidth: 230 },
       ],
     },
     {
       kind: 'mist',
       name: 'spray',
       distance: 0.4,
-      blots: [{ x: 790, y: 1850, radiusX: 300, radiusY: 90, strength: 1.3 }],
+      blots: [
+        { x: 830, y: 790, radiusX: 130, radiusY: 50, strength: 0.9, slope: -0.2 },
+        { x: 760, y: 1200, radiusX: 460, radiusY: 75, strength: 0.95, slope: -0.3 },
+        { x: 720, y: 1810, radiusX: 340, radiusY: 130, strength: 1.3 },
+      ],
     },
     {
       kind: 'rock',
@@ -84,13 +89,14 @@ export const scene: Scene = {
       outline: through('1100,2080 1150,1850 1200,1740 1190,1600 1270,1520 1420,1480 1420,2080'),
     },
     {
-      kind: 'broadleaf',
-      name: 'hanging maple',
-      distance: 0.24,
+      kind: 'oldTree',
+      name: 'leaning maple',
+      distance: 0.22,
       species: 'maple',
-      foot: { x: 1260, y: 1590 },
-      height: 290,
-      lean: -0.5,
+      girth: 40,
+      fullness: 0.8,
+      trunk: through('1270,1610 1180,1500 1060,1470 960,1400 840,1410 720,1460'),
+      boughs: [through('1120,1485 1090,1380 1020,1300'), through('960,1400 900,1490 800,1550')],
     },
     {
       kind: 'ripples',

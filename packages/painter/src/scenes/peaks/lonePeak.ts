@@ -1,7 +1,7 @@
 import { through } from '../../ink/path';
 import type { Scene } from '../scene';
 
-/** After Lu Yanshao: one strange peak leans out of curling cloud, like a wave about to break. */
+/** One strange peak leans out of wet cloud, like a wave about to break. */
 export const scene: Scene = {
   name: 'lonePeak',
   titleSide: 'left',
@@ -83,15 +83,29 @@ export const scene: Scene = {
       kind: 'cloud',
       name: 'collar',
       distance: 0.38,
-      outlined: true,
-      shade: 0.7,
+      shade: 0.5,
       blots: [
-        { x: 1200, y: 1300, radiusX: 330, radiusY: 70, strength: 1.3, slope: -0.25 },
-        { x: 850, y: 1440, radiusX: 360, radiusY: 80, strength: 1.3, slope: -0.28 },
-        { x: 1250, y: 1530, radiusX: 320, radiusY: 80, strength: 1.3, slope: -0.2 },
-        { x: 250, y: 1690, radiusX: 440, radiusY: 90, strength: 1.3, slope: -0.22 },
-        { x: 820, y: 1720, radiusX: 400, radiusY: 90, strength: 1.3, slope: -0.2 },
+        { x: 1200, y: 1320, radiusX: 330, radiusY: 80, strength: 1.2, slope: -0.25 },
+        { x: 800, y: 1470, radiusX: 360, radiusY: 90, strength: 1.2, slope: -0.28 },
+        { x: 250, y: 1700, radiusX: 440, radiusY: 100, strength: 1.2, slope: -0.22 },
       ],
+    },
+    {
+      kind: 'haze',
+      name: 'cloud shadow',
+      distance: 0.34,
+      ink: 0.22,
+      indigo: 0.25,
+      blots: [
+        { x: 1150, y: 1700, radiusX: 380, radiusY: 90, slope: -0.3 },
+        { x: 80, y: 1930, radiusX: 300, radiusY: 80, strength: 0.8, slope: -0.25 },
+      ],
+    },
+    {
+      kind: 'mist',
+      name: 'wisp',
+      distance: 0.34,
+      blots: [{ x: 1000, y: 1180, radiusX: 300, radiusY: 56, strength: 0.8, slope: -0.35 }],
     },
     {
       kind: 'rock',
@@ -123,7 +137,6 @@ export const scene: Scene = {
       kind: 'cloud',
       name: 'near cloud',
       distance: 0.2,
-      outlined: true,
       shade: 0.9,
       blots: [
         { x: 1150, y: 1920, radiusX: 380, radiusY: 100, strength: 1.3, slope: -0.2 },
