@@ -1,6 +1,6 @@
 import type { Files, SharedFile } from '@mistleaf/mobile/src/services/files';
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   /** What has reached the share sheet, oldest first. */
   shared: SharedFile[];
   /** What the user picks. With null, they cancel. */

@@ -3,7 +3,7 @@ import type { HolidaySource } from '@mistleaf/mobile/src/services/holidaySource'
 
 import sampleHolidays from '../sampleData/holidays.json';
 
-export interface FakeHolidays extends HolidaySource {
+interface FakeHolidays extends HolidaySource {
   offline: boolean;
 }
 

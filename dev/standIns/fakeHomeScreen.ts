@@ -27,7 +27,7 @@ export interface PlacedWidget {
   tap: (text: string) => Promise<void>;
 }
 
-export interface FakeHomeScreen extends HomeScreen {
+interface FakeHomeScreen extends HomeScreen {
   place: (widgetName: string, size?: Size) => Promise<PlacedWidget>;
 }
 

@@ -2,7 +2,7 @@ import type { PhoneItem } from '@mistleaf/almanac/agenda/phoneItem';
 import { dayPart } from '@mistleaf/almanac/days/wallClock';
 import type { PhoneCalendar } from '@mistleaf/mobile/src/services/phoneCalendar';
 
-export interface FakePhoneCalendar extends PhoneCalendar {
+interface FakePhoneCalendar extends PhoneCalendar {
   saved: PhoneItem[];
   permission: 'granted' | 'denied';
   /** Whether the app has asked for permission. */

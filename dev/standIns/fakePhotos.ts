@@ -1,7 +1,7 @@
 import type { Bytes } from '@mistleaf/mobile/src/services/bytes';
 import type { Photos } from '@mistleaf/mobile/src/services/photos';
 
-export interface FakePhotos extends Photos {
+interface FakePhotos extends Photos {
   contents: Map<string, Bytes>;
   /** Once this many more photos have been kept, the rest fail. */
   writesLeft: number;

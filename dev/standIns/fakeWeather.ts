@@ -4,7 +4,7 @@ import type { Condition, WeatherDay } from '@mistleaf/almanac/weather/weatherDay
 import type { Clock } from '@mistleaf/mobile/src/services/clock';
 import type { WeatherSource } from '@mistleaf/mobile/src/services/weatherSource';
 
-export interface FakeWeather extends WeatherSource {
+interface FakeWeather extends WeatherSource {
   today: Condition | 'offline';
   /** The coordinates of each call so far. */
   calls: [lat: number, lon: number][];

@@ -1,6 +1,6 @@
 import type { Entry, Storage } from '@mistleaf/mobile/src/services/storage';
 
-export interface MemoryStorage extends Storage {
+interface MemoryStorage extends Storage {
   contents: Map<string, string>;
   failReads: boolean;
   /** Once this many more writes or removals have succeeded, the rest fail. */

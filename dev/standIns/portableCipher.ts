@@ -2,7 +2,7 @@ import { webCryptoCipher } from '@mistleaf/mobile/src/phone/webCryptoCipher';
 import type { Bytes } from '@mistleaf/mobile/src/services/bytes';
 import type { Cipher } from '@mistleaf/mobile/src/services/cipher';
 
-export interface PortableCipher extends Cipher {
+interface PortableCipher extends Cipher {
   /** Resolves when the latest work ends. It runs on another thread, which fake timers cannot hurry. */
   finished(): Promise<unknown>;
 }

@@ -1,4 +1,4 @@
-export interface Signal<Value> {
+interface Signal<Value> {
   listen: (listener: (value: Value) => void) => () => void;
   send: (value: Value) => void;
 }

@@ -6,7 +6,7 @@ export interface Track {
   right: Float32Array;
 }
 
-export interface Placement {
+interface Placement {
   /** In seconds. */
   at?: number;
   gain: number;

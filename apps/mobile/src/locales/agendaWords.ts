@@ -6,7 +6,7 @@ import { dotted } from './en/common';
 import type { Formats } from './formats';
 
 /** As in "9:30 – 10:30", "From 22:00" or "All day". */
-export function hoursLabel({ startTime, endTime }: AgendaItem, formats: Formats): string {
+function hoursLabel({ startTime, endTime }: AgendaItem, formats: Formats): string {
   if (startTime && endTime) return formats.timeSpan(startTime, endTime);
   if (startTime) return agenda.from(formats.time(startTime));
   if (endTime) return agenda.until(formats.time(endTime));

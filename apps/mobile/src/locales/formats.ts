@@ -5,7 +5,7 @@ import type { WeatherDay } from '@mistleaf/almanac/weather/weatherDay';
 
 import { dates } from './en/dates';
 
-export type FormatSettings = Pick<Settings, 'clock' | 'weekStart' | 'temperatureUnit'>;
+type FormatSettings = Pick<Settings, 'clock' | 'weekStart' | 'temperatureUnit'>;
 
 /** The wording that depends on the user's settings. */
 export interface Formats extends FormatSettings {

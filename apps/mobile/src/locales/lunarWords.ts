@@ -15,7 +15,7 @@ const LOCAL_ANIMALS: Record<LunarCalendar, Partial<Record<string, string>>> = {
 };
 
 /** As in "9/15" or "leap 5/10". */
-export function lunarNumbers({ month, day, leap }: LunarAnniversary): string {
+function lunarNumbers({ month, day, leap }: LunarAnniversary): string {
   return `${leap ? 'leap ' : ''}${month}/${day}`;
 }
 

@@ -1,4 +1,4 @@
-export interface TermName {
+interface TermName {
   chinese: string;
   english: string;
 }

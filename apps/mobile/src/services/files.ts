@@ -6,7 +6,7 @@ export interface SharedFile {
   bytes: Bytes;
 }
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** In bytes, so that a huge file can be refused unread. It is 0 if the file's host won't say. */
   size: number;

@@ -10,7 +10,7 @@ import type { Services } from '../services/services';
 import { oneAtATime } from './oneAtATime';
 import type { Records } from './records';
 
-export interface AlertsState {
+interface AlertsState {
   /** Why alerts that are switched on may not ring. */
   trouble: 'refused' | 'failed' | null;
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services';
 
-export interface MomentState {
+interface MomentState {
   /** Right to the minute. */
   now: Date;
   today: Day;

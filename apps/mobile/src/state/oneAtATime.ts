@@ -1,4 +1,4 @@
-export type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs in the order given. A job's failure goes to its own caller and stops no other job. */
 export function oneAtATime(): Queue {

@@ -4,7 +4,7 @@ import type { Stores } from './stores';
 import { useStores } from './useStores';
 
 /** Why the phone's calendar is not on show, though the user asked for it. */
-export type OverlayTrouble = 'refused' | 'unreadable' | null;
+type OverlayTrouble = 'refused' | 'unreadable' | null;
 
 const troubles = new WeakMap<Stores, StoreApi<OverlayTrouble>>();
 

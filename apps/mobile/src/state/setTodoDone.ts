@@ -3,7 +3,7 @@ import { withDone } from '@mistleaf/almanac/todos/withDone';
 
 import type { Stores } from './stores';
 
-export interface TodoTick {
+interface TodoTick {
   id: string;
   dueDay: Day | null;
   done: boolean;

@@ -7,7 +7,7 @@ export interface DayOff {
   name: string;
 }
 
-export interface SubstituteRule {
+interface SubstituteRule {
   /** Whether a holiday falls on a day of rest that the law gives back. */
   isLost: (holiday: DayOff) => boolean;
   /** Whether its substitute comes before it rather than after. */

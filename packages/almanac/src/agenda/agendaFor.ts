@@ -72,7 +72,6 @@ function phoneAgendaItems(
     startTime,
     endTime,
     color: 'slate',
-    item,
   }));
 }
 

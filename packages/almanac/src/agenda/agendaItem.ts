@@ -56,7 +56,6 @@ export interface ClassItem extends ItemOnDay {
 
 export interface PhoneAgendaItem extends ItemOnDay {
   kind: 'phone';
-  item: PhoneItem;
 }
 
 export type AgendaItem = EventItem | TodoItem | ClassItem | PhoneAgendaItem;

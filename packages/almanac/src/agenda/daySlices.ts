@@ -8,7 +8,7 @@ import { repeatDays } from '../repeats/repeatDays';
 import type { Series } from '../repeats/series';
 
 /** The part of one occurrence that falls on one day. */
-export interface DaySlice {
+interface DaySlice {
   day: Day;
   startDay: Day;
   startTime: Time | null;

@@ -8,7 +8,7 @@ export interface PhoneItem extends Timing {
   title: string;
 }
 
-export interface PhoneEntry {
+interface PhoneEntry {
   id: string;
   title: string;
   allDay: boolean;
@@ -17,7 +17,7 @@ export interface PhoneEntry {
 }
 
 /** Whose midnights bound an all-day entry: UTC's on Android, the device's on iOS. */
-export type AllDayZone = 'utc' | 'local';
+type AllDayZone = 'utc' | 'local';
 
 function utcDayOf(instant: Date): Day {
   return dayPart(instant.toISOString());

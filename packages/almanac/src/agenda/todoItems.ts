@@ -6,7 +6,7 @@ import { carriedDueDay, isDone } from '../todos/dueDays';
 import type { Priority, Todo } from '../todos/todo';
 import type { AgendaOptions, TodoItem } from './agendaItem';
 
-export const PRIORITY_PIGMENTS: Record<Priority, Pigment> = {
+const PRIORITY_PIGMENTS: Record<Priority, Pigment> = {
   high: 'vermilion',
   low: 'ochre',
   none: 'slate',

@@ -15,7 +15,6 @@ export interface PlannedAlert {
   event: CalendarEvent;
   /** The day on which the occurrence starts, which a tap on the alert opens. */
   day: Day;
-  minutesBefore: number;
 }
 
 interface AlertOptions {
@@ -68,7 +67,7 @@ function alertsWithin(
     for (const event of events) {
       for (const day of repeatDays(seriesOf(event), range, lunarCalendar)) {
         const id = alertId(event.id, day, minutesBefore);
-        alerts.push({ id, fireAt: fireTime(event, day, minutesBefore), event, day, minutesBefore });
+        alerts.push({ id, fireAt: fireTime(event, day, minutesBefore), event, day });
       }
     }
   }

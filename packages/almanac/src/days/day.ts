@@ -1,7 +1,7 @@
 /** A calendar date with no time and no zone, as `YYYY-MM-DD`. Days sort as strings. */
 export type Day = string;
 
-export interface DayParts {
+interface DayParts {
   year: number;
   /** January is 1. */
   month: number;

@@ -10,7 +10,7 @@ export const DATE_MODES = ['solar', 'lunar'] as const;
 
 export const EVENT_KINDS = ['normal', 'birthday', 'memorial'] as const;
 
-export const LONGEST_ALERT_LEAD_MINUTES = 28 * MINUTES_PER_DAY;
+const LONGEST_ALERT_LEAD_MINUTES = 28 * MINUTES_PER_DAY;
 
 const EventAlertSchema = v.object({
   on: v.boolean(),

@@ -1,4 +1,4 @@
-export interface Region {
+interface Region {
   /** ISO 3166. England and Wales have plain `GB`, which is what a British phone reports. */
   code: string;
   name: string;

@@ -3,7 +3,7 @@ import { isWithin, type DayRange } from '../days/ranges';
 import { FIRST_TABLE_YEAR, LUNAR_TABLES } from './generated/lunarTables';
 import type { LunarAnniversary, LunarCalendar, LunarDate } from './lunarCalendar';
 
-export interface LunarMonth {
+interface LunarMonth {
   month: number;
   leap: boolean;
   firstDay: Day;

@@ -1,4 +1,4 @@
-export interface YearCycle {
+interface YearCycle {
   /** One of the ten heavenly stems; 0 is 甲. */
   stem: number;
   /** One of the twelve earthly branches; 0 is 子, the Rat. */

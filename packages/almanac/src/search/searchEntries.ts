@@ -1,11 +1,9 @@
+import type { AgendaOptions, Plans } from '../agenda/agendaItem';
 import { addDays, earlierOf, laterOf, type Day } from '../days/day';
 import { daysIn } from '../days/ranges';
 import { timePart, type Time } from '../days/wallClock';
-import type { AgendaOptions, Plans } from '../agenda/agendaItem';
-import { PRIORITY_PIGMENTS } from '../agenda/todoItems';
 import type { CalendarEvent } from '../events/event';
 import { seriesOf } from '../events/occurrences';
-import type { Pigment } from '../records/pigment';
 import { nextOrLastDay } from '../repeats/nearestDays';
 import { classesOn } from '../timetables/classes';
 import type { ClassSlot, Timetable } from '../timetables/timetable';
@@ -15,7 +13,6 @@ import { foldText } from './foldText';
 interface Found {
   key: string;
   title: string;
-  color: Pigment;
   /** When it starts, if it has a time. */
   time: Time | null;
 }
@@ -46,21 +43,20 @@ export function searchEntries(plans: Partial<Plans>, options: AgendaOptions): Se
 }
 
 function eventEntry(event: CalendarEvent, options: AgendaOptions): SearchEntry {
-  const { id, title, note, color } = event;
+  const { id, title, note } = event;
   const day = nextOrLastDay(seriesOf(event), options.today, options.lunarCalendar);
   const time = event.allDay ? null : timePart(event.start);
   return {
-    result: { kind: 'event', key: `event:${id}`, title, color, day, time, event },
+    result: { kind: 'event', key: `event:${id}`, title, day, time, event },
     text: foldText(`${title}\n${note}`),
   };
 }
 
 function todoEntry(todo: Todo, options: AgendaOptions): SearchEntry {
-  const { id, title, due, repeat, priority } = todo;
+  const { id, title, due, repeat } = todo;
   const day = due && nextOrLastDay({ firstDay: due, repeat }, options.today, options.lunarCalendar);
-  const color = PRIORITY_PIGMENTS[priority];
   return {
-    result: { kind: 'todo', key: `todo:${id}`, title, color, day, time: null, todo },
+    result: { kind: 'todo', key: `todo:${id}`, title, day, time: null, todo },
     text: foldText(title),
   };
 }
@@ -80,13 +76,12 @@ function classEntries(
     }
   }
   return [...meetings].map(([slot, when]) => {
-    const { id, subject, room, teacher, color } = slot;
+    const { id, subject, room, teacher } = slot;
     return {
       result: {
         kind: 'class',
         key: `class:${id}`,
         title: subject,
-        color,
         ...when,
         slot,
         timetable,

@@ -2,7 +2,7 @@ import { addDays, localDayOf, type Day } from '../days/day';
 import type { DayRange } from '../days/ranges';
 import { longitudeOfTerm, startOfTerm, termNearest } from './termInstants';
 
-export interface SolarTerm {
+interface SolarTerm {
   /** The sun's ecliptic longitude at the term's start, in degrees. It names the term. */
   longitude: number;
   startsAt: Date;

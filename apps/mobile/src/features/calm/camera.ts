@@ -10,7 +10,7 @@ const LEAVING = 0.86;
 /** How far up it climbs, where 1 is the top of the paper. The last of the sky is empty. */
 const SUMMIT = 0.8;
 
-export interface Camera {
+interface Camera {
   x: number;
   y: number;
   scale: number;

@@ -1,7 +1,7 @@
 import { en } from '../../locales/en';
 
 /** With neither a value nor a fault, no digit has been typed yet. */
-export interface NumberReading {
+interface NumberReading {
   value?: number;
   fault?: string;
 }

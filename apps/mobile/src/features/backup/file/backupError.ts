@@ -1,4 +1,4 @@
-export type BackupFault = 'empty' | 'otherFile' | 'tooLarge' | 'newer' | 'locked' | 'invalid';
+type BackupFault = 'empty' | 'otherFile' | 'tooLarge' | 'newer' | 'locked' | 'invalid';
 
 export class BackupError extends Error {
   constructor(readonly fault: BackupFault) {

@@ -71,6 +71,6 @@ it('never puts more in a cell than it holds', () => {
         layout.bodyHeight,
       );
     }),
-    { seed: 2027, numRuns: 500 },
+    { numRuns: 500 },
   );
 });

@@ -42,7 +42,7 @@ export function cellLayoutFor(width: number, height: number, textScale: number):
   };
 }
 
-export interface CellContent {
+interface CellContent {
   planCount: number;
   showTitles: boolean;
   /** Empty on an ordinary day. */
@@ -50,7 +50,7 @@ export interface CellContent {
   hasStamp: boolean;
 }
 
-export interface CellFit {
+interface CellFit {
   holidayLines: number;
   shownCount: number;
 }

@@ -6,7 +6,7 @@ import { fiveOf, openLines, SIDE, type Stone, type Stones } from './lines';
 import { replyTo } from './reply';
 
 /** The player has black and goes first. The phone has white. */
-export interface Match extends GameState {
+interface Match extends GameState {
   stones: Stones;
   aimed: number | null;
   lastReply: number | null;

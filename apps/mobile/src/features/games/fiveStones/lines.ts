@@ -35,7 +35,7 @@ function linesFrom(point: number): number[][] {
 /** Every five points in a row. */
 const LINES = indices(SIDE * SIDE).flatMap(linesFrom);
 
-export interface OpenLine extends Record<Stone, number> {
+interface OpenLine extends Record<Stone, number> {
   points: number[];
 }
 

@@ -9,7 +9,7 @@ export const SIDE = 5;
 /** It takes twelve different taps to cancel out on this board, so no fewer can undo these six. */
 const DEALING_TAPS = 6;
 
-export interface Street extends GameState {
+interface Street extends GameState {
   lit: boolean[];
 }
 

@@ -8,7 +8,7 @@ import type { GameState, Rules } from '../frame/rules';
 export const SIDE = 4;
 export const PAIR_COUNT = (SIDE * SIDE) / 2;
 
-export interface Spread extends GameState {
+interface Spread extends GameState {
   /** The stamp on the card in each cell. */
   stampIds: number[];
   /** The cells of this turn. Two that differ stay face up until the next turn begins. */

@@ -12,7 +12,7 @@ export const GAP = TILE_COUNT;
 /** No deal is nearer to whole than this many moves, so a best is never mere luck. */
 const LEAST_MOVES = 14;
 
-export interface Tray extends GameState {
+interface Tray extends GameState {
   /** What lies in each cell. A tile is known by the cell where it belongs. */
   tiles: number[];
 }

@@ -20,7 +20,7 @@ const FADE_AWAY = { duration: 400, reduceMotion: ReduceMotion.Never };
 /** Starts at the hand's speed, and gathers pace as the rip runs. */
 const RIP = Easing.bezier(0.45, 0.2, 0.85, 0.7);
 
-export interface Tear {
+interface Tear {
   corner: SharedValue<Shift>;
   opacity: SharedValue<number>;
   gesture: PanGesture;

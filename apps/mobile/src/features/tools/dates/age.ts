@@ -7,7 +7,7 @@ import { NO_REPEAT } from '@mistleaf/almanac/repeats/repeatRule';
 import { calendarSpan, type CalendarSpan } from './dateMaths';
 
 /** The lunar parts are missing outside the years that have lunar dates. */
-export interface Age {
+interface Age {
   span: CalendarSpan;
   days: number;
   nextBirthday?: Day;
