@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@mistleaf/almanac/days/day';
+import { addDays, MONDAY, type Day } from '@mistleaf/almanac/days/day';
 import { weekOf } from '@mistleaf/almanac/days/ranges';
 import { makeTime } from '@mistleaf/almanac/days/wallClock';
 import { PIGMENTS } from '@mistleaf/almanac/records/pigment';
@@ -9,7 +9,6 @@ import type { Tables } from '@mistleaf/mobile/src/state/tables';
 const SUBJECTS = ['Maths', 'English', 'History', 'Science', 'Geography', 'Music', 'Art', 'Sport'];
 const TEACHERS = ['Ms Park', 'Mr Okafor', 'Mrs Lindqvist', 'Mr Tran'];
 const SCHOOL_HOURS = [9, 10, 11, 13, 14];
-const MONDAY = 1;
 
 function periodsAt(hours: number[]): Period[] {
   return hours.map((hour, index) => ({ index, start: makeTime(hour, 0), end: makeTime(hour, 45) }));

@@ -1,6 +1,6 @@
 import { dayOfAlert } from '@mistleaf/almanac/alerts/alertId';
 import type { Day } from '@mistleaf/almanac/days/day';
-import type { AlertScheduler } from '@mistleaf/mobile/src/services/alertScheduler';
+import { ALERT_LIMITS, type AlertScheduler } from '@mistleaf/mobile/src/services/alertScheduler';
 
 interface WaitingAlert {
   id: string;
@@ -24,7 +24,7 @@ export function fakeAlerts(answer: 'granted' | 'denied' = 'granted'): FakeAlerts
   let launchingTap: string | null = null;
 
   const alerts: FakeAlerts = {
-    limit: 64,
+    limit: ALERT_LIMITS.ios,
     scheduled: [],
     permission: 'unasked',
     timesAsked: 0,

@@ -1,8 +1,9 @@
 import { SearchMoonPhase, SearchSunLongitude, Seasons } from 'astronomy-engine';
 
 import { daysBetween, type Day } from '../src/days/day';
+import { MS_PER_HOUR } from '../src/days/durations';
 import { LUNAR_CALENDARS, type LunarCalendar } from '../src/lunar/lunarCalendar';
-import { dayAtOffset, found, MS_PER_HOUR } from './skyDays';
+import { dayAtOffset, found } from './skyDays';
 import { writeGenerated } from './writeGenerated';
 import { yearsFrom } from './yearsFrom';
 

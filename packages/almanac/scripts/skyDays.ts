@@ -1,8 +1,7 @@
 import type { AstroTime } from 'astronomy-engine';
 
 import { dayFromNumber, type Day } from '../src/days/day';
-
-export const MS_PER_HOUR = 3_600_000;
+import { MS_PER_HOUR } from '../src/days/durations';
 
 /** The date of an instant on a clock that is so many hours ahead of UTC. */
 export function dayAtOffset(instant: Date, hoursFromUtc: number): Day {

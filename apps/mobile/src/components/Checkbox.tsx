@@ -28,7 +28,7 @@ export function Checkbox({ label, value, onChange }: FieldProps<boolean>): React
 const useStyles = themedStyles((palette) => ({
   target: {
     width: SIZE.touch,
-    minHeight: SIZE.touch - 4,
+    minHeight: SIZE.denseTouch,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -54,7 +54,7 @@ const useStyles = themedStyles((palette) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: SIZE.touch - 4,
+    minHeight: SIZE.denseTouch,
     paddingHorizontal: SPACE.s,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { SUNDAY } from '@mistleaf/almanac/days/day';
 import { weekdaysFrom } from '@mistleaf/almanac/days/ranges';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,7 @@ export function WeekdayHeads(): ReactElement {
         <Text
           key={weekday}
           variant="small"
-          tone={weekday === 0 ? 'red' : 'softInk'}
+          tone={weekday === SUNDAY ? 'red' : 'softInk'}
           centered
           maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={styles.head}

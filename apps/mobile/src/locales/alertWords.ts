@@ -1,6 +1,7 @@
 import type { PlannedAlert } from '@mistleaf/almanac/alerts/planAlerts';
+import { MINUTES_PER_DAY } from '@mistleaf/almanac/days/durations';
 import { extraDaysOf } from '@mistleaf/almanac/days/timing';
-import { makeTime, MINUTES_PER_DAY, timePart } from '@mistleaf/almanac/days/wallClock';
+import { makeTime, timePart } from '@mistleaf/almanac/days/wallClock';
 import type { CalendarEvent } from '@mistleaf/almanac/events/event';
 
 import { weekdayAndDate } from './dateWords';

@@ -3,13 +3,9 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { en } from '../locales/en';
-import type { AlertScheduler } from '../services/alertScheduler';
+import { ALERT_LIMITS, type AlertScheduler } from '../services/alertScheduler';
 
 const CHANNEL_ID = 'alerts';
-
-const IOS_LIMIT = 64;
-/** Android throws at an app's 500th alarm, and counts those that its libraries set. */
-const ANDROID_LIMIT = 450;
 
 /** iOS drops a time's milliseconds, and throws unless what is left lies ahead. */
 const LEAST_WAIT_MS = 2000;
@@ -29,7 +25,7 @@ async function isAllowed(): Promise<boolean> {
 }
 
 export const phoneAlerts: AlertScheduler = {
-  limit: Platform.OS === 'ios' ? IOS_LIMIT : ANDROID_LIMIT,
+  limit: Platform.OS === 'ios' ? ALERT_LIMITS.ios : ALERT_LIMITS.android,
   isAllowed,
 
   async askPermission() {

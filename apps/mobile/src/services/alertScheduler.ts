@@ -1,5 +1,8 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 
+/** iOS keeps 64. Android throws at an app's 500th alarm, and counts those that its libraries set. */
+export const ALERT_LIMITS = { ios: 64, android: 450 };
+
 /** The phone's local notifications. */
 export interface AlertScheduler {
   /** How many alerts the phone keeps waiting. */

@@ -1,4 +1,5 @@
 import { localDayOf, type Day } from '@mistleaf/almanac/days/day';
+import { MS_PER_MINUTE } from '@mistleaf/almanac/days/durations';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services';
@@ -20,8 +21,6 @@ export interface Moment extends Pick<
   /** While held, time stands still, so that a page cannot change under the finger. */
   setHeld(held: boolean): void;
 }
-
-const MINUTE_MS = 60_000;
 
 export function createMoment({ clock, foreground }: Services): Moment {
   function readClock(): Pick<MomentState, 'now' | 'today'> {
@@ -47,7 +46,7 @@ export function createMoment({ clock, foreground }: Services): Moment {
 
     function tick(): void {
       catchUp();
-      timer = setTimeout(tick, MINUTE_MS - (clock.now().getTime() % MINUTE_MS));
+      timer = setTimeout(tick, MS_PER_MINUTE - (clock.now().getTime() % MS_PER_MINUTE));
     }
 
     function follow(inFront: boolean): void {
@@ -73,5 +72,5 @@ export function createMoment({ clock, foreground }: Services): Moment {
 }
 
 function minuteOf(instant: Date): number {
-  return Math.floor(instant.getTime() / MINUTE_MS);
+  return Math.floor(instant.getTime() / MS_PER_MINUTE);
 }

@@ -1,4 +1,5 @@
 import { lookAt } from '@mistleaf/almanac/dailyPage/lookAt';
+import { MS_PER_MINUTE } from '@mistleaf/almanac/days/durations';
 import type { Look } from '@mistleaf/almanac/paintings/look';
 import { useEffect, useMemo } from 'react';
 
@@ -6,7 +7,7 @@ import { useInFront, useNow, useSettings, useStores, useTable, useToday } from '
 import { outlookOf, type Outlook } from './weather';
 
 /** How often an open app looks whether its forecast has gone stale. */
-const CHECK_EVERY_MS = 10 * 60_000;
+const CHECK_EVERY_MS = 10 * MS_PER_MINUTE;
 
 export function useOutlook(): Outlook {
   const forecasts = useTable('forecasts');

@@ -4,6 +4,8 @@ export const RADIUS = { small: 4, large: 8 } as const;
 
 export const SIZE = {
   touch: 48,
+  /** The least that a thumb needs, for targets that crowd together. */
+  denseTouch: 44,
   row: 56,
   tallRow: 72,
   groupGap: 10,

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '../../src/days/day';
+import { addDays, THURSDAY, weekdayOf, type Day } from '../../src/days/day';
 import { startOfTerm, termNearest } from '../../src/solarTerms/termInstants';
 import { dayAtOffset } from '../skyDays';
 import {
@@ -7,7 +7,6 @@ import {
   isSunday,
   isWeekend,
   lunarDay,
-  THURSDAY,
   withSubstitutes,
   type DayOff,
 } from './dayOff';

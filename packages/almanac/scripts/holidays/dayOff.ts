@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '../../src/days/day';
+import { addDays, SATURDAY, SUNDAY, weekdayOf, type Day } from '../../src/days/day';
 import type { LunarCalendar } from '../../src/lunar/lunarCalendar';
 import { solarDayOf } from '../../src/lunar/lunarDate';
 
@@ -15,11 +15,6 @@ interface SubstituteRule {
   /** Days that cannot be a substitute. */
   isRestDay?: (day: Day) => boolean;
 }
-
-export const SUNDAY = 0;
-export const MONDAY = 1;
-export const THURSDAY = 4;
-const SATURDAY = 6;
 
 export const isSaturday = (day: Day): boolean => weekdayOf(day) === SATURDAY;
 export const isSunday = (day: Day): boolean => weekdayOf(day) === SUNDAY;

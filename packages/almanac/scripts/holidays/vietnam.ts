@@ -1,14 +1,5 @@
-import { addDays, weekdayOf, type Day } from '../../src/days/day';
-import {
-  daysOff,
-  isWeekend,
-  lunarDay,
-  MONDAY,
-  SUNDAY,
-  THURSDAY,
-  withSubstitutes,
-  type DayOff,
-} from './dayOff';
+import { addDays, MONDAY, SUNDAY, THURSDAY, weekdayOf, type Day } from '../../src/days/day';
+import { daysOff, isWeekend, lunarDay, withSubstitutes, type DayOff } from './dayOff';
 
 /** The law gives five workdays. By custom they are counted from two days before the New Year. */
 function tet(year: number): DayOff[] {

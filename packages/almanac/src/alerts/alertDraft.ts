@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../days/wallClock';
+import { MINUTES_PER_DAY } from '../days/durations';
 import type { EventAlert } from '../events/event';
 
 /** An alert in the editor. It holds a lead for each sort of event, so switching all-day loses none. */

@@ -1,6 +1,7 @@
 import { localDayOf, type Day } from '../days/day';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../days/durations';
 import type { DayRange } from '../days/ranges';
-import { addMinutes, instantOf, MINUTES_PER_DAY, timePart, wallClockAt } from '../days/wallClock';
+import { addMinutes, instantOf, timePart, wallClockAt } from '../days/wallClock';
 import type { CalendarEvent } from '../events/event';
 import { seriesOf } from '../events/occurrences';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
@@ -28,7 +29,6 @@ const WINDOW_DAYS = 60;
 /** A busy calendar reaches the limit within days, so these nearer windows are tried first. */
 const NEARER_WINDOWS_DAYS = [1, 8];
 const LARGEST_CLOCK_CHANGE_MINUTES = 120;
-const MS_PER_MINUTE = 60_000;
 
 /** The alerts that fire in the next 60 days, soonest first, up to the limit. */
 export function planAlerts(

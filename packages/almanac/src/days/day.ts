@@ -10,10 +10,15 @@ interface DayParts {
 
 export const SUNDAY = 0;
 export const MONDAY = 1;
+export const THURSDAY = 4;
 export const SATURDAY = 6;
 
+/** A day's year has four digits. */
+export const FIRST_DAY: Day = '1000-01-01';
+export const LAST_DAY: Day = '9999-12-31';
+
 const MS_PER_DAY = 86_400_000;
-const WEEKDAY_OF_DAY_ZERO = 4;
+const WEEKDAY_OF_DAY_ZERO = THURSDAY;
 
 export function twoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;

@@ -1,12 +1,11 @@
 import { dayFromNumber, dayNumber, localDayOf, partsOf, twoDigits, type Day } from './day';
+import { MINUTES_PER_DAY } from './durations';
 
 /** A time of day on the 24-hour clock, as `HH:mm`. */
 export type Time = string;
 
 /** What the clock on the wall shows, wherever the phone is, as `YYYY-MM-DDTHH:mm`. */
 export type WallClock = string;
-
-export const MINUTES_PER_DAY = 1440;
 
 export function makeTime(hour: number, minute: number): Time {
   return `${twoDigits(hour)}:${twoDigits(minute)}`;

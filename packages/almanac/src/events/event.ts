@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { MINUTES_PER_DAY } from '../days/durations';
 import { DaySchema, InstantSchema, integerBetween, WallClockSchema } from '../days/schemas';
-import { MINUTES_PER_DAY } from '../days/wallClock';
 import { IdSchema, NoteSchema, TitleSchema } from '../records/fields';
 import { PigmentSchema } from '../records/pigment';
 import { RepeatRuleSchema } from '../repeats/repeatRule';

@@ -1,10 +1,10 @@
 import { addDays, laterOf, type Day } from '../days/day';
+import { MINUTES_PER_DAY } from '../days/durations';
 import { extraDaysOf, type Timing } from '../days/timing';
 import {
   addMinutes,
   dayPart,
   makeTime,
-  MINUTES_PER_DAY,
   minutesBetween,
   timePart,
   timeParts,

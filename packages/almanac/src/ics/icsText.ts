@@ -1,6 +1,7 @@
 import { alertLeadsOf } from '../alerts/alertLeads';
 import { localDayOf, type Day } from '../days/day';
-import { dayPart, MINUTES_PER_DAY } from '../days/wallClock';
+import { MINUTES_PER_DAY } from '../days/durations';
+import { dayPart } from '../days/wallClock';
 import type { CalendarEvent } from '../events/event';
 import { eventIn } from '../events/lunarEvent';
 import { nextDatesOf, occurrenceOn } from '../events/occurrences';

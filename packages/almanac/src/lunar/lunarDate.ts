@@ -1,7 +1,12 @@
 import { addDays, dayFromNumber, dayNumber, daysBetween, type Day } from '../days/day';
-import { isWithin, type DayRange } from '../days/ranges';
+import { isWithin, yearOf, type DayRange } from '../days/ranges';
 import { FIRST_TABLE_YEAR, LUNAR_TABLES } from './generated/lunarTables';
-import type { LunarAnniversary, LunarCalendar, LunarDate } from './lunarCalendar';
+import {
+  COVERED_YEARS,
+  type LunarAnniversary,
+  type LunarCalendar,
+  type LunarDate,
+} from './lunarCalendar';
 
 interface LunarMonth {
   month: number;
@@ -11,7 +16,10 @@ interface LunarMonth {
   length: number;
 }
 
-const COVERED_DAYS: DayRange = { from: '1900-01-01', to: '2100-12-31' };
+const COVERED_DAYS: DayRange = {
+  from: yearOf(COVERED_YEARS.first).from,
+  to: yearOf(COVERED_YEARS.last).to,
+};
 
 const monthsByYear: Record<LunarCalendar, Map<number, LunarMonth[]>> = {
   chinese: new Map(),

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../days/wallClock';
+import { MINUTES_PER_DAY } from '../days/durations';
 import type { Groups } from './phrases';
 
 /** Minutes after the midnight that begins the day. */

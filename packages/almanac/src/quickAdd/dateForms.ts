@@ -20,12 +20,13 @@ import {
   UP_TO,
   WEEKDAY,
   weekdayNamed,
+  YEAR,
 } from './words';
 
 const SUFFIX = '(?:st|nd|rd|th)';
 const DAY = `\\d{1,2}${SUFFIX}?`;
 const ORDINAL = `\\d{1,2}${SUFFIX}`;
-const YEAR = '(?:(?:, ?|[ -])(?<year>(?:19|20|21)\\d\\d))?';
+const OPTIONAL_YEAR = `(?:(?:, ?|[ -])(?<year>${YEAR}))?`;
 // "room 12 dec 20" is December 20, but in "on 20 dec 10 guests" the month already has its day.
 const NO_DAY_BEFORE = `(?<!(?:^|${WORD_START}(?:on|${WEEKDAY}) )${DAY} |\\d${SUFFIX} of )`;
 // So it has in "party 20 dec 10 guests", where the second number counts something.
@@ -38,23 +39,20 @@ const NOT_A_TITLE = `(?!(?<=\\d) - ${ORDINAL} [a-z])`;
 /** As in "3 days". */
 export const STRETCH = `(?<count>${COUNT}) ?(?<unit>day|week|month)s?`;
 
-const ISO_DATE = phrase(
-  LEAD_IN,
-  '(?<year>(?:19|20|21)\\d\\d)[-/.](?<month>\\d\\d?)[-/.](?<day>\\d\\d?)',
-);
+const ISO_DATE = phrase(LEAD_IN, `(?<year>${YEAR})[-/.](?<month>\\d\\d?)[-/.](?<day>\\d\\d?)`);
 const MONTH_FIRST = phrase(
   LEAD_IN,
   `${NO_DAY_BEFORE}${NO_COUNT_AFTER}(?<month>${MONTH})\\.? ?(?:the )?(?<day>${DAY})`,
   `(?:${NOT_A_TITLE}${UP_TO}(?:the )?(?<lastDay>${DAY})(?! (?:of )?${MONTH}${WORD_END}))?`,
-  YEAR,
+  OPTIONAL_YEAR,
 );
 const DAY_FIRST = phrase(
   LEAD_IN,
   `(?:the )?${NOT_A_LABEL}(?:(?<firstDay>${DAY})${UP_TO}(?:the )?)?`,
   `(?<day>${DAY})(?: of |\\.? ?|-)(?<month>${MONTH})`,
-  YEAR,
+  OPTIONAL_YEAR,
 );
-const MONTH_DASH_DAY = phrase(LEAD_IN, `(?<month>${MONTH})[-/](?<day>${DAY})`, YEAR);
+const MONTH_DASH_DAY = phrase(LEAD_IN, `(?<month>${MONTH})[-/](?<day>${DAY})`, OPTIONAL_YEAR);
 const WEEKDAY_AND_ORDINAL = phrase(LEAD_IN, `(?<weekday>${WEEKDAY}),? (?:the )?(?<day>${ORDINAL})`);
 // "the 3rd" is a date, but "the 3rd floor" is not.
 const ORDINAL_ALONE = phrase(

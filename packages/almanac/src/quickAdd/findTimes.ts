@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../days/wallClock';
+import { MINUTES_PER_DAY } from '../days/durations';
 import { namesHalfOfDay, readRange, readTime, type Times } from './clockReading';
 import {
   findPhrases,

@@ -2,7 +2,7 @@
 import type { Day } from '../days/day';
 import { nextDayNamed, type NamedDate, type NamedDates } from './namedDate';
 import { findPhrases, phrase, type Groups } from './phrases';
-import { LEAD_IN, NO_LABEL_BEFORE } from './words';
+import { LEAD_IN, NO_LABEL_BEFORE, YEAR } from './words';
 
 /** Figures such as "3/4", with the two days that they could mean. */
 export interface UnclearDate {
@@ -10,8 +10,6 @@ export interface UnclearDate {
   monthFirst: Day;
   dayFirst: Day;
 }
-
-const YEAR = '(?:19|20|21)\\d\\d';
 
 // With points or dashes it needs a full year, or "15.1" and "10-12" would be dates.
 export const NUMERIC_DATE = phrase(

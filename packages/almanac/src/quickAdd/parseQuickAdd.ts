@@ -1,13 +1,8 @@
 import { addDays, localDayOf } from '../days/day';
+import { MINUTES_PER_DAY } from '../days/durations';
 import type { DayRange } from '../days/ranges';
 import type { Timing } from '../days/timing';
-import {
-  addMinutes,
-  localTimeOf,
-  MINUTES_PER_DAY,
-  minutesIntoDay,
-  wallClockAt,
-} from '../days/wallClock';
+import { addMinutes, localTimeOf, minutesIntoDay, wallClockAt } from '../days/wallClock';
 import type { RepeatRule } from '../repeats/repeatRule';
 import type { Times } from './clockReading';
 import { findParts, type Parts } from './findParts';

@@ -27,6 +27,7 @@ const WEEKDAYS = [
 
 const COUNTS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 
+export const YEAR = '(?:19|20|21)\\d\\d';
 export const MONTH = `(?:${MONTHS.join('|')})`;
 export const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
 export const COUNT = `(?:\\d{1,3}|an?|${COUNTS.join('|')})`;

@@ -1,11 +1,9 @@
-import { addDays, daysBetween, earlierOf, laterOf, type Day } from '../days/day';
+import { addDays, daysBetween, earlierOf, LAST_DAY, laterOf, type Day } from '../days/day';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
 import { seriesIn } from './lunarSeries';
 import { repeatDays } from './repeatDays';
 import { isRepeating } from './repeatRule';
 import type { Series } from './series';
-
-const LAST_POSSIBLE_DAY = '9999-12-31';
 
 // Occurrences lie a day or decades apart, so a search looks a week away and then widens.
 const FIRST_REACH_DAYS = 7;
@@ -17,7 +15,7 @@ export function nextDays(series: Series, day: Day, count: number, calendar: Luna
   if (!isRepeating(repeat)) return firstDay >= day ? [firstDay] : [];
 
   const from = laterOf(day, firstDay);
-  const daysLeft = daysBetween(from, repeat.until ?? LAST_POSSIBLE_DAY);
+  const daysLeft = daysBetween(from, repeat.until ?? LAST_DAY);
   for (let reach = FIRST_REACH_DAYS; ; reach *= REACH_GROWTH) {
     const to = addDays(from, Math.min(reach, daysLeft));
     const days = repeatDays(series, { from, to }, calendar);

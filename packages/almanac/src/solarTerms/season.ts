@@ -4,7 +4,8 @@ export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 
 export type Season = (typeof SEASONS)[number];
 
-const START_OF_SPRING = 315;
+/** The sun's longitude, in degrees. */
+export const START_OF_SPRING = 315;
 
 export function isSouthern(place: Coordinates | null): boolean {
   return place !== null && place.lat < 0;

@@ -1,5 +1,6 @@
 import { addDays, localDayOf, type Day } from '../days/day';
 import type { DayRange } from '../days/ranges';
+import { START_OF_SPRING } from './season';
 import { longitudeOfTerm, startOfTerm, termNearest } from './termInstants';
 
 interface SolarTerm {
@@ -15,7 +16,7 @@ export interface TermSpan extends DayRange {
 /** In the traditional order, from the Start of Spring. */
 export const TERM_LONGITUDES: readonly number[] = Array.from(
   { length: 24 },
-  (_, index) => (315 + index * 15) % 360,
+  (_, index) => (START_OF_SPRING + index * 15) % 360,
 );
 
 function firstDayOf(term: number): Day {

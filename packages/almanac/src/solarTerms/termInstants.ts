@@ -1,10 +1,11 @@
 import { DEG2RAD, DeltaT_JplHorizons, SetDeltaTFunction, SunPosition } from 'astronomy-engine';
 
+import { MS_PER_HOUR } from '../days/durations';
+
 // The library's default expects the Earth's spin to slow more than observatories do, which puts
 // terms of the 2090s over two minutes from their tables.
 SetDeltaTFunction(DeltaT_JplHorizons);
 
-const MS_PER_HOUR = 3_600_000;
 const DEGREES_PER_TERM = 15;
 
 /** The mean sun goes round in a tropical year. */

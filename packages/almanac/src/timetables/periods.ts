@@ -1,4 +1,5 @@
-import { makeTime, MINUTES_PER_DAY, minutesIntoDay, type Time } from '../days/wallClock';
+import { MINUTES_PER_DAY } from '../days/durations';
+import { makeTime, minutesIntoDay, type Time } from '../days/wallClock';
 import { compareText } from '../records/compareText';
 import type { Period } from './timetable';
 

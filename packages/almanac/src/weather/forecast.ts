@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 
 import type { Day } from '../days/day';
+import { MS_PER_HOUR } from '../days/durations';
 import { InstantSchema } from '../days/schemas';
 import { PlaceSchema, type Coordinates } from '../places/place';
 import { WeatherDaySchema, type WeatherDay } from './weatherDay';
 
 export const FORECAST_DAYS = 9;
 
-const FRESH_FOR_MS = 3 * 60 * 60 * 1000;
+const FRESH_FOR_MS = 3 * MS_PER_HOUR;
 
 export const ForecastSchema = v.object({
   lat: PlaceSchema.entries.lat,

@@ -63,7 +63,7 @@ const useStyles = themedStyles((palette) => ({
   row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
   // On the narrowest phones, seven targets reach into the margins.
   days: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -3 },
-  target: { flex: 1, minWidth: SIZE.touch - 4, paddingHorizontal: 3, paddingVertical: 6 },
+  target: { flex: 1, minWidth: SIZE.denseTouch, paddingHorizontal: 3, paddingVertical: 6 },
   chip: { paddingVertical: 10, borderRadius: RADIUS.large, backgroundColor: palette.accentWash },
   chosen: { backgroundColor: palette.accent },
 }));

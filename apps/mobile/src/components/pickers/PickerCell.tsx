@@ -6,7 +6,7 @@ import { themedStyles } from '../../theme/usePalette';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
-export const CELL_HEIGHT = SIZE.touch - 4;
+export const CELL_HEIGHT = SIZE.denseTouch;
 
 interface Props {
   text: string;

@@ -1,5 +1,6 @@
 import { twoDigits } from '@mistleaf/almanac/days/day';
-import { makeTime, MINUTES_PER_DAY, timeParts, type Time } from '@mistleaf/almanac/days/wallClock';
+import { MINUTES_PER_DAY } from '@mistleaf/almanac/days/durations';
+import { makeTime, timeParts, type Time } from '@mistleaf/almanac/days/wallClock';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';

@@ -1,11 +1,12 @@
+import { COVERED_YEARS } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { FieldProps } from '../choice';
 import { CELL_HEIGHT, CellRow, numberRows, PickerCell } from './PickerCell';
 
-/** 1900 to 2100, the years that have lunar dates. */
-const YEAR_ROWS = numberRows(1900, 201, 3);
+const YEAR_COUNT = COVERED_YEARS.last - COVERED_YEARS.first + 1;
+const YEAR_ROWS = numberRows(COVERED_YEARS.first, YEAR_COUNT, 3);
 const VISIBLE_ROWS = 4.5;
 
 export function YearList({ value, onChange }: Omit<FieldProps<number>, 'label'>): ReactElement {

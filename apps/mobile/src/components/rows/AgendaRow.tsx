@@ -15,6 +15,8 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { Hairline } from './Group';
 
+export const COMPACT_ROW_HEIGHT = SIZE.denseTouch;
+
 interface Props {
   item: AgendaItem;
   onTick: (item: TodoItem, done: boolean) => void;
@@ -88,7 +90,7 @@ const MARK_WIDTH = 4;
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.row, flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.l },
-  compactRow: { minHeight: SIZE.touch - 4 },
+  compactRow: { minHeight: COMPACT_ROW_HEIGHT },
   mark: {
     width: MARK_WIDTH,
     height: 20,

@@ -65,7 +65,7 @@ const useStyles = themedStyles((palette) => ({
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize,
     color: palette.ink,
-    minHeight: SIZE.touch - 4,
+    minHeight: SIZE.denseTouch,
     marginTop: -SPACE.xs,
     paddingHorizontal: 0,
     outlineStyle: 'solid',

@@ -27,7 +27,7 @@ export function LongWeekendsLink({ text, label }: { text: string; label: string 
 const styles = StyleSheet.create({
   link: {
     minWidth: SIZE.touch,
-    minHeight: SIZE.touch - 4,
+    minHeight: SIZE.denseTouch,
     marginLeft: 'auto',
     flexDirection: 'row',
     alignItems: 'center',

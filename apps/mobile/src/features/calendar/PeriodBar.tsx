@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   caret: { marginTop: SPACE.s },
   name: { flexShrink: 1 },
-  today: { minWidth: SIZE.touch - 4, alignItems: 'center', justifyContent: 'center' },
+  today: { minWidth: SIZE.denseTouch, alignItems: 'center', justifyContent: 'center' },
 });

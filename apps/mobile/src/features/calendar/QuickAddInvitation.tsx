@@ -25,7 +25,7 @@ export function QuickAddInvitation({ message }: { message: string }): ReactEleme
 
 const useStyles = themedStyles((palette) => ({
   invitation: {
-    minHeight: SIZE.touch - 4,
+    minHeight: SIZE.denseTouch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,

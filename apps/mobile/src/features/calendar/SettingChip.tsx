@@ -36,7 +36,7 @@ export function SettingChip({ setting, label, hint }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { minHeight: SIZE.touch - 4, justifyContent: 'center' },
+  target: { minHeight: SIZE.denseTouch, justifyContent: 'center' },
   chip: {
     paddingHorizontal: SPACE.s - 1,
     paddingVertical: SPACE.xs,

@@ -81,7 +81,7 @@ const useStyles = themedStyles((palette) => ({
   views: { flex: 1, flexDirection: 'row' },
   view: {
     flexShrink: 1,
-    minWidth: SIZE.touch - 4,
+    minWidth: SIZE.denseTouch,
     paddingHorizontal: SPACE.s,
     alignItems: 'center',
     justifyContent: 'center',

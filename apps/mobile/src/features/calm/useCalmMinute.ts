@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@mistleaf/almanac/days/durations';
 import { useEffect, useRef, useState } from 'react';
 import {
   cancelAnimation,
@@ -11,8 +12,6 @@ import {
 import type { Ambience, Playback } from '../../services/speaker';
 import { useOnShow, useStores } from '../../state/useStores';
 
-const MINUTE_MS = 60_000;
-
 interface CalmMinute {
   running: boolean;
   /** From 0 to 1, on the UI thread. */
@@ -25,7 +24,7 @@ export function useCalmMinute(): CalmMinute {
   const { services, moment } = useStores();
   const onShow = useOnShow();
   const [playback, setPlayback] = useState<Playback | null>(null);
-  const remainingMs = useRef(MINUTE_MS);
+  const remainingMs = useRef(MS_PER_MINUTE);
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -54,7 +53,7 @@ export function useCalmMinute(): CalmMinute {
     return () => {
       playback.stop();
       progress.set(0);
-      remainingMs.current = MINUTE_MS;
+      remainingMs.current = MS_PER_MINUTE;
     };
   }, [playback, progress]);
 

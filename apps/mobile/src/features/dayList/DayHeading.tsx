@@ -77,7 +77,7 @@ function DayStamp({ day, stampId }: { day: Day; stampId: number }): ReactElement
       onPress={() => navigation.navigate('StampPicker', { day })}
       style={styles.stamp}
     >
-      <StampMark stampId={stampId} size={SIZE.touch - 4} />
+      <StampMark stampId={stampId} size={SIZE.denseTouch} />
     </Tappable>
   );
 }

@@ -47,7 +47,7 @@ export function DayStepper({ day, onChange }: Props): ReactElement[] {
 
 const styles = StyleSheet.create({
   step: {
-    width: SIZE.touch - 4,
+    width: SIZE.denseTouch,
     height: SIZE.touch,
     alignItems: 'center',
     justifyContent: 'center',

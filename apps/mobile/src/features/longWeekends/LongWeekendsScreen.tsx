@@ -4,6 +4,7 @@ import {
   longWeekendsOf,
   yearWithMargins,
 } from '@mistleaf/almanac/longWeekends/longWeekends';
+import { COVERED_YEARS } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { NO_REGION } from '@mistleaf/almanac/settings/settings';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactElement } from 'react';
@@ -20,8 +21,6 @@ import { useAppNavigation } from '../../routes/routes';
 import { useHolidays } from '../../state/useHolidays';
 import { useSettings, useToday } from '../../state/useStores';
 import { RunRow } from './RunRow';
-
-const YEARS = { least: 1900, most: 2100 };
 
 export function LongWeekendsScreen(): ReactElement {
   const words = en.longWeekends;
@@ -40,7 +39,8 @@ export function LongWeekendsScreen(): ReactElement {
           text={`${year}`}
           value={year}
           onChange={setYear}
-          {...YEARS}
+          least={COVERED_YEARS.first}
+          most={COVERED_YEARS.last}
         />
         <SwitchRow
           label={words.bridge}

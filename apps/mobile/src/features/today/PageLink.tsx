@@ -60,8 +60,8 @@ export function PlansLink({ day, count }: { day: Day; count: number }): ReactEle
 
 const styles = StyleSheet.create({
   link: {
-    minWidth: SIZE.touch - 4,
-    minHeight: SIZE.touch - 4,
+    minWidth: SIZE.denseTouch,
+    minHeight: SIZE.denseTouch,
     paddingHorizontal: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',

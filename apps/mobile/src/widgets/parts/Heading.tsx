@@ -3,7 +3,7 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import { SPACE } from '../../theme/tokens';
 import type { SceneProps } from '../scene';
-import { ROW, SHARE_OF_ROW } from './layout';
+import { CARD_MARGIN, ROW, SHARE_OF_ROW } from './layout';
 import { Label, Serif } from './lettering';
 
 export const HEADING_HEIGHT = 36;
@@ -15,7 +15,9 @@ interface Props extends SceneProps {
 
 export function Heading({ scene: { palette }, title, note }: Props): ReactElement {
   return (
-    <FlexWidget style={{ ...ROW, height: HEADING_HEIGHT, paddingTop: 6, paddingHorizontal: 14 }}>
+    <FlexWidget
+      style={{ ...ROW, height: HEADING_HEIGHT, paddingTop: 6, paddingHorizontal: CARD_MARGIN }}
+    >
       <Serif text={title} color={palette.ink} size={16} />
       <FlexWidget style={{ ...SHARE_OF_ROW, alignItems: 'flex-end', paddingLeft: SPACE.s }}>
         <Label text={note} color={palette.softInk} size={11} />

@@ -3,9 +3,9 @@ import { FlexWidget, type ClickActionProps } from 'react-native-android-widget';
 
 import type { Color } from '../../theme/color';
 import { SIZE } from '../../theme/tokens';
-import { CENTRED, ROW, SHARE_OF_ROW } from './layout';
+import { CARD_MARGIN, CENTRED, ROW, SHARE_OF_ROW } from './layout';
 
-export const ROW_HEIGHT = SIZE.touch - 4;
+export const ROW_HEIGHT = SIZE.denseTouch;
 
 /** Each row is a picture that is written to disk at every redraw. */
 export const MOST_ROWS = 20;
@@ -21,7 +21,7 @@ interface Props {
 
 export function ListRow({ tap, label, mark, title, detail, tag }: Props): ReactElement {
   return (
-    <FlexWidget {...tap} accessibilityLabel={label} style={{ ...ROW, paddingRight: 14 }}>
+    <FlexWidget {...tap} accessibilityLabel={label} style={{ ...ROW, paddingRight: CARD_MARGIN }}>
       <FlexWidget style={{ ...CENTRED, width: 38, height: ROW_HEIGHT, paddingLeft: 6 }}>
         {mark}
       </FlexWidget>

@@ -3,6 +3,9 @@ import type { FlexWidgetStyle } from 'react-native-android-widget';
 /** Android's own widgets are rounded by this much or more. */
 export const CARD_RADIUS = 16;
 
+/** From a card's side to its words. */
+export const CARD_MARGIN = 14;
+
 export const FILL = { width: 'match_parent', height: 'match_parent' } as const;
 
 export const ROW: FlexWidgetStyle = {

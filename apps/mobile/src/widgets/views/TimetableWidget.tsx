@@ -13,7 +13,7 @@ import { dotted } from '../../locales/en/common';
 import { termLabel } from '../../locales/timetableWords';
 import { linkTo } from '../../routes/links';
 import { Card } from '../parts/Card';
-import { ROW, SHARE_OF_ROW } from '../parts/layout';
+import { CARD_MARGIN, ROW, SHARE_OF_ROW } from '../parts/layout';
 import { Label } from '../parts/lettering';
 import { LineIcon } from '../parts/LineIcon';
 import { ROW_HEIGHT } from '../parts/ListRow';
@@ -67,7 +67,7 @@ interface TitleProps extends SceneProps {
 /** With several timetables, a tap on the title turns to the next. */
 function Title({ scene: { palette, today }, timetable, timetables }: TitleProps): ReactElement {
   const week = timetable.twoWeek && en.timetables.week(weekLetter(today, timetable.anchorA));
-  const bar = { ...ROW, height: ROW_HEIGHT, paddingHorizontal: 14 };
+  const bar = { ...ROW, height: ROW_HEIGHT, paddingHorizontal: CARD_MARGIN };
   const name = (
     <FlexWidget style={SHARE_OF_ROW}>
       <Label text={dotted(timetable.name, week)} color={palette.ink} size={14} strong />

@@ -68,7 +68,7 @@ const DOT_SIZE = 4;
 
 const styles = StyleSheet.create({
   items: { paddingBottom: SPACE.s },
-  more: { minHeight: SIZE.touch - 4, justifyContent: 'center', paddingLeft: SIZE.touch },
+  more: { minHeight: SIZE.denseTouch, justifyContent: 'center', paddingLeft: SIZE.touch },
   classLine: {
     flexDirection: 'row',
     alignItems: 'center',

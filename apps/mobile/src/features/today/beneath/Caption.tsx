@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   names: { fontSize: 15, lineHeight: 22 },
   weather: {
     maxWidth: '38%',
-    minHeight: SIZE.touch - 4,
+    minHeight: SIZE.denseTouch,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -1,11 +1,9 @@
 import { hungSize } from '../../../components/painting/canvasBox';
+import { COMPACT_ROW_HEIGHT } from '../../../components/rows/AgendaRow';
 import type { Size } from '../../../components/useMeasuredSize';
-
-/** In points. */
-const FIRST_PLAN_HEIGHT = 44;
 
 /** The painting's size in the room above the caption. The first plan shows too, if it can be spared. */
 export function paintingSizeIn(room: Size, hasPlans: boolean): Size {
-  const abovePlan = hungSize({ ...room, height: room.height - FIRST_PLAN_HEIGHT });
+  const abovePlan = hungSize({ ...room, height: room.height - COMPACT_ROW_HEIGHT });
   return hasPlans && abovePlan.width === room.width ? abovePlan : hungSize(room);
 }

@@ -1,4 +1,11 @@
-import { addDays, daysBetween, localDayOf, type Day } from '@mistleaf/almanac/days/day';
+import {
+  addDays,
+  daysBetween,
+  FIRST_DAY,
+  LAST_DAY,
+  localDayOf,
+  type Day,
+} from '@mistleaf/almanac/days/day';
 import { instantOf, wallClockAt } from '@mistleaf/almanac/days/wallClock';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
@@ -8,9 +15,6 @@ export interface CalendarSpan {
   months: number;
   days: number;
 }
-
-const FIRST_DAY = '1000-01-01';
-const LAST_DAY = '9999-12-31';
 
 /** No clock change skips noon. */
 function noonOf(day: Day): Date {
