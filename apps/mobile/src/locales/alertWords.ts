@@ -1,7 +1,7 @@
 import type { PlannedAlert } from '@mistleaf/almanac/alerts/planAlerts';
 import { MINUTES_PER_DAY } from '@mistleaf/almanac/days/durations';
 import { extraDaysOf } from '@mistleaf/almanac/days/timing';
-import { makeTime, timePart } from '@mistleaf/almanac/days/wallClock';
+import { timeAtMinute, timePart } from '@mistleaf/almanac/days/wallClock';
 import type { CalendarEvent } from '@mistleaf/almanac/events/event';
 
 import { weekdayAndDate } from './dateWords';
@@ -29,7 +29,7 @@ export function timedLeadLabel(minutesBefore: number): string {
 export function allDayLeadLabel(minutesBefore: number, formats: Formats): string {
   const days = Math.ceil(minutesBefore / MINUTES_PER_DAY);
   const minutes = days * MINUTES_PER_DAY - minutesBefore;
-  const time = formats.time(makeTime(Math.floor(minutes / 60), minutes % 60));
+  const time = formats.time(timeAtMinute(minutes));
   if (days <= 0) return alerts.onTheDay(time);
   if (days === 1) return alerts.theDayBefore(time);
   return alerts.daysBefore(time, spanOf(days * MINUTES_PER_DAY));

@@ -1,5 +1,6 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { EventKind } from '@mistleaf/almanac/events/event';
+import type { Cell } from '@mistleaf/almanac/timetables/classes';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -43,7 +44,7 @@ export type Routes = {
 
   TimetableEditor: { timetableId: string };
   TimetableSettings: { timetableId: string };
-  ClassEditor: { timetableId: string; week: 'A' | 'B'; weekday: number; periodIndex: number };
+  ClassEditor: Cell & { timetableId: string };
 
   DateCalculator: undefined;
   LunarConverter: undefined;

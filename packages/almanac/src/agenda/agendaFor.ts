@@ -4,7 +4,7 @@ import { dayPart } from '../days/wallClock';
 import type { CalendarEvent } from '../events/event';
 import { seriesOf, withoutPastEvents } from '../events/occurrences';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
-import { classesOn } from '../timetables/classes';
+import { classesOn, slotsOf } from '../timetables/classes';
 import type { ClassSlot, Timetable } from '../timetables/timetable';
 import type {
   AgendaItem,
@@ -77,7 +77,7 @@ function phoneAgendaItems(
 
 function classItems(timetable: Timetable, slots: readonly ClassSlot[], days: Day[]): ClassItem[] {
   if (!timetable.showOnCalendar) return [];
-  const ownSlots = slots.filter((slot) => slot.timetableId === timetable.id);
+  const ownSlots = slotsOf(timetable, slots);
   return days.flatMap((day) =>
     classesOn(timetable, ownSlots, day).map(({ slot, period }) => ({
       kind: 'class',

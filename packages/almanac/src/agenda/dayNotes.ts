@@ -1,5 +1,5 @@
-import { isRedDay } from '../dailyPage/redDay';
 import type { Day } from '../days/day';
+import { isMakeUpWorkday, isRedDay } from '../holidays/daysOff';
 import type { Holiday } from '../holidays/holiday';
 import type { LunarCalendar, LunarDate } from '../lunar/lunarCalendar';
 import { lunarDateOf } from '../lunar/lunarDate';
@@ -12,6 +12,7 @@ export interface DayNotes {
   lunar: LunarDate | null;
   /** The longitude of the solar term that starts on the day, if one does. */
   newTerm: number | null;
+  /** As the holiday list has them. It names a make-up workday too. */
   holidayNames: string[];
   makeUpWorkday: boolean;
   red: boolean;
@@ -26,13 +27,12 @@ interface Sources {
 
 export function notesOn(day: Day, { lunarCalendar, holidays, stamps }: Sources): DayNotes {
   const listed = holidays.filter(({ date }) => date === day);
-  const holidayNames = listed.filter(({ isDayOff }) => isDayOff).map(({ name }) => name);
   return {
     day,
     lunar: lunarDateOf(day, lunarCalendar),
     newTerm: termStartingOn(day),
-    holidayNames,
-    makeUpWorkday: listed.length > 0 && holidayNames.length === 0,
+    holidayNames: listed.map(({ name }) => name),
+    makeUpWorkday: isMakeUpWorkday(day, listed),
     red: isRedDay(day, listed),
     stampId: stamps.find(({ date }) => date === day)?.stampId ?? null,
   };

@@ -20,6 +20,11 @@ export function minutesIntoDay(time: Time): number {
   return hour * 60 + minute;
 }
 
+/** The reverse of `minutesIntoDay`. */
+export function timeAtMinute(minutes: number): Time {
+  return makeTime(Math.floor(minutes / 60), minutes % 60);
+}
+
 export function wallClockAt(day: Day, time: Time): WallClock {
   return `${day}T${time}`;
 }
@@ -41,7 +46,7 @@ export function addMinutes(moment: WallClock, count: number): WallClock {
   const total = minuteNumber(moment) + count;
   const days = Math.floor(total / MINUTES_PER_DAY);
   const minutes = total - days * MINUTES_PER_DAY;
-  return wallClockAt(dayFromNumber(days), makeTime(Math.floor(minutes / 60), minutes % 60));
+  return wallClockAt(dayFromNumber(days), timeAtMinute(minutes));
 }
 
 export function minutesBetween(from: WallClock, to: WallClock): number {

@@ -1,9 +1,9 @@
 import { addDays, earlierOf } from '../days/day';
-import { dayPart } from '../days/wallClock';
+import { firstOccurrence } from '../repeats/nearestDays';
 import { isRepeating, type RepeatRule } from '../repeats/repeatRule';
 import type { CalendarEvent } from './event';
 import { eventIn, withFirmEnd } from './lunarEvent';
-import { nextDatesOf } from './occurrences';
+import { seriesOf } from './occurrences';
 import type { EventChanges, SeriesTarget } from './seriesChange';
 
 function ruleWithout(repeat: RepeatRule, { day, scope }: SeriesTarget): RepeatRule {
@@ -23,6 +23,5 @@ export function deleteFromSeries(stored: CalendarEvent, target: SeriesTarget): E
 
   const repeat = ruleWithout(series.repeat, target);
   const rest = withFirmEnd({ ...series, repeat, updatedAt: now.toISOString() }, lunarCalendar);
-  const daysLeft = nextDatesOf(rest, dayPart(rest.start), 1, lunarCalendar);
-  return daysLeft.length > 0 ? { save: [rest], remove: [] } : removal;
+  return firstOccurrence(seriesOf(rest), lunarCalendar) ? { save: [rest], remove: [] } : removal;
 }

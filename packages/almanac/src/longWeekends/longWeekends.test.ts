@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { daysIn } from '../days/ranges';
-import { isDayOff } from './isDayOff';
+import { isDayOff } from '../holidays/daysOff';
 import { longWeekendsOf } from './longWeekends';
 
 const holiday = (from, to = from) =>

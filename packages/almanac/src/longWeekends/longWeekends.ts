@@ -1,8 +1,8 @@
 import { addDays, daysBetween, type Day } from '../days/day';
 import { daysIn, isWithin, yearOf, type DayRange } from '../days/ranges';
+import { isDayOff } from '../holidays/daysOff';
 import type { Holiday } from '../holidays/holiday';
 import { compareText } from '../records/compareText';
-import { isDayOff } from './isDayOff';
 
 export interface LongWeekend extends DayRange {
   dayCount: number;

@@ -23,6 +23,11 @@ export function nextDays(series: Series, day: Day, count: number, calendar: Luna
   }
 }
 
+/** Undefined if the series ends before it begins, or every date of it is deleted. */
+export function firstOccurrence(series: Series, calendar: LunarCalendar): Day | undefined {
+  return nextDays(series, series.firstDay, 1, calendar).at(0);
+}
+
 /** The last start day on or before `day`. */
 export function latestDay(series: Series, day: Day, calendar: LunarCalendar): Day | null {
   const { firstDay, repeat } = seriesIn(series, calendar);

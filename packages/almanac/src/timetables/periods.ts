@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '../days/durations';
-import { makeTime, minutesIntoDay, type Time } from '../days/wallClock';
+import { minutesIntoDay, timeAtMinute, type Time } from '../days/wallClock';
 import { compareText } from '../records/compareText';
 import type { Period } from './timetable';
 
@@ -25,7 +25,7 @@ export function periodNumber(periodIndex: number, periods: readonly Period[]): n
 /** Stops at 23:59, since no period runs past midnight. */
 function minutesAfter(time: Time, count: number): Time {
   const minutes = Math.min(minutesIntoDay(time) + count, MINUTES_PER_DAY - 1);
-  return makeTime(Math.floor(minutes / 60), minutes % 60);
+  return timeAtMinute(minutes);
 }
 
 /** Moves a period, and keeps its length if it has one. */

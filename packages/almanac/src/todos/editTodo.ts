@@ -1,9 +1,8 @@
 import { addDays, earlierOf, type Day } from '../days/day';
 import type { LunarCalendar } from '../lunar/lunarCalendar';
-import { latestDay } from '../repeats/nearestDays';
 import { isRepeating, type RepeatRule } from '../repeats/repeatRule';
 import { samePattern } from '../repeats/rulePattern';
-import { isDone, isDonePerDate } from './dueDays';
+import { isDone, isDonePerDate, latestDueDay } from './dueDays';
 import type { Todo } from './todo';
 import type { TodoDraft } from './todoDraft';
 import { withDone } from './withDone';
@@ -39,10 +38,6 @@ function rescheduled(todo: Todo, draft: TodoDraft, target: TodoTarget): Todo[] {
   const parting = repeat ? { ...target, day: earlierOf(target.day, draft.due) } : target;
   const doneDates = repeat ? ticksFrom(todo, parting) : [];
   return [{ ...unticked, doneDates }, ...earlierPart(todo, todo.repeat, parting)];
-}
-
-function latestDueDay(todo: Todo, day: Day, calendar: LunarCalendar): Day | null {
-  return todo.due && latestDay({ firstDay: todo.due, repeat: todo.repeat }, day, calendar);
 }
 
 /** `doneDates` also holds the days on which late ticks were made, which a new rule might fall on. */

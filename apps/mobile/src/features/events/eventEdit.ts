@@ -4,9 +4,10 @@ import { editSeries } from '@mistleaf/almanac/events/editSeries';
 import type { CalendarEvent } from '@mistleaf/almanac/events/event';
 import { eventFrom, type EventDraft } from '@mistleaf/almanac/events/eventDraft';
 import { withFirmEnd } from '@mistleaf/almanac/events/lunarEvent';
-import { nextDatesOf } from '@mistleaf/almanac/events/occurrences';
+import { nextDatesOf, seriesOf } from '@mistleaf/almanac/events/occurrences';
 import type { EventChanges, SeriesScope } from '@mistleaf/almanac/events/seriesChange';
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
+import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 
 import {
   noteFault,
@@ -48,7 +49,7 @@ function datesFrom(day: Day, draft: EventDraft, edit: EventEdit): Day[] {
 
 export function hasDates(draft: EventDraft, edit: EventEdit, scope: SeriesScope): boolean {
   const event = editedEvent(draft, edit, scope);
-  return nextDatesOf(event, dayPart(event.start), 1, edit.lunarCalendar).length > 0;
+  return firstOccurrence(seriesOf(event), edit.lunarCalendar) !== undefined;
 }
 
 /** One date has no repeat of its own, so it would take nothing from such a change. */

@@ -4,7 +4,7 @@ import { dayPart, timePart } from '@mistleaf/almanac/days/wallClock';
 import { timingDraftOf, type TimingDraft } from '@mistleaf/almanac/events/timingDraft';
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { parseQuickAdd, type QuickAdd } from '@mistleaf/almanac/quickAdd/parseQuickAdd';
-import { nextDays } from '@mistleaf/almanac/repeats/nearestDays';
+import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 import { NO_REPEAT, type RepeatRule } from '@mistleaf/almanac/repeats/repeatRule';
 import { samePattern } from '@mistleaf/almanac/repeats/rulePattern';
 
@@ -80,8 +80,7 @@ export function firstDateOf(
   { timing, repeat }: QuickDraft,
   calendar: LunarCalendar,
 ): Day | undefined {
-  const firstDay = dayPart(timing.start);
-  return nextDays({ firstDay, repeat }, firstDay, 1, calendar).at(0);
+  return firstOccurrence({ firstDay: dayPart(timing.start), repeat }, calendar);
 }
 
 export function quickFaults(draft: QuickDraft, calendar: LunarCalendar): Faults<QuickDraft> {

@@ -1,6 +1,6 @@
 import type { DailyPage } from '@mistleaf/almanac/dailyPage/dailyPage';
 import type { Day } from '@mistleaf/almanac/days/day';
-import { isRedDay } from '@mistleaf/almanac/dailyPage/redDay';
+import { isRedDay } from '@mistleaf/almanac/holidays/daysOff';
 import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { lunarDateOf } from '@mistleaf/almanac/lunar/lunarDate';
 import { paintingOf, type Character } from '@mistleaf/almanac/paintings/catalogue';

@@ -1,5 +1,5 @@
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
-import { nextDays } from '@mistleaf/almanac/repeats/nearestDays';
+import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 import type { Todo } from '@mistleaf/almanac/todos/todo';
 import type { TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
 
@@ -11,6 +11,6 @@ export function todoFaults(
   calendar: LunarCalendar,
 ): Faults<TodoDraft> {
   if (!due || !repeat) return { title: titleFault(title) };
-  const hasDates = nextDays({ firstDay: due, repeat }, due, 1, calendar).length > 0;
+  const hasDates = firstOccurrence({ firstDay: due, repeat }, calendar) !== undefined;
   return { title: titleFault(title), repeat: repeatFault(repeat, hasDates) };
 }

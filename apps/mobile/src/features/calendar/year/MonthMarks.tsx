@@ -1,6 +1,6 @@
-import { isRedDay } from '@mistleaf/almanac/dailyPage/redDay';
 import type { Day } from '@mistleaf/almanac/days/day';
 import { isWithin } from '@mistleaf/almanac/days/ranges';
+import { isRedDay } from '@mistleaf/almanac/holidays/daysOff';
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 

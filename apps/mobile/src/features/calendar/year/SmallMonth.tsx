@@ -1,6 +1,6 @@
-import { isRedDay } from '@mistleaf/almanac/dailyPage/redDay';
 import { partsOf, type Day } from '@mistleaf/almanac/days/day';
 import { isWithin, monthGrid, monthOf, weekdaysFrom } from '@mistleaf/almanac/days/ranges';
+import { isRedDay } from '@mistleaf/almanac/holidays/daysOff';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as Span, View } from 'react-native';
 
