@@ -9,11 +9,7 @@ import {
 import type { RepeatRule } from '@mistleaf/almanac/repeats/repeatRule';
 
 import { en } from '../../locales/en';
-
-/** What is wrong with a field, if anything is. */
-export type Fault = string | undefined;
-
-export type Faults<Draft> = { [Field in keyof Draft]?: Fault };
+import type { Fault } from './faults';
 
 const words = en.editors.errors;
 

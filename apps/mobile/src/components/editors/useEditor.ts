@@ -5,11 +5,10 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
-  type Resolver,
 } from 'react-hook-form';
 
 import { useLeaveGuard } from '../dialogs/useLeaveGuard';
-import type { Fault, Faults } from './fieldRules';
+import { faultResolver, type Fault, type Faults } from './faults';
 import { useErrorScroll, type ErrorScroll } from './useErrorScroll';
 
 export interface Editor<Draft> extends Omit<ErrorScroll, 'scrollToFirst'> {
@@ -28,7 +27,7 @@ export function useEditor<Draft extends FieldValues>(
   opened: Draft & DefaultValues<Draft>,
   faultsOf: (draft: Draft) => Faults<Draft>,
 ): Editor<Draft> {
-  const form = useForm<Draft>({ defaultValues: opened, resolver: resolverOf(faultsOf) });
+  const form = useForm<Draft>({ defaultValues: opened, resolver: faultResolver(faultsOf) });
   const draft = useWatch({ control: form.control, compute: (values: Draft) => values });
   const { isDirty, isSubmitted } = form.formState;
   const { scrollToFirst, ...scroll } = useErrorScroll();
@@ -55,17 +54,5 @@ export function useEditor<Draft extends FieldValues>(
     errorOf: (field) => form.getFieldState(field, form.formState).error?.message,
     submit: (save) => form.handleSubmit(save, (errors) => scrollToFirst(Object.keys(errors)))(),
     finish,
-  };
-}
-
-function resolverOf<Draft extends FieldValues>(
-  faultsOf: (draft: Draft) => Faults<Draft>,
-): Resolver<Draft> {
-  return (draft) => {
-    const errors = Object.entries(faultsOf(draft))
-      .filter(([, message]) => message !== undefined)
-      .map(([field, message]) => [field, { type: 'validate', message }]);
-    if (errors.length === 0) return { values: draft, errors: {} };
-    return { values: {}, errors: Object.fromEntries(errors) };
   };
 }

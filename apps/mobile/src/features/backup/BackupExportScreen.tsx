@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
-import { schemaResolver } from '../../components/editors/schemaResolver';
+import { faultResolver } from '../../components/editors/faults';
 import { Notice } from '../../components/Notice';
 import { Inset, Page } from '../../components/Page';
 import { Group } from '../../components/rows/Group';
@@ -19,7 +19,7 @@ import { useStores } from '../../state/useStores';
 import { faultOf } from './file/backupError';
 import { LARGEST_MEGABYTES } from './file/envelope';
 import { makeBackup } from './makeBackup';
-import { NewPasswordSchema, SHORTEST_PASSWORD } from './newPassword';
+import { passwordFaults, SHORTEST_PASSWORD } from './newPassword';
 import { passwordInput } from './passwordInput';
 import { tallyOf } from './tally';
 
@@ -37,7 +37,7 @@ export function BackupExportScreen(): ReactElement {
   const [offeredName, setOfferedName] = useState<string | null>(null);
   useAnnouncement(offeredName ? words.offered(offeredName) : undefined);
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: schemaResolver(NewPasswordSchema),
+    resolver: faultResolver(passwordFaults),
     defaultValues: { password: '', again: '' },
   });
 

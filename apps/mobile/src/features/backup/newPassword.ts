@@ -1,26 +1,20 @@
 import { characterCount } from '@mistleaf/almanac/records/fields';
-import * as v from 'valibot';
 
+import type { Faults } from '../../components/editors/faults';
 import { en } from '../../locales/en';
 
 export const SHORTEST_PASSWORD = 6;
 
-/** Spaces count, at the ends too. */
-const TypedSchema = v.pipe(v.string(), v.normalize('NFC'));
+interface NewPassword {
+  password: string;
+  again: string;
+}
 
-export const NewPasswordSchema = v.pipe(
-  v.object({
-    password: v.pipe(
-      TypedSchema,
-      v.check(
-        (password) => characterCount(password) >= SHORTEST_PASSWORD,
-        en.backup.password.tooShort(SHORTEST_PASSWORD),
-      ),
-    ),
-    again: TypedSchema,
-  }),
-  v.forward(
-    v.check(({ password, again }) => password === again, en.backup.password.different),
-    ['again'],
-  ),
-);
+/** Spaces count, at the ends too. */
+export function passwordFaults(typed: NewPassword): Faults<NewPassword> {
+  const { tooShort, different } = en.backup.password;
+  const password = typed.password.normalize('NFC');
+  if (characterCount(password) < SHORTEST_PASSWORD)
+    return { password: tooShort(SHORTEST_PASSWORD) };
+  return password === typed.again.normalize('NFC') ? {} : { again: different };
+}

@@ -2,12 +2,11 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { optionsOf } from '../../components/choice';
 import { useLeaveGuard } from '../../components/dialogs/useLeaveGuard';
-import { schemaResolver } from '../../components/editors/schemaResolver';
+import { faultResolver } from '../../components/editors/faults';
 import { Notice } from '../../components/Notice';
 import { Inset, Page } from '../../components/Page';
 import { LookChoices } from '../../components/painting/LookChoices';
@@ -20,12 +19,12 @@ import type { ScreenProps } from '../../routes/routes';
 import type { Bytes } from '../../services/bytes';
 import { useStores, useTable } from '../../state/useStores';
 import { SPACE } from '../../theme/tokens';
+import { saveCard, shareCard } from './cardActions';
 import { CardFace } from './CardFace';
 import { paintingsOnOffer } from './cardRules';
 import { CardStage } from './CardStage';
-import { GreetingSchema, tidyGreeting } from './greeting';
+import { greetingFault, tidyGreeting } from './greeting';
 import { PaintingStrip } from './PaintingStrip';
-import { saveCard, shareCard } from './cardActions';
 import { usePicture } from './usePicture';
 
 /** One panel shows at a time, so that the card stays in view while it changes. */
@@ -34,7 +33,7 @@ const PANEL_OPTIONS = optionsOf(PANELS, en.cards.panels);
 
 type Panel = (typeof PANELS)[number];
 
-const resolver = schemaResolver(v.object({ text: GreetingSchema }));
+const resolver = faultResolver<{ text: string }>(({ text }) => ({ text: greetingFault(text) }));
 
 export function CardEditorScreen({ navigation }: ScreenProps<'CardEditor'>): ReactElement {
   const stores = useStores();
@@ -60,7 +59,7 @@ export function CardEditorScreen({ navigation }: ScreenProps<'CardEditor'>): Rea
     return handleSubmit(
       ({ text }) =>
         task.run(async () => {
-          if (cardView) await send(await photos.capture(cardView), text);
+          if (cardView) await send(await photos.capture(cardView), tidyGreeting(text));
         }),
       () => setPanel('greeting'),
     );

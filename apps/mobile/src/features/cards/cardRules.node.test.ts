@@ -1,8 +1,7 @@
-import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { greetedYear, paintingsOnOffer } from './cardRules';
-import { GreetingSchema, greetingSize, isLatin } from './greeting';
+import { greetingFault, greetingSize, isLatin, tidyGreeting } from './greeting';
 
 describe('the year on a card', () => {
   it.each([
@@ -32,7 +31,7 @@ describe('the paintings on offer', () => {
 
 describe('a greeting', () => {
   it('loses its blank lines and stray spaces', () => {
-    expect(v.parse(GreetingSchema, ' Dear Ana, \r\n\r\nbe well\n')).toBe('Dear Ana,\nbe well');
+    expect(tidyGreeting(' Dear Ana, \r\n\r\nbe well\n')).toBe('Dear Ana,\nbe well');
   });
 
   it.each([
@@ -40,7 +39,7 @@ describe('a greeting', () => {
     ['Use 200 characters or fewer.', 'a'.repeat(201)],
     ['Use 6 lines or fewer.', 'a\n'.repeat(7)],
   ])('can be refused with "%s"', (message, typed) => {
-    expect(() => v.parse(GreetingSchema, typed)).toThrow(message);
+    expect(greetingFault(typed)).toBe(message);
   });
 
   it('is set smaller in Hangul than in as many Latin letters', () => {

@@ -1,6 +1,6 @@
 import { characterCount, fitsIn, TITLE_LIMIT } from '@mistleaf/almanac/records/fields';
-import * as v from 'valibot';
 
+import type { Fault } from '../../components/editors/faults';
 import { en } from '../../locales/en';
 
 const MOST_LINES = 6;
@@ -20,13 +20,12 @@ export function tidyGreeting(typed: string): string {
     .join('\n');
 }
 
-export const GreetingSchema = v.pipe(
-  v.string(),
-  v.transform(tidyGreeting),
-  v.nonEmpty(en.cards.noGreeting),
-  v.check((text) => fitsIn(TITLE_LIMIT, text), en.cards.tooLong(TITLE_LIMIT)),
-  v.check((text) => text.split('\n').length <= MOST_LINES, en.cards.tooManyLines(MOST_LINES)),
-);
+export function greetingFault(typed: string): Fault {
+  const greeting = tidyGreeting(typed);
+  if (greeting === '') return en.cards.noGreeting;
+  if (!fitsIn(TITLE_LIMIT, greeting)) return en.cards.tooLong(TITLE_LIMIT);
+  return greeting.split('\n').length > MOST_LINES ? en.cards.tooManyLines(MOST_LINES) : undefined;
+}
 
 /** In the card's own points. A longer greeting is set smaller. */
 export function greetingSize(greeting: string): number {

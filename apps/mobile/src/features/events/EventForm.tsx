@@ -6,13 +6,12 @@ import { LUNAR_REPEATS, SOLAR_REPEATS } from '@mistleaf/almanac/repeats/repeatCh
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { optionsOf } from '../../components/choice';
 import { DateModeRow } from '../../components/editors/DateModeRow';
+import { EditorPage } from '../../components/editors/EditorPage';
 import { RepeatRows } from '../../components/editors/RepeatRows';
 import { TimingRows } from '../../components/editors/TimingRows';
 import { TitleRow } from '../../components/editors/TitleRow';
-import { Inset, Page } from '../../components/Page';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { Group } from '../../components/rows/Group';
 import { PigmentRow } from '../../components/rows/PigmentRow';
@@ -36,9 +35,10 @@ export function EventForm({ edit, opened }: Props): ReactElement {
   const isLunar = draft.dateMode === 'lunar';
 
   return (
-    <Page
+    <EditorPage
       title={(saved ? words.editTitles : words.newTitles)[draft.kind]}
-      right={<Button look="plain" label={en.common.save} onPress={save} />}
+      onSave={save}
+      deletion={saved && { label: words.delete, onPress: () => remove(saved) }}
       scrollRef={scrollRef}
     >
       <Group>
@@ -107,11 +107,6 @@ export function EventForm({ edit, opened }: Props): ReactElement {
           />
         </Group>
       </View>
-      {saved ? (
-        <Inset>
-          <Button look="danger" label={words.delete} onPress={() => remove(saved)} />
-        </Inset>
-      ) : null}
-    </Page>
+    </EditorPage>
   );
 }

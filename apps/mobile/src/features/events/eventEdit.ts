@@ -9,12 +9,12 @@ import type { EventChanges, SeriesScope } from '@mistleaf/almanac/events/seriesC
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 
+import type { Faults } from '../../components/editors/faults';
 import {
   noteFault,
   repeatFault,
   timingFault,
   titleFault,
-  type Faults,
 } from '../../components/editors/fieldRules';
 import { en } from '../../locales/en';
 

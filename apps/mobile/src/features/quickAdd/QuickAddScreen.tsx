@@ -2,9 +2,8 @@ import { blankEventDraft, eventFrom } from '@mistleaf/almanac/events/eventDraft'
 import { isBlank } from '@mistleaf/almanac/records/fields';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { EditorPage } from '../../components/editors/EditorPage';
 import { useEditor } from '../../components/editors/useEditor';
-import { Page } from '../../components/Page';
 import { Group } from '../../components/rows/Group';
 import { TextRow } from '../../components/rows/TextRow';
 import { en } from '../../locales/en';
@@ -37,11 +36,7 @@ export function QuickAddScreen({ route, navigation }: ScreenProps<'QuickAdd'>): 
   }
 
   return (
-    <Page
-      title={en.quickAdd.title}
-      right={<Button look="plain" label={en.common.save} onPress={() => submit(saveValid)} />}
-      scrollRef={scrollRef}
-    >
+    <EditorPage title={en.quickAdd.title} onSave={() => submit(saveValid)} scrollRef={scrollRef}>
       <Group>
         <TextRow
           label={en.quickAdd.field}
@@ -56,6 +51,6 @@ export function QuickAddScreen({ route, navigation }: ScreenProps<'QuickAdd'>): 
         />
       </Group>
       {isEmpty ? <Examples day={opened.chosen?.day} onPick={type} /> : <Preview {...editor} />}
-    </Page>
+    </EditorPage>
   );
 }

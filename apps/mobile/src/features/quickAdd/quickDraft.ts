@@ -8,12 +8,8 @@ import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 import { NO_REPEAT, type RepeatRule } from '@mistleaf/almanac/repeats/repeatRule';
 import { samePattern } from '@mistleaf/almanac/repeats/rulePattern';
 
-import {
-  repeatFault,
-  timingFault,
-  titleFault,
-  type Faults,
-} from '../../components/editors/fieldRules';
+import type { Faults } from '../../components/editors/faults';
+import { repeatFault, timingFault, titleFault } from '../../components/editors/fieldRules';
 
 export interface QuickDraft {
   text: string;

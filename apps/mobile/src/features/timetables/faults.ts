@@ -3,7 +3,8 @@ import type { ClassDetails } from '@mistleaf/almanac/timetables/cellChanges';
 import { periodOverlapping } from '@mistleaf/almanac/timetables/periods';
 import type { Period, Timetable } from '@mistleaf/almanac/timetables/timetable';
 
-import { lengthFault, type Fault, type Faults } from '../../components/editors/fieldRules';
+import type { Fault, Faults } from '../../components/editors/faults';
+import { lengthFault } from '../../components/editors/fieldRules';
 import { en } from '../../locales/en';
 
 const words = en.timetables.settings;

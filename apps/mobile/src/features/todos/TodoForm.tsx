@@ -6,11 +6,10 @@ import { withDue, type TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { optionsOf } from '../../components/choice';
+import { EditorPage } from '../../components/editors/EditorPage';
 import { RepeatRows } from '../../components/editors/RepeatRows';
 import { TitleRow } from '../../components/editors/TitleRow';
-import { Inset, Page } from '../../components/Page';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { DateRow } from '../../components/rows/DateRow';
 import { Group } from '../../components/rows/Group';
@@ -33,9 +32,10 @@ export function TodoForm({ todo, isNew, opened }: Props): ReactElement {
   const repeats = draft.hasDue && isRepeating(draft.repeat);
 
   return (
-    <Page
+    <EditorPage
       title={isNew ? words.newTitle : words.editTitle}
-      right={<Button look="plain" label={en.common.save} onPress={save} />}
+      onSave={save}
+      deletion={isNew ? undefined : { label: words.delete, onPress: remove }}
       scrollRef={scrollRef}
     >
       <Group>
@@ -85,11 +85,6 @@ export function TodoForm({ todo, isNew, opened }: Props): ReactElement {
           onChange={(done) => change({ done })}
         />
       </Group>
-      {isNew ? null : (
-        <Inset>
-          <Button look="danger" label={words.delete} onPress={remove} />
-        </Inset>
-      )}
-    </Page>
+    </EditorPage>
   );
 }

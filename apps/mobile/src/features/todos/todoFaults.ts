@@ -3,7 +3,8 @@ import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 import type { Todo } from '@mistleaf/almanac/todos/todo';
 import type { TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
 
-import { repeatFault, titleFault, type Faults } from '../../components/editors/fieldRules';
+import type { Faults } from '../../components/editors/faults';
+import { repeatFault, titleFault } from '../../components/editors/fieldRules';
 
 /** Takes the to-do as it would be saved, which may begin before the date that was opened. */
 export function todoFaults(

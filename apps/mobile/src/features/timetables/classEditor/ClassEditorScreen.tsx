@@ -6,10 +6,9 @@ import type { Period, Timetable } from '@mistleaf/almanac/timetables/timetable';
 import { otherWeek } from '@mistleaf/almanac/timetables/weekLetter';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../../components/Button';
+import { EditorPage } from '../../../components/editors/EditorPage';
 import { GonePage } from '../../../components/editors/GonePage';
 import { useEditor } from '../../../components/editors/useEditor';
-import { Inset, Page } from '../../../components/Page';
 import { Group } from '../../../components/rows/Group';
 import { PigmentRow } from '../../../components/rows/PigmentRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
@@ -64,15 +63,10 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
     timetable.twoWeek && weeks,
   );
   return (
-    <Page
+    <EditorPage
       title={weekdayName(cell.weekday)}
-      right={
-        <Button
-          look="plain"
-          label={en.common.save}
-          onPress={() => (shown && !hasChanges ? finish() : submit(save))}
-        />
-      }
+      onSave={() => (shown && !hasChanges ? finish() : submit(save))}
+      deletion={shown && { label: words.delete, onPress: remove }}
       scrollRef={scrollRef}
     >
       <Group title={`${timetable.name}\n${when}`}>
@@ -114,11 +108,6 @@ function ClassForm({ timetable, period, cell }: Props): ReactElement {
           />
         </Group>
       ) : null}
-      {shown ? (
-        <Inset>
-          <Button look="danger" label={words.delete} onPress={remove} />
-        </Inset>
-      ) : null}
-    </Page>
+    </EditorPage>
   );
 }

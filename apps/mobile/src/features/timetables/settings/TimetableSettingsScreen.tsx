@@ -5,9 +5,8 @@ import { draftTimetable } from '@mistleaf/almanac/timetables/timetableList';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { EditorPage } from '../../../components/editors/EditorPage';
 import { useEditor } from '../../../components/editors/useEditor';
-import { Inset, Page } from '../../../components/Page';
 import { DateRow } from '../../../components/rows/DateRow';
 import { Group } from '../../../components/rows/Group';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
@@ -57,15 +56,10 @@ export function TimetableSettingsScreen({
   }
 
   return (
-    <Page
+    <EditorPage
       title={saved ? words.title : en.timetables.list.add}
-      right={
-        <Button
-          look="plain"
-          label={en.common.save}
-          onPress={() => submit((valid) => finish(() => save(valid)))}
-        />
-      }
+      onSave={() => submit((valid) => finish(() => save(valid)))}
+      deletion={saved && { label: words.delete, onPress: remove }}
       scrollRef={scrollRef}
     >
       <Group>
@@ -107,11 +101,6 @@ export function TimetableSettingsScreen({
           formerPeriods={first.periods}
         />
       </View>
-      {saved ? (
-        <Inset>
-          <Button look="danger" label={words.delete} onPress={remove} />
-        </Inset>
-      ) : null}
-    </Page>
+    </EditorPage>
   );
 }
