@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { en } from '../locales/en';
 import { useAppNavigation } from '../routes/routes';
-import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../theme/tokens';
+import { SIZE, SPACE } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { Text, useTextScale } from './Text';
+import { useTextScale } from './Text';
+import { TightText } from './TightText';
 
 export interface HeaderProps {
   title: string;
@@ -23,15 +24,9 @@ export function Header({ title, left = <BackButton />, right }: HeaderProps): Re
   return (
     <View style={styles.header}>
       <View style={[styles.side, { minWidth }]}>{left}</View>
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-        style={styles.title}
-      >
+      <TightText role="heading" variant="title" style={styles.title}>
         {title}
-      </Text>
+      </TightText>
       <View style={[styles.side, styles.right, { minWidth }]}>{right}</View>
     </View>
   );

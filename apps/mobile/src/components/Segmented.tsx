@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SIZE, SPACE, TIGHT_TEXT_SCALE } from '../theme/tokens';
+import { RADIUS, SIZE, SPACE } from '../theme/tokens';
 import { themedStyles } from '../theme/usePalette';
 import type { ChoiceProps } from './choice';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { TightText } from './TightText';
 
 /** A choice of one among a few short options, side by side. */
 export function Segmented<Value>({
@@ -28,14 +28,9 @@ export function Segmented<Value>({
             style={styles.segment}
           >
             {chosen ? <View style={styles.marker} /> : null}
-            <Text
-              variant="label"
-              tone={chosen ? 'onAccent' : 'softInk'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-            >
+            <TightText variant="label" tone={chosen ? 'onAccent' : 'softInk'}>
               {option.label}
-            </Text>
+            </TightText>
           </Tappable>
         );
       })}

@@ -4,10 +4,13 @@ export interface Option<Value> {
 }
 
 /** What every control that edits one value takes. */
-export interface FieldProps<Value> {
-  label: string;
+export interface ValueProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
+}
+
+export interface FieldProps<Value> extends ValueProps<Value> {
+  label: string;
 }
 
 export interface ChoiceProps<Value> extends FieldProps<Value> {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { en } from '../../locales/en';
 import { SPACE } from '../../theme/tokens';
-import { optionsOf, type FieldProps } from '../choice';
+import { optionsOf, type ValueProps } from '../choice';
 import { Row } from '../rows/Row';
 import { Segmented } from '../Segmented';
 
-interface Props extends Omit<FieldProps<DateMode>, 'label'> {
+interface Props extends ValueProps<DateMode> {
   error?: string;
 }
 

@@ -8,11 +8,11 @@ import { dateIn } from '../../locales/dayWords';
 import { useFormats } from '../../locales/useFormats';
 import { SPACE } from '../../theme/tokens';
 import { DayDialog } from '../pickers/DayDialog';
-import { TimeDialog } from '../pickers/TimeDialog';
+import { PickerChip } from '../pickers/PickerChip';
+import { TimeChip } from '../pickers/TimeChip';
 import { FieldError } from '../rows/FieldError';
 import { Hairline } from '../rows/Group';
 import { Text } from '../Text';
-import { PickerChip } from './PickerChip';
 
 interface Props {
   labels: { row: string; day: string; time: string };
@@ -54,18 +54,11 @@ export function MomentRow(props: Props): ReactElement {
           )}
         />
         {time ? (
-          <PickerChip
+          <TimeChip
             label={labels.time}
-            value={formats.time(time)}
+            value={time}
             leastWidth={TIME_WIDTHS[formats.clock]}
-            renderDialog={(close) => (
-              <TimeDialog
-                label={labels.time}
-                value={time}
-                onChange={onChangeTime}
-                onClose={close}
-              />
-            )}
+            onChange={onChangeTime}
           />
         ) : null}
       </View>

@@ -14,7 +14,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import { optionsOf, type FieldProps } from '../choice';
+import { optionsOf, type ValueProps } from '../choice';
 import { ChoiceRow } from '../rows/ChoiceRow';
 import { DateRow } from '../rows/DateRow';
 import { StepperRow } from '../rows/StepperRow';
@@ -22,7 +22,7 @@ import { SwitchRow } from '../rows/SwitchRow';
 import { lacksWeekdays } from './fieldRules';
 import { WeekdaysRow } from './WeekdaysRow';
 
-interface Props extends Omit<FieldProps<RepeatRule>, 'label'> {
+interface Props extends ValueProps<RepeatRule> {
   choices: readonly RepeatChoice[];
   firstDay: Day;
   error?: string;

@@ -10,12 +10,12 @@ import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import type { FieldProps } from '../choice';
+import type { ValueProps } from '../choice';
 import { SwitchRow } from '../rows/SwitchRow';
 import { timingFault } from './fieldRules';
 import { MomentRow } from './MomentRow';
 
-interface Props extends Omit<FieldProps<TimingDraft>, 'label'> {
+interface Props extends ValueProps<TimingDraft> {
   /** Null for the solar calendar. */
   calendar: LunarCalendar | null;
 }

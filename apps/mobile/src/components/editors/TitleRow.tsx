@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import type { FieldProps } from '../choice';
+import type { ValueProps } from '../choice';
 import { TextRow } from '../rows/TextRow';
 
-interface Props extends Omit<FieldProps<string>, 'label'> {
+interface Props extends ValueProps<string> {
   error?: string;
   autoFocus?: boolean;
 }

@@ -4,11 +4,11 @@ import { SEASONS } from '@mistleaf/almanac/solarTerms/season';
 import { CONDITIONS } from '@mistleaf/almanac/weather/weatherDay';
 import type { ReactElement } from 'react';
 
-import { optionsOf, type FieldProps } from '../choice';
-import { Segmented } from '../Segmented';
 import { en } from '../../locales/en';
+import { optionsOf, type ValueProps } from '../choice';
+import { Segmented } from '../Segmented';
 
-export function LookChoices({ value, onChange }: Omit<FieldProps<Look>, 'label'>): ReactElement {
+export function LookChoices({ value, onChange }: ValueProps<Look>): ReactElement {
   return (
     <>
       <Segmented

@@ -19,7 +19,7 @@ import { LayerStack } from './LayerStack';
 
 const CROSS_FADE = { duration: 900, reduceMotion: ReduceMotion.Never };
 
-interface Subject {
+export interface Subject {
   paintingId: number;
   look: Look;
 }

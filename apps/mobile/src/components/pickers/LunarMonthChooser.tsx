@@ -1,15 +1,12 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { lunarMonthsOf } from '@mistleaf/almanac/lunar/lunarDate';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import { SPACE } from '../../theme/tokens';
-import { GroupTitle } from '../rows/Group';
 import { CellGrid } from './CellGrid';
 import { PickerCell } from './PickerCell';
-import { YearList } from './YearList';
+import { YearThenMonth } from './YearThenMonth';
 
 interface Props {
   firstYear: number;
@@ -19,25 +16,21 @@ interface Props {
 
 /** A lunar year, then one of its twelve or thirteen months. */
 export function LunarMonthChooser({ firstYear, calendar, onChoose }: Props): ReactElement {
-  const [year, setYear] = useState(firstYear);
   return (
-    <View style={styles.chooser}>
-      <GroupTitle title={en.common.pickers.chooseYear} />
-      <YearList value={year} onChange={setYear} />
-      <GroupTitle title={en.common.pickers.chooseMonth} />
-      <CellGrid columns={4}>
-        {lunarMonthsOf(year, calendar).map(({ month, leap, firstDay }) => (
-          <PickerCell
-            key={firstDay}
-            text={en.editors.lunar.shortMonth(month, leap)}
-            label={en.editors.lunar.month(month, leap)}
-            chosen={false}
-            onPress={() => onChoose(firstDay)}
-          />
-        ))}
-      </CellGrid>
-    </View>
+    <YearThenMonth firstYear={firstYear}>
+      {(year) => (
+        <CellGrid columns={4}>
+          {lunarMonthsOf(year, calendar).map(({ month, leap, firstDay }) => (
+            <PickerCell
+              key={firstDay}
+              text={en.editors.lunar.shortMonth(month, leap)}
+              label={en.editors.lunar.month(month, leap)}
+              chosen={false}
+              onPress={() => onChoose(firstDay)}
+            />
+          ))}
+        </CellGrid>
+      )}
+    </YearThenMonth>
   );
 }
-
-const styles = StyleSheet.create({ chooser: { flexShrink: 1, paddingHorizontal: SPACE.xs } });

@@ -1,13 +1,9 @@
 import { partsOf, type Day } from '@mistleaf/almanac/days/day';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { monthName, shortMonthName } from '../../locales/dateWords';
-import { en } from '../../locales/en';
-import { SPACE } from '../../theme/tokens';
-import { GroupTitle } from '../rows/Group';
 import { CellRow, numberRows, PickerCell } from './PickerCell';
-import { YearList } from './YearList';
+import { YearThenMonth } from './YearThenMonth';
 
 const MONTH_ROWS = numberRows(1, 12, 6);
 
@@ -18,29 +14,23 @@ interface Props {
 
 /** Reaches a far month, such as a grandparent's birth month, in two taps. */
 export function MonthChooser({ around, onChoose }: Props): ReactElement {
-  const [year, setYear] = useState(partsOf(around).year);
   return (
-    <View style={styles.chooser}>
-      <GroupTitle title={en.common.pickers.chooseYear} />
-      <YearList value={year} onChange={setYear} />
-      <GroupTitle title={en.common.pickers.chooseMonth} />
-      {MONTH_ROWS.map((row) => (
-        <CellRow key={row[0]}>
-          {row.map((month) => (
-            <PickerCell
-              key={month}
-              text={shortMonthName(month)}
-              label={monthName(month)}
-              chosen={false}
-              onPress={() => onChoose(year, month)}
-            />
-          ))}
-        </CellRow>
-      ))}
-    </View>
+    <YearThenMonth firstYear={partsOf(around).year}>
+      {(year) =>
+        MONTH_ROWS.map((row) => (
+          <CellRow key={row[0]}>
+            {row.map((month) => (
+              <PickerCell
+                key={month}
+                text={shortMonthName(month)}
+                label={monthName(month)}
+                chosen={false}
+                onPress={() => onChoose(year, month)}
+              />
+            ))}
+          </CellRow>
+        ))
+      }
+    </YearThenMonth>
   );
 }
-
-const styles = StyleSheet.create({
-  chooser: { flexShrink: 1, paddingHorizontal: SPACE.xs },
-});

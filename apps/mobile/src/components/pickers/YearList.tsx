@@ -2,14 +2,14 @@ import { COVERED_YEARS } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { FieldProps } from '../choice';
+import type { ValueProps } from '../choice';
 import { CELL_HEIGHT, CellRow, numberRows, PickerCell } from './PickerCell';
 
 const YEAR_COUNT = COVERED_YEARS.last - COVERED_YEARS.first + 1;
 const YEAR_ROWS = numberRows(COVERED_YEARS.first, YEAR_COUNT, 3);
 const VISIBLE_ROWS = 4.5;
 
-export function YearList({ value, onChange }: Omit<FieldProps<number>, 'label'>): ReactElement {
+export function YearList({ value, onChange }: ValueProps<number>): ReactElement {
   const [firstRow] = useState(YEAR_ROWS.findIndex((row) => row.includes(value)) - 2);
   return (
     <FlatList

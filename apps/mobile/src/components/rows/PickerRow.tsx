@@ -1,27 +1,21 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { usePicker, type RenderDialog } from '../pickers/usePicker';
 import { LinkRow } from './LinkRow';
 import type { RowProps } from './Row';
 
 interface Props extends RowProps {
   value: string;
-  renderDialog: (close: () => void) => ReactElement;
+  renderDialog: RenderDialog;
 }
 
 /** A row that shows a value, and opens a dialog to change it. */
 export function PickerRow({ renderDialog, ...row }: Props): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
+  const { open, dialog } = usePicker(renderDialog);
   return (
     <>
       <LinkRow {...row} onPress={open} />
-      {isOpen ? renderDialog(() => setIsOpen(false)) : null}
+      {dialog}
     </>
   );
 }

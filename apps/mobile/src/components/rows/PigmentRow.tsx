@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { en } from '../../locales/en';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import type { FieldProps } from '../choice';
+import type { ValueProps } from '../choice';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -15,7 +15,7 @@ import { Hairline } from './Group';
 /** Narrower than this, eight swatches in a line are too small for a thumb. */
 const ONE_LINE_WIDTH = 360;
 
-export function PigmentRow({ value, onChange }: Omit<FieldProps<Pigment>, 'label'>): ReactElement {
+export function PigmentRow({ value, onChange }: ValueProps<Pigment>): ReactElement {
   const { pigments } = usePalette();
   const width = useWindowDimensions().width < ONE_LINE_WIDTH ? '25%' : '12.5%';
   return (

@@ -3,9 +3,9 @@ import { partsOf } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type TextStyle } from 'react-native';
 
+import { TightText } from '../../components/TightText';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { TightText } from './TightText';
 
 interface Props {
   notes: DayNotes;

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
+import { TightText } from '../../components/TightText';
 import { useAppNavigation } from '../../routes/routes';
 import { FONT, SIZE } from '../../theme/tokens';
-import { TightText } from './TightText';
 
 export function LongWeekendsLink({ text, label }: { text: string; label: string }): ReactElement {
   const navigation = useAppNavigation();

@@ -10,10 +10,10 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MonthChooser } from '../../components/pickers/MonthChooser';
 import { Tappable } from '../../components/Tappable';
+import { TightText } from '../../components/TightText';
 import { en } from '../../locales/en';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { monthsLabel } from './periods';
-import { TightText } from './TightText';
 import type { Period } from './usePeriod';
 
 /** On a narrower screen, "September 2027" in display type would not fit beside the arrows. */

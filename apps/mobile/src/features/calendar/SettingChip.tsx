@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
+import { TightText } from '../../components/TightText';
 import { useRecords, useSettings } from '../../state/useStores';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { TightText } from './TightText';
 
 interface Props {
   setting: 'showEventTitles' | 'yearShowLongWeekends' | 'yearShowEvents';

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { DoubleRule } from '../../components/DoubleRule';
 import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
+import { TightText } from '../../components/TightText';
 import { en } from '../../locales/en';
 import { useAppNavigation, type CalendarView } from '../../routes/routes';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 import { SettingChip } from './SettingChip';
-import { TightText } from './TightText';
 
 const VIEWS: CalendarView[] = ['month', 'week', 'year'];
 

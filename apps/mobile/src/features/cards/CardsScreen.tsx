@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { deletionQuestion } from '../../components/dialogs/deletionQuestion';
 import { useAsk } from '../../components/dialogs/useAsk';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -15,8 +16,8 @@ import type { ScreenProps } from '../../routes/routes';
 import type { Card } from '../../state/card';
 import { useStores, useTable } from '../../state/useStores';
 import { SPACE } from '../../theme/tokens';
-import { SavedCard } from './SavedCard';
 import { deleteCard, shareCard } from './cardActions';
+import { SavedCard } from './SavedCard';
 
 export function CardsScreen({ navigation }: ScreenProps<'Cards'>): ReactElement {
   const stores = useStores();
@@ -33,8 +34,7 @@ export function CardsScreen({ navigation }: ScreenProps<'Cards'>): ReactElement 
   }
 
   async function confirmDelete(card: Card): Promise<void> {
-    const answers = [{ label: en.common.delete, value: true, destructive: true }];
-    if (await ask({ title: en.cards.deleteQuestion, message: card.text, answers })) {
+    if (await ask(deletionQuestion(en.cards.deleteQuestion, card.text))) {
       await deleteCard(stores, card);
     }
   }

@@ -1,13 +1,10 @@
 import type { Look } from '@mistleaf/almanac/paintings/look';
 import { useState } from 'react';
 
+import type { Subject } from '../../components/painting/Painting';
+
 /** The lunar New Year welcomes spring, and its feast ends under a full moon. */
 const FIRST_LOOK: Look = { season: 'spring', condition: 'clear', light: 'day', moonPhase: 180 };
-
-interface Subject {
-  paintingId: number;
-  look: Look;
-}
 
 export interface Picture extends Subject {
   /** A painting mounted anew under this key reports when it is shown, however like the last it is. */

@@ -5,6 +5,7 @@ import { Bar } from 'react-native-progress';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { screenReaderButton } from '../../components/screenReader/screenReaderButton';
 import { Text } from '../../components/Text';
 import { en } from '../../locales/en';
 import { usePalette } from '../../theme/usePalette';
@@ -15,8 +16,6 @@ const FULL_RUB = 7;
 
 /** The meter moves in steps of this many per cent, so that React hears of few of them. */
 const STEP = 5;
-
-const ACTIONS = [{ name: 'activate', label: en.character.grind }];
 
 interface Props {
   size: number;
@@ -58,12 +57,10 @@ export function Grinding({ size, onFull }: Props): ReactElement {
     <>
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          role="button"
-          aria-label={en.character.inkStone}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={onFull}
-          onAccessibilityTap={onFull}
+          {...screenReaderButton(en.character.inkStone, {
+            label: en.character.grind,
+            onPress: onFull,
+          })}
         >
           <InkStone size={size} darkness={percent / 100} />
           <Animated.View style={[styles.stick, held]}>

@@ -10,6 +10,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { screenReaderButton } from '../../components/screenReader/screenReaderButton';
 import { en } from '../../locales/en';
 import { MATERIALS } from '../../theme/palettes';
 import { pathThrough } from './guides';
@@ -18,7 +19,6 @@ import type { Point } from './strokeMatch';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const DRY_AWAY = { duration: 450, reduceMotion: ReduceMotion.Never };
-const ACTIONS = [{ name: 'activate', label: en.character.write }];
 
 interface Props {
   size: number;
@@ -54,12 +54,10 @@ export function TracingPaper({ size, onTrace, onWriteForMe }: Props): ReactEleme
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="button"
-        aria-label={en.character.paper}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={onWriteForMe}
-        onAccessibilityTap={onWriteForMe}
+        {...screenReaderButton(en.character.paper, {
+          label: en.character.write,
+          onPress: onWriteForMe,
+        })}
         style={StyleSheet.absoluteFill}
       >
         <Svg width={size} height={size}>

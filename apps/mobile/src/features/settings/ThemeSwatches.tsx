@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import type { FieldProps } from '../../components/choice';
+import type { ValueProps } from '../../components/choice';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
@@ -16,10 +16,7 @@ const SWATCH_SIZE = 56;
 const FAR_HILLS = 'M0 36C6 34 11 17 17 17S26 33 32 34S40 27 45 28S52 36 56 37V56H0Z';
 const NEAR_HILLS = 'M0 46C7 46 10 41 16 42S24 48 30 46S37 37 43 38S50 46 56 47V56H0Z';
 
-export function ThemeSwatches({
-  value,
-  onChange,
-}: Omit<FieldProps<number>, 'label'>): ReactElement {
+export function ThemeSwatches({ value, onChange }: ValueProps<number>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={en.settings.theme} style={styles.grid}>

@@ -1,6 +1,7 @@
 import { slotsOf } from '@mistleaf/almanac/timetables/classes';
 import type { Timetable } from '@mistleaf/almanac/timetables/timetable';
 
+import { deletionQuestion } from '../../components/dialogs/deletionQuestion';
 import { useAsk, type Question } from '../../components/dialogs/useAsk';
 import { en } from '../../locales/en';
 import { keyOf } from '../../state/tables';
@@ -8,12 +9,8 @@ import { useRecords } from '../../state/useStores';
 
 const words = en.timetables.deleting;
 
-export function deleteQuestion(title: string, classCount: number): Question<boolean> {
-  return {
-    title,
-    message: classCount > 0 ? words.withClasses(classCount) : undefined,
-    answers: [{ label: en.common.delete, value: true, destructive: true }],
-  };
+export function deletionWithClasses(title: string, classCount: number): Question<boolean> {
+  return deletionQuestion(title, classCount > 0 ? words.withClasses(classCount) : undefined);
 }
 
 /** Asks, then deletes a timetable and all that points to it. Resolves with whether it did. */
@@ -23,7 +20,8 @@ export function useDeleteTimetable(): (timetable: Timetable) => Promise<boolean>
 
   return async (timetable) => {
     const slots = slotsOf(timetable, records.rows('slots'));
-    if (!(await ask(deleteQuestion(words.timetable(timetable.name), slots.length)))) return false;
+    if (!(await ask(deletionWithClasses(words.timetable(timetable.name), slots.length))))
+      return false;
 
     const choices = records.rows('widgetChoices').filter((row) => row.timetableId === timetable.id);
     records.remove('widgetChoices', ...choices.map((row) => keyOf('widgetChoices', row)));

@@ -5,6 +5,7 @@ import type { Todo } from '@mistleaf/almanac/todos/todo';
 import type { TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
 import { useState } from 'react';
 
+import { deletionQuestion } from '../../components/dialogs/deletionQuestion';
 import { useAsk } from '../../components/dialogs/useAsk';
 import { useEditor, type Editor } from '../../components/editors/useEditor';
 import { en } from '../../locales/en';
@@ -49,12 +50,10 @@ export function useTodoEditor(todo: Todo, opened: TodoDraft): TodoEditor {
 
   async function remove(): Promise<void> {
     const { deleteQuestion, deleteSeriesQuestion } = en.editors.todo;
-    const isSure = await ask({
-      title: isDonePerDate(todo) ? deleteSeriesQuestion : deleteQuestion,
-      message: isDonePerDate(todo) ? en.editors.splitOffNote : undefined,
-      answers: [{ label: en.common.delete, value: true, destructive: true }],
-    });
-    if (isSure) editor.finish(() => records.remove('todos', todo.id));
+    const question = isDonePerDate(todo)
+      ? deletionQuestion(deleteSeriesQuestion, en.editors.splitOffNote)
+      : deletionQuestion(deleteQuestion);
+    if (await ask(question)) editor.finish(() => records.remove('todos', todo.id));
   }
 
   return { ...editor, save: () => editor.submit(saveValid), remove };

@@ -2,11 +2,11 @@ import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TightText } from '../../../components/TightText';
 import { shortLunarLabel } from '../../../locales/dayNoteWords';
 import { TERM_NAMES } from '../../../locales/termNames';
 import { themedStyles } from '../../../theme/usePalette';
 import { DayNumeral } from '../DayNumeral';
-import { TightText } from '../TightText';
 import { CELL } from './cellLayout';
 
 interface Props {

@@ -2,9 +2,9 @@ import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TightText } from '../../../components/TightText';
 import { pigmentWash } from '../../../theme/pigmentWash';
 import { usePalette } from '../../../theme/usePalette';
-import { TightText } from '../TightText';
 import { CELL } from './cellLayout';
 
 interface Props {

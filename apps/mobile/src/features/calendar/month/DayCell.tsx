@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StampMark } from '../../../components/stamps/StampMark';
+import { TightText } from '../../../components/TightText';
 import { holidayLabel } from '../../../locales/dayNoteWords';
 import { en } from '../../../locales/en';
 import { blend } from '../../../theme/color';
@@ -11,7 +12,6 @@ import { themedStyles } from '../../../theme/usePalette';
 import { DayButton } from '../DayButton';
 import { dayLabel } from '../dayLabel';
 import type { PlanPreview } from '../planPreview';
-import { TightText } from '../TightText';
 import { CellDate } from './CellDate';
 import { CELL, fitCell, type CellLayout } from './cellLayout';
 import { PlanDots, PlanTitles } from './CellPlans';

@@ -2,11 +2,11 @@ import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TightText } from '../../../components/TightText';
 import { en } from '../../../locales/en';
 import { TERM_NAMES } from '../../../locales/termNames';
 import { FONT, SPACE } from '../../../theme/tokens';
 import { LongWeekendsLink } from '../LongWeekendsLink';
-import { TightText } from '../TightText';
 
 /** A footnote that puts the month's two solar terms into English. */
 export function MonthFoot({ notes }: { notes: DayNotes[] }): ReactElement {

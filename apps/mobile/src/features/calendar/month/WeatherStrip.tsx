@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
+import { TightText } from '../../../components/TightText';
 import { WEATHER_ICONS } from '../../../components/weatherIcons';
 import { shortWeekdayName, weekdayAndDate } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
@@ -15,7 +16,6 @@ import { useSettings, useToday } from '../../../state/useStores';
 import { useOutlook } from '../../../state/useWeather';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
-import { TightText } from '../TightText';
 
 /** On a shorter screen the strip leaves out the lows, to give the month their room. */
 const LOWS_FROM_HEIGHT = 700;

@@ -6,11 +6,11 @@ import { StyleSheet, Text as Span, View } from 'react-native';
 
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { TightText } from '../../../components/TightText';
 import { monthName, weekdayName } from '../../../locales/dateWords';
 import { useFormats } from '../../../locales/useFormats';
 import { FONT } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
-import { TightText } from '../TightText';
 import { MonthMarks } from './MonthMarks';
 import { monthLabel, type YearMarks } from './yearMarks';
 

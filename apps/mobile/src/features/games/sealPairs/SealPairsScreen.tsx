@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { stampName } from '../../../locales/dayNoteWords';
 import { en } from '../../../locales/en';
 import { spotOf } from '../board/grid';
 import { TapGrid } from '../board/TapGrid';
@@ -24,7 +25,7 @@ export function SealPairsScreen(): ReactElement {
   }
 
   function sealName(cell: number): string {
-    return en.stamps.names[stampIds[cell] - 1];
+    return stampName(stampIds[cell]);
   }
 
   function labelOf(cell: number): string {

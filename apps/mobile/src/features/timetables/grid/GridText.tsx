@@ -1,22 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { TIGHT_TEXT_SCALE } from '../../../theme/tokens';
+import { TightText } from '../../../components/TightText';
 
 export function GridText({ text }: { text: string }): ReactElement | null {
   if (!text) return null;
   return (
-    <Text
-      variant="small"
-      tone="softInk"
-      centered
-      numberOfLines={1}
-      maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-      style={styles.text}
-    >
+    <TightText variant="small" tone="softInk" centered style={styles.text}>
       {text}
-    </Text>
+    </TightText>
   );
 }
 

@@ -8,7 +8,7 @@ import { Group } from '../../../components/rows/Group';
 import { Row } from '../../../components/rows/Row';
 import { Tappable } from '../../../components/Tappable';
 import { en } from '../../../locales/en';
-import { deleteQuestion } from '../deleting';
+import { deletionWithClasses } from '../deleting';
 import { periodFault } from '../faults';
 import { PeriodRow } from './PeriodRow';
 
@@ -36,7 +36,7 @@ export function PeriodFields({
 
   async function remove({ index }: Period, number: number): Promise<void> {
     const classCount = slots.filter(({ periodIndex }) => periodIndex === index).length;
-    const question = deleteQuestion(en.timetables.deleting.period(number), classCount);
+    const question = deletionWithClasses(en.timetables.deleting.period(number), classCount);
     if (classCount > 0 && !(await ask(question))) return;
     onChange(periods.filter((period) => period.index !== index));
   }

@@ -1,19 +1,15 @@
-import type { Time } from '@mistleaf/almanac/days/wallClock';
 import { startingAt } from '@mistleaf/almanac/timetables/periods';
 import type { Period } from '@mistleaf/almanac/timetables/timetable';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FieldProps } from '../../../components/choice';
-import { PickerChip } from '../../../components/editors/PickerChip';
 import { IconButton } from '../../../components/IconButton';
-import { TimeDialog } from '../../../components/pickers/TimeDialog';
+import { TimeChip } from '../../../components/pickers/TimeChip';
 import { FieldError } from '../../../components/rows/FieldError';
 import { Hairline } from '../../../components/rows/Group';
 import { Text } from '../../../components/Text';
 import { en } from '../../../locales/en';
-import { useFormats } from '../../../locales/useFormats';
 import { SPACE } from '../../../theme/tokens';
 
 const words = en.timetables.settings;
@@ -54,17 +50,6 @@ export function PeriodRow({ period, number, error, onChange, onRemove }: Props):
       </View>
       <FieldError message={error} />
     </View>
-  );
-}
-
-function TimeChip(field: FieldProps<Time>): ReactElement {
-  const formats = useFormats();
-  return (
-    <PickerChip
-      label={field.label}
-      value={formats.time(field.value)}
-      renderDialog={(close) => <TimeDialog {...field} onClose={close} />}
-    />
   );
 }
 

@@ -7,6 +7,7 @@ import { Glyph } from '../../../components/Glyph';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { TightText } from '../../../components/TightText';
 import { longDate, monthName, weekdayName } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
 import { dotted } from '../../../locales/en/common';
@@ -99,14 +100,9 @@ function WeatherLines(): ReactElement {
     >
       <View style={styles.reading}>
         <Icon shape={icon} size={SIZE.smallIcon} />
-        <Text
-          variant="label"
-          numberOfLines={1}
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          style={styles.weatherText}
-        >
+        <TightText variant="label" style={styles.weatherText}>
           {title}
-        </Text>
+        </TightText>
       </View>
       <Text
         variant="small"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { screenReaderButton } from '../../../components/screenReader/screenReaderButton';
 import type { Size } from '../../../components/useMeasuredSize';
 import { en } from '../../../locales/en';
 import { Curl } from './Curl';
@@ -10,8 +11,6 @@ import { useTear } from './useTear';
 
 /** Large, because Android's Back gesture owns the edge of the screen. */
 const HANDLE_SIZE = 120;
-
-const ACTIONS = [{ name: 'activate', label: en.today.tearOff }];
 
 interface Props {
   sheet: Size;
@@ -29,12 +28,7 @@ export function TearOffSheet({ sheet, front, back, onGone }: Props): ReactElemen
       <GestureDetector gesture={gesture}>
         <View
           testID="page-corner"
-          accessible
-          role="button"
-          aria-label={en.today.tearOff}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={tearOff}
-          onAccessibilityTap={tearOff}
+          {...screenReaderButton(en.today.tearOff, { label: en.today.tearOff, onPress: tearOff })}
           style={styles.handle}
         />
       </GestureDetector>

@@ -2,7 +2,7 @@ import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { FieldProps } from '../../../components/choice';
+import type { FieldProps, ValueProps } from '../../../components/choice';
 import { Dialog } from '../../../components/dialogs/Dialog';
 import { CellGrid } from '../../../components/pickers/CellGrid';
 import { PickerCell } from '../../../components/pickers/PickerCell';
@@ -15,10 +15,7 @@ import { SPACE } from '../../../theme/tokens';
 const words = en.tools.converter;
 
 /** Each part is set on its own, so that a date can be looked up even if it does not exist. */
-export function LunarFields({
-  value,
-  onChange,
-}: Omit<FieldProps<LunarDate>, 'label'>): ReactElement {
+export function LunarFields({ value, onChange }: ValueProps<LunarDate>): ReactElement {
   return (
     <>
       <NumberRow
@@ -48,10 +45,8 @@ export function LunarFields({
   );
 }
 
-type NumberField = Omit<FieldProps<number>, 'label'>;
-
 interface NumberRowProps extends FieldProps<number> {
-  renderPicker: (field: NumberField) => ReactElement;
+  renderPicker: (field: ValueProps<number>) => ReactElement;
 }
 
 function NumberRow({ label, value, onChange, renderPicker }: NumberRowProps): ReactElement {
@@ -69,7 +64,11 @@ function NumberRow({ label, value, onChange, renderPicker }: NumberRowProps): Re
   return <PickerRow label={label} value={`${value}`} renderDialog={renderDialog} />;
 }
 
-function NumberGrid({ value, onChange, count }: NumberField & { count: number }): ReactElement {
+function NumberGrid({
+  value,
+  onChange,
+  count,
+}: ValueProps<number> & { count: number }): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.grid}>
       <CellGrid columns={6}>

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Text } from '../../components/Text';
-import { TIGHT_TEXT_SCALE } from '../../theme/tokens';
+import { TIGHT_TEXT_SCALE } from '../theme/tokens';
+import { Text } from './Text';
 
 /** One line of text, in a box that cannot grow much with the phone's text size. */
 export function TightText(props: ComponentProps<typeof Text>): ReactElement {

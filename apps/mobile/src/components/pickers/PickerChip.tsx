@@ -1,41 +1,35 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 import { Tappable } from '../Tappable';
 import { Text, useTextScale } from '../Text';
+import { usePicker, type RenderDialog } from './usePicker';
 
 interface Props {
   label: string;
   value: string;
   /** At the usual text size. */
   leastWidth?: number;
-  renderDialog: (close: () => void) => ReactElement;
+  renderDialog: RenderDialog;
 }
 
 /** A value that opens a dialog, for a row that holds more than one. */
 export function PickerChip({ label, value, leastWidth = 0, renderDialog }: Props): ReactElement {
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const { open, dialog } = usePicker(renderDialog);
   const minWidth = leastWidth * Math.min(useTextScale(), TIGHT_TEXT_SCALE);
   return (
     <>
-      <Tappable
-        aria-label={`${label} ${value}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-        style={styles.target}
-      >
+      <Tappable aria-label={`${label} ${value}`} onPress={open} style={styles.target}>
         <View style={[styles.chip, { minWidth }]}>
           <Text variant="caption" centered style={styles.value}>
             {value}
           </Text>
         </View>
       </Tappable>
-      {isOpen ? renderDialog(() => setIsOpen(false)) : null}
+      {dialog}
     </>
   );
 }
