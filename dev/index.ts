@@ -50,7 +50,7 @@ async function start(scenario: Scenario): Promise<void> {
   const services = servicesFor(scenario);
   const firstRun = (await services.storage.keys()).length === 0;
   await seedStorage(services, seedFor(scenario, localDayOf(services.clock.now()), firstRun));
-  if (scenario.show === 'widgets') startWidgetGallery(services);
+  if (scenario.show === 'widgets') await startWidgetGallery(services);
   else startApp(services);
 }
 

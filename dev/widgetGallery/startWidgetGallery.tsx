@@ -34,7 +34,8 @@ async function updateEachKind(shelves: Shelf[]): Promise<void> {
   console.timeStamp('end');
 }
 
-async function openGallery(services: Services): Promise<void> {
+/** Shows every widget as it is with the app closed, drawn by the real task handler. */
+export async function startWidgetGallery(services: Services): Promise<void> {
   const homeScreen = fakeHomeScreen();
   connectWidgets(createStores({ ...services, homeScreen }));
   const shelves = await Promise.all(
@@ -47,9 +48,4 @@ async function openGallery(services: Services): Promise<void> {
   registerRootComponent(function Root() {
     return <Gallery shelves={shelves} />;
   });
-}
-
-/** Shows every widget as it is with the app closed, drawn by the real task handler. */
-export function startWidgetGallery(services: Services): void {
-  void openGallery(services);
 }

@@ -1,3 +1,6 @@
+import type { Day } from '@mistleaf/almanac/days/day';
+import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
+
 interface TermName {
   chinese: string;
   english: string;
@@ -30,3 +33,8 @@ export const TERM_NAMES: Record<number, TermName> = {
   285: { chinese: '小寒', english: 'Minor Cold' },
   300: { chinese: '大寒', english: 'Major Cold' },
 };
+
+/** Of the term that the day lies in. */
+export function termNameOn(day: Day): TermName {
+  return TERM_NAMES[termOn(day).longitude];
+}

@@ -1,13 +1,14 @@
 import { hasAlertAhead } from '@mistleaf/almanac/alerts/hasAlertAhead';
 import { planAlerts } from '@mistleaf/almanac/alerts/planAlerts';
 import { localDayOf } from '@mistleaf/almanac/days/day';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { alertBody } from '../locales/alertWords';
 import { formatsFor } from '../locales/formats';
 import type { Services } from '../services/services';
 import { oneAtATime } from './oneAtATime';
+import type { ReadableStore } from './readableStore';
 import type { Records } from './records';
 
 interface AlertsState {
@@ -15,10 +16,7 @@ interface AlertsState {
   trouble: 'refused' | 'failed' | null;
 }
 
-export interface Alerts extends Pick<
-  StoreApi<AlertsState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface Alerts extends ReadableStore<AlertsState> {
   /** Keeps the phone's alerts in step with the events, until the returned function is called. */
   run(): () => void;
   /** Replaces the phone's waiting alerts with those of the next 60 days. */

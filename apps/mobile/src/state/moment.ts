@@ -1,8 +1,9 @@
 import { localDayOf, type Day } from '@mistleaf/almanac/days/day';
 import { MS_PER_MINUTE } from '@mistleaf/almanac/days/durations';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../services/services';
+import type { ReadableStore } from './readableStore';
 
 interface MomentState {
   /** Right to the minute. */
@@ -12,10 +13,7 @@ interface MomentState {
 }
 
 /** The time that screens show. */
-export interface Moment extends Pick<
-  StoreApi<MomentState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface Moment extends ReadableStore<MomentState> {
   /** Reads the clock each minute and on resume, until the returned function is called. */
   run(): () => void;
   /** While held, time stands still, so that a page cannot change under the finger. */

@@ -1,9 +1,10 @@
 import type { Settings } from '@mistleaf/almanac/settings/settings';
 import * as v from 'valibot';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { Storage } from '../services/storage';
 import { oneAtATime } from './oneAtATime';
+import type { ReadableStore } from './readableStore';
 import { NewerFormatError } from './saving/layout';
 import { readSaved } from './saving/readSaved';
 import { createWriter, type Writer } from './saving/writer';
@@ -26,10 +27,7 @@ export interface RecordsState {
 }
 
 /** Everything that is saved, held in memory. A change shows at once and is written behind. */
-export interface Records extends Pick<
-  StoreApi<RecordsState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface Records extends ReadableStore<RecordsState> {
   /** Does nothing once it has succeeded. A failure shows in `status`. */
   load(): Promise<void>;
   rows<Name extends TableName>(table: Name): readonly Row<Name>[];

@@ -1,4 +1,5 @@
 import { notesOn, type DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
+import type { Day } from '@mistleaf/almanac/days/day';
 import { daysIn, type DayRange } from '@mistleaf/almanac/days/ranges';
 import { useMemo } from 'react';
 
@@ -14,4 +15,9 @@ export function useDayNotes({ from, to }: DayRange): DayNotes[] {
     () => daysIn({ from, to }).map((day) => notesOn(day, { lunarCalendar, holidays, stamps })),
     [from, to, lunarCalendar, holidays, stamps],
   );
+}
+
+export function useNotesOn(day: Day): DayNotes {
+  const [notes] = useDayNotes({ from: day, to: day });
+  return notes;
 }

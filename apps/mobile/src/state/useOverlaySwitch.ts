@@ -1,4 +1,5 @@
-import { overlayTroubleOf, useOverlayTrouble } from './overlayTrouble';
+import { useStore } from 'zustand';
+
 import { useSettings, useStores } from './useStores';
 
 interface OverlaySwitch {
@@ -11,14 +12,14 @@ interface OverlaySwitch {
 
 /** The setting that shows the phone's own calendar among the user's plans. */
 export function useOverlaySwitch(): OverlaySwitch {
-  const stores = useStores();
+  const { services, records, overlayTrouble } = useStores();
   const { overlayOn } = useSettings();
-  const trouble = useOverlayTrouble();
+  const trouble = useStore(overlayTrouble);
 
   async function setOn(on: boolean): Promise<void> {
-    const refused = on && (await stores.services.phoneCalendar.requestAccess()) === 'denied';
-    overlayTroubleOf(stores).setState(refused ? 'refused' : null);
-    stores.records.changeSettings({ overlayOn: on && !refused });
+    const refused = on && (await services.phoneCalendar.requestAccess()) === 'denied';
+    overlayTrouble.setState(refused ? 'refused' : null);
+    records.changeSettings({ overlayOn: on && !refused });
   }
 
   return { on: overlayOn, refused: trouble === 'refused', setOn };

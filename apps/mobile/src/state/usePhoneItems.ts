@@ -2,7 +2,6 @@ import type { PhoneItem } from '@mistleaf/almanac/agenda/phoneItem';
 import type { DayRange } from '@mistleaf/almanac/days/ranges';
 import { useEffect, useState } from 'react';
 
-import { overlayTroubleOf } from './overlayTrouble';
 import type { Stores } from './stores';
 import { useInFront, useSettings, useStores } from './useStores';
 
@@ -10,14 +9,14 @@ const NONE: readonly PhoneItem[] = [];
 
 /** Never rejects. If permission has been withdrawn, it turns the overlay off. */
 async function readItems(stores: Stores, range: DayRange): Promise<readonly PhoneItem[]> {
-  const trouble = overlayTroubleOf(stores);
-  const answer = await stores.services.phoneCalendar.items(range).catch(() => null);
+  const { services, records, overlayTrouble } = stores;
+  const answer = await services.phoneCalendar.items(range).catch(() => null);
   if (answer === 'denied') {
-    trouble.setState('refused');
-    stores.records.changeSettings({ overlayOn: false });
+    overlayTrouble.setState('refused');
+    records.changeSettings({ overlayOn: false });
     return NONE;
   }
-  trouble.setState(answer ? null : 'unreadable');
+  overlayTrouble.setState(answer ? null : 'unreadable');
   return answer ?? NONE;
 }
 

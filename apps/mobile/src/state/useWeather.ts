@@ -1,6 +1,8 @@
 import { lookAt } from '@mistleaf/almanac/dailyPage/lookAt';
+import type { Day } from '@mistleaf/almanac/days/day';
 import { MS_PER_MINUTE } from '@mistleaf/almanac/days/durations';
 import type { Look } from '@mistleaf/almanac/paintings/look';
+import type { WeatherDay } from '@mistleaf/almanac/weather/weatherDay';
 import { useEffect, useMemo } from 'react';
 
 import { useInFront, useNow, useSettings, useStores, useTable, useToday } from './useStores';
@@ -14,6 +16,10 @@ export function useOutlook(): Outlook {
   const { location } = useSettings();
   const today = useToday();
   return useMemo(() => outlookOf(forecasts, location, today), [forecasts, location, today]);
+}
+
+export function useWeatherOn(day: Day): WeatherDay | undefined {
+  return useOutlook().days.find(({ date }) => date === day);
 }
 
 /** The season, weather, light and moon of this minute. */

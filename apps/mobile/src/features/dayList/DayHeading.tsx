@@ -1,6 +1,5 @@
 import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import { partsOf, weekdayOf, type Day } from '@mistleaf/almanac/days/day';
-import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,20 +12,20 @@ import { longDate, weekdayName } from '../../locales/dateWords';
 import { holidayLabel, stampName } from '../../locales/dayNoteWords';
 import { en } from '../../locales/en';
 import { lunarLabel } from '../../locales/lunarWords';
-import { TERM_NAMES } from '../../locales/termNames';
+import { termNameOn } from '../../locales/termNames';
 import { useAppNavigation } from '../../routes/routes';
-import { useDayNotes } from '../../state/useDayNotes';
-import { useOutlook } from '../../state/useWeather';
+import { useNotesOn } from '../../state/useDayNotes';
+import { useWeatherOn } from '../../state/useWeather';
 import { SIZE, SPACE } from '../../theme/tokens';
 
-function termLabel({ day, newTerm }: DayNotes): string {
-  const { english } = TERM_NAMES[termOn(day).longitude];
+function solarTermLabel({ day, newTerm }: DayNotes): string {
+  const { english } = termNameOn(day);
   return newTerm === null ? english : en.calendar.termBegins(english);
 }
 
 export function DayHeading({ day }: { day: Day }): ReactElement {
-  const [notes] = useDayNotes({ from: day, to: day });
-  const weather = useOutlook().days.find(({ date }) => date === day);
+  const notes = useNotesOn(day);
+  const weather = useWeatherOn(day);
   const holiday = holidayLabel(notes);
   const tone = notes.red ? 'red' : 'ink';
   return (
@@ -58,7 +57,7 @@ export function DayHeading({ day }: { day: Day }): ReactElement {
             </Text>
           ) : null}
           <Text variant="caption" tone="softInk">
-            {termLabel(notes)}
+            {solarTermLabel(notes)}
           </Text>
           {weather ? <DayForecast weather={weather} /> : null}
         </View>

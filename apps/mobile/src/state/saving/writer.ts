@@ -47,8 +47,8 @@ export function createWriter(storage: Storage, saved: Saved): Writer {
   }
 
   async function removeOtherGenerations(): Promise<void> {
-    const keys = await storage.keys();
-    await removeAll(keys.filter((key) => ![null, generation].includes(generationOf(key))));
+    const rowKeys = (await storage.keys()).filter((key) => generationOf(key) !== null);
+    await removeAll(rowKeys.filter((key) => generationOf(key) !== generation));
   }
 
   async function replaceAll(tables: Tables): Promise<void> {

@@ -1,12 +1,11 @@
 import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
 import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
-import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
 
 import { longDate, monthName, weekdayName } from '../../locales/dateWords';
 import { holidayLabel } from '../../locales/dayNoteWords';
 import { dotted } from '../../locales/en/common';
 import { lunarLabel } from '../../locales/lunarWords';
-import { TERM_NAMES } from '../../locales/termNames';
+import { termNameOn } from '../../locales/termNames';
 import type { Color } from '../../theme/color';
 import { notesFor, type Scene } from '../scene';
 
@@ -29,7 +28,7 @@ export function todayWords(scene: Scene): TodayWords {
   const { month, dayOfMonth } = partsOf(today);
   const notes = notesFor(scene, today);
   const lunar = notes.lunar ? lunarLabel(notes.lunar) : '';
-  const occasion = holidayLabel(notes) || TERM_NAMES[termOn(today).longitude].english;
+  const occasion = holidayLabel(notes) || termNameOn(today).english;
   return {
     numeral: `${dayOfMonth}`,
     month: monthName(month),

@@ -12,7 +12,7 @@ import { holidayLabel } from '../../../locales/dayNoteWords';
 import { dotted } from '../../../locales/en/common';
 import { lunarLabel } from '../../../locales/lunarWords';
 import { TERM_NAMES } from '../../../locales/termNames';
-import { useOutlook } from '../../../state/useWeather';
+import { useWeatherOn } from '../../../state/useWeather';
 import { FONT, SIZE, SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
 import { DayButton } from '../DayButton';
@@ -31,7 +31,7 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 export function WeekDay({ notes, items, isToday, onHold, onLayout }: Props): ReactElement {
   const styles = useStyles();
   const { day, lunar, newTerm, stampId } = notes;
-  const weather = useOutlook().days.find(({ date }) => date === day);
+  const weather = useWeatherOn(day);
   const holiday = holidayLabel(notes);
   return (
     <View onLayout={onLayout} style={styles.day}>

@@ -47,6 +47,7 @@ export function GameFrame<State extends GameState, Move>({
   const [stage, measure] = useMeasuredSize();
   const news = spoken ? `${spoken}. ${status}` : status;
 
+  // After every move, even one that leaves the news the same.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(news);
   }, [news, game.state]);

@@ -12,7 +12,7 @@ import { longDate, monthName, weekdayName } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
 import { dotted } from '../../../locales/en/common';
 import { lunarLabel } from '../../../locales/lunarWords';
-import { TERM_NAMES } from '../../../locales/termNames';
+import { termNameOn } from '../../../locales/termNames';
 import { useAppNavigation } from '../../../routes/routes';
 import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
@@ -63,7 +63,7 @@ export function Caption({ facts, planCount, onHeight }: Props): ReactElement {
   );
 }
 
-function DateLines({ facts: { day, lunar, term, red } }: { facts: DayFacts }): ReactElement {
+function DateLines({ facts: { day, lunar, red } }: { facts: DayFacts }): ReactElement {
   const { month, dayOfMonth } = partsOf(day);
   return (
     <>
@@ -82,7 +82,7 @@ function DateLines({ facts: { day, lunar, term, red } }: { facts: DayFacts }): R
           {dotted(monthName(month), weekdayName(weekdayOf(day)))}
         </Text>
         <Text variant="small" tone="softInk">
-          {dotted(lunar && lunarLabel(lunar), TERM_NAMES[term.longitude].english)}
+          {dotted(lunar && lunarLabel(lunar), termNameOn(day).english)}
         </Text>
       </View>
     </>

@@ -1,4 +1,5 @@
 import { daysBetween } from '@mistleaf/almanac/days/day';
+import { termOn } from '@mistleaf/almanac/solarTerms/solarTerms';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,15 +20,12 @@ import { useWeatherWords } from '../useWeatherWords';
 const PICTURE_SIZE = 44;
 
 /** The solar term, the weather and the character of the day, side by side. */
-export function DayCells({
-  facts: { day, term, character, page },
-}: {
-  facts: DayFacts;
-}): ReactElement {
+export function DayCells({ facts: { day, character, page } }: { facts: DayFacts }): ReactElement {
   const styles = useStyles();
   const { ink } = usePalette();
   const navigation = useAppNavigation();
   const { icon, ...weather } = useWeatherWords();
+  const term = termOn(day);
   const termName = TERM_NAMES[term.longitude];
   const termNote = en.today.dayOfTerm(
     daysBetween(term.from, day) + 1,

@@ -12,8 +12,8 @@ import { PlanList } from '../PlanList';
 import type { DayFacts } from '../useDayFacts';
 import { DateBlock } from './DateBlock';
 import { DayCells } from './DayCells';
-import { DayNotes } from './DayNotes';
 import { Grain, PrintedFrame } from './Paper';
+import { SmallPrint } from './SmallPrint';
 
 interface Props {
   facts: DayFacts;
@@ -29,7 +29,7 @@ export function SheetFront({ facts, plans, numeralSize }: Props): ReactElement {
       <PrintedFrame>
         <ScrollView contentContainerStyle={styles.print}>
           <DateBlock facts={facts} numeralSize={numeralSize} />
-          <DayNotes facts={facts} />
+          <SmallPrint facts={facts} />
           <DayCells facts={facts} />
           <PlanList day={facts.day} plans={plans} />
         </ScrollView>

@@ -13,8 +13,8 @@ import { useLiveLook } from '../../../state/useWeather';
 import { SPACE } from '../../../theme/tokens';
 import type { DayFacts } from '../useDayFacts';
 
-/** The small print under the weekday: the holiday, the moon and the sun. */
-export function DayNotes({
+/** Under the weekday: the holiday, the moon and the sun. */
+export function SmallPrint({
   facts: { day, lunar, holiday, red },
 }: {
   facts: DayFacts;
