@@ -1,8 +1,8 @@
 import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 
 import { shortDate } from './dateWords';
+import { dotted } from './dotted';
 import { agenda } from './en/agenda';
-import { dotted } from './en/common';
 import type { Formats } from './formats';
 
 /** As in "9:30 – 10:30", "From 22:00" or "All day". */

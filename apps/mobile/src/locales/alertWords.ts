@@ -5,19 +5,20 @@ import { timeAtMinute, timePart } from '@mistleaf/almanac/days/wallClock';
 import type { CalendarEvent } from '@mistleaf/almanac/events/event';
 
 import { weekdayAndDate } from './dateWords';
+import { dotted } from './dotted';
 import { agenda } from './en/agenda';
 import { alerts } from './en/alerts';
-import { dotted } from './en/common';
+import { spans } from './en/spans';
 import type { Formats } from './formats';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
 /** In the largest unit that fits exactly. */
 function spanOf(minutes: number): string {
-  if (minutes % MINUTES_PER_WEEK === 0) return alerts.spans.weeks(minutes / MINUTES_PER_WEEK);
-  if (minutes % MINUTES_PER_DAY === 0) return alerts.spans.days(minutes / MINUTES_PER_DAY);
-  if (minutes % 60 === 0) return alerts.spans.hours(minutes / 60);
-  return alerts.spans.minutes(minutes);
+  if (minutes % MINUTES_PER_WEEK === 0) return spans.weeks(minutes / MINUTES_PER_WEEK);
+  if (minutes % MINUTES_PER_DAY === 0) return spans.days(minutes / MINUTES_PER_DAY);
+  if (minutes % 60 === 0) return spans.hours(minutes / 60);
+  return spans.minutes(minutes);
 }
 
 /** As in "10 minutes before". */

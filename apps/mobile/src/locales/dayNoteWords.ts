@@ -1,7 +1,7 @@
 import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 
+import { dotted } from './dotted';
 import { calendar } from './en/calendar';
-import { dotted } from './en/common';
 import { dates } from './en/dates';
 import { stamps } from './en/stamps';
 import { lunarLabel } from './lunarWords';

@@ -16,6 +16,7 @@ import { quickAdd } from './en/quickAdd';
 import { search } from './en/search';
 import { settings } from './en/settings';
 import { sky } from './en/sky';
+import { spans } from './en/spans';
 import { stamps } from './en/stamps';
 import { termTips } from './en/termTips';
 import { timetables } from './en/timetables';
@@ -44,6 +45,7 @@ export const en = {
   search,
   settings,
   sky,
+  spans,
   stamps,
   termTips,
   timetables,

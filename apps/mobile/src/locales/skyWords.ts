@@ -5,7 +5,7 @@ import type { Look } from '@mistleaf/almanac/paintings/look';
 import type { SunTimes } from '@mistleaf/almanac/sky/sun';
 
 import { shortDate } from './dateWords';
-import { dotted } from './en/common';
+import { dotted } from './dotted';
 import { sky } from './en/sky';
 import type { Formats } from './formats';
 

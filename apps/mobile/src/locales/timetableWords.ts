@@ -3,7 +3,7 @@ import type { Time } from '@mistleaf/almanac/days/wallClock';
 import type { Timetable } from '@mistleaf/almanac/timetables/timetable';
 
 import { shortDate } from './dateWords';
-import { dotted } from './en/common';
+import { dotted } from './dotted';
 import { timetables } from './en/timetables';
 import type { Formats } from './formats';
 

@@ -26,7 +26,7 @@ export function TimingRows({ value, onChange, calendar }: Props): ReactElement {
   return (
     <>
       <SwitchRow
-        label={words.allDay}
+        label={en.agenda.allDay}
         value={value.allDay}
         onChange={(allDay) => onChange(withAllDay(value, allDay))}
       />

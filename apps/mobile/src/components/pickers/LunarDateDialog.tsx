@@ -7,8 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { dateSpan } from '../../locales/dateWords';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { animalYear } from '../../locales/lunarWords';
 import { SPACE } from '../../theme/tokens';
 import { Button } from '../Button';

@@ -1,5 +1,5 @@
 import { en } from '../../locales/en';
-import { counted } from '../../locales/en/common';
+import { counted } from '../../locales/en/counted';
 import type { Tables } from '../../state/tables';
 
 /** The tables whose rows a user would count. */

@@ -42,7 +42,7 @@ export const ViewBar = memo(function ViewBar({ view, onChange }: Props): ReactEl
         />
         <IconButton
           icon={Plus}
-          label={en.calendar.quickAdd}
+          label={en.quickAdd.title}
           onPress={() => navigation.navigate('QuickAdd')}
         />
       </View>

@@ -15,6 +15,6 @@ export function dayLabel(notes: DayNotes, { first, count }: PlanPreview, isToday
   const parts = [longDate(notes.day)];
   if (isToday) parts.push(en.dates.today);
   parts.push(...noteLabels(notes), ...first.map(spokenTitle));
-  if (count > first.length) parts.push(en.calendar.more(count - first.length));
+  if (count > first.length) parts.push(en.agenda.more(count - first.length));
   return parts.join(', ');
 }

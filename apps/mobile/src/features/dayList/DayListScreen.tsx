@@ -38,10 +38,10 @@ export function DayListScreen({ route, navigation }: ScreenProps<'DayList'>): Re
         ListEmptyComponent={
           <EmptyState
             icon={Feather}
-            title={en.calendar.emptyDay}
+            title={en.agenda.empty}
             message={en.calendar.emptyDayHint}
             action={{
-              label: en.calendar.quickAdd,
+              label: en.quickAdd.title,
               onPress: () => navigation.navigate('QuickAdd', { day }),
             }}
           />

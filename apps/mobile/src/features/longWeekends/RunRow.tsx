@@ -8,8 +8,8 @@ import { Hairline } from '../../components/rows/Group';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { dateSpan, weekdayAndDate, weekdayName } from '../../locales/dateWords';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { useAppNavigation } from '../../routes/routes';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
@@ -30,7 +30,7 @@ export function RunRow({ run }: { run: LongWeekend }): ReactElement {
           {dayCount}
         </Text>
         <Text variant="small" tone="softInk">
-          {en.longWeekends.days(dayCount)}
+          {en.spans.dayUnit(dayCount)}
         </Text>
       </View>
       <View style={styles.words}>

@@ -8,8 +8,8 @@ import { memo, type ReactElement } from 'react';
 
 import { LinkRow } from '../../components/rows/LinkRow';
 import { mediumDate } from '../../locales/dateWords';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { useFormats } from '../../locales/useFormats';
 import { openClass } from '../../routes/openItem';
 import { useAppNavigation, type Navigation } from '../../routes/routes';

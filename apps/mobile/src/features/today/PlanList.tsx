@@ -28,12 +28,12 @@ export function PlanList({ day, plans }: Props): ReactElement {
     return (
       <View style={styles.empty}>
         <Text variant="caption" tone="softInk">
-          {en.today.noPlans}
+          {en.agenda.empty}
         </Text>
         <PageLink
           icon={Plus}
           tone="accent"
-          label={en.today.quickAdd}
+          label={en.quickAdd.title}
           onPress={() => navigation.navigate('QuickAdd')}
         />
       </View>
@@ -48,7 +48,7 @@ export function PlanList({ day, plans }: Props): ReactElement {
       {plans.length > MOST_LISTED ? (
         <Button
           look="plain"
-          label={en.today.morePlans(plans.length - MOST_LISTED)}
+          label={en.agenda.more(plans.length - MOST_LISTED)}
           onPress={() => navigation.navigate('DayList', { day })}
         />
       ) : null}

@@ -1,4 +1,6 @@
 export const agenda = {
+  empty: 'Nothing planned',
+  more: (count: number): string => `${count} more`,
   allDay: 'All day',
   until: (time: string): string => `Until ${time}`,
   from: (time: string): string => `From ${time}`,

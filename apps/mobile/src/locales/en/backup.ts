@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 /** As in "12 events, 1 to-do and settings". */
 function withSettings(tally: string[]): string {

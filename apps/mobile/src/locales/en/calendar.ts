@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 export const calendar = {
   view: 'View',
@@ -14,7 +14,6 @@ export const calendar = {
   goToMonth: 'Go to a month',
   events: 'Events',
   eventsHint: 'Shows titles when on, and dots when off',
-  quickAdd: 'Quick add',
   addPlan: 'Add a plan',
   list: 'List',
   listLongWeekends: 'List long weekends',
@@ -24,10 +23,8 @@ export const calendar = {
   addOrStamp: 'Add or stamp',
   emptyMonth: 'Nothing planned this month',
   emptyWeek: 'Nothing planned this week',
-  emptyDay: 'Nothing planned',
   emptyDayHint: 'Type a plan as you would say it,\nsuch as “dentist 3pm”.',
   plus: (count: number): string => `+${count}`,
-  more: (count: number): string => `${count} more`,
   done: (title: string): string => `${title} (done)`,
   leapMark: 'L',
   termBegins: (term: string): string => `${term} begins`,

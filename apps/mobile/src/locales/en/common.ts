@@ -1,12 +1,3 @@
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
-}
-
-/** Joins the parts that are there, as in "9:30 · Room 12". */
-export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export const common = {
   appName: 'Mistleaf',
   back: 'Back',

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { spans } from './spans';
 
 export const editors = {
   title: 'Title',
@@ -19,7 +19,6 @@ export const editors = {
     inYear: (what: string, year: number): string => `${what}, ${year}`,
   },
   timing: {
-    allDay: 'All day',
     start: { row: 'Starts', day: 'Start date', time: 'Start time' },
     end: { row: 'Ends', day: 'End date', time: 'End time' },
   },
@@ -39,12 +38,12 @@ export const editors = {
     interval: 'Every',
     intervalName: 'repeat interval',
     intervals: {
-      weekdays: (count: number): string => counted(count, 'week'),
-      weekly: (count: number): string => counted(count, 'week'),
-      monthly: (count: number): string => counted(count, 'month'),
-      lastDayOfMonth: (count: number): string => counted(count, 'month'),
-      yearly: (count: number): string => counted(count, 'year'),
-      lunarYearly: (count: number): string => counted(count, 'year'),
+      weekdays: spans.weeks,
+      weekly: spans.weeks,
+      monthly: spans.months,
+      lastDayOfMonth: spans.months,
+      yearly: spans.years,
+      lunarYearly: spans.years,
     },
     hasEnd: 'Stop on a date',
     until: 'Until',

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 /** Rows and columns count from 0 in the rules, and from 1 when spoken. */
 interface Spot {

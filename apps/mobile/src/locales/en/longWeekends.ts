@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 export const longWeekends = {
   title: 'Long weekends',
@@ -6,7 +6,6 @@ export const longWeekends = {
   bridge: 'Bridge day',
   bridgeHint: 'Take one workday off to join two breaks',
   found: (count: number): string => `${counted(count, 'break')} of three days or more`,
-  days: (count: number): string => (count === 1 ? 'day' : 'days'),
   takeOff: (day: string): string => `Take ${day} off`,
   none: 'No long weekends',
   noneHint: 'Try a bridge day, or another year.',

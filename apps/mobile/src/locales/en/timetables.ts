@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 const classCount = (count: number): string => counted(count, 'class', 'classes');
 

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 export const today = {
   dayOfYear: (number: number): string => `Day ${number}`,
@@ -13,8 +13,5 @@ export const today = {
   choosePlace: 'Set a place',
   choosePlaceWhy: 'for sun and sky',
   noForecast: 'No forecast',
-  noPlans: 'Nothing planned',
-  quickAdd: 'Quick add',
-  morePlans: (count: number): string => `${count} more`,
   showPlans: (count: number): string => `Show today’s ${counted(count, 'plan')}`,
 };

@@ -1,6 +1,4 @@
-import { counted } from './common';
-
-const days = (count: number): string => counted(count, 'day');
+import { spans } from './spans';
 
 export const tools = {
   names: {
@@ -13,13 +11,7 @@ export const tools = {
     AgeCalculator: 'Age calculator',
     UnitConverter: 'Unit converter',
   },
-  spans: {
-    years: (count: number): string => counted(count, 'year'),
-    months: (count: number): string => counted(count, 'month'),
-    weeks: (count: number): string => counted(count, 'week'),
-    days,
-  },
-  daysToGo: (count: number): string => ['Today', 'Tomorrow'][count] ?? `In ${days(count)}`,
+  daysToGo: (count: number): string => ['Today', 'Tomorrow'][count] ?? `In ${spans.days(count)}`,
   dateCalculator: {
     mode: 'What to work out',
     modes: { difference: 'Between dates', count: 'Plus or minus' },
@@ -69,7 +61,6 @@ export const tools = {
   anniversaries: {
     add: 'Add an anniversary',
     past: 'Past',
-    dayUnit: (count: number): string => (count === 1 ? 'day' : 'days'),
     emptyTitle: 'No anniversaries yet',
     emptyMessage: 'Add a birthday or a memorial, solar or lunar, to count the days to it.',
   },

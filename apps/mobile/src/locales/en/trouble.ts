@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from './counted';
 
 export const trouble = {
   crashed: {

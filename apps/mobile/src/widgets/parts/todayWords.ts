@@ -3,7 +3,7 @@ import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
 
 import { longDate, monthName, weekdayName } from '../../locales/dateWords';
 import { holidayLabel } from '../../locales/dayNoteWords';
-import { dotted } from '../../locales/en/common';
+import { dotted } from '../../locales/dotted';
 import { lunarLabel } from '../../locales/lunarWords';
 import { termNameOn } from '../../locales/termNames';
 import type { Color } from '../../theme/color';

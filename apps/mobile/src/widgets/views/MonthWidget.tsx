@@ -5,7 +5,7 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import { monthAndYear } from '../../locales/dateWords';
 import { shortLunarLabel } from '../../locales/dayNoteWords';
-import { dotted } from '../../locales/en/common';
+import { dotted } from '../../locales/dotted';
 import { linkTo } from '../../routes/links';
 import { Card } from '../parts/Card';
 import { DayNumeral, DOTS_HEIGHT, PlanDots, WeekdayName } from '../parts/dayMarks';

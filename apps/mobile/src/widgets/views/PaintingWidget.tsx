@@ -3,7 +3,7 @@ import { lookAt } from '@mistleaf/almanac/dailyPage/lookAt';
 import type { ReactElement } from 'react';
 
 import { hungSize } from '../../components/painting/canvasBox';
-import { dotted } from '../../locales/en/common';
+import { dotted } from '../../locales/dotted';
 import { paintingLabel } from '../../locales/skyWords';
 import { linkTo } from '../../routes/links';
 import { outlookOf } from '../../state/weather';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
 import { detailLabel } from '../../locales/agendaWords';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { linkTo } from '../../routes/links';
 import { RADIUS } from '../../theme/tokens';
 import { CENTRED } from '../parts/layout';

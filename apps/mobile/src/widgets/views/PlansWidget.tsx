@@ -2,8 +2,8 @@ import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { FlexWidget, ListWidget } from 'react-native-android-widget';
 
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { linkTo } from '../../routes/links';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../parts/Card';
@@ -32,7 +32,7 @@ export function PlansWidget({ scene }: SceneProps): ReactElement {
     <Card
       scene={scene}
       link={isEmpty ? linkTo.quickAdd : linkTo.day(today)}
-      label={dotted(todayWords(scene).spoken, isEmpty && en.today.noPlans)}
+      label={dotted(todayWords(scene).spoken, isEmpty && en.agenda.empty)}
       style={{ flexDirection: isWide ? 'row' : 'column' }}
     >
       {isWide ? <DateColumn scene={scene} width={108} /> : <DateStrip scene={scene} />}
@@ -41,7 +41,7 @@ export function PlansWidget({ scene }: SceneProps): ReactElement {
           <Label text={en.widgets.notSaved} color={palette.red} size={11} strong />
         ) : null}
         {isEmpty ? (
-          <Message scene={scene} title={en.today.noPlans} hint={en.widgets.plans.add} />
+          <Message scene={scene} title={en.agenda.empty} hint={en.widgets.plans.add} />
         ) : (
           <PlanList scene={scene} plans={plans} />
         )}
@@ -51,7 +51,7 @@ export function PlansWidget({ scene }: SceneProps): ReactElement {
 }
 
 function PlanList({ scene, plans }: SceneProps & { plans: AgendaItem[] }): ReactElement {
-  const more = en.today.morePlans(plans.length - MOST_ROWS);
+  const more = en.agenda.more(plans.length - MOST_ROWS);
   return (
     <ListWidget>
       {plans.slice(0, MOST_ROWS).map((item) => (

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
 import type { Size } from '../../components/useMeasuredSize';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { sunLabel } from '../../locales/skyWords';
 import { linkTo } from '../../routes/links';
 import { SPACE } from '../../theme/tokens';

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { FlexWidget, ListWidget } from 'react-native-android-widget';
 
 import { weekdayName } from '../../locales/dateWords';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { termLabel } from '../../locales/timetableWords';
 import { linkTo } from '../../routes/links';
 import { Card } from '../parts/Card';

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
 import { dateSpan, weekdayName } from '../../locales/dateWords';
+import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { dotted } from '../../locales/en/common';
 import { linkTo } from '../../routes/links';
 import { pigmentWash } from '../../theme/pigmentWash';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -34,7 +34,7 @@ export function WeekWidget({ scene }: SceneProps): ReactElement {
   const week = weekOf(scene.today, scene.settings.weekStart);
   const plansByDay = [...plansIn(scene, week)];
   const allPlans = plansByDay.flatMap(([, plans]) => plans);
-  const note = allPlans.length > 0 ? todayWords(scene).lunar : en.today.noPlans;
+  const note = allPlans.length > 0 ? todayWords(scene).lunar : en.agenda.empty;
   const spoken = allPlans.map(({ day, title }) => `${weekdayName(weekdayOf(day))}: ${title}`);
 
   const isLined = scene.height >= LINED_HEIGHT;

@@ -9,7 +9,7 @@ import { StampMark } from '../../../components/stamps/StampMark';
 import { Text } from '../../../components/Text';
 import { weekdayName } from '../../../locales/dateWords';
 import { holidayLabel } from '../../../locales/dayNoteWords';
-import { dotted } from '../../../locales/en/common';
+import { dotted } from '../../../locales/dotted';
 import { lunarLabel } from '../../../locales/lunarWords';
 import { TERM_NAMES } from '../../../locales/termNames';
 import { useWeatherOn } from '../../../state/useWeather';

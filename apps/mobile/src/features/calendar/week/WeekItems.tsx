@@ -36,7 +36,7 @@ export function WeekItems({ day, items }: { day: Day; items: AgendaItem[] }): Re
       {leftOut.size > 0 ? (
         <Tappable onPress={() => navigation.navigate('DayList', { day })} style={styles.more}>
           <Text variant="label" tone="accent">
-            {en.calendar.more(leftOut.size)}
+            {en.agenda.more(leftOut.size)}
           </Text>
         </Tappable>
       ) : null}

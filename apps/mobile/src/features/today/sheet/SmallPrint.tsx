@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MoonDisc } from '../../../components/MoonDisc';
 import { Text } from '../../../components/Text';
-import { dotted } from '../../../locales/en/common';
+import { dotted } from '../../../locales/dotted';
 import { animalYear, lunarLabel } from '../../../locales/lunarWords';
 import { sunLabel } from '../../../locales/skyWords';
 import { useFormats } from '../../../locales/useFormats';

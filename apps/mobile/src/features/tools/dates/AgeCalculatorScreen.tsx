@@ -72,7 +72,7 @@ function AgeFacts({ born, day }: { born: Day; day: Day }): ReactElement {
 
   return (
     <Group footnote={words.countingAgeNote}>
-      <Answer text={words.old(en.tools.spans.years(age.span.years))} note={spanLabel(age.span)} />
+      <Answer text={words.old(en.spans.years(age.span.years))} note={spanLabel(age.span)} />
       <FactRow label={words.inDays} value={spanLabel({ days: age.days })} />
       {age.nextBirthday ? birthdayRow(words.nextBirthday, age.nextBirthday) : null}
       {age.nextLunarBirthday ? birthdayRow(words.nextLunarBirthday, age.nextLunarBirthday) : null}

@@ -9,8 +9,8 @@ import { Row, RowValue } from '../../../components/rows/Row';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { mediumDate, weekdayAndDate } from '../../../locales/dateWords';
+import { dotted } from '../../../locales/dotted';
 import { en } from '../../../locales/en';
-import { dotted } from '../../../locales/en/common';
 import { lunarLabel } from '../../../locales/lunarWords';
 import { useAppNavigation } from '../../../routes/routes';
 import { useToday } from '../../../state/useStores';
@@ -51,7 +51,7 @@ function Countdown({ days }: { days: number }): ReactElement {
     <View style={styles.countdown}>
       <Text variant="display">{days}</Text>
       <Text variant="small" tone="softInk">
-        {words.dayUnit(days)}
+        {en.spans.dayUnit(days)}
       </Text>
     </View>
   );
