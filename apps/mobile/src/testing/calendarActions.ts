@@ -35,7 +35,7 @@ export async function holdDay(day) {
 /** A negative distance is a swipe to the left. */
 export async function swipeCalendar(translationX, ending = State.END) {
   act(() => {
-    fireGestureHandler(getByGestureTestId('period'), [
+    fireGestureHandler(getByGestureTestId('calendar'), [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX },
       { state: ending, translationX, velocityX: 0 },

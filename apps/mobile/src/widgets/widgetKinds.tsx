@@ -6,7 +6,7 @@ import { linkTo } from '../routes/links';
 import type { Stores } from '../state/stores';
 import type { TableName } from '../state/tables';
 import { MessageCard } from './parts/Message';
-import { sceneOf, type SceneProps } from './scene';
+import { snapshotOf, type SnapshotProps } from './snapshot';
 import { ClassesWidget } from './views/ClassesWidget';
 import { DateWidget } from './views/DateWidget';
 import { MonthWidget } from './views/MonthWidget';
@@ -17,7 +17,7 @@ import { TimetableWidget } from './views/TimetableWidget';
 import { WeekWidget } from './views/WeekWidget';
 
 interface WidgetKind {
-  View: (props: SceneProps) => ReactElement;
+  View: (props: SnapshotProps) => ReactElement;
   /** A change to one of these tables redraws it. */
   reads: TableName[];
 }
@@ -38,10 +38,12 @@ export const WIDGET_KINDS: Record<string, WidgetKind> = {
 };
 
 export function drawWidget(stores: Stores, widget: WidgetInfo): ReactElement {
-  const scene = sceneOf(stores, widget);
+  const snapshot = snapshotOf(stores, widget);
   const { View } = WIDGET_KINDS[widget.widgetName];
-  if (scene.status === 'ready') return <View scene={scene} />;
+  if (snapshot.status === 'ready') return <View snapshot={snapshot} />;
 
-  const { title } = scene.status === 'newer' ? en.trouble.newer : en.trouble.unreadable;
-  return <MessageCard scene={scene} title={title} hint={en.widgets.openApp} link={linkTo.today} />;
+  const { title } = snapshot.status === 'newer' ? en.trouble.newer : en.trouble.unreadable;
+  return (
+    <MessageCard snapshot={snapshot} title={title} hint={en.widgets.openApp} link={linkTo.today} />
+  );
 }

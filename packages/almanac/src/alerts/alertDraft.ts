@@ -28,9 +28,9 @@ export const FIRST_ALERT: AlertDraft = { on: false, ...SHORTLY_BEFORE };
 export const SECOND_ALERT: AlertDraft = { on: false, ...THE_DAY_BEFORE };
 
 export function alertDraftOf({ on, minutesBefore }: EventAlert, allDay: boolean): AlertDraft {
-  const sort = allDay ? 'allDayLead' : 'timedLead';
-  const nearest = COUNTERPARTS.filter((leads) => leads[sort] <= minutesBefore).at(-1);
-  return { on, ...(nearest ?? SHORTLY_BEFORE), [sort]: minutesBefore };
+  const field = allDay ? 'allDayLead' : 'timedLead';
+  const nearest = COUNTERPARTS.filter((leads) => leads[field] <= minutesBefore).at(-1);
+  return { on, ...(nearest ?? SHORTLY_BEFORE), [field]: minutesBefore };
 }
 
 export function alertFrom({ on, timedLead, allDayLead }: AlertDraft, allDay: boolean): EventAlert {

@@ -11,9 +11,9 @@ import { DaySheet } from './DaySheet';
 import { MonthView } from './month/MonthView';
 import { WeatherStrip } from './month/WeatherStrip';
 import { OverlayNotice } from './OverlayNotice';
-import { PeriodBar } from './PeriodBar';
+import { RangeBar } from './RangeBar';
 import { SwipeToStep } from './SwipeToStep';
-import { usePeriod } from './usePeriod';
+import { useShownRange } from './useShownRange';
 import { ViewBar } from './ViewBar';
 import { WeekView } from './week/WeekView';
 import { YearKey } from './year/YearKey';
@@ -23,8 +23,8 @@ export function CalendarScreen({ route }: TabProps<'Calendar'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { AdBanner, haptics } = useServices();
-  const period = usePeriod(route.params);
-  const { view, range } = period;
+  const shown = useShownRange(route.params);
+  const { view, range } = shown;
   const [heldDay, setHeldDay] = useState<Day | null>(null);
 
   const hold = useCallback(
@@ -38,15 +38,15 @@ export function CalendarScreen({ route }: TabProps<'Calendar'>): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.column}>
-        <PeriodBar period={period} />
-        <ViewBar view={view} onChange={period.setView} />
+        <RangeBar shown={shown} />
+        <ViewBar view={view} onChange={shown.setView} />
         <OverlayNotice />
         {view === 'month' ? <WeatherStrip /> : null}
-        <SwipeToStep page={range.from} onStep={period.step}>
+        <SwipeToStep page={range.from} onStep={shown.step}>
           {view === 'month' ? <MonthView month={range} onHold={hold} /> : null}
           {view === 'week' ? <WeekView key={range.from} week={range} onHold={hold} /> : null}
           {view === 'year' ? (
-            <YearView year={partsOf(range.from).year} onOpen={(day) => period.show('month', day)} />
+            <YearView year={partsOf(range.from).year} onOpen={(day) => shown.show('month', day)} />
           ) : null}
         </SwipeToStep>
         {view === 'year' ? <YearKey /> : null}

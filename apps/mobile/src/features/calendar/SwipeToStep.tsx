@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Direction } from './periods';
+import type { Direction } from './viewRanges';
 
 /** How far a finger moves before it is taken to be swiping or scrolling. */
 const SLOP = 16;
@@ -29,7 +29,7 @@ export function SwipeToStep({ page, onStep, children }: Props): ReactElement {
   useEffect(() => offset.set(withTiming(0, SETTLE)), [page, offset]);
 
   const swipe = Gesture.Pan()
-    .withTestId('period')
+    .withTestId('calendar')
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {

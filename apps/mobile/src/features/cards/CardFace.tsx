@@ -19,7 +19,7 @@ import type { Picture } from './usePicture';
 /** A card is laid out at this size on every phone. A long greeting makes it taller. */
 export const CARD_SIZE: Size = { width: 450, height: 790 };
 
-const PAINTING_SIZE: Size = { width: 406, height: 600 };
+const PICTURE_SIZE: Size = { width: 406, height: 600 };
 
 const SYSTEM_SERIF = Platform.select({ ios: 'ui-serif', default: 'serif' });
 
@@ -41,7 +41,7 @@ export function CardFace({ picture, greeting }: Props): ReactElement {
           key={picture.key}
           paintingId={picture.paintingId}
           look={picture.look}
-          size={PAINTING_SIZE}
+          size={PICTURE_SIZE}
           onShown={picture.markShown}
         />
         <View style={styles.slip}>

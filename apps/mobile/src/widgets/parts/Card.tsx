@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { opens } from '../taps';
 import { CARD_RADIUS, FILL } from './layout';
 
-interface Props extends SceneProps {
+interface Props extends SnapshotProps {
   link: string;
   /** A widget is one picture, so this is all that a screen reader finds in it. */
   label: string;
@@ -14,8 +14,8 @@ interface Props extends SceneProps {
 }
 
 /** The sheet that every widget is printed on. A tap on it opens the widget's screen. */
-export function Card({ scene, link, label, style, children }: Props): ReactElement {
-  const backgroundColor = scene.palette.surface;
+export function Card({ snapshot, link, label, style, children }: Props): ReactElement {
+  const backgroundColor = snapshot.palette.surface;
   return (
     <FlexWidget
       {...opens(link)}

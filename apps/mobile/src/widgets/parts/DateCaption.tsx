@@ -3,7 +3,7 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import { dotted } from '../../locales/dotted';
 import { SPACE } from '../../theme/tokens';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { CENTRED, ROW, SHARE_OF_ROW } from './layout';
 import { Label, Serif } from './lettering';
 import { todayWords } from './todayWords';
@@ -14,9 +14,9 @@ export const DATE_STRIP_HEIGHT = 46;
 const WIDE_STRIP = 250;
 
 /** Today's date across a card. */
-export function DateStrip({ scene }: SceneProps): ReactElement {
-  const { numeral, month, weekday, lunar, occasion, color } = todayWords(scene);
-  const isWide = scene.width >= WIDE_STRIP;
+export function DateStrip({ snapshot }: SnapshotProps): ReactElement {
+  const { numeral, month, weekday, lunar, occasion, color } = todayWords(snapshot);
+  const isWide = snapshot.width >= WIDE_STRIP;
   return (
     <FlexWidget
       style={{ ...ROW, height: DATE_STRIP_HEIGHT, paddingLeft: SPACE.m, paddingRight: SPACE.xs }}
@@ -24,7 +24,11 @@ export function DateStrip({ scene }: SceneProps): ReactElement {
       <Serif text={numeral} color={color} size={28} />
       <FlexWidget style={{ ...SHARE_OF_ROW, paddingLeft: SPACE.s }}>
         <Serif text={dotted(isWide && month, weekday)} color={color} size={12} />
-        <Label text={dotted(lunar, isWide && occasion)} color={scene.palette.softInk} size={10} />
+        <Label
+          text={dotted(lunar, isWide && occasion)}
+          color={snapshot.palette.softInk}
+          size={10}
+        />
       </FlexWidget>
     </FlexWidget>
   );
@@ -34,21 +38,21 @@ export function DateStrip({ scene }: SceneProps): ReactElement {
 const TALL_COLUMN = 150;
 
 /** Today's date down one side of a card. */
-export function DateColumn({ scene, width }: SceneProps & { width: number }): ReactElement {
-  const { numeral, month, weekday, lunar, occasion, color } = todayWords(scene);
-  const { ink, softInk } = scene.palette;
+export function DateColumn({ snapshot, width }: SnapshotProps & { width: number }): ReactElement {
+  const { numeral, month, weekday, lunar, occasion, color } = todayWords(snapshot);
+  const { ink, softInk } = snapshot.palette;
   return (
     <FlexWidget style={{ ...CENTRED, width, height: 'match_parent', paddingHorizontal: SPACE.xs }}>
       <Serif text={month} color={ink} size={13} />
       <Serif
         text={numeral}
         color={color}
-        size={Math.min(width / 2, scene.height / 3)}
+        size={Math.min(width / 2, snapshot.height / 3)}
         line={1.05}
       />
       <Serif text={weekday} color={color} size={13} />
       <Label text={lunar} color={softInk} size={11} style={{ marginTop: 2 }} />
-      {scene.height >= TALL_COLUMN ? (
+      {snapshot.height >= TALL_COLUMN ? (
         <Label
           text={occasion}
           color={softInk}

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
 import { SPACE } from '../../theme/tokens';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { CARD_MARGIN, ROW, SHARE_OF_ROW } from './layout';
 import { Label, Serif } from './lettering';
 
 export const HEADING_HEIGHT = 36;
 
-interface Props extends SceneProps {
+interface Props extends SnapshotProps {
   title: string;
   note: string;
 }
 
-export function Heading({ scene: { palette }, title, note }: Props): ReactElement {
+export function Heading({ snapshot: { palette }, title, note }: Props): ReactElement {
   return (
     <FlexWidget
       style={{ ...ROW, height: HEADING_HEIGHT, paddingTop: 6, paddingHorizontal: CARD_MARGIN }}

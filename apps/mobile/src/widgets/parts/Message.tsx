@@ -3,19 +3,19 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import { dotted } from '../../locales/dotted';
 import { SPACE } from '../../theme/tokens';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { Card } from './Card';
 import { CENTRED, SHARE_OF_COLUMN } from './layout';
 import { Label } from './lettering';
 
-interface Props extends SceneProps {
+interface Props extends SnapshotProps {
   title: string;
   /** What a tap will do. */
   hint?: string;
 }
 
 /** Fills the rest of a card when there is nothing to list. */
-export function Message({ scene: { palette }, title, hint }: Props): ReactElement {
+export function Message({ snapshot: { palette }, title, hint }: Props): ReactElement {
   const style = { textAlign: 'center' } as const;
   return (
     <FlexWidget style={{ ...SHARE_OF_COLUMN, ...CENTRED, paddingHorizontal: SPACE.s }}>
@@ -27,7 +27,7 @@ export function Message({ scene: { palette }, title, hint }: Props): ReactElemen
 
 export function MessageCard({ link, ...message }: Props & { link: string }): ReactElement {
   return (
-    <Card scene={message.scene} link={link} label={dotted(message.title, message.hint)}>
+    <Card snapshot={message.snapshot} link={link} label={dotted(message.title, message.hint)}>
       <Message {...message} />
     </Card>
   );

@@ -6,7 +6,7 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import { shortWeekdayName } from '../../locales/dateWords';
 import { RADIUS } from '../../theme/tokens';
-import { notesFor, type SceneProps } from '../scene';
+import { notesFor, type SnapshotProps } from '../snapshot';
 import { CENTRED } from './layout';
 import { Label, Serif } from './lettering';
 
@@ -17,22 +17,22 @@ const DOT_SIZE = 4;
 export const DOTS_HEIGHT = 5;
 
 export function WeekdayName({
-  scene: { palette },
+  snapshot: { palette },
   weekday,
-}: SceneProps & { weekday: number }): ReactElement {
+}: SnapshotProps & { weekday: number }): ReactElement {
   const color = weekday === SUNDAY ? palette.red : palette.softInk;
   return <Label text={shortWeekdayName(weekday)} color={color} size={10} />;
 }
 
-interface NumeralProps extends SceneProps {
+interface NumeralProps extends SnapshotProps {
   day: Day;
   /** Of the block that marks today. */
   side: number;
 }
 
-export function DayNumeral({ scene, day, side }: NumeralProps): ReactElement {
-  const { palette, today } = scene;
-  const ink = notesFor(scene, day).red ? palette.red : palette.ink;
+export function DayNumeral({ snapshot, day, side }: NumeralProps): ReactElement {
+  const { palette, today } = snapshot;
+  const ink = notesFor(snapshot, day).red ? palette.red : palette.ink;
   const backgroundColor = day === today ? ink : undefined;
   return (
     <FlexWidget
@@ -54,9 +54,9 @@ export function DayNumeral({ scene, day, side }: NumeralProps): ReactElement {
 }
 
 export function PlanDots({
-  scene: { palette },
+  snapshot: { palette },
   plans,
-}: SceneProps & { plans: AgendaItem[] }): ReactElement {
+}: SnapshotProps & { plans: AgendaItem[] }): ReactElement {
   const dot = {
     width: DOT_SIZE,
     height: DOT_SIZE,

@@ -7,7 +7,7 @@ import { dotted } from '../../locales/dotted';
 import { lunarLabel } from '../../locales/lunarWords';
 import { termNameOn } from '../../locales/termNames';
 import type { Color } from '../../theme/color';
-import { notesFor, type Scene } from '../scene';
+import { notesFor, type Snapshot } from '../snapshot';
 
 interface TodayWords {
   numeral: string;
@@ -23,10 +23,10 @@ interface TodayWords {
   spoken: string;
 }
 
-export function todayWords(scene: Scene): TodayWords {
-  const { today, palette } = scene;
+export function todayWords(snapshot: Snapshot): TodayWords {
+  const { today, palette } = snapshot;
   const { month, dayOfMonth } = partsOf(today);
-  const notes = notesFor(scene, today);
+  const notes = notesFor(snapshot, today);
   const lunar = notes.lunar ? lunarLabel(notes.lunar) : '';
   const occasion = holidayLabel(notes) || termNameOn(today).english;
   return {

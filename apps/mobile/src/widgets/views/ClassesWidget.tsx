@@ -13,16 +13,16 @@ import { Heading } from '../parts/Heading';
 import { Label } from '../parts/lettering';
 import { ListRow, MOST_ROWS, PigmentBar } from '../parts/ListRow';
 import { Message } from '../parts/Message';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { opens } from '../taps';
 import { NoTimetables } from './NoTimetables';
 
 const words = en.widgets.classes;
 
-export function ClassesWidget({ scene }: SceneProps): ReactElement {
-  const { tables, today, now, formats } = scene;
+export function ClassesWidget({ snapshot }: SnapshotProps): ReactElement {
+  const { tables, today, now, formats } = snapshot;
   const { timetables, slots } = tables;
-  if (timetables.length === 0) return <NoTimetables scene={scene} />;
+  if (timetables.length === 0) return <NoTimetables snapshot={snapshot} />;
 
   const time = localTimeOf(now);
   const ahead = classesAhead(timetables, slots, today, time).slice(0, MOST_ROWS);
@@ -32,26 +32,26 @@ export function ClassesWidget({ scene }: SceneProps): ReactElement {
   const note = words.asOf(formats.time(time));
   return (
     <Card
-      scene={scene}
+      snapshot={snapshot}
       link={linkTo.timetables}
       label={dotted(words.title, note, ahead.length === 0 && message)}
     >
-      <Heading scene={scene} title={words.title} note={note} />
+      <Heading snapshot={snapshot} title={words.title} note={note} />
       {ahead.length > 0 ? (
         <ListWidget style={{ marginBottom: SPACE.xs }}>
           {ahead.map((lesson) => (
-            <ClassRow key={lesson.slot.id} scene={scene} lesson={lesson} />
+            <ClassRow key={lesson.slot.id} snapshot={snapshot} lesson={lesson} />
           ))}
         </ListWidget>
       ) : (
-        <Message scene={scene} title={message} />
+        <Message snapshot={snapshot} title={message} />
       )}
     </Card>
   );
 }
 
-function ClassRow({ scene, lesson }: SceneProps & { lesson: ClassAhead }): ReactElement {
-  const { palette, formats, tables } = scene;
+function ClassRow({ snapshot, lesson }: SnapshotProps & { lesson: ClassAhead }): ReactElement {
+  const { palette, formats, tables } = snapshot;
   const { slot, period, timetable, when } = lesson;
   const time =
     when === 'now' ? en.agenda.until(formats.time(period.end)) : formats.time(period.start);
@@ -65,16 +65,16 @@ function ClassRow({ scene, lesson }: SceneProps & { lesson: ClassAhead }): React
       mark={<PigmentBar color={palette.pigments[slot.color]} />}
       title={<Label text={title} color={palette.ink} size={13} strong={when === 'now'} scales />}
       detail={<Label text={detail} color={palette.softInk} size={11} scales />}
-      tag={tag ? <Tag scene={scene} text={tag} isFilled={when === 'now'} /> : null}
+      tag={tag ? <Tag snapshot={snapshot} text={tag} isFilled={when === 'now'} /> : null}
     />
   );
 }
 
 function Tag({
-  scene: { palette },
+  snapshot: { palette },
   text,
   isFilled,
-}: SceneProps & { text: string; isFilled: boolean }): ReactElement {
+}: SnapshotProps & { text: string; isFilled: boolean }): ReactElement {
   const style = {
     marginLeft: SPACE.xs,
     paddingHorizontal: 6,

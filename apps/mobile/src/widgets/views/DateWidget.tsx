@@ -9,15 +9,16 @@ import { Card } from '../parts/Card';
 import { CENTRED, ROW, SHARE_OF_COLUMN, SHARE_OF_ROW } from '../parts/layout';
 import { Label, Serif, SerifColumn } from '../parts/lettering';
 import { todayWords } from '../parts/todayWords';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 
 /** From this size, the leaf has room for the Chinese columns and the solar term. */
 const ROOMY = { width: 140, height: 170 };
 
 /** The daily page in small: a leaf under its binding. */
-export function DateWidget({ scene }: SceneProps): ReactElement {
-  const { width, height, palette } = scene;
-  const { numeral, month, weekday, lunarDate, lunar, occasion, color, spoken } = todayWords(scene);
+export function DateWidget({ snapshot }: SnapshotProps): ReactElement {
+  const { width, height, palette } = snapshot;
+  const { numeral, month, weekday, lunarDate, lunar, occasion, color, spoken } =
+    todayWords(snapshot);
   const isRoomy = width >= ROOMY.width && height >= ROOMY.height;
   const numeralSize = Math.min(width * 0.5, height * (isRoomy ? 0.4 : 0.34));
   const nameSize = Math.max(12, numeralSize / 5.5);
@@ -29,7 +30,7 @@ export function DateWidget({ scene }: SceneProps): ReactElement {
     </FlexWidget>
   );
   return (
-    <Card scene={scene} link={linkTo.today} label={spoken}>
+    <Card snapshot={snapshot} link={linkTo.today} label={spoken}>
       <Binding height={nameSize} />
       <FlexWidget style={{ ...SHARE_OF_COLUMN, ...CENTRED, paddingHorizontal: SPACE.xs }}>
         <Serif text={month} color={palette.ink} size={nameSize} />

@@ -13,7 +13,7 @@ import { Heading, HEADING_HEIGHT } from '../parts/Heading';
 import { CENTRED, EQUAL_COLUMN, ROW, SHARE_OF_COLUMN, SHARE_OF_ROW } from '../parts/layout';
 import { Label } from '../parts/lettering';
 import { todayWords } from '../parts/todayWords';
-import { notesFor, plansIn, type SceneProps } from '../scene';
+import { notesFor, plansIn, type SnapshotProps } from '../snapshot';
 
 const MARGIN = 6;
 const WEEKDAYS_HEIGHT = 18;
@@ -22,44 +22,44 @@ const LUNAR_HEIGHT = 14;
 /** From this height, a day has room for its lunar date. */
 const TALL_ROW = 40;
 
-export function MonthWidget({ scene }: SceneProps): ReactElement {
-  const { today, settings, palette } = scene;
+export function MonthWidget({ snapshot }: SnapshotProps): ReactElement {
+  const { today, settings, palette } = snapshot;
   const weeks = monthGrid(today, settings.weekStart);
-  const plansByDay = plansIn(scene, monthOf(today));
-  const { lunar, spoken } = todayWords(scene);
+  const plansByDay = plansIn(snapshot, monthOf(today));
+  const { lunar, spoken } = todayWords(snapshot);
 
-  const rowHeight = (scene.height - HEADING_HEIGHT - WEEKDAYS_HEIGHT - MARGIN) / weeks.length;
+  const rowHeight = (snapshot.height - HEADING_HEIGHT - WEEKDAYS_HEIGHT - MARGIN) / weeks.length;
   const isTall = rowHeight >= TALL_ROW;
   const numeralRoom = rowHeight - DOTS_HEIGHT - (isTall ? LUNAR_HEIGHT : 0);
-  const side = Math.min(26, numeralRoom, scene.width / 9);
+  const side = Math.min(26, numeralRoom, snapshot.width / 9);
 
   function drawDay(day: Day): ReactElement {
     const plans = plansByDay.get(day);
     if (!plans) return <FlexWidget key={day} style={EQUAL_COLUMN} />;
-    const lunarDate = isTall && shortLunarLabel(notesFor(scene, day));
+    const lunarDate = isTall && shortLunarLabel(notesFor(snapshot, day));
     return (
       <FlexWidget key={day} style={{ ...EQUAL_COLUMN, ...CENTRED }}>
-        <DayNumeral scene={scene} day={day} side={side} />
+        <DayNumeral snapshot={snapshot} day={day} side={side} />
         {lunarDate ? (
           <Label text={lunarDate} color={palette.softInk} size={9} style={{ marginBottom: -2 }} />
         ) : null}
-        <PlanDots scene={scene} plans={plans} />
+        <PlanDots snapshot={snapshot} plans={plans} />
       </FlexWidget>
     );
   }
 
   return (
     <Card
-      scene={scene}
+      snapshot={snapshot}
       link={linkTo.month}
       label={dotted(monthAndYear(today), spoken)}
       style={{ paddingBottom: MARGIN }}
     >
-      <Heading scene={scene} title={monthAndYear(today)} note={lunar} />
+      <Heading snapshot={snapshot} title={monthAndYear(today)} note={lunar} />
       <FlexWidget style={{ ...ROW, height: WEEKDAYS_HEIGHT, paddingHorizontal: MARGIN }}>
         {weekdaysFrom(settings.weekStart).map((weekday) => (
           <FlexWidget key={weekday} style={{ ...SHARE_OF_ROW, ...CENTRED }}>
-            <WeekdayName scene={scene} weekday={weekday} />
+            <WeekdayName snapshot={snapshot} weekday={weekday} />
           </FlexWidget>
         ))}
       </FlexWidget>

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { en } from '../../locales/en';
 import { linkTo } from '../../routes/links';
 import { MessageCard } from '../parts/Message';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 
-export function NoTimetables({ scene }: SceneProps): ReactElement {
+export function NoTimetables({ snapshot }: SnapshotProps): ReactElement {
   return (
     <MessageCard
-      scene={scene}
+      snapshot={snapshot}
       title={en.timetables.list.empty.title}
       hint={en.widgets.timetable.create}
       link={linkTo.timetables}

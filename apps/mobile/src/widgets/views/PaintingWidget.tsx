@@ -10,14 +10,14 @@ import { outlookOf } from '../../state/weather';
 import { Card } from '../parts/Card';
 import { DATE_STRIP_HEIGHT, DateColumn, DateStrip } from '../parts/DateCaption';
 import { todayWords } from '../parts/todayWords';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { Landscape } from './Landscape';
 
 const LEAST_COLUMN_WIDTH = 96;
 
 /** The date is on a mount, never on the painting: below it, or beside it on a wide widget. */
-export function PaintingWidget({ scene }: SceneProps): ReactElement {
-  const { width, height, tables, settings, now, today } = scene;
+export function PaintingWidget({ snapshot }: SnapshotProps): ReactElement {
+  const { width, height, tables, settings, now, today } = snapshot;
   const { condition } = outlookOf(tables.forecasts, settings.location, today);
   const look = lookAt(now, settings.location, condition);
   const paintingId = paintingIdOf(today);
@@ -27,16 +27,16 @@ export function PaintingWidget({ scene }: SceneProps): ReactElement {
   const size = isWide ? hung : { width, height: height - DATE_STRIP_HEIGHT };
   return (
     <Card
-      scene={scene}
+      snapshot={snapshot}
       link={linkTo.today}
-      label={dotted(paintingLabel(paintingId, look), todayWords(scene).spoken)}
+      label={dotted(paintingLabel(paintingId, look), todayWords(snapshot).spoken)}
       style={{ flexDirection: isWide ? 'row' : 'column' }}
     >
       <Landscape paintingId={paintingId} look={look} size={size} />
       {isWide ? (
-        <DateColumn scene={scene} width={width - size.width} />
+        <DateColumn snapshot={snapshot} width={width - size.width} />
       ) : (
-        <DateStrip scene={scene} />
+        <DateStrip snapshot={snapshot} />
       )}
     </Card>
   );

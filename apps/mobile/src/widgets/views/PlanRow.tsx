@@ -11,16 +11,16 @@ import { CENTRED } from '../parts/layout';
 import { Label } from '../parts/lettering';
 import { LineIcon } from '../parts/LineIcon';
 import { ListRow, PigmentBar } from '../parts/ListRow';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { opens, requests } from '../taps';
 
 const words = en.widgets.plans;
 
 /** A tap anywhere on a to-do ticks it. A tap on an event opens the day. */
-export function PlanRow({ scene, item }: SceneProps & { item: AgendaItem }): ReactElement {
-  const { ink, softInk, red, pigments } = scene.palette;
+export function PlanRow({ snapshot, item }: SnapshotProps & { item: AgendaItem }): ReactElement {
+  const { ink, softInk, red, pigments } = snapshot.palette;
   const todo = item.kind === 'todo' ? item : null;
-  const detail = detailLabel(item, scene.formats);
+  const detail = detailLabel(item, snapshot.formats);
   const lines = {
     title: <Label text={item.title} color={todo?.done ? softInk : ink} size={13} scales />,
     detail: detail ? (
@@ -44,12 +44,15 @@ export function PlanRow({ scene, item }: SceneProps & { item: AgendaItem }): Rea
       {...lines}
       tap={requests({ kind: 'setDone', id: todo.todo.id, dueDay: todo.dueDay, done: !todo.done })}
       label={dotted(todo.done ? words.untick(todo.title) : words.tick(todo.title), detail)}
-      mark={<TickBox scene={scene} todo={todo} />}
+      mark={<TickBox snapshot={snapshot} todo={todo} />}
     />
   );
 }
 
-function TickBox({ scene: { palette }, todo }: SceneProps & { todo: TodoItem }): ReactElement {
+function TickBox({
+  snapshot: { palette },
+  todo,
+}: SnapshotProps & { todo: TodoItem }): ReactElement {
   const box = { ...CENTRED, width: 18, height: 18, borderRadius: RADIUS.small };
   if (!todo.done)
     return (

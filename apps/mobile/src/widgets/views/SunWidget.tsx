@@ -13,7 +13,7 @@ import { Card } from '../parts/Card';
 import { CENTRED, ROW } from '../parts/layout';
 import { Label, Serif } from '../parts/lettering';
 import { MessageCard } from '../parts/Message';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { sunPicture } from './sunPicture';
 
 const words = en.widgets.sun;
@@ -42,12 +42,17 @@ function progressOf(sun: SunTimes, now: Date): number {
   return (now.getTime() - rise) / (sun.sunset.getTime() - rise);
 }
 
-export function SunWidget({ scene }: SceneProps): ReactElement {
-  const { width, height, settings, today, now, formats, palette } = scene;
+export function SunWidget({ snapshot }: SnapshotProps): ReactElement {
+  const { width, height, settings, today, now, formats, palette } = snapshot;
   const place = settings.location;
   if (!place) {
     return (
-      <MessageCard scene={scene} title={words.noPlace} hint={words.setPlace} link={linkTo.place} />
+      <MessageCard
+        snapshot={snapshot}
+        title={words.noPlace}
+        hint={words.setPlace}
+        link={linkTo.place}
+      />
     );
   }
 
@@ -56,7 +61,7 @@ export function SunWidget({ scene }: SceneProps): ReactElement {
   const above = pictureSizeIn(width - 2 * SPACE.m, height - WORDS_HEIGHT);
   const between = above ? null : pictureSizeIn(width - WORDS_WIDTH, height - 2 * SPACE.m);
   const timesWidth = width - 2 * SPACE.m - (between?.width ?? 0);
-  const timeProps = { scene, size: Math.min(24, timesWidth / TIMES_WIDTH[formats.clock]) };
+  const timeProps = { snapshot, size: Math.min(24, timesWidth / TIMES_WIDTH[formats.clock]) };
 
   const picture = (size: Size): ReactElement => (
     <SvgWidget svg={sunPicture(size, progress, palette)} style={{ ...size, marginVertical: 6 }} />
@@ -64,7 +69,7 @@ export function SunWidget({ scene }: SceneProps): ReactElement {
   const label = dotted(place.label, sunLabel(sun, formats));
   return (
     <Card
-      scene={scene}
+      snapshot={snapshot}
       link={linkTo.today}
       label={label}
       style={{ ...CENTRED, paddingHorizontal: SPACE.m }}
@@ -84,7 +89,7 @@ export function SunWidget({ scene }: SceneProps): ReactElement {
   );
 }
 
-interface TimeProps extends SceneProps {
+interface TimeProps extends SnapshotProps {
   size: number;
   name: string;
   instant: Date | null;
@@ -92,7 +97,7 @@ interface TimeProps extends SceneProps {
 }
 
 function SunTime({
-  scene: { formats, palette },
+  snapshot: { formats, palette },
   name,
   instant,
   side,

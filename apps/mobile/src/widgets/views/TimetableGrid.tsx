@@ -12,7 +12,7 @@ import { pigmentWash } from '../../theme/pigmentWash';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { CENTRED, EQUAL_COLUMN, ROW, SHARE_OF_COLUMN } from '../parts/layout';
 import { Label, LABEL_LINE } from '../parts/lettering';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 
 const TIMES_WIDTH = 38;
 const HEAD_HEIGHT = 18;
@@ -20,14 +20,14 @@ const TEXT_SIZE = 10;
 
 const CELL = { ...EQUAL_COLUMN, ...CENTRED, margin: 1, borderRadius: RADIUS.small };
 
-interface Props extends SceneProps {
+interface Props extends SnapshotProps {
   lessons: Lesson[];
   height: number;
 }
 
 /** Room is short, so a weekend day or a period with no class this week is left out. */
-export function TimetableGrid({ scene, lessons, height }: Props): ReactElement {
-  const { palette, formats } = scene;
+export function TimetableGrid({ snapshot, lessons, height }: Props): ReactElement {
+  const { palette, formats } = snapshot;
   const periods = periodsByTime([...new Set(lessons.map(({ period }) => period))]);
   const weekdays = TIMETABLE_WEEKDAYS.filter(
     (weekday) =>
@@ -49,7 +49,7 @@ export function TimetableGrid({ scene, lessons, height }: Props): ReactElement {
         {weekdays.map((weekday) => (
           <ClassCell
             key={weekday}
-            scene={scene}
+            snapshot={snapshot}
             slot={slots.find((slot) => slot.weekday === weekday)}
             height={cellHeight}
           />
@@ -62,7 +62,7 @@ export function TimetableGrid({ scene, lessons, height }: Props): ReactElement {
     <FlexWidget style={{ ...SHARE_OF_COLUMN, paddingRight: SPACE.s, paddingBottom: SPACE.s }}>
       <FlexWidget style={{ ...ROW, height: HEAD_HEIGHT, paddingLeft: TIMES_WIDTH }}>
         {weekdays.map((weekday) => (
-          <DayHead key={weekday} scene={scene} weekday={weekday} />
+          <DayHead key={weekday} snapshot={snapshot} weekday={weekday} />
         ))}
       </FlexWidget>
       {periods.map(drawPeriod)}
@@ -75,9 +75,9 @@ function textSizeIn(cellHeight: number): number {
 }
 
 function DayHead({
-  scene: { palette, today },
+  snapshot: { palette, today },
   weekday,
-}: SceneProps & { weekday: number }): ReactElement {
+}: SnapshotProps & { weekday: number }): ReactElement {
   const isToday = weekday === weekdayOf(today);
   return (
     <FlexWidget style={{ ...CELL, backgroundColor: isToday ? palette.accent : undefined }}>
@@ -91,12 +91,12 @@ function DayHead({
   );
 }
 
-interface CellProps extends SceneProps {
+interface CellProps extends SnapshotProps {
   slot: ClassSlot | undefined;
   height: number;
 }
 
-function ClassCell({ scene: { palette }, slot, height }: CellProps): ReactElement {
+function ClassCell({ snapshot: { palette }, slot, height }: CellProps): ReactElement {
   if (!slot) return <FlexWidget style={{ ...CELL, backgroundColor: palette.background }} />;
   const size = textSizeIn(height);
   const showsRoom = slot.room !== '' && height >= 2 * TEXT_SIZE * LABEL_LINE;

@@ -18,7 +18,7 @@ import { Label } from '../parts/lettering';
 import { LineIcon } from '../parts/LineIcon';
 import { ROW_HEIGHT } from '../parts/ListRow';
 import { Message } from '../parts/Message';
-import type { SceneProps } from '../scene';
+import type { SnapshotProps } from '../snapshot';
 import { requests } from '../taps';
 import { NoTimetables } from './NoTimetables';
 import { TimetableGrid } from './TimetableGrid';
@@ -26,10 +26,10 @@ import { TimetableGrid } from './TimetableGrid';
 const words = en.widgets.timetable;
 
 /** This week of the timetable that was chosen for this widget, or else of the first. */
-export function TimetableWidget({ scene }: SceneProps): ReactElement {
-  const { tables, today, widgetId } = scene;
+export function TimetableWidget({ snapshot }: SnapshotProps): ReactElement {
+  const { tables, today, widgetId } = snapshot;
   const timetables = inListOrder(tables.timetables);
-  if (timetables.length === 0) return <NoTimetables scene={scene} />;
+  if (timetables.length === 0) return <NoTimetables snapshot={snapshot} />;
 
   const choice = tables.widgetChoices.find((row) => row.widgetId === widgetId);
   const timetable = timetables.find(({ id }) => id === choice?.timetableId) ?? timetables[0];
@@ -41,31 +41,35 @@ export function TimetableWidget({ scene }: SceneProps): ReactElement {
   const spoken = lessons.map(({ slot }) => `${weekdayName(slot.weekday)}: ${slot.subject}`);
   return (
     <Card
-      scene={scene}
+      snapshot={snapshot}
       link={linkTo.timetable(timetable.id)}
       label={dotted(timetable.name, isEmpty && words.noClasses, ...spoken)}
     >
-      <Title scene={scene} timetable={timetable} timetables={timetables} />
+      <Title snapshot={snapshot} timetable={timetable} timetables={timetables} />
       {isEmpty ? (
         <Message
-          scene={scene}
+          snapshot={snapshot}
           title={words.noClasses}
           hint={isInTerm ? words.fill : termLabel(timetable, today)}
         />
       ) : (
-        <TimetableGrid scene={scene} lessons={lessons} height={scene.height - ROW_HEIGHT} />
+        <TimetableGrid
+          snapshot={snapshot}
+          lessons={lessons}
+          height={snapshot.height - ROW_HEIGHT}
+        />
       )}
     </Card>
   );
 }
 
-interface TitleProps extends SceneProps {
+interface TitleProps extends SnapshotProps {
   timetable: Timetable;
   timetables: Timetable[];
 }
 
 /** With several timetables, a tap on the title turns to the next. */
-function Title({ scene: { palette, today }, timetable, timetables }: TitleProps): ReactElement {
+function Title({ snapshot: { palette, today }, timetable, timetables }: TitleProps): ReactElement {
   const week = timetable.twoWeek && en.timetables.week(weekLetter(today, timetable.anchorA));
   const bar = { ...ROW, height: ROW_HEIGHT, paddingHorizontal: CARD_MARGIN };
   const name = (

@@ -16,7 +16,7 @@ import { Heading, HEADING_HEIGHT } from '../parts/Heading';
 import { CENTRED, EQUAL_COLUMN, ROW, SHARE_OF_COLUMN, SHARE_OF_ROW } from '../parts/layout';
 import { Label } from '../parts/lettering';
 import { todayWords } from '../parts/todayWords';
-import { plansIn, type SceneProps } from '../scene';
+import { plansIn, type SnapshotProps } from '../snapshot';
 
 /** From this height, each day has a line with its plans' titles. Below it, a column with dots. */
 const LINED_HEIGHT = 180;
@@ -25,24 +25,24 @@ const HEADED_HEIGHT = 88;
 const DATE_WIDTH = 90;
 const LEAST_TITLE_WIDTH = 100;
 
-interface DayProps extends SceneProps {
+interface DayProps extends SnapshotProps {
   day: Day;
   plans: AgendaItem[];
 }
 
-export function WeekWidget({ scene }: SceneProps): ReactElement {
-  const week = weekOf(scene.today, scene.settings.weekStart);
-  const plansByDay = [...plansIn(scene, week)];
+export function WeekWidget({ snapshot }: SnapshotProps): ReactElement {
+  const week = weekOf(snapshot.today, snapshot.settings.weekStart);
+  const plansByDay = [...plansIn(snapshot, week)];
   const allPlans = plansByDay.flatMap(([, plans]) => plans);
-  const note = allPlans.length > 0 ? todayWords(scene).lunar : en.agenda.empty;
+  const note = allPlans.length > 0 ? todayWords(snapshot).lunar : en.agenda.empty;
   const spoken = allPlans.map(({ day, title }) => `${weekdayName(weekdayOf(day))}: ${title}`);
 
-  const isLined = scene.height >= LINED_HEIGHT;
+  const isLined = snapshot.height >= LINED_HEIGHT;
   const DayView = isLined ? DayLine : DayColumn;
   return (
-    <Card scene={scene} link={linkTo.week} label={dotted(dateSpan(week), note, ...spoken)}>
-      {scene.height >= HEADED_HEIGHT ? (
-        <Heading scene={scene} title={dateSpan(week)} note={note} />
+    <Card snapshot={snapshot} link={linkTo.week} label={dotted(dateSpan(week), note, ...spoken)}>
+      {snapshot.height >= HEADED_HEIGHT ? (
+        <Heading snapshot={snapshot} title={dateSpan(week)} note={note} />
       ) : null}
       <FlexWidget
         style={{
@@ -53,25 +53,25 @@ export function WeekWidget({ scene }: SceneProps): ReactElement {
         }}
       >
         {plansByDay.map(([day, plans]) => (
-          <DayView key={day} scene={scene} day={day} plans={plans} />
+          <DayView key={day} snapshot={snapshot} day={day} plans={plans} />
         ))}
       </FlexWidget>
     </Card>
   );
 }
 
-function DayColumn({ scene, day, plans }: DayProps): ReactElement {
+function DayColumn({ snapshot, day, plans }: DayProps): ReactElement {
   return (
     <FlexWidget style={{ ...EQUAL_COLUMN, ...CENTRED }}>
-      <WeekdayName scene={scene} weekday={weekdayOf(day)} />
-      <DayNumeral scene={scene} day={day} side={24} />
-      <PlanDots scene={scene} plans={plans} />
+      <WeekdayName snapshot={snapshot} weekday={weekdayOf(day)} />
+      <DayNumeral snapshot={snapshot} day={day} side={24} />
+      <PlanDots snapshot={snapshot} plans={plans} />
     </FlexWidget>
   );
 }
 
-function DayLine({ scene, day, plans }: DayProps): ReactElement {
-  const { width, height, palette } = scene;
+function DayLine({ snapshot, day, plans }: DayProps): ReactElement {
+  const { width, height, palette } = snapshot;
   const side = Math.min(24, (height - HEADING_HEIGHT - SPACE.s) / 7 - 1);
   const shown = plans.slice(0, Math.max(1, Math.floor((width - DATE_WIDTH) / LEAST_TITLE_WIDTH)));
   const hiddenCount = plans.length - shown.length;
@@ -93,10 +93,10 @@ function DayLine({ scene, day, plans }: DayProps): ReactElement {
       }}
     >
       <FlexWidget style={{ width: 26 }}>
-        <WeekdayName scene={scene} weekday={weekdayOf(day)} />
+        <WeekdayName snapshot={snapshot} weekday={weekdayOf(day)} />
       </FlexWidget>
       <FlexWidget style={{ marginRight: SPACE.xs }}>
-        <DayNumeral scene={scene} day={day} side={side} />
+        <DayNumeral snapshot={snapshot} day={day} side={side} />
       </FlexWidget>
       {shown.map(({ key, title, color }) => (
         <FlexWidget

@@ -17,8 +17,8 @@ import { useRecords, useTable, useToday } from '../../../state/useStores';
 import { useDeleteTimetable } from '../deleting';
 import { timetableFaults } from '../faults';
 import { PeriodFields } from './PeriodFields';
-import { termStartingOn } from './termStartingOn';
 import { WeekFields } from './WeekFields';
+import { withTermStart } from './withTermStart';
 
 const words = en.timetables.settings;
 
@@ -82,7 +82,7 @@ export function TimetableSettingsScreen({
         <DateRow
           label={words.termStart}
           value={draft.termStart}
-          onChange={(day) => change(termStartingOn(day, draft))}
+          onChange={(day) => change(withTermStart(day, draft))}
         />
         <DateRow
           label={words.termEnd}

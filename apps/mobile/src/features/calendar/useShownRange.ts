@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useFormats } from '../../locales/useFormats';
 import type { CalendarView, TabRoutes } from '../../routes/routes';
 import { useToday } from '../../state/useStores';
-import { periodOf, stepPeriod, type Direction } from './periods';
+import { viewRangeOf, stepView, type Direction } from './viewRanges';
 
 /** The month, week or year on show, and the ways to change it. */
-export interface Period {
+export interface ShownRange {
   view: CalendarView;
   /** The day that stays in sight when the view changes. */
   day: Day;
@@ -19,7 +19,7 @@ export interface Period {
   step: (direction: Direction) => void;
 }
 
-export function usePeriod(params: TabRoutes['Calendar']): Period {
+export function useShownRange(params: TabRoutes['Calendar']): ShownRange {
   const today = useToday();
   const { weekStart } = useFormats();
   const [view, setView] = useState(params?.view ?? 'month');
@@ -36,16 +36,16 @@ export function usePeriod(params: TabRoutes['Calendar']): Period {
 
   function show(newView: CalendarView, newDay: Day): void {
     setView(newView);
-    setAwayOn(isWithin(today, periodOf(newView, newDay, weekStart)) ? null : newDay);
+    setAwayOn(isWithin(today, viewRangeOf(newView, newDay, weekStart)) ? null : newDay);
   }
 
   return {
     view,
     day,
-    range: periodOf(view, day, weekStart),
+    range: viewRangeOf(view, day, weekStart),
     show,
     showToday: () => setAwayOn(null),
     setView,
-    step: (direction) => show(view, stepPeriod(view, day, direction)),
+    step: (direction) => show(view, stepView(view, day, direction)),
   };
 }

@@ -13,14 +13,14 @@ import { Tappable } from '../../components/Tappable';
 import { TightText } from '../../components/TightText';
 import { en } from '../../locales/en';
 import { SIZE, SPACE } from '../../theme/tokens';
-import { monthsLabel } from './periods';
-import type { Period } from './usePeriod';
+import type { ShownRange } from './useShownRange';
+import { monthsLabel } from './viewRanges';
 
 /** On a narrower screen, "September 2027" in display type would not fit beside the arrows. */
 const DISPLAY_TYPE_FROM_WIDTH = 375;
 
-export function PeriodBar({ period }: { period: Period }): ReactElement {
-  const { view, day, show, showToday, step } = period;
+export function RangeBar({ shown }: { shown: ShownRange }): ReactElement {
+  const { view, day, show, showToday, step } = shown;
   const [choosing, setChoosing] = useState(false);
 
   function choose(year: number, month: number): void {
@@ -30,7 +30,7 @@ export function PeriodBar({ period }: { period: Period }): ReactElement {
 
   return (
     <View style={styles.bar}>
-      <Title period={period} onPress={() => setChoosing(true)} />
+      <Title shown={shown} onPress={() => setChoosing(true)} />
       <IconButton icon={ChevronLeft} label={en.calendar.previous[view]} onPress={() => step(-1)} />
       <Tappable aria-label={en.calendar.goToToday} onPress={showToday} style={styles.today}>
         <TightText variant="label" tone="accent">
@@ -47,10 +47,10 @@ export function PeriodBar({ period }: { period: Period }): ReactElement {
   );
 }
 
-function Title({ period, onPress }: { period: Period; onPress: () => void }): ReactElement {
+function Title({ shown, onPress }: { shown: ShownRange; onPress: () => void }): ReactElement {
   const roomy = useWindowDimensions().width >= DISPLAY_TYPE_FROM_WIDTH;
-  const year = `${partsOf(period.range.to).year}`;
-  const months = period.view === 'year' ? null : monthsLabel(period.range);
+  const year = `${partsOf(shown.range.to).year}`;
+  const months = shown.view === 'year' ? null : monthsLabel(shown.range);
   return (
     <Tappable
       aria-label={months ? `${months} ${year}` : year}

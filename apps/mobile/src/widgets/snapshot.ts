@@ -13,7 +13,7 @@ import type { Stores } from '../state/stores';
 import { paletteOf, type Palette } from '../theme/palettes';
 
 /** All that one widget is drawn from. Its views can use no hooks, so this is handed down. */
-export interface Scene extends RecordsState, WidgetInfo {
+export interface Snapshot extends RecordsState, WidgetInfo {
   settings: Settings;
   palette: Palette;
   formats: Formats;
@@ -21,11 +21,11 @@ export interface Scene extends RecordsState, WidgetInfo {
   today: Day;
 }
 
-export interface SceneProps {
-  scene: Scene;
+export interface SnapshotProps {
+  snapshot: Snapshot;
 }
 
-export function sceneOf({ records, services }: Stores, widget: WidgetInfo): Scene {
+export function snapshotOf({ records, services }: Stores, widget: WidgetInfo): Snapshot {
   const settings = records.settings();
   const now = services.clock.now();
   return {
@@ -41,14 +41,14 @@ export function sceneOf({ records, services }: Stores, widget: WidgetInfo): Scen
 
 /** Events and to-dos. Classes have two widgets of their own, and would crowd these out. */
 export function plansIn(
-  { tables, settings, today }: Scene,
+  { tables, settings, today }: Snapshot,
   range: DayRange,
 ): Map<Day, AgendaItem[]> {
   const { events, todos } = tables;
   return agendaFor({ events, todos }, range, { lunarCalendar: settings.lunarCalendar, today });
 }
 
-export function notesFor({ tables, settings }: Scene, day: Day): DayNotes {
+export function notesFor({ tables, settings }: Snapshot, day: Day): DayNotes {
   const holidays = cachedHolidays(tables.holidayYears, settings.region, { from: day, to: day });
   return notesOn(day, { lunarCalendar: settings.lunarCalendar, holidays, stamps: [] });
 }

@@ -7,13 +7,13 @@ import type { CalendarView } from '../../routes/routes';
 export type Direction = -1 | 1;
 
 /** The month, week or year that holds the day. */
-export function periodOf(view: CalendarView, day: Day, weekStart: number): DayRange {
+export function viewRangeOf(view: CalendarView, day: Day, weekStart: number): DayRange {
   if (view === 'week') return weekOf(day, weekStart);
   return view === 'month' ? monthOf(day) : yearOf(partsOf(day).year);
 }
 
-/** A day in the period before or after. */
-export function stepPeriod(view: CalendarView, day: Day, direction: Direction): Day {
+/** A day in the range before or after. */
+export function stepView(view: CalendarView, day: Day, direction: Direction): Day {
   if (view === 'week') return addDays(day, 7 * direction);
   return stepMonth(day, view === 'month' ? direction : 12 * direction);
 }

@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { termStartingOn } from './termStartingOn';
+import { withTermStart } from './withTermStart';
 
 const march = { termStart: '2027-03-01', termEnd: '2027-03-28' };
 
 it('keeps its end when it starts a little later', () => {
-  expect(termStartingOn('2027-03-08', march).termEnd).toBe('2027-03-28');
+  expect(withTermStart('2027-03-08', march).termEnd).toBe('2027-03-28');
 });
 
 it('keeps its length when it starts after its old end', () => {
-  expect(termStartingOn('2027-09-06', march).termEnd).toBe('2027-10-03');
+  expect(withTermStart('2027-09-06', march).termEnd).toBe('2027-10-03');
 });
