@@ -1,4 +1,4 @@
-import type { Size } from '@mistleaf/mobile/src/components/useMeasuredSize';
+import type { Size } from '@mistleaf/mobile/src/components/layout/useMeasuredSize';
 import type { HomeScreen } from '@mistleaf/mobile/src/services/homeScreen';
 import type {
   WidgetInfo,

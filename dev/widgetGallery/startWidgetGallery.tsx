@@ -1,4 +1,4 @@
-import type { Size } from '@mistleaf/mobile/src/components/useMeasuredSize';
+import type { Size } from '@mistleaf/mobile/src/components/layout/useMeasuredSize';
 import type { Services } from '@mistleaf/mobile/src/services/services';
 import { createStores } from '@mistleaf/mobile/src/state/stores';
 import { connectWidgets } from '@mistleaf/mobile/src/widgets/connectWidgets';

@@ -7,9 +7,9 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
+import { Tappable } from '../components/controls/Tappable';
+import { Icon } from '../components/marks/Icon';
+import { Text } from '../components/text/Text';
 import { en } from '../locales/en';
 import type { TabRoutes } from '../routes/routes';
 import { SIZE } from '../theme/tokens';

@@ -4,8 +4,8 @@ import { localDayOf } from '@mistleaf/almanac/days/day';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { alertBody } from '../locales/alertWords';
 import { formatsFor } from '../locales/formats';
+import { alertBody } from '../locales/words/alertWords';
 import type { Services } from '../services/services';
 import { oneAtATime } from './oneAtATime';
 import type { ReadableStore } from './readableStore';

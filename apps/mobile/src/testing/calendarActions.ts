@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { longDate } from '../locales/dateWords';
+import { longDate } from '../locales/words/dateWords';
 import { openTab } from './actions';
 import { launchApp, passTime } from './launchApp';
 

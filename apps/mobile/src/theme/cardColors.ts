@@ -1,5 +1,5 @@
 import type { Color } from './color';
-import { MATERIALS } from './palettes';
+import { MATERIALS } from './materials';
 
 /** A New Year card is sent to others, so it looks the same in every theme. */
 export const CARD_COLORS = {

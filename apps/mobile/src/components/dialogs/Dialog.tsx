@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { en } from '../../locales/en';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { Button, type Action } from '../Button';
-import { Text } from '../Text';
+import { Button, type Action } from '../controls/Button';
+import { Text } from '../text/Text';
 
 interface Props {
   title: string;

@@ -3,8 +3,8 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { en } from '../../locales/en';
 import { SPACE } from '../../theme/tokens';
-import { Button } from '../Button';
-import { Text } from '../Text';
+import { Button } from '../controls/Button';
+import { Text } from '../text/Text';
 import { Dialog } from './Dialog';
 import { AskContext, type Ask, type Question } from './useAsk';
 

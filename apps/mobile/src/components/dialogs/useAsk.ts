@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { Option } from '../choice';
+import type { Option } from '../controls/fieldProps';
 
 export interface Answer<Value> extends Option<Value> {
   destructive?: boolean;

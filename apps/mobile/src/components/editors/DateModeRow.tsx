@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { en } from '../../locales/en';
 import { SPACE } from '../../theme/tokens';
-import { optionsOf, type ValueProps } from '../choice';
+import { optionsOf, type ValueProps } from '../controls/fieldProps';
+import { Segmented } from '../controls/Segmented';
 import { Row } from '../rows/Row';
-import { Segmented } from '../Segmented';
 
 interface Props extends ValueProps<DateMode> {
   error?: string;

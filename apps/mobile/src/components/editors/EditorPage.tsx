@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { en } from '../../locales/en';
-import { Button, type Action } from '../Button';
-import { Inset, Page } from '../Page';
+import { Button, type Action } from '../controls/Button';
+import { Inset, Page } from '../page/Page';
 import type { ErrorScroll } from './useErrorScroll';
 
 interface Props {

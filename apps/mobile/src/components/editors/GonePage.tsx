@@ -2,8 +2,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import { EmptyState } from '../EmptyState';
-import { Page } from '../Page';
+import { EmptyState } from '../page/EmptyState';
+import { Page } from '../page/Page';
 
 /** Stands in for the editor of a record that no longer exists. */
 export function GonePage({ title }: { title: string }): ReactElement {

@@ -4,15 +4,15 @@ import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dateIn } from '../../locales/dayWords';
 import { useFormats } from '../../locales/useFormats';
+import { dateIn } from '../../locales/words/lunarWords';
 import { SPACE } from '../../theme/tokens';
 import { DayDialog } from '../pickers/DayDialog';
 import { PickerChip } from '../pickers/PickerChip';
 import { TimeChip } from '../pickers/TimeChip';
 import { FieldError } from '../rows/FieldError';
-import { Hairline } from '../rows/Group';
-import { Text } from '../Text';
+import { Hairline } from '../rows/Hairline';
+import { Text } from '../text/Text';
 
 interface Props {
   labels: { row: string; day: string; time: string };

@@ -14,7 +14,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import { optionsOf, type ValueProps } from '../choice';
+import { optionsOf, type ValueProps } from '../controls/fieldProps';
 import { ChoiceRow } from '../rows/ChoiceRow';
 import { DateRow } from '../rows/DateRow';
 import { StepperRow } from '../rows/StepperRow';

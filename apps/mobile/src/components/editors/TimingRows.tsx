@@ -10,7 +10,7 @@ import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import type { ValueProps } from '../choice';
+import type { ValueProps } from '../controls/fieldProps';
 import { SwitchRow } from '../rows/SwitchRow';
 import { timingFault } from './fieldRules';
 import { MomentRow } from './MomentRow';

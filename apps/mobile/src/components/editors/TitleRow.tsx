@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import type { ValueProps } from '../choice';
+import type { ValueProps } from '../controls/fieldProps';
 import { TextRow } from '../rows/TextRow';
 
 interface Props extends ValueProps<string> {

@@ -2,15 +2,15 @@ import { weekdaysFrom } from '@mistleaf/almanac/days/ranges';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { shortWeekdayName, weekdayName } from '../../locales/dateWords';
 import { useFormats } from '../../locales/useFormats';
+import { shortWeekdayName, weekdayName } from '../../locales/words/dateWords';
 import { RADIUS, SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import type { FieldProps } from '../choice';
+import type { FieldProps } from '../controls/fieldProps';
+import { Tappable } from '../controls/Tappable';
 import { FieldError } from '../rows/FieldError';
-import { Hairline } from '../rows/Group';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Hairline } from '../rows/Hairline';
+import { Text } from '../text/Text';
 
 interface Props extends FieldProps<number[]> {
   error?: string;

@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Size } from '../useMeasuredSize';
+import type { Size } from '../layout/useMeasuredSize';
 
 interface Props {
   motion: Motion;

@@ -5,8 +5,8 @@ import { CONDITIONS } from '@mistleaf/almanac/weather/weatherDay';
 import type { ReactElement } from 'react';
 
 import { en } from '../../locales/en';
-import { optionsOf, type ValueProps } from '../choice';
-import { Segmented } from '../Segmented';
+import { optionsOf, type ValueProps } from '../controls/fieldProps';
+import { Segmented } from '../controls/Segmented';
 
 export function LookChoices({ value, onChange }: ValueProps<Look>): ReactElement {
   return (

@@ -10,9 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { paintingLabel } from '../../locales/skyWords';
-import { MATERIALS } from '../../theme/palettes';
-import type { Size } from '../useMeasuredSize';
+import { paintingLabel } from '../../locales/words/skyWords';
+import { MATERIALS } from '../../theme/materials';
+import type { Size } from '../layout/useMeasuredSize';
 import { canvasBox } from './canvasBox';
 import { InscriptionMark } from './InscriptionMark';
 import { LayerStack } from './LayerStack';

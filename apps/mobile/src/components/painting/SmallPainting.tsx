@@ -3,8 +3,8 @@ import { smallLayersFor } from '@mistleaf/almanac/paintings/smallLayersFor';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MATERIALS } from '../../theme/palettes';
-import type { Size } from '../useMeasuredSize';
+import { MATERIALS } from '../../theme/materials';
+import type { Size } from '../layout/useMeasuredSize';
 import { canvasBox } from './canvasBox';
 import { LayerStack } from './LayerStack';
 

@@ -1,6 +1,6 @@
 import { PAINTING_SIZE, type Frame } from '@mistleaf/almanac/paintings/layer';
 
-import type { Size } from '../useMeasuredSize';
+import type { Size } from '../layout/useMeasuredSize';
 
 export interface Box extends Size {
   left: number;

@@ -6,16 +6,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { longDate, monthAndYear } from '../../locales/dateWords';
 import { en } from '../../locales/en';
 import { useFormats } from '../../locales/useFormats';
-import { Button } from '../Button';
-import type { FieldProps } from '../choice';
+import { longDate, monthAndYear } from '../../locales/words/dateWords';
+import { Button } from '../controls/Button';
+import type { FieldProps } from '../controls/fieldProps';
+import { IconButton } from '../controls/IconButton';
+import { WeekdayHeads } from '../days/WeekdayHeads';
 import { Dialog } from '../dialogs/Dialog';
-import { IconButton } from '../IconButton';
-import { WeekdayHeads } from '../WeekdayHeads';
+import { CellRow } from './CellRow';
 import { MonthChooser } from './MonthChooser';
-import { CELL_HEIGHT, CellRow, PickerCell } from './PickerCell';
+import { CELL_HEIGHT, PickerCell } from './PickerCell';
 
 interface Props extends FieldProps<Day> {
   onClose: () => void;

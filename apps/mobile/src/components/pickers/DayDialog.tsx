@@ -2,7 +2,7 @@ import type { Day } from '@mistleaf/almanac/days/day';
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
 import type { ReactElement } from 'react';
 
-import type { FieldProps } from '../choice';
+import type { FieldProps } from '../controls/fieldProps';
 import { DateDialog } from './DateDialog';
 import { LunarDateDialog } from './LunarDateDialog';
 import { lunarMonthAround } from './lunarMonths';

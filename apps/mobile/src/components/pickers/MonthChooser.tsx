@@ -1,8 +1,10 @@
 import { partsOf, type Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 
-import { monthName, shortMonthName } from '../../locales/dateWords';
-import { CellRow, numberRows, PickerCell } from './PickerCell';
+import { monthName, shortMonthName } from '../../locales/words/dateWords';
+import { numberRows } from '../layout/numberRows';
+import { CellRow } from './CellRow';
+import { PickerCell } from './PickerCell';
 import { YearThenMonth } from './YearThenMonth';
 
 const MONTH_ROWS = numberRows(1, 12, 6);

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { RADIUS, SIZE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Tappable } from '../controls/Tappable';
+import { Text } from '../text/Text';
 
 export const CELL_HEIGHT = SIZE.denseTouch;
 
@@ -39,20 +38,7 @@ export function PickerCell({ text, label, chosen, faint, onPress }: Props): Reac
   );
 }
 
-/** Cells of equal width, side by side. */
-export function CellRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().row}>{children}</View>;
-}
-
-/** `count` numbers from `first` up, cut into rows of `columns`. */
-export function numberRows(first: number, count: number, columns: number): number[][] {
-  return Array.from({ length: count / columns }, (_, row) =>
-    Array.from({ length: columns }, (__, column) => first + row * columns + column),
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', paddingHorizontal: 1 },
   cell: {
     flex: 1,
     height: CELL_HEIGHT,

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { Tappable } from '../Tappable';
-import { Text, useTextScale } from '../Text';
+import { Tappable } from '../controls/Tappable';
+import { Text, useTextScale } from '../text/Text';
 import { usePicker, type RenderDialog } from './usePicker';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { Time } from '@mistleaf/almanac/days/wallClock';
 import type { ReactElement } from 'react';
 
 import { useFormats } from '../../locales/useFormats';
-import type { FieldProps } from '../choice';
+import type { FieldProps } from '../controls/fieldProps';
 import { PickerChip } from './PickerChip';
 import { TimeDialog } from './TimeDialog';
 

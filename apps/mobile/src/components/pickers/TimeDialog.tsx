@@ -10,13 +10,15 @@ import { en } from '../../locales/en';
 import { hourOnDial } from '../../locales/formats';
 import { useFormats } from '../../locales/useFormats';
 import { SPACE } from '../../theme/tokens';
-import type { FieldProps } from '../choice';
+import type { FieldProps } from '../controls/fieldProps';
+import { IconButton } from '../controls/IconButton';
+import { Segmented } from '../controls/Segmented';
 import { Dialog } from '../dialogs/Dialog';
-import { IconButton } from '../IconButton';
-import { Hairline } from '../rows/Group';
-import { Segmented } from '../Segmented';
-import { Text } from '../Text';
-import { CellRow, numberRows, PickerCell } from './PickerCell';
+import { numberRows } from '../layout/numberRows';
+import { Hairline } from '../rows/Hairline';
+import { Text } from '../text/Text';
+import { CellRow } from './CellRow';
+import { PickerCell } from './PickerCell';
 
 const MINUTE_ROWS = numberRows(0, 12, 6).map((row) => row.map((step) => step * 5));
 

@@ -2,8 +2,10 @@ import { COVERED_YEARS } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { ValueProps } from '../choice';
-import { CELL_HEIGHT, CellRow, numberRows, PickerCell } from './PickerCell';
+import type { ValueProps } from '../controls/fieldProps';
+import { numberRows } from '../layout/numberRows';
+import { CellRow } from './CellRow';
+import { CELL_HEIGHT, PickerCell } from './PickerCell';
 
 const YEAR_COUNT = COVERED_YEARS.last - COVERED_YEARS.first + 1;
 const YEAR_ROWS = numberRows(COVERED_YEARS.first, YEAR_COUNT, 3);

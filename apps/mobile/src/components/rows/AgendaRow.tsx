@@ -3,17 +3,17 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { briefLabel, detailLabel } from '../../locales/agendaWords';
 import { useFormats } from '../../locales/useFormats';
+import { briefLabel, detailLabel } from '../../locales/words/agendaWords';
 import { openItem } from '../../routes/openItem';
 import { useAppNavigation } from '../../routes/routes';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { Checkbox } from '../Checkbox';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { Hairline } from './Group';
+import { Checkbox } from '../controls/Checkbox';
+import { Tappable } from '../controls/Tappable';
+import { Icon } from '../marks/Icon';
+import { Text } from '../text/Text';
+import { Hairline } from './Hairline';
 
 export const COMPACT_ROW_HEIGHT = SIZE.denseTouch;
 

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { SIZE } from '../../theme/tokens';
-import type { ChoiceProps } from '../choice';
+import type { ChoiceProps } from '../controls/fieldProps';
 import { Dialog } from '../dialogs/Dialog';
 import { OptionRow } from './OptionRow';
 import { PickerRow } from './PickerRow';

@@ -1,8 +1,8 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 
-import { mediumDate } from '../../locales/dateWords';
-import type { FieldProps } from '../choice';
+import { mediumDate } from '../../locales/words/dateWords';
+import type { FieldProps } from '../controls/fieldProps';
 import { DateDialog } from '../pickers/DateDialog';
 import { PickerRow } from './PickerRow';
 import type { RowProps } from './Row';

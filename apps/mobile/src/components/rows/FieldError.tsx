@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../screenReader/useAnnouncement';
+import { Text } from '../text/Text';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
   useAnnouncement(message);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { Text } from '../Text';
+import { Text } from '../text/Text';
 
 interface Props {
   title?: string;
@@ -37,11 +37,6 @@ export function GroupTitle({ title }: { title: string }): ReactElement {
   );
 }
 
-/** Each row draws one along its top. */
-export function Hairline(): ReactElement {
-  return <View style={useStyles().hairline} />;
-}
-
 const useStyles = themedStyles((palette) => ({
   surface: {
     overflow: 'hidden',
@@ -52,13 +47,5 @@ const useStyles = themedStyles((palette) => ({
   },
   // Lifts the first row's hairline out of sight.
   rows: { marginTop: -1 },
-  hairline: {
-    position: 'absolute',
-    top: 0,
-    left: SPACE.l,
-    right: 0,
-    height: StyleSheet.hairlineWidth,
-    backgroundColor: palette.line,
-  },
   caption: { paddingHorizontal: SPACE.l, paddingVertical: 6 },
 }));

@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import { SIZE } from '../../theme/tokens';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
+import { Tappable } from '../controls/Tappable';
+import { Icon } from '../marks/Icon';
 import { Row, RowValue, type RowProps } from './Row';
 
 interface Props extends RowProps {

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
+import { Tappable } from '../controls/Tappable';
+import { Icon } from '../marks/Icon';
 import { Row, type RowProps } from './Row';
 
 interface Props extends RowProps {

@@ -6,11 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { en } from '../../locales/en';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import type { ValueProps } from '../choice';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { Hairline } from './Group';
+import type { ValueProps } from '../controls/fieldProps';
+import { Tappable } from '../controls/Tappable';
+import { Icon } from '../marks/Icon';
+import { Text } from '../text/Text';
+import { Hairline } from './Hairline';
 
 /** Narrower than this, eight swatches in a line are too small for a thumb. */
 const ONE_LINE_WIDTH = 360;

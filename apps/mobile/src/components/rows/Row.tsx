@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { SIZE, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
-import { Icon, type IconShape } from '../Icon';
-import { Text } from '../Text';
+import { Icon, type IconShape } from '../marks/Icon';
+import { Text } from '../text/Text';
 import { FieldError } from './FieldError';
-import { Hairline } from './Group';
+import { Hairline } from './Hairline';
 
 export interface RowProps {
   label: string;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { en } from '../../locales/en';
 import { SPACE } from '../../theme/tokens';
-import type { FieldProps } from '../choice';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import type { FieldProps } from '../controls/fieldProps';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../text/Text';
 import { Row } from './Row';
 
 interface Props extends FieldProps<number> {

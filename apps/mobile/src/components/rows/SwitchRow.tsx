@@ -4,8 +4,8 @@ import { Switch } from 'react-native-switch';
 
 import { blend } from '../../theme/color';
 import { usePalette } from '../../theme/usePalette';
-import type { FieldProps } from '../choice';
-import { Tappable } from '../Tappable';
+import type { FieldProps } from '../controls/fieldProps';
+import { Tappable } from '../controls/Tappable';
 import { Row, type RowProps } from './Row';
 
 /** The whole row is the switch. The knob only shows its state. */

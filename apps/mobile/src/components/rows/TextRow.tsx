@@ -3,10 +3,10 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { SIZE, SPACE, TYPE } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/usePalette';
-import type { FieldProps } from '../choice';
-import { Text } from '../Text';
+import type { FieldProps } from '../controls/fieldProps';
+import { Text } from '../text/Text';
 import { FieldError } from './FieldError';
-import { Hairline } from './Group';
+import { Hairline } from './Hairline';
 
 interface Props
   extends

@@ -1,6 +1,6 @@
 import type { ViewProps } from 'react-native';
 
-import type { Action } from '../Button';
+import type { Action } from '../controls/Button';
 
 /** Makes a view that takes a gesture into a button for a screen reader, which cannot drag. */
 export function screenReaderButton(name: string, { label, onPress }: Action): ViewProps {

@@ -6,14 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { useMeasuredSize } from '../../components/layout/useMeasuredSize';
 import { hungSize } from '../../components/painting/canvasBox';
 import { LookChoices } from '../../components/painting/LookChoices';
 import { Painting } from '../../components/painting/Painting';
-import { Text } from '../../components/Text';
-import { useMeasuredSize } from '../../components/useMeasuredSize';
-import { mediumDate } from '../../locales/dateWords';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
+import { mediumDate } from '../../locales/words/dateWords';
 import { useAppNavigation, type ScreenProps } from '../../routes/routes';
 import { useOnShow, useTable } from '../../state/useStores';
 import { SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';

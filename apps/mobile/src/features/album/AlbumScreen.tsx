@@ -3,11 +3,11 @@ import { PAINTING_COUNT, PAINTINGS, type Painting } from '@mistleaf/almanac/pain
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FixedPage } from '../../components/Page';
+import { Tappable } from '../../components/controls/Tappable';
+import type { Size } from '../../components/layout/useMeasuredSize';
+import { FixedPage } from '../../components/page/Page';
 import { SmallPainting } from '../../components/painting/SmallPainting';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import type { Size } from '../../components/useMeasuredSize';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { useTable } from '../../state/useStores';

@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { Page } from '../../components/Page';
+import { EmptyState } from '../../components/page/EmptyState';
+import { Page } from '../../components/page/Page';
 import { en } from '../../locales/en';
 import type { ScreenProps } from '../../routes/routes';
 import type { Backup } from './file/contents';

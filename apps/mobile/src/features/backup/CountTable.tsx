@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Hairline } from '../../components/rows/Group';
-import { Text } from '../../components/Text';
+import { Hairline } from '../../components/rows/Hairline';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import type { Tables } from '../../state/tables';
 import { SPACE } from '../../theme/tokens';

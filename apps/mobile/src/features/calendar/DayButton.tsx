@@ -1,7 +1,7 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 
-import { Tappable, type TappableProps } from '../../components/Tappable';
+import { Tappable, type TappableProps } from '../../components/controls/Tappable';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 

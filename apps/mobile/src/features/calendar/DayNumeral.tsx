@@ -3,7 +3,7 @@ import { partsOf } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type TextStyle } from 'react-native';
 
-import { TightText } from '../../components/TightText';
+import { TightText } from '../../components/text/TightText';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 

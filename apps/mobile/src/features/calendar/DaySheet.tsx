@@ -6,14 +6,14 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DAY_ACTIONS } from '../../components/dayActions';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { DAY_ACTIONS } from '../../components/days/dayActions';
 import { LinkRow } from '../../components/rows/LinkRow';
-import { Text } from '../../components/Text';
-import { mediumDate } from '../../locales/dateWords';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
+import { mediumDate } from '../../locales/words/dateWords';
 import { useAppNavigation } from '../../routes/routes';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 

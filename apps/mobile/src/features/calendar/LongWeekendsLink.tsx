@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { TightText } from '../../components/TightText';
+import { Tappable } from '../../components/controls/Tappable';
+import { Icon } from '../../components/marks/Icon';
+import { TightText } from '../../components/text/TightText';
 import { useAppNavigation } from '../../routes/routes';
 import { FONT, SIZE } from '../../theme/tokens';
 

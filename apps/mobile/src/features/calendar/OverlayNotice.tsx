@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/page/Notice';
 import { en } from '../../locales/en';
 import { useStores } from '../../state/useStores';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Tappable } from '../../components/controls/Tappable';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { SIZE, SPACE } from '../../theme/tokens';

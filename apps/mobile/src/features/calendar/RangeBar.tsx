@@ -5,12 +5,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { IconButton } from '../../components/controls/IconButton';
+import { Tappable } from '../../components/controls/Tappable';
 import { Dialog } from '../../components/dialogs/Dialog';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/marks/Icon';
 import { MonthChooser } from '../../components/pickers/MonthChooser';
-import { Tappable } from '../../components/Tappable';
-import { TightText } from '../../components/TightText';
+import { TightText } from '../../components/text/TightText';
 import { en } from '../../locales/en';
 import { SIZE, SPACE } from '../../theme/tokens';
 import type { ShownRange } from './useShownRange';

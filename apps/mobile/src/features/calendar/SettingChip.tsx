@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Tappable } from '../../components/Tappable';
-import { TightText } from '../../components/TightText';
+import { Tappable } from '../../components/controls/Tappable';
+import { TightText } from '../../components/text/TightText';
 import { useRecords, useSettings } from '../../state/useStores';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';

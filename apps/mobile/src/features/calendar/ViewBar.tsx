@@ -3,10 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DoubleRule } from '../../components/DoubleRule';
-import { IconButton } from '../../components/IconButton';
-import { Tappable } from '../../components/Tappable';
-import { TightText } from '../../components/TightText';
+import { IconButton } from '../../components/controls/IconButton';
+import { Tappable } from '../../components/controls/Tappable';
+import { DoubleRule } from '../../components/marks/DoubleRule';
+import { TightText } from '../../components/text/TightText';
 import { en } from '../../locales/en';
 import { useAppNavigation, type CalendarView } from '../../routes/routes';
 import { SIZE, SPACE } from '../../theme/tokens';

@@ -1,9 +1,9 @@
 import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 
-import { longDate } from '../../locales/dateWords';
-import { noteLabels } from '../../locales/dayNoteWords';
 import { en } from '../../locales/en';
+import { longDate } from '../../locales/words/dateWords';
+import { noteLabels } from '../../locales/words/dayNoteWords';
 import type { PlanPreview } from './planPreview';
 
 function spokenTitle(item: AgendaItem): string {

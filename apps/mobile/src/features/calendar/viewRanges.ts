@@ -1,7 +1,7 @@
 import { addDays, partsOf, type Day } from '@mistleaf/almanac/days/day';
 import { monthOf, stepMonth, weekOf, yearOf, type DayRange } from '@mistleaf/almanac/days/ranges';
 
-import { monthName, shortMonthName } from '../../locales/dateWords';
+import { monthName, shortMonthName } from '../../locales/words/dateWords';
 import type { CalendarView } from '../../routes/routes';
 
 export type Direction = -1 | 1;

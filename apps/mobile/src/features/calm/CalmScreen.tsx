@@ -8,12 +8,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button';
-import { optionsOf } from '../../components/choice';
-import { FloatingButton } from '../../components/FloatingButton';
+import { Button } from '../../components/controls/Button';
+import { optionsOf } from '../../components/controls/fieldProps';
+import { Segmented } from '../../components/controls/Segmented';
+import { useMeasuredSize } from '../../components/layout/useMeasuredSize';
 import { InscriptionMark } from '../../components/painting/InscriptionMark';
-import { Segmented } from '../../components/Segmented';
-import { useMeasuredSize } from '../../components/useMeasuredSize';
 import { en } from '../../locales/en';
 import type { ScreenProps } from '../../routes/routes';
 import { AMBIENCES, type Ambience } from '../../services/speaker';
@@ -21,9 +20,10 @@ import { markSeen } from '../../state/dailyPages';
 import { useRecords, useToday } from '../../state/useStores';
 import { useLiveLook } from '../../state/useWeather';
 import { withOpacity } from '../../theme/color';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
+import { FloatingButton } from './FloatingButton';
 import { PannedPainting } from './PannedPainting';
 import { useCalmMinute } from './useCalmMinute';
 

@@ -6,10 +6,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { centred } from '../../components/centred';
+import { centred } from '../../components/layout/centred';
+import type { Size } from '../../components/layout/useMeasuredSize';
 import { canvasBox } from '../../components/painting/canvasBox';
 import { Painting } from '../../components/painting/Painting';
-import type { Size } from '../../components/useMeasuredSize';
 import { useOnShow } from '../../state/useStores';
 import { cameraAt, CLOSEST } from './camera';
 

@@ -1,4 +1,4 @@
-import type { Size } from '../../components/useMeasuredSize';
+import type { Size } from '../../components/layout/useMeasuredSize';
 
 /** How much closer than the whole view the pan comes. Any closer, and the brushwork would blur. */
 export const CLOSEST = 1.5;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import type { Size } from '../../components/layout/useMeasuredSize';
+import { Seal } from '../../components/marks/Seal';
 import { Painting } from '../../components/painting/Painting';
-import { Seal } from '../../components/Seal';
-import { Text } from '../../components/Text';
-import type { Size } from '../../components/useMeasuredSize';
-import { VerticalText } from '../../components/VerticalText';
-import { dotted } from '../../locales/dotted';
+import { Text } from '../../components/text/Text';
+import { VerticalText } from '../../components/text/VerticalText';
 import { en } from '../../locales/en';
-import { animalYear, yearInChinese } from '../../locales/lunarWords';
+import { dotted } from '../../locales/words/dotted';
+import { animalYear, yearInChinese } from '../../locales/words/lunarWords';
 import { useSettings, useToday } from '../../state/useStores';
 import { CARD_COLORS } from '../../theme/cardColors';
 import { FONT } from '../../theme/tokens';

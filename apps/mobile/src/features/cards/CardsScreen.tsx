@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { IconButton } from '../../components/controls/IconButton';
 import { deletionQuestion } from '../../components/dialogs/deletionQuestion';
 import { useAsk } from '../../components/dialogs/useAsk';
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
-import { FixedPage } from '../../components/Page';
-import { useTask } from '../../components/useTask';
+import { EmptyState } from '../../components/page/EmptyState';
+import { Notice } from '../../components/page/Notice';
+import { FixedPage } from '../../components/page/Page';
+import { useTask } from '../../components/tasks/useTask';
 import { en } from '../../locales/en';
 import type { ScreenProps } from '../../routes/routes';
 import type { Card } from '../../state/card';

@@ -3,9 +3,9 @@ import type { Look } from '@mistleaf/almanac/paintings/look';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import type { FieldProps } from '../../components/choice';
+import type { FieldProps } from '../../components/controls/fieldProps';
+import { Tappable } from '../../components/controls/Tappable';
 import { SmallPainting } from '../../components/painting/SmallPainting';
-import { Tappable } from '../../components/Tappable';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 

@@ -5,10 +5,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { shortDate } from '../../locales/dateWords';
+import { IconButton } from '../../components/controls/IconButton';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
+import { shortDate } from '../../locales/words/dateWords';
 import type { Card } from '../../state/card';
 import { useServices } from '../../state/useStores';
 import { SPACE } from '../../theme/tokens';

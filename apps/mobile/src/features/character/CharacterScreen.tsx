@@ -8,12 +8,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Button } from '../../components/Button';
-import { FixedPage } from '../../components/Page';
-import { Seal } from '../../components/Seal';
-import { Text, useTextScale } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useMeasuredSize } from '../../components/useMeasuredSize';
+import { Button } from '../../components/controls/Button';
+import { useMeasuredSize } from '../../components/layout/useMeasuredSize';
+import { Seal } from '../../components/marks/Seal';
+import { FixedPage } from '../../components/page/Page';
+import { useAnnouncement } from '../../components/screenReader/useAnnouncement';
+import { Text, useTextScale } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import type { ScreenProps } from '../../routes/routes';
 import { markPage, useDailyPage } from '../../state/dailyPages';

@@ -6,10 +6,11 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { screenReaderButton } from '../../components/screenReader/screenReaderButton';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { usePalette } from '../../theme/usePalette';
-import { InkStick, InkStone, STICK } from './InkStone';
+import { InkStick, STICK } from './InkStick';
+import { InkStone } from './InkStone';
 
 /** How far the finger travels to fill the meter, in widths of the stone: about six circles. */
 const FULL_RUB = 7;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { blend } from '../../theme/color';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 
-const { slate, water, soot, highlight, brass } = MATERIALS;
+const { slate, water, soot, highlight } = MATERIALS;
 
 // Outlines in a box of 100 by 100.
 const SLAB =
@@ -52,42 +52,6 @@ export function InkStone({ size, darkness }: Props): ReactElement {
       <Path d={HOLLOW} fill="url(#hollow)" stroke={soot} strokeOpacity={0.3} strokeWidth={0.4} />
       <Path d={POOL} fill={ink} opacity={0.55 + 0.45 * darkness} />
       <Path d={GLINT} fill={highlight} opacity={0.3} />
-    </Svg>
-  );
-}
-
-export const STICK = { width: 34, height: 104 };
-
-export function InkStick(): ReactElement {
-  return (
-    <Svg {...STICK}>
-      <Rect
-        x={0.5}
-        y={0.5}
-        width={33}
-        height={103}
-        rx={3}
-        fill={blend(soot, slate, 0.25)}
-        stroke={slate}
-      />
-      <Rect
-        x={6}
-        y={7}
-        width={22}
-        height={66}
-        rx={1}
-        fill="none"
-        stroke={brass}
-        strokeWidth={0.8}
-      />
-      <Circle cx={21} cy={20} r={3} fill={brass} />
-      <Path
-        d="M9 50L15 33L19 43L21 39L25 50M10 57H22M14 62H25"
-        fill="none"
-        stroke={brass}
-        strokeLinejoin="round"
-        strokeLinecap="round"
-      />
     </Svg>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { Glyph } from '../../components/Glyph';
+import { Glyph } from '../../components/marks/Glyph';
 import { blend } from '../../theme/color';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 
 const OUTLINE = blend(MATERIALS.sealPaper, MATERIALS.paintingInk, 0.16);
 const RULING = blend(MATERIALS.sealPaper, MATERIALS.sealRed, 0.3);

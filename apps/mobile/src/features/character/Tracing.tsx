@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAnnouncement } from '../../components/screenReader/useAnnouncement';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { useServices } from '../../state/useStores';
 import { guidesOf } from './guides';

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { screenReaderButton } from '../../components/screenReader/screenReaderButton';
 import { en } from '../../locales/en';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { pathThrough } from './guides';
 import type { Point } from './strokeMatch';
 

@@ -1,4 +1,4 @@
-import { GLYPH_BASELINE, GLYPH_BOX, GLYPH_STROKES } from '../../components/glyphStrokes';
+import { GLYPH_BASELINE, GLYPH_BOX, GLYPH_STROKES } from '../../components/marks/glyphStrokes';
 import type { Point } from './strokeMatch';
 
 /** The path that a finger should follow for each stroke, in writing order. */

@@ -2,10 +2,10 @@ import type { Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DAY_ACTIONS } from '../../components/dayActions';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Tappable } from '../../components/controls/Tappable';
+import { DAY_ACTIONS } from '../../components/days/dayActions';
+import { Icon } from '../../components/marks/Icon';
+import { Text } from '../../components/text/Text';
 import { useAppNavigation } from '../../routes/routes';
 import { SIZE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 

@@ -2,11 +2,11 @@ import Feather from 'lucide-react-native/icons/feather';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { FixedPage } from '../../components/Page';
+import { EmptyState } from '../../components/page/EmptyState';
+import { FixedPage } from '../../components/page/Page';
 import { AgendaRow } from '../../components/rows/AgendaRow';
-import { monthAndYear } from '../../locales/dateWords';
 import { en } from '../../locales/en';
+import { monthAndYear } from '../../locales/words/dateWords';
 import type { ScreenProps } from '../../routes/routes';
 import { useDayAgenda, useTodoTick } from '../../state/useAgenda';
 import { useToday } from '../../state/useStores';

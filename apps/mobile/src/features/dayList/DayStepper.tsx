@@ -4,9 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Tappable } from '../../components/controls/Tappable';
+import { Icon } from '../../components/marks/Icon';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { FONT, SIZE, TIGHT_TEXT_SCALE } from '../../theme/tokens';
 

@@ -6,12 +6,12 @@ import {
 } from '@mistleaf/almanac/alerts/alertDraft';
 import type { ReactElement } from 'react';
 
-import type { FieldProps } from '../../components/choice';
+import type { FieldProps } from '../../components/controls/fieldProps';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
-import { allDayLeadLabel, timedLeadLabel } from '../../locales/alertWords';
 import { en } from '../../locales/en';
 import { useFormats } from '../../locales/useFormats';
+import { allDayLeadLabel, timedLeadLabel } from '../../locales/words/alertWords';
 
 interface Props extends FieldProps<AlertDraft> {
   allDay: boolean;

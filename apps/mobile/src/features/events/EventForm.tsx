@@ -6,7 +6,7 @@ import { LUNAR_REPEATS, SOLAR_REPEATS } from '@mistleaf/almanac/repeats/repeatCh
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { optionsOf } from '../../components/choice';
+import { optionsOf } from '../../components/controls/fieldProps';
 import { DateModeRow } from '../../components/editors/DateModeRow';
 import { EditorPage } from '../../components/editors/EditorPage';
 import { RepeatRows } from '../../components/editors/RepeatRows';

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lacksWeekdays } from '../../components/editors/fieldRules';
-import { Hairline } from '../../components/rows/Group';
-import { Text } from '../../components/Text';
-import { mediumDate } from '../../locales/dateWords';
+import { Hairline } from '../../components/rows/Hairline';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
-import { lunarLabel } from '../../locales/lunarWords';
+import { mediumDate } from '../../locales/words/dateWords';
+import { lunarLabel } from '../../locales/words/lunarWords';
 import { SPACE } from '../../theme/tokens';
 import { previewDates, type EventEdit } from './eventEdit';
 

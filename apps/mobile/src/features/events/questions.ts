@@ -5,10 +5,10 @@ import type { SeriesScope } from '@mistleaf/almanac/events/seriesChange';
 import { isRepeating } from '@mistleaf/almanac/repeats/repeatRule';
 import { ruleMoved, samePattern } from '@mistleaf/almanac/repeats/rulePattern';
 
-import { optionsOf } from '../../components/choice';
+import { optionsOf } from '../../components/controls/fieldProps';
 import type { Answer, Question } from '../../components/dialogs/useAsk';
-import { shortDate } from '../../locales/dateWords';
 import { en } from '../../locales/en';
+import { shortDate } from '../../locales/words/dateWords';
 import { hasDates, type EventEdit } from './eventEdit';
 
 type RuleChange = 'sameRule' | 'newEnd' | 'newPattern' | 'noRepeat';

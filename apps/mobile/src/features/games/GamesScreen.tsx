@@ -2,11 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Page } from '../../components/Page';
+import { Tappable } from '../../components/controls/Tappable';
+import { Icon } from '../../components/marks/Icon';
+import { Page } from '../../components/page/Page';
 import { Group } from '../../components/rows/Group';
 import { Row } from '../../components/rows/Row';
-import { Tappable } from '../../components/Tappable';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';

@@ -1,12 +1,12 @@
 import { TERM_LONGITUDES } from '@mistleaf/almanac/solarTerms/solarTerms';
 import type { ComponentType, ReactElement } from 'react';
 
-import { MoonDisc } from '../../components/MoonDisc';
+import { MoonDisc } from '../../components/marks/MoonDisc';
+import { StampMark } from '../../components/marks/StampMark';
 import { SmallPainting } from '../../components/painting/SmallPainting';
-import { StampMark } from '../../components/stamps/StampMark';
 import type { Color } from '../../theme/color';
 import { GAME_COLORS } from '../../theme/gameColors';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { FiveStonesScreen } from './fiveStones/FiveStonesScreen';
 import { StonePiece } from './fiveStones/StonePiece';
 import type { GameId } from './frame/rules';

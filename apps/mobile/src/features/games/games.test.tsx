@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { TERM_NAMES } from '../../locales/termNames';
+import { TERM_NAMES } from '../../locales/words/termNames';
 import { openTab, tap } from '../../testing/actions';
 import { launchApp, passTime, restartApp } from '../../testing/launchApp';
 import { indices } from './board/grid';

@@ -10,9 +10,9 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { FixedPage } from '../../components/Page';
+import { EmptyState } from '../../components/page/EmptyState';
+import { Notice } from '../../components/page/Notice';
+import { FixedPage } from '../../components/page/Page';
 import { Group, GroupTitle } from '../../components/rows/Group';
 import { StepperRow } from '../../components/rows/StepperRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';

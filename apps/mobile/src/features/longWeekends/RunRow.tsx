@@ -4,12 +4,12 @@ import type { LongWeekend } from '@mistleaf/almanac/longWeekends/longWeekends';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Hairline } from '../../components/rows/Group';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { dateSpan, weekdayAndDate, weekdayName } from '../../locales/dateWords';
-import { dotted } from '../../locales/dotted';
+import { Tappable } from '../../components/controls/Tappable';
+import { Hairline } from '../../components/rows/Hairline';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
+import { dateSpan, weekdayAndDate, weekdayName } from '../../locales/words/dateWords';
+import { dotted } from '../../locales/words/dotted';
 import { useAppNavigation } from '../../routes/routes';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';

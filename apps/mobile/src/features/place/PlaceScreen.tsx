@@ -6,8 +6,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { IconButton } from '../../components/IconButton';
-import { Page } from '../../components/Page';
+import { IconButton } from '../../components/controls/IconButton';
+import { Page } from '../../components/page/Page';
 import { Group } from '../../components/rows/Group';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { Row } from '../../components/rows/Row';

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 
 import { Group } from '../../components/rows/Group';
 import { LinkRow } from '../../components/rows/LinkRow';
-import { dateSpan, shortDate, weekdayAndDate } from '../../locales/dateWords';
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
 import type { Formats } from '../../locales/formats';
 import { useFormats } from '../../locales/useFormats';
+import { dateSpan, shortDate, weekdayAndDate } from '../../locales/words/dateWords';
+import { dotted } from '../../locales/words/dotted';
 import { useNow } from '../../state/useStores';
 
 interface Props {

@@ -8,10 +8,10 @@ import { RepeatRows } from '../../components/editors/RepeatRows';
 import { TimingRows } from '../../components/editors/TimingRows';
 import { TitleRow } from '../../components/editors/TitleRow';
 import type { Editor } from '../../components/editors/useEditor';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/page/Notice';
 import { Group } from '../../components/rows/Group';
-import { shortDate } from '../../locales/dateWords';
 import { en } from '../../locales/en';
+import { shortDate } from '../../locales/words/dateWords';
 import { withAdjustedTiming, type QuickDraft } from './quickDraft';
 
 /** What the text was read as, in fields that can be adjusted. */

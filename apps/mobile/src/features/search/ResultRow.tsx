@@ -7,10 +7,10 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import { memo, type ReactElement } from 'react';
 
 import { LinkRow } from '../../components/rows/LinkRow';
-import { mediumDate } from '../../locales/dateWords';
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
 import { useFormats } from '../../locales/useFormats';
+import { mediumDate } from '../../locales/words/dateWords';
+import { dotted } from '../../locales/words/dotted';
 import { openClass } from '../../routes/openItem';
 import { useAppNavigation, type Navigation } from '../../routes/routes';
 

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/page/EmptyState';
 import { GroupTitle } from '../../components/rows/Group';
 import { ListedRow } from '../../components/rows/ListedRow';
 import { en } from '../../locales/en';

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
-import { FixedPage } from '../../components/Page';
+import { FixedPage } from '../../components/page/Page';
 import { Group } from '../../components/rows/Group';
 import { TextRow } from '../../components/rows/TextRow';
 import { en } from '../../locales/en';

@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { version } from '../../../package.json';
 import { Dialog } from '../../components/dialogs/Dialog';
-import { Page } from '../../components/Page';
+import { Seal } from '../../components/marks/Seal';
+import { Page } from '../../components/page/Page';
 import { Group } from '../../components/rows/Group';
 import { PickerRow } from '../../components/rows/PickerRow';
 import { Row } from '../../components/rows/Row';
-import { Seal } from '../../components/Seal';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/text/Text';
 import strokesLicence from '../../generated/strokesLicence.json';
 import { en } from '../../locales/en';
 import { useServices } from '../../state/useStores';

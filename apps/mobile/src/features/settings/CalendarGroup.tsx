@@ -5,11 +5,11 @@ import { LUNAR_CALENDARS } from '@mistleaf/almanac/lunar/lunarCalendar';
 import { NO_REGION } from '@mistleaf/almanac/settings/settings';
 import type { ReactElement } from 'react';
 
-import { optionsOf } from '../../components/choice';
+import { optionsOf } from '../../components/controls/fieldProps';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { Group } from '../../components/rows/Group';
-import { weekdayName } from '../../locales/dateWords';
 import { en } from '../../locales/en';
+import { weekdayName } from '../../locales/words/dateWords';
 import { useRecords, useSettings } from '../../state/useStores';
 
 const words = en.settings;

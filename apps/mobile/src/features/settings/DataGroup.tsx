@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useAsk } from '../../components/dialogs/useAsk';
 import { Group } from '../../components/rows/Group';
 import { LinkRow } from '../../components/rows/LinkRow';
-import { TaskRow } from '../../components/rows/TaskRow';
+import { TaskRow } from '../../components/tasks/TaskRow';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { useStores } from '../../state/useStores';

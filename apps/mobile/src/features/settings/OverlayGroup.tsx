@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/page/Notice';
 import { Group } from '../../components/rows/Group';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { en } from '../../locales/en';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { optionsOf } from '../../components/choice';
-import { Page } from '../../components/Page';
+import { optionsOf } from '../../components/controls/fieldProps';
+import { Page } from '../../components/page/Page';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { Group } from '../../components/rows/Group';
 import { LinkRow } from '../../components/rows/LinkRow';

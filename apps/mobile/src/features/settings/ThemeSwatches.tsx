@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import type { ValueProps } from '../../components/choice';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import type { ValueProps } from '../../components/controls/fieldProps';
+import { Tappable } from '../../components/controls/Tappable';
+import { Icon } from '../../components/marks/Icon';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { paletteOf, type Palette } from '../../theme/palettes';
 import { RADIUS, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';

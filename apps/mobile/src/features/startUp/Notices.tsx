@@ -3,8 +3,8 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
+import { IconButton } from '../../components/controls/IconButton';
+import { Notice } from '../../components/page/Notice';
 import { en } from '../../locales/en';
 import { themedStyles } from '../../theme/usePalette';
 import { useNotice } from './useNotice';

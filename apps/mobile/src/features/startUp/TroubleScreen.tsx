@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/page/EmptyState';
 import { en } from '../../locales/en';
 import { themedStyles } from '../../theme/usePalette';
 

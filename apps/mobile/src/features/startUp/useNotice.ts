@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Action } from '../../components/Button';
+import type { Action } from '../../components/controls/Button';
 import { en } from '../../locales/en';
 import type { Tables } from '../../state/tables';
 import { useRecords, useStores, useTable } from '../../state/useStores';

@@ -7,16 +7,16 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Inset, Page } from '../../components/Page';
+import { Seal } from '../../components/marks/Seal';
+import { Inset, Page } from '../../components/page/Page';
 import { Group } from '../../components/rows/Group';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { Row } from '../../components/rows/Row';
-import { Seal } from '../../components/Seal';
-import { Text } from '../../components/Text';
-import { dateSpan } from '../../locales/dateWords';
-import { dotted } from '../../locales/dotted';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
-import { TERM_NAMES } from '../../locales/termNames';
+import { dateSpan } from '../../locales/words/dateWords';
+import { dotted } from '../../locales/words/dotted';
+import { TERM_NAMES } from '../../locales/words/termNames';
 import { useSettings, useToday } from '../../state/useStores';
 import { SPACE } from '../../theme/tokens';
 

@@ -5,10 +5,10 @@ import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Action } from '../../components/Button';
-import { Icon, type IconShape } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text, type Tone } from '../../components/Text';
+import type { Action } from '../../components/controls/Button';
+import { Tappable } from '../../components/controls/Tappable';
+import { Icon, type IconShape } from '../../components/marks/Icon';
+import { Text, type Tone } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { SIZE, SPACE, TIGHT_TEXT_SCALE } from '../../theme/tokens';

@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { AgendaRow } from '../../components/rows/AgendaRow';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/text/Text';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../routes/routes';
 import { useTodoTick } from '../../state/useAgenda';

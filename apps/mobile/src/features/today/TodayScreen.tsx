@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useMeasuredSize, type Size } from '../../components/useMeasuredSize';
+import { useMeasuredSize, type Size } from '../../components/layout/useMeasuredSize';
 import { markPage, markSeen } from '../../state/dailyPages';
 import { useDayAgenda } from '../../state/useAgenda';
 import { useNow, useRecords, useToday } from '../../state/useStores';

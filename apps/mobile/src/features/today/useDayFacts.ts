@@ -3,7 +3,7 @@ import type { DailyPage } from '@mistleaf/almanac/dailyPage/dailyPage';
 import type { Day } from '@mistleaf/almanac/days/day';
 import { paintingOf, type Character } from '@mistleaf/almanac/paintings/catalogue';
 
-import { dotted } from '../../locales/dotted';
+import { dotted } from '../../locales/words/dotted';
 import { useDailyPage } from '../../state/dailyPages';
 import { useNotesOn } from '../../state/useDayNotes';
 

@@ -1,11 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
 
-import type { IconShape } from '../../components/Icon';
-import { WEATHER_ICONS } from '../../components/weatherIcons';
+import { WEATHER_ICONS } from '../../components/days/weatherIcons';
+import type { IconShape } from '../../components/marks/Icon';
 import { en } from '../../locales/en';
-import { updatedLabel } from '../../locales/skyWords';
 import { useFormats } from '../../locales/useFormats';
+import { updatedLabel } from '../../locales/words/skyWords';
 import { useSettings, useToday } from '../../state/useStores';
 import { useLiveLook, useOutlook } from '../../state/useWeather';
 

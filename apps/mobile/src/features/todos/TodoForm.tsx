@@ -6,7 +6,7 @@ import { withDue, type TodoDraft } from '@mistleaf/almanac/todos/todoDraft';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { optionsOf } from '../../components/choice';
+import { optionsOf } from '../../components/controls/fieldProps';
 import { EditorPage } from '../../components/editors/EditorPage';
 import { RepeatRows } from '../../components/editors/RepeatRows';
 import { TitleRow } from '../../components/editors/TitleRow';
@@ -14,8 +14,8 @@ import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { DateRow } from '../../components/rows/DateRow';
 import { Group } from '../../components/rows/Group';
 import { SwitchRow } from '../../components/rows/SwitchRow';
-import { shortDate } from '../../locales/dateWords';
 import { en } from '../../locales/en';
+import { shortDate } from '../../locales/words/dateWords';
 import { useTodoEditor } from './useTodoEditor';
 
 interface Props {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '../../components/rows/Row';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/text/Text';
 import { SPACE } from '../../theme/tokens';
 
-interface AnswerProps {
+interface Props {
   /** In the serif, which has the Chinese characters. */
   overline?: string;
   text: string;
@@ -13,7 +12,7 @@ interface AnswerProps {
 }
 
 /** A tool's main result, at the head of a group. */
-export function Answer({ overline, text, note }: AnswerProps): ReactElement {
+export function Answer({ overline, text, note }: Props): ReactElement {
   return (
     <View accessible aria-live="polite" style={styles.answer}>
       {overline ? (
@@ -33,26 +32,6 @@ export function Answer({ overline, text, note }: AnswerProps): ReactElement {
   );
 }
 
-interface FactProps {
-  label: string;
-  detail?: string;
-  value: string;
-}
-
-/** A lesser result. */
-export function FactRow({ value, ...row }: FactProps): ReactElement {
-  return (
-    <View accessible aria-label={[row.label, value, row.detail].filter(Boolean).join(', ')}>
-      <Row {...row}>
-        <Text selectable style={styles.value}>
-          {value}
-        </Text>
-      </Row>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   answer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xl, gap: SPACE.xs },
-  value: { maxWidth: '60%', textAlign: 'right' },
 });

@@ -8,7 +8,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import type { ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { Page } from '../../components/page/Page';
 import { Group } from '../../components/rows/Group';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { en } from '../../locales/en';

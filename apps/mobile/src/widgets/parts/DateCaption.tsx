@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { dotted } from '../../locales/dotted';
+import { dotted } from '../../locales/words/dotted';
 import { SPACE } from '../../theme/tokens';
 import type { SnapshotProps } from '../snapshot';
 import { CENTRED, ROW, SHARE_OF_ROW } from './layout';

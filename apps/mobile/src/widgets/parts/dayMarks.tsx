@@ -4,7 +4,7 @@ import { partsOf, SUNDAY, type Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { shortWeekdayName } from '../../locales/dateWords';
+import { shortWeekdayName } from '../../locales/words/dateWords';
 import { RADIUS } from '../../theme/tokens';
 import { notesFor, type SnapshotProps } from '../snapshot';
 import { CENTRED } from './layout';

@@ -1,11 +1,11 @@
 import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
 import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
 
-import { longDate, monthName, weekdayName } from '../../locales/dateWords';
-import { holidayLabel } from '../../locales/dayNoteWords';
-import { dotted } from '../../locales/dotted';
-import { lunarLabel } from '../../locales/lunarWords';
-import { termNameOn } from '../../locales/termNames';
+import { longDate, monthName, weekdayName } from '../../locales/words/dateWords';
+import { holidayLabel } from '../../locales/words/dayNoteWords';
+import { dotted } from '../../locales/words/dotted';
+import { lunarLabel } from '../../locales/words/lunarWords';
+import { termNameOn } from '../../locales/words/termNames';
 import type { Color } from '../../theme/color';
 import { notesFor, type Snapshot } from '../snapshot';
 

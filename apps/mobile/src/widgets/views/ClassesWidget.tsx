@@ -4,8 +4,8 @@ import { classesAhead, type ClassAhead } from '@mistleaf/almanac/timetables/clas
 import type { ReactElement } from 'react';
 import { ListWidget } from 'react-native-android-widget';
 
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
+import { dotted } from '../../locales/words/dotted';
 import { linkTo } from '../../routes/links';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { Card } from '../parts/Card';

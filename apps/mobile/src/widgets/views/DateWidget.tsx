@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { dateInChinese, yearInChinese } from '../../locales/lunarWords';
+import { dateInChinese, yearInChinese } from '../../locales/words/lunarWords';
 import { linkTo } from '../../routes/links';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../parts/Card';
 import { CENTRED, ROW, SHARE_OF_COLUMN, SHARE_OF_ROW } from '../parts/layout';

@@ -7,11 +7,11 @@ import { smallLayersFor } from '@mistleaf/almanac/paintings/smallLayersFor';
 import type { ReactElement } from 'react';
 import { FlexWidget, ImageWidget, OverlapWidget } from 'react-native-android-widget';
 
+import type { Size } from '../../components/layout/useMeasuredSize';
 import { canvasBox, frameBox, hungSize, type Box } from '../../components/painting/canvasBox';
 import { layerSource } from '../../components/painting/layerSource';
-import type { Size } from '../../components/useMeasuredSize';
 import { withOpacity, type Color } from '../../theme/color';
-import { MATERIALS } from '../../theme/palettes';
+import { MATERIALS } from '../../theme/materials';
 import { SPACE } from '../../theme/tokens';
 import { FILL } from '../parts/layout';
 import { SerifColumn } from '../parts/lettering';

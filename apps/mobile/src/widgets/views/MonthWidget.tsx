@@ -3,9 +3,9 @@ import { monthGrid, monthOf, weekdaysFrom } from '@mistleaf/almanac/days/ranges'
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { monthAndYear } from '../../locales/dateWords';
-import { shortLunarLabel } from '../../locales/dayNoteWords';
-import { dotted } from '../../locales/dotted';
+import { monthAndYear } from '../../locales/words/dateWords';
+import { shortLunarLabel } from '../../locales/words/dayNoteWords';
+import { dotted } from '../../locales/words/dotted';
 import { linkTo } from '../../routes/links';
 import { Card } from '../parts/Card';
 import { DayNumeral, DOTS_HEIGHT, PlanDots, WeekdayName } from '../parts/dayMarks';

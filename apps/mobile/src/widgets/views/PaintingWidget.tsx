@@ -3,8 +3,8 @@ import { lookAt } from '@mistleaf/almanac/dailyPage/lookAt';
 import type { ReactElement } from 'react';
 
 import { hungSize } from '../../components/painting/canvasBox';
-import { dotted } from '../../locales/dotted';
-import { paintingLabel } from '../../locales/skyWords';
+import { dotted } from '../../locales/words/dotted';
+import { paintingLabel } from '../../locales/words/skyWords';
 import { linkTo } from '../../routes/links';
 import { outlookOf } from '../../state/weather';
 import { Card } from '../parts/Card';

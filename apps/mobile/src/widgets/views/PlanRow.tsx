@@ -2,9 +2,9 @@ import type { AgendaItem, TodoItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { detailLabel } from '../../locales/agendaWords';
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
+import { detailLabel } from '../../locales/words/agendaWords';
+import { dotted } from '../../locales/words/dotted';
 import { linkTo } from '../../routes/links';
 import { RADIUS } from '../../theme/tokens';
 import { CENTRED } from '../parts/layout';

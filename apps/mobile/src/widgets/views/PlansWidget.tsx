@@ -2,8 +2,8 @@ import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { FlexWidget, ListWidget } from 'react-native-android-widget';
 
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
+import { dotted } from '../../locales/words/dotted';
 import { linkTo } from '../../routes/links';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../parts/Card';

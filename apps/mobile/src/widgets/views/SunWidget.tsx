@@ -3,10 +3,10 @@ import { lightAt, sunTimesOn, type SunTimes } from '@mistleaf/almanac/sky/sun';
 import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
-import type { Size } from '../../components/useMeasuredSize';
-import { dotted } from '../../locales/dotted';
+import type { Size } from '../../components/layout/useMeasuredSize';
 import { en } from '../../locales/en';
-import { sunLabel } from '../../locales/skyWords';
+import { dotted } from '../../locales/words/dotted';
+import { sunLabel } from '../../locales/words/skyWords';
 import { linkTo } from '../../routes/links';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../parts/Card';

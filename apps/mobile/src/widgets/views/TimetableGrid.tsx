@@ -6,8 +6,8 @@ import { TIMETABLE_WEEKDAYS } from '@mistleaf/almanac/timetables/weekLetter';
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { shortWeekdayName } from '../../locales/dateWords';
-import { bareTime } from '../../locales/timetableWords';
+import { shortWeekdayName } from '../../locales/words/dateWords';
+import { bareTime } from '../../locales/words/timetableWords';
 import { pigmentWash } from '../../theme/pigmentWash';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { CENTRED, EQUAL_COLUMN, ROW, SHARE_OF_COLUMN } from '../parts/layout';

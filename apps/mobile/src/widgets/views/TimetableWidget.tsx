@@ -7,10 +7,10 @@ import { weekLetter } from '@mistleaf/almanac/timetables/weekLetter';
 import type { ReactElement } from 'react';
 import { FlexWidget, ListWidget } from 'react-native-android-widget';
 
-import { weekdayName } from '../../locales/dateWords';
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
-import { termLabel } from '../../locales/timetableWords';
+import { weekdayName } from '../../locales/words/dateWords';
+import { dotted } from '../../locales/words/dotted';
+import { termLabel } from '../../locales/words/timetableWords';
 import { linkTo } from '../../routes/links';
 import { Card } from '../parts/Card';
 import { CARD_MARGIN, ROW, SHARE_OF_ROW } from '../parts/layout';

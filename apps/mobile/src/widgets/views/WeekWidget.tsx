@@ -4,9 +4,9 @@ import { weekOf } from '@mistleaf/almanac/days/ranges';
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { dateSpan, weekdayName } from '../../locales/dateWords';
-import { dotted } from '../../locales/dotted';
 import { en } from '../../locales/en';
+import { dateSpan, weekdayName } from '../../locales/words/dateWords';
+import { dotted } from '../../locales/words/dotted';
 import { linkTo } from '../../routes/links';
 import { pigmentWash } from '../../theme/pigmentWash';
 import { RADIUS, SPACE } from '../../theme/tokens';

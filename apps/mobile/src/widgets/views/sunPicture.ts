@@ -1,4 +1,4 @@
-import type { Size } from '../../components/useMeasuredSize';
+import type { Size } from '../../components/layout/useMeasuredSize';
 import { blend } from '../../theme/color';
 import type { Palette } from '../../theme/palettes';
 

@@ -2,9 +2,9 @@ import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TightText } from '../../../components/TightText';
-import { shortLunarLabel } from '../../../locales/dayNoteWords';
-import { TERM_NAMES } from '../../../locales/termNames';
+import { TightText } from '../../../components/text/TightText';
+import { shortLunarLabel } from '../../../locales/words/dayNoteWords';
+import { TERM_NAMES } from '../../../locales/words/termNames';
 import { themedStyles } from '../../../theme/usePalette';
 import { DayNumeral } from '../DayNumeral';
 import { CELL } from './cellLayout';

@@ -2,7 +2,7 @@ import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TightText } from '../../../components/TightText';
+import { TightText } from '../../../components/text/TightText';
 import { pigmentWash } from '../../../theme/pigmentWash';
 import { usePalette } from '../../../theme/usePalette';
 import { CELL } from './cellLayout';

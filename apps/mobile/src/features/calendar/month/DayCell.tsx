@@ -3,10 +3,10 @@ import type { Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StampMark } from '../../../components/stamps/StampMark';
-import { TightText } from '../../../components/TightText';
-import { holidayLabel } from '../../../locales/dayNoteWords';
+import { StampMark } from '../../../components/marks/StampMark';
+import { TightText } from '../../../components/text/TightText';
 import { en } from '../../../locales/en';
+import { holidayLabel } from '../../../locales/words/dayNoteWords';
 import { blend } from '../../../theme/color';
 import { themedStyles } from '../../../theme/usePalette';
 import { DayButton } from '../DayButton';

@@ -2,9 +2,9 @@ import type { DayNotes } from '@mistleaf/almanac/agenda/dayNotes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TightText } from '../../../components/TightText';
+import { TightText } from '../../../components/text/TightText';
 import { en } from '../../../locales/en';
-import { TERM_NAMES } from '../../../locales/termNames';
+import { TERM_NAMES } from '../../../locales/words/termNames';
 import { FONT, SPACE } from '../../../theme/tokens';
 import { LongWeekendsLink } from '../LongWeekendsLink';
 

@@ -2,9 +2,9 @@ import type { Day } from '@mistleaf/almanac/days/day';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { numberRows } from '../../../components/pickers/PickerCell';
-import { useMeasuredSize } from '../../../components/useMeasuredSize';
-import { WeekdayHeads } from '../../../components/WeekdayHeads';
+import { WeekdayHeads } from '../../../components/days/WeekdayHeads';
+import { numberRows } from '../../../components/layout/numberRows';
+import { useMeasuredSize } from '../../../components/layout/useMeasuredSize';
 import { useSettings } from '../../../state/useStores';
 import { TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';

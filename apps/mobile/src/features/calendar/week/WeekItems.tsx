@@ -3,12 +3,12 @@ import type { Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Tappable } from '../../../components/controls/Tappable';
 import { AgendaRow } from '../../../components/rows/AgendaRow';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { briefLabel } from '../../../locales/agendaWords';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { useFormats } from '../../../locales/useFormats';
+import { briefLabel } from '../../../locales/words/agendaWords';
 import { useAppNavigation } from '../../../routes/routes';
 import { useTodoTick } from '../../../state/useAgenda';
 import { SIZE, SPACE } from '../../../theme/tokens';

@@ -4,7 +4,7 @@ import { isRedDay } from '@mistleaf/almanac/holidays/daysOff';
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import type { Size } from '../../../components/useMeasuredSize';
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { blend } from '../../../theme/color';
 import { usePalette } from '../../../theme/usePalette';
 import type { YearMarks } from './yearMarks';

@@ -4,11 +4,11 @@ import { isRedDay } from '@mistleaf/almanac/holidays/daysOff';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as Span, View } from 'react-native';
 
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { TightText } from '../../../components/TightText';
-import { monthName, weekdayName } from '../../../locales/dateWords';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Text } from '../../../components/text/Text';
+import { TightText } from '../../../components/text/TightText';
 import { useFormats } from '../../../locales/useFormats';
+import { monthName, weekdayName } from '../../../locales/words/dateWords';
 import { FONT } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import { MonthMarks } from './MonthMarks';

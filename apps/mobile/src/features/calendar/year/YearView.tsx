@@ -2,7 +2,7 @@ import { makeDay, partsOf, type Day } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { numberRows } from '../../../components/pickers/PickerCell';
+import { numberRows } from '../../../components/layout/numberRows';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
 import { useOpenAt } from '../useOpenAt';

@@ -2,8 +2,8 @@ import type { Day } from '@mistleaf/almanac/days/day';
 import { daysIn, isWithin, monthOf, type DayRange } from '@mistleaf/almanac/days/ranges';
 import type { Holiday } from '@mistleaf/almanac/holidays/holiday';
 
-import { dateSpan, monthAndYear } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
+import { dateSpan, monthAndYear } from '../../../locales/words/dateWords';
 
 /** What the year view marks. A kind of mark that is switched off is empty. */
 export interface YearMarks {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tappable } from '../../../components/Tappable';
+import { Tappable } from '../../../components/controls/Tappable';
 import { rowsOf } from './grid';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '../../../components/useMeasuredSize';
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { en } from '../../../locales/en';
 import { spotOf } from '../board/grid';
 import { TapGrid } from '../board/TapGrid';

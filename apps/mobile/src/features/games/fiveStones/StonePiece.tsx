@@ -2,7 +2,7 @@ import { memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { GAME_COLORS } from '../../../theme/gameColors';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import type { Stone } from './lines';
 
 const SHADES = {

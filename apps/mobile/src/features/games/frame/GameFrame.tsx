@@ -2,12 +2,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { FixedPage } from '../../../components/Page';
-import { Seal } from '../../../components/Seal';
-import { Text } from '../../../components/Text';
-import { useMeasuredSize, type Size } from '../../../components/useMeasuredSize';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { useMeasuredSize, type Size } from '../../../components/layout/useMeasuredSize';
+import { Seal } from '../../../components/marks/Seal';
+import { FixedPage } from '../../../components/page/Page';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import type { GameState } from './rules';

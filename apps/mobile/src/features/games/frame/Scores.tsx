@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text, type Tone } from '../../../components/Text';
+import { Text, type Tone } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';

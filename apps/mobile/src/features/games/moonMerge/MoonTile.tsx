@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MoonDisc } from '../../../components/MoonDisc';
-import { Text } from '../../../components/Text';
+import { MoonDisc } from '../../../components/marks/MoonDisc';
+import { Text } from '../../../components/text/Text';
 import { blend } from '../../../theme/color';
 import { GAME_COLORS, MOON_GROUNDS } from '../../../theme/gameColors';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { RADIUS } from '../../../theme/tokens';
 import { FULL_NIGHT } from './moonMerge';
 

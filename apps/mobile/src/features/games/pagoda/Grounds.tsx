@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { GAME_COLORS } from '../../../theme/gameColors';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { YARD } from './measures';
 
 const HILLS = [

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { G, Line, Path } from 'react-native-svg';
 
 import { GAME_COLORS } from '../../../theme/gameColors';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { YARD } from './measures';
 
 const { side, plotWidth, postTop, plinthTop, groundTop } = YARD;

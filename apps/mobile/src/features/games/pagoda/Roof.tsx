@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { GAME_COLORS } from '../../../theme/gameColors';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { YARD } from './measures';
 
 /** Where the ribs of tile lie, as shares of the way from the middle to an eave. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Tappable } from '../../../components/Tappable';
+import { Tappable } from '../../../components/controls/Tappable';
 import { en } from '../../../locales/en';
 import { RADIUS } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { StampMark } from '../../../components/stamps/StampMark';
+import { StampMark } from '../../../components/marks/StampMark';
 import { GAME_COLORS } from '../../../theme/gameColors';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { stampName } from '../../../locales/dayNoteWords';
 import { en } from '../../../locales/en';
+import { stampName } from '../../../locales/words/dayNoteWords';
 import { spotOf } from '../board/grid';
 import { TapGrid } from '../board/TapGrid';
 import { GameFrame } from '../frame/GameFrame';

@@ -2,10 +2,10 @@ import { paintingIdOf } from '@mistleaf/almanac/dailyPage/dailyPage';
 import type { Look } from '@mistleaf/almanac/paintings/look';
 import type { ReactElement } from 'react';
 
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { hungSize } from '../../../components/painting/canvasBox';
 import { Painting } from '../../../components/painting/Painting';
 import { SmallPainting } from '../../../components/painting/SmallPainting';
-import type { Size } from '../../../components/useMeasuredSize';
 import { en } from '../../../locales/en';
 import { useToday } from '../../../state/useStores';
 import { useLiveLook } from '../../../state/useWeather';

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import type { Size } from '../../../components/useMeasuredSize';
+import { Tappable } from '../../../components/controls/Tappable';
+import type { Size } from '../../../components/layout/useMeasuredSize';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { Gliding } from '../board/Gliding';
 import { indices, spotOf } from '../board/grid';

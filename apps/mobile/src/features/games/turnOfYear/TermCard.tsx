@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Seal } from '../../../components/Seal';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { VerticalText } from '../../../components/VerticalText';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Seal } from '../../../components/marks/Seal';
+import { Text } from '../../../components/text/Text';
+import { VerticalText } from '../../../components/text/VerticalText';
 import { en } from '../../../locales/en';
-import { TERM_NAMES } from '../../../locales/termNames';
+import { TERM_NAMES } from '../../../locales/words/termNames';
 import { RADIUS, SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { themedStyles, usePalette } from '../../../theme/usePalette';
 

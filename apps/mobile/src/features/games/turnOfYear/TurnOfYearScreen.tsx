@@ -2,10 +2,10 @@ import { TERM_LONGITUDES } from '@mistleaf/almanac/solarTerms/solarTerms';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '../../../components/useMeasuredSize';
-import { VerticalText } from '../../../components/VerticalText';
+import type { Size } from '../../../components/layout/useMeasuredSize';
+import { VerticalText } from '../../../components/text/VerticalText';
 import { en } from '../../../locales/en';
-import { TERM_NAMES } from '../../../locales/termNames';
+import { TERM_NAMES } from '../../../locales/words/termNames';
 import { SPACE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import { GameFrame } from '../frame/GameFrame';

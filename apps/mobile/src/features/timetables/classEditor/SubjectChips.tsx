@@ -2,8 +2,8 @@ import type { ClassDetails } from '@mistleaf/almanac/timetables/cellChanges';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { pigmentWash } from '../../../theme/pigmentWash';
 import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';

@@ -2,9 +2,9 @@ import type { ClassSlot } from '@mistleaf/almanac/timetables/timetable';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Tappable } from '../../../components/Tappable';
-import { weekdayName } from '../../../locales/dateWords';
+import { Tappable } from '../../../components/controls/Tappable';
 import { en } from '../../../locales/en';
+import { weekdayName } from '../../../locales/words/dateWords';
 import { pigmentWash } from '../../../theme/pigmentWash';
 import { RADIUS } from '../../../theme/tokens';
 import { themedStyles, usePalette } from '../../../theme/usePalette';

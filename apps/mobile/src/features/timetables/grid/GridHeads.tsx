@@ -3,11 +3,11 @@ import type { Period } from '@mistleaf/almanac/timetables/timetable';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { bareTime } from '../../../locales/timetableWords';
-import { shortWeekdayName } from '../../../locales/dateWords';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { useFormats } from '../../../locales/useFormats';
+import { shortWeekdayName } from '../../../locales/words/dateWords';
+import { bareTime } from '../../../locales/words/timetableWords';
 import { RADIUS, SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/usePalette';
 import { GridText } from './GridText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TightText } from '../../../components/TightText';
+import { TightText } from '../../../components/text/TightText';
 
 export function GridText({ text }: { text: string }): ReactElement | null {
   if (!text) return null;

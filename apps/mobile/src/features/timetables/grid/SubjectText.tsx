@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/text/Text';
 import { fitWords } from './fitWords';
 
 /** A subject's name on up to two lines, in type small enough that no word is broken. */

@@ -7,8 +7,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
-import { Hairline } from '../../../components/rows/Group';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Hairline } from '../../../components/rows/Hairline';
 import { en } from '../../../locales/en';
 import { useAppNavigation } from '../../../routes/routes';
 import { useRecords, useTable } from '../../../state/useStores';

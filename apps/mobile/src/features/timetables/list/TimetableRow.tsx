@@ -6,10 +6,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { standingLabel } from '../../../locales/timetableWords';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Icon } from '../../../components/marks/Icon';
+import { Text } from '../../../components/text/Text';
+import { standingLabel } from '../../../locales/words/timetableWords';
 import { useAppNavigation } from '../../../routes/routes';
 import { useTable, useToday } from '../../../state/useStores';
 import { SIZE, SPACE } from '../../../theme/tokens';

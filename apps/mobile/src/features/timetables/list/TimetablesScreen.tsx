@@ -4,10 +4,10 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { FixedPage } from '../../../components/Page';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { EmptyState } from '../../../components/page/EmptyState';
+import { FixedPage } from '../../../components/page/Page';
 import { Group } from '../../../components/rows/Group';
 import { en } from '../../../locales/en';
 import type { TabProps } from '../../../routes/routes';

@@ -3,10 +3,10 @@ import type { ClassSlot, Period } from '@mistleaf/almanac/timetables/timetable';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { Tappable } from '../../../components/controls/Tappable';
 import { useAsk } from '../../../components/dialogs/useAsk';
 import { Group } from '../../../components/rows/Group';
 import { Row } from '../../../components/rows/Row';
-import { Tappable } from '../../../components/Tappable';
 import { en } from '../../../locales/en';
 import { deletionWithClasses } from '../deleting';
 import { periodFault } from '../faults';

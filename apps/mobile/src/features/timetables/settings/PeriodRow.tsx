@@ -4,11 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { TimeChip } from '../../../components/pickers/TimeChip';
 import { FieldError } from '../../../components/rows/FieldError';
-import { Hairline } from '../../../components/rows/Group';
-import { Text } from '../../../components/Text';
+import { Hairline } from '../../../components/rows/Hairline';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { SPACE } from '../../../theme/tokens';
 

@@ -9,9 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { Painting } from '../../../components/painting/Painting';
-import { Hairline } from '../../../components/rows/Group';
-import type { Size } from '../../../components/useMeasuredSize';
+import { Hairline } from '../../../components/rows/Hairline';
 import { useOnShow } from '../../../state/useStores';
 import { PlanList } from '../PlanList';
 import type { DayFacts } from '../useDayFacts';

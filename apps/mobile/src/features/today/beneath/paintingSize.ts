@@ -1,6 +1,6 @@
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { hungSize } from '../../../components/painting/canvasBox';
 import { COMPACT_ROW_HEIGHT } from '../../../components/rows/AgendaRow';
-import type { Size } from '../../../components/useMeasuredSize';
 
 /** The painting's size in the room above the caption. The first plan shows too, if it can be spared. */
 export function paintingSizeIn(room: Size, hasPlans: boolean): Size {

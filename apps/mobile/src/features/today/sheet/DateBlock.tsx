@@ -2,11 +2,11 @@ import { dayOfYear, partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { VerticalText } from '../../../components/VerticalText';
-import { longDate, monthName, weekdayName } from '../../../locales/dateWords';
+import { Text } from '../../../components/text/Text';
+import { VerticalText } from '../../../components/text/VerticalText';
 import { en } from '../../../locales/en';
-import { dateInChinese, yearInChinese } from '../../../locales/lunarWords';
+import { longDate, monthName, weekdayName } from '../../../locales/words/dateWords';
+import { dateInChinese, yearInChinese } from '../../../locales/words/lunarWords';
 import { SPACE, TIGHT_TEXT_SCALE } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import type { DayFacts } from '../useDayFacts';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
 import { blend, withOpacity } from '../../../theme/color';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { usePalette } from '../../../theme/usePalette';
 import { raggedEdge, RIP_DEPTH } from '../tear/raggedEdge';
 import type { DayFacts } from '../useDayFacts';

@@ -2,7 +2,7 @@ import type { AgendaItem } from '@mistleaf/almanac/agenda/agendaItem';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
 import { withOpacity } from '../../../theme/color';
 import { SPACE } from '../../../theme/tokens';

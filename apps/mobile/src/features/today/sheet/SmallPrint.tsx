@@ -2,12 +2,12 @@ import { sunTimesOn } from '@mistleaf/almanac/sky/sun';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MoonDisc } from '../../../components/MoonDisc';
-import { Text } from '../../../components/Text';
-import { dotted } from '../../../locales/dotted';
-import { animalYear, lunarLabel } from '../../../locales/lunarWords';
-import { sunLabel } from '../../../locales/skyWords';
+import { MoonDisc } from '../../../components/marks/MoonDisc';
+import { Text } from '../../../components/text/Text';
 import { useFormats } from '../../../locales/useFormats';
+import { dotted } from '../../../locales/words/dotted';
+import { animalYear, lunarLabel } from '../../../locales/words/lunarWords';
+import { sunLabel } from '../../../locales/words/skyWords';
 import { useSettings } from '../../../state/useStores';
 import { useLiveLook } from '../../../state/useWeather';
 import { SPACE } from '../../../theme/tokens';

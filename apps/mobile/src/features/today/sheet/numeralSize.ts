@@ -1,5 +1,5 @@
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { COMPACT_ROW_HEIGHT } from '../../../components/rows/AgendaRow';
-import type { Size } from '../../../components/useMeasuredSize';
 
 /** In points: all that the sheet prints besides the numeral and the plans. */
 const OTHER_PRINT_HEIGHT = 350;

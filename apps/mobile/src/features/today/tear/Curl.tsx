@@ -8,10 +8,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { centred } from '../../../components/centred';
-import type { Size } from '../../../components/useMeasuredSize';
+import { centred } from '../../../components/layout/centred';
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { withOpacity } from '../../../theme/color';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { usePalette } from '../../../theme/usePalette';
 import { foldOf, type Fold, type Shift } from './fold';
 

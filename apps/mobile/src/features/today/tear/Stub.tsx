@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Polygon } from 'react-native-svg';
 
 import { blend } from '../../../theme/color';
-import { MATERIALS } from '../../../theme/palettes';
+import { MATERIALS } from '../../../theme/materials';
 import { usePalette } from '../../../theme/usePalette';
 import { raggedEdge, RIP_DEPTH } from './raggedEdge';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { screenReaderButton } from '../../../components/screenReader/screenReaderButton';
-import type { Size } from '../../../components/useMeasuredSize';
 import { en } from '../../../locales/en';
 import { Curl } from './Curl';
 import { useTear } from './useTear';

@@ -1,5 +1,5 @@
 // The geometry of a sheet whose bottom-right corner is pulled. All of it runs on the UI thread.
-import type { Size } from '../../../components/useMeasuredSize';
+import type { Size } from '../../../components/layout/useMeasuredSize';
 
 /** How far something has moved, in points. Left and up are negative. */
 export type Shift = {

@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import type { Size } from '../../../components/useMeasuredSize';
+import type { Size } from '../../../components/layout/useMeasuredSize';
 import { useStores } from '../../../state/useStores';
 import { CORNER_AT_REST, cornerUnder, flightOf, pullsFarEnough, type Shift } from './fold';
 

@@ -4,17 +4,17 @@ import type { DateMode } from '@mistleaf/almanac/events/event';
 import { useState, type ReactElement } from 'react';
 
 import { DateModeRow } from '../../../components/editors/DateModeRow';
-import { Page } from '../../../components/Page';
+import { Page } from '../../../components/page/Page';
 import { DayDialog } from '../../../components/pickers/DayDialog';
 import { DateRow } from '../../../components/rows/DateRow';
 import { Group } from '../../../components/rows/Group';
 import { PickerRow } from '../../../components/rows/PickerRow';
-import { mediumDate } from '../../../locales/dateWords';
-import { dateIn } from '../../../locales/dayWords';
 import { en } from '../../../locales/en';
-import { animalYear } from '../../../locales/lunarWords';
+import { mediumDate } from '../../../locales/words/dateWords';
+import { animalYear, dateIn } from '../../../locales/words/lunarWords';
 import { useSettings, useToday } from '../../../state/useStores';
-import { Answer, FactRow } from '../Answer';
+import { Answer } from '../Answer';
+import { FactRow } from '../FactRow';
 import { ageOn } from './age';
 import { spanLabel } from './spanLabel';
 

@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { optionsOf } from '../../../components/choice';
+import { optionsOf } from '../../../components/controls/fieldProps';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useAsk } from '../../../components/dialogs/useAsk';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { FixedPage } from '../../../components/Page';
+import { EmptyState } from '../../../components/page/EmptyState';
+import { FixedPage } from '../../../components/page/Page';
 import { ListedRow } from '../../../components/rows/ListedRow';
 import { en } from '../../../locales/en';
 import type { ScreenProps } from '../../../routes/routes';

@@ -5,13 +5,13 @@ import Flower from 'lucide-react-native/icons/flower';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Tappable } from '../../../components/controls/Tappable';
 import { Row, RowValue } from '../../../components/rows/Row';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { mediumDate, weekdayAndDate } from '../../../locales/dateWords';
-import { dotted } from '../../../locales/dotted';
+import { Text } from '../../../components/text/Text';
 import { en } from '../../../locales/en';
-import { lunarLabel } from '../../../locales/lunarWords';
+import { mediumDate, weekdayAndDate } from '../../../locales/words/dateWords';
+import { dotted } from '../../../locales/words/dotted';
+import { lunarLabel } from '../../../locales/words/lunarWords';
 import { useAppNavigation } from '../../../routes/routes';
 import { useToday } from '../../../state/useStores';
 import type { Anniversary } from './anniversaries';

@@ -2,18 +2,19 @@ import { daysBetween, earlierOf, laterOf, type Day } from '@mistleaf/almanac/day
 import { lunarDateOf } from '@mistleaf/almanac/lunar/lunarDate';
 import { useState, type ReactElement } from 'react';
 
-import { optionsOf } from '../../../components/choice';
-import { Inset, Page } from '../../../components/Page';
+import { optionsOf } from '../../../components/controls/fieldProps';
+import { Segmented } from '../../../components/controls/Segmented';
+import { Inset, Page } from '../../../components/page/Page';
 import { ChoiceRow } from '../../../components/rows/ChoiceRow';
 import { DateRow } from '../../../components/rows/DateRow';
 import { Group } from '../../../components/rows/Group';
 import { TextRow } from '../../../components/rows/TextRow';
-import { Segmented } from '../../../components/Segmented';
-import { mediumDate } from '../../../locales/dateWords';
 import { en } from '../../../locales/en';
-import { lunarLabel } from '../../../locales/lunarWords';
+import { mediumDate } from '../../../locales/words/dateWords';
+import { lunarLabel } from '../../../locales/words/lunarWords';
 import { useSettings, useToday } from '../../../state/useStores';
-import { Answer, FactRow } from '../Answer';
+import { Answer } from '../Answer';
+import { FactRow } from '../FactRow';
 import { readWholeNumber } from '../readNumber';
 import { calendarSpan, countFrom } from './dateMaths';
 import { spanLabel } from './spanLabel';

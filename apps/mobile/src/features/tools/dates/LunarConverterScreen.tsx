@@ -4,17 +4,21 @@ import type { LunarCalendar, LunarDate } from '@mistleaf/almanac/lunar/lunarCale
 import { lunarDateOf, solarDayOf } from '@mistleaf/almanac/lunar/lunarDate';
 import { useState, type ReactElement } from 'react';
 
-import { optionsOf } from '../../../components/choice';
-import { Notice } from '../../../components/Notice';
-import { Inset, Page } from '../../../components/Page';
+import { optionsOf } from '../../../components/controls/fieldProps';
+import { Segmented } from '../../../components/controls/Segmented';
+import { Notice } from '../../../components/page/Notice';
+import { Inset, Page } from '../../../components/page/Page';
 import { DateRow } from '../../../components/rows/DateRow';
 import { Group } from '../../../components/rows/Group';
-import { Segmented } from '../../../components/Segmented';
-import { mediumDate } from '../../../locales/dateWords';
-import { dateIn } from '../../../locales/dayWords';
-import { dotted } from '../../../locales/dotted';
 import { en } from '../../../locales/en';
-import { animalYear, dateInChinese, yearInChinese } from '../../../locales/lunarWords';
+import { mediumDate } from '../../../locales/words/dateWords';
+import { dotted } from '../../../locales/words/dotted';
+import {
+  animalYear,
+  dateIn,
+  dateInChinese,
+  yearInChinese,
+} from '../../../locales/words/lunarWords';
 import { useSettings, useToday } from '../../../state/useStores';
 import { Answer } from '../Answer';
 import { LunarFields } from './LunarFields';

@@ -2,7 +2,7 @@ import type { LunarDate } from '@mistleaf/almanac/lunar/lunarCalendar';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { FieldProps, ValueProps } from '../../../components/choice';
+import type { FieldProps, ValueProps } from '../../../components/controls/fieldProps';
 import { Dialog } from '../../../components/dialogs/Dialog';
 import { CellGrid } from '../../../components/pickers/CellGrid';
 import { PickerCell } from '../../../components/pickers/PickerCell';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { optionsOf } from '../../../components/choice';
-import { Page } from '../../../components/Page';
+import { optionsOf } from '../../../components/controls/fieldProps';
+import { Page } from '../../../components/page/Page';
 import { ChoiceRow } from '../../../components/rows/ChoiceRow';
 import { Group } from '../../../components/rows/Group';
 import { TextRow } from '../../../components/rows/TextRow';
 import { en } from '../../../locales/en';
-import { FactRow } from '../Answer';
+import { FactRow } from '../FactRow';
 import { readNumber } from '../readNumber';
 import { amountLabel, convert, isBelowAbsoluteZero } from './convert';
 import { QUANTITIES, UNITS, type Quantity } from './units';
