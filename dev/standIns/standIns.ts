@@ -1,3 +1,4 @@
+import { habitsIn } from '@mistleaf/almanac/testing/records';
 import type { Services } from '@mistleaf/mobile/src/services/services';
 
 import { BlankBanner } from './BlankBanner';
@@ -28,7 +29,7 @@ export function standIns(): Services {
     clock,
     foreground: fakeForeground(),
     links: fakeLinks(),
-    habits: { country: 'US', clock: 24, weekStart: 1, temperatureUnit: 'celsius' },
+    habits: habitsIn('US'),
     newId: () => crypto.randomUUID(),
     weather: fakeWeather(clock),
     holidays: fakeHolidays(),

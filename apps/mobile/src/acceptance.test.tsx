@@ -3,7 +3,7 @@ import { anEvent, aSlot, aTimetable, aTodo } from '@mistleaf/almanac/testing/rec
 import { screen } from '@testing-library/react-native';
 
 import { readSaved } from './state/saving/readSaved';
-import { fillIn, openTab, tap } from './testing/actions';
+import { choose, fillIn, goToDay, openTab, tap } from './testing/actions';
 import { backUp, chooseBackup, confirmRestore, unlockBackup } from './testing/backupActions';
 import {
   dayCell,
@@ -13,7 +13,6 @@ import {
   openDay,
   plansOn,
 } from './testing/calendarActions';
-import { choose, goToDay } from './testing/editorActions';
 import { launchApp, launchOn, passTime, restartApp, SEOUL } from './testing/launchApp';
 import { placeWidget } from './widgets/testing/closedApp';
 

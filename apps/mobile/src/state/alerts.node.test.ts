@@ -1,15 +1,14 @@
 import { setImmediate as settle } from 'node:timers/promises';
 
 import { wallClockOf } from '@mistleaf/almanac/days/wallClock';
-import { firstSettings } from '@mistleaf/almanac/settings/settings';
 import { anEvent, aRepeat } from '@mistleaf/almanac/testing/records';
 import { describe, expect, it, vi } from 'vitest';
 
 import { fakeAlerts } from '../../../../dev/standIns/fakeAlerts';
 import { fakeForeground } from '../../../../dev/standIns/fakeDevice';
 import { memoryStorage } from '../../../../dev/standIns/memoryStorage';
+import { loadRecords } from '../testing/loadRecords';
 import { createAlerts } from './alerts';
-import { createRecords } from './records';
 import { EMPTY_TABLES } from './tables';
 
 const alerted = (start, fields) =>
@@ -19,9 +18,7 @@ const dentist = alerted('2027-01-08T15:00', { end: '2027-01-08T16:00' });
 const inJune = alerted('2027-06-01T09:00');
 
 async function launch(events, answer) {
-  const habits = { country: 'CN', clock: 24, weekStart: 1, temperatureUnit: 'celsius' };
-  const records = createRecords(memoryStorage(), firstSettings(habits));
-  await records.load();
+  const records = await loadRecords(memoryStorage(), 'CN');
   records.put('events', ...events);
 
   let now = '2027-01-04T10:00';

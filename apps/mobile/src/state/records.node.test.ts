@@ -1,30 +1,22 @@
-import { firstSettings } from '@mistleaf/almanac/settings/settings';
 import { anEvent } from '@mistleaf/almanac/testing/records';
 import { describe, expect, it } from 'vitest';
 
 import { memoryStorage } from '../../../../dev/standIns/memoryStorage';
-import { createRecords } from './records';
+import { loadRecords } from '../testing/loadRecords';
 import { EMPTY_TABLES } from './tables';
 
 const dentist = anEvent({ id: 'dentist', title: 'Dentist' });
 const dinner = anEvent({ id: 'dinner', title: 'Dinner' });
 
-async function launch(storage, country = 'KR') {
-  const habits = { country, clock: 24, weekStart: 1, temperatureUnit: 'celsius' };
-  const records = createRecords(storage, firstSettings(habits));
-  await records.load();
-  return records;
-}
-
 async function storageWith(...events) {
   const storage = memoryStorage();
-  const records = await launch(storage);
+  const records = await loadRecords(storage);
   records.put('events', ...events);
   await records.save();
   return storage;
 }
 
-const eventsIn = async (storage) => (await launch(storage)).rows('events');
+const eventsIn = async (storage) => (await loadRecords(storage)).rows('events');
 
 describe('saving', () => {
   it('finds a saved record at the next launch', async () => {
@@ -33,7 +25,7 @@ describe('saving', () => {
 
   it('keeps the last of several quick changes', async () => {
     const storage = await storageWith(dentist);
-    const records = await launch(storage);
+    const records = await loadRecords(storage);
     records.remove('events', 'dentist');
     records.put('events', dentist, dinner);
     records.remove('events', 'dinner');
@@ -42,26 +34,26 @@ describe('saving', () => {
   });
 
   it('keeps a changed record in its place', async () => {
-    const records = await launch(await storageWith(dentist, dinner));
+    const records = await loadRecords(await storageWith(dentist, dinner));
     records.put('events', { ...dentist, title: 'Doctor' });
     expect(records.rows('events').map(({ title }) => title)).toEqual(['Doctor', 'Dinner']);
   });
 
   it('refuses a record that would not load again', async () => {
-    const records = await launch(memoryStorage());
+    const records = await loadRecords(memoryStorage());
     expect(() => records.put('events', { ...dentist, start: '2027-02-30' })).toThrow();
   });
 
   it('keeps the first lunar calendar when the phone moves to another region', async () => {
     const storage = await storageWith();
-    expect((await launch(storage, 'US')).settings().lunarCalendar).toBe('korean');
+    expect((await loadRecords(storage, 'US')).settings().lunarCalendar).toBe('korean');
   });
 });
 
 describe('a failed save', () => {
   async function failToSave() {
     const storage = await storageWith();
-    const records = await launch(storage);
+    const records = await loadRecords(storage);
     storage.writesLeft = 0;
     records.put('events', dentist);
     await records.save();
@@ -86,7 +78,7 @@ describe('a failed read', () => {
   async function failToRead() {
     const storage = await storageWith(dentist);
     storage.failReads = true;
-    return { storage, records: await launch(storage) };
+    return { storage, records: await loadRecords(storage) };
   }
 
   it('allows no write', async () => {
@@ -106,7 +98,7 @@ describe.each(['{"id":"dent', '{"id":"dentist"}', 'null', ''])('a record damaged
   async function launchDamaged() {
     const storage = await storageWith(dentist, dinner);
     storage.contents.set('mistleaf/1/events/dentist', text);
-    return { storage, records: await launch(storage) };
+    return { storage, records: await loadRecords(storage) };
   }
 
   it('is counted while the rest load', async () => {
@@ -125,7 +117,7 @@ describe.each(['{"id":"dent', '{"id":"dentist"}', 'null', ''])('a record damaged
 describe('the root', () => {
   it('stops the app from touching a newer format', async () => {
     const storage = memoryStorage([['mistleaf/root', '{"format":2}']]);
-    expect((await launch(storage)).getState().status).toBe('newer');
+    expect((await loadRecords(storage)).getState().status).toBe('newer');
   });
 
   it('can be lost without losing the records', async () => {
@@ -138,7 +130,7 @@ describe('the root', () => {
 describe('replacing everything', () => {
   it('leaves nothing of the old data in storage', async () => {
     const storage = await storageWith(dentist);
-    await (await launch(storage)).replaceAll({ ...EMPTY_TABLES, events: [dinner] });
+    await (await loadRecords(storage)).replaceAll({ ...EMPTY_TABLES, events: [dinner] });
     expect([...storage.contents.values()].join()).not.toContain('Dentist');
   });
 
@@ -148,7 +140,7 @@ describe('replacing everything', () => {
     [2, dinner],
   ])('is all or nothing when the disk fails after %i writes', async (writesLeft, survivor) => {
     const storage = await storageWith(dentist);
-    const records = await launch(storage);
+    const records = await loadRecords(storage);
     storage.writesLeft = writesLeft;
     await Promise.allSettled([records.replaceAll({ ...EMPTY_TABLES, events: [dinner] })]);
     expect([records.rows('events'), await eventsIn(storage)]).toEqual([[survivor], [survivor]]);

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { linkTo } from '../routes/links';
 import { passTime } from './launchApp';
 
 /** Taps the control with this name, and lets what it started finish. */
@@ -29,17 +30,47 @@ export async function comeBackAt(phone, now) {
   await passTime(0);
 }
 
+export function fireGesture(testId, events) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+}
+
 /** Pulls the page's corner up and left by a share of the page's width, and lets the sheet settle. */
 export async function pullCorner(share, ending = State.END) {
   const each = (-share * Dimensions.get('window').width) / Math.SQRT2;
   const pulled = { translationX: each, translationY: each };
-  act(() => {
-    fireGestureHandler(getByGestureTestId('page-corner'), [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: 0 },
-      { state: State.ACTIVE, ...pulled },
-      { state: ending, ...pulled },
-    ]);
-  });
+  fireGesture('page-corner', [
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX: 0 },
+    { state: State.ACTIVE, ...pulled },
+    { state: ending, ...pulled },
+  ]);
   await passTime(1000);
+}
+
+export async function followLink(phone, link) {
+  act(() => phone.links.open(link));
+  await passTime(0);
+}
+
+export async function goToDay(phone, day) {
+  await followLink(phone, linkTo.day(day));
+}
+
+/** Opens the row whose name starts with `label`, and picks an option or a day in its dialog. */
+export async function choose(label, option) {
+  await tap(new RegExp(`^${label}( |$)`));
+  await tap(option, 'radio');
+}
+
+/** Two taps, the second before the screen has answered the first. */
+export async function doubleTap(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await passTime(0);
+}
+
+export async function chooseHour(label, hour) {
+  await choose(label, `Hour ${hour}`);
+  await tap('Done');
 }

@@ -1,10 +1,9 @@
 import { anEvent } from '@mistleaf/almanac/testing/records';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { longDate } from '../locales/words/dateWords';
-import { openTab } from './actions';
+import { fireGesture, openTab } from './actions';
 import { launchApp, passTime } from './launchApp';
 
 export async function launchCalendar(options) {
@@ -34,13 +33,11 @@ export async function holdDay(day) {
 
 /** A negative distance is a swipe to the left. */
 export async function swipeCalendar(translationX, ending = State.END) {
-  act(() => {
-    fireGestureHandler(getByGestureTestId('calendar'), [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX },
-      { state: ending, translationX, velocityX: 0 },
-    ]);
-  });
+  fireGesture('calendar', [
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX },
+    { state: ending, translationX, velocityX: 0 },
+  ]);
   await passTime(500);
 }
 

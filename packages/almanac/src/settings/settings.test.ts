@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 
+import { habitsIn } from '../testing/records';
 import { firstSettings, NO_REGION } from './settings';
 
-const settingsIn = (country) =>
-  firstSettings({ country, clock: 24, weekStart: 1, temperatureUnit: 'celsius' });
+const settingsIn = (country) => firstSettings(habitsIn(country));
 
 it.each([
   ['KR', 'korean'],

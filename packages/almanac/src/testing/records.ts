@@ -1,5 +1,7 @@
+import { MONDAY } from '../days/day';
 import type { CalendarEvent } from '../events/event';
 import type { RepeatRule } from '../repeats/repeatRule';
+import type { PhoneHabits } from '../settings/settings';
 import type { ClassSlot, Timetable } from '../timetables/timetable';
 import type { Todo } from '../todos/todo';
 
@@ -77,4 +79,9 @@ export function aSlot(overrides: Partial<ClassSlot> = {}): ClassSlot {
     color: 'pine',
     ...overrides,
   };
+}
+
+/** A phone on the 24-hour clock and Celsius, whose weeks start on Monday. */
+export function habitsIn(country: string): PhoneHabits {
+  return { country, clock: 24, weekStart: MONDAY, temperatureUnit: 'celsius' };
 }

@@ -51,9 +51,13 @@ describe('a backup file', () => {
     expect(`${aes.update(file.subarray(37, -16))}${aes.final()}`).toContain('"title":"Dentist"');
   });
 
-  it('has a new salt and a new nonce each time', async () => {
+  it('has a new salt each time', async () => {
     const second = await device.backUp();
     expect(second.subarray(9, 25)).not.toEqual(file.subarray(9, 25));
+  });
+
+  it('has a new nonce each time', async () => {
+    const second = await device.backUp();
     expect(second.subarray(25, 37)).not.toEqual(file.subarray(25, 37));
   });
 

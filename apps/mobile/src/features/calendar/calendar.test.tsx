@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { linkTo } from '../../routes/links';
-import { comeBackAt, openTab, tap } from '../../testing/actions';
+import { comeBackAt, followLink, openTab, tap } from '../../testing/actions';
 import {
   dayCell,
   holdDay,
@@ -12,8 +12,7 @@ import {
   swipeCalendar,
 } from '../../testing/calendarActions';
 import { passTime, restartApp } from '../../testing/launchApp';
-
-const button = (name) => screen.queryByRole('button', { name });
+import { button } from '../../testing/queries';
 
 describe('moving about', () => {
   it('steps back over New Year', async () => {
@@ -68,17 +67,17 @@ describe('moving about', () => {
 
   it('shows this week each time that a link asks for it', async () => {
     const phone = await launchCalendar();
-    await act(async () => phone.links.open(linkTo.week));
+    await followLink(phone, linkTo.week);
     await tap('Year', 'radio');
     await tap('Next year');
-    await act(async () => phone.links.open(linkTo.week));
+    await followLink(phone, linkTo.week);
     expect(screen.getByRole('radio', { name: 'Week' })).toBeChecked();
     expect(dayCell('2027-01-04')).toBeOnTheScreen();
   });
 
   it('keeps its place while another tab is open', async () => {
     const phone = await launchCalendar();
-    await act(async () => phone.links.open(linkTo.month));
+    await followLink(phone, linkTo.month);
     await tap('Next month');
     await openTab('Today');
     await openTab('Calendar');
@@ -154,9 +153,13 @@ describe('the phone’s own calendar', () => {
     expect(button(/Stand-up/)).toBeNull();
   });
 
-  it('explains a withdrawn permission, and does not ask for it again', async () => {
-    const phone = await comeBackTo({ permission: 'denied' });
+  it('explains a withdrawn permission', async () => {
+    await comeBackTo({ permission: 'denied' });
     expect(screen.getByRole('alert')).toHaveTextContent(/may not read it/);
+  });
+
+  it('does not ask again for a withdrawn permission', async () => {
+    const phone = await comeBackTo({ permission: 'denied' });
     expect(phone.phoneCalendar.asked).toBe(false);
   });
 

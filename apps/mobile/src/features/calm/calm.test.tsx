@@ -24,10 +24,16 @@ it('lets the screen sleep until the pan starts', async () => {
   expect(phone.wakeLock.held).toBe(false);
 });
 
-it('stops the sound and lets the screen sleep when it is left early', async () => {
+it('stops the sound when it is left early', async () => {
   const phone = await startCalm();
   await tap('Back to Today');
-  expect([phone.speaker.playing, phone.wakeLock.held]).toEqual([null, false]);
+  expect(phone.speaker.playing).toBeNull();
+});
+
+it('lets the screen sleep when it is left early', async () => {
+  const phone = await startCalm();
+  await tap('Back to Today');
+  expect(phone.wakeLock.held).toBe(false);
 });
 
 it('falls silent while the app is away', async () => {

@@ -45,9 +45,13 @@ async function deleteCard() {
 }
 
 describe('a new card', () => {
-  it('shows the greeting and the coming year', async () => {
+  it('shows the greeting', async () => {
     await editing();
     expect(screen.getByText('Be well')).toBeOnTheScreen();
+  });
+
+  it('shows the coming year', async () => {
+    await editing();
     expect(screen.getByText('2027 · Year of the Goat')).toBeOnTheScreen();
   });
 

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { tap } from '../../testing/actions';
+import { fireGesture, tap } from '../../testing/actions';
 import { launchApp, passTime } from '../../testing/launchApp';
 import { guidesOf } from './guides';
 
@@ -18,12 +17,10 @@ async function openCharacter() {
 async function drag(testId, touches) {
   // A gesture takes up the last render's callbacks a moment after that render.
   await passTime(0);
-  act(() => {
-    fireGestureHandler(getByGestureTestId(testId), [
-      { state: State.BEGAN, ...touches[0] },
-      ...touches.map((touch) => ({ state: State.ACTIVE, ...touch })),
-    ]);
-  });
+  fireGesture(testId, [
+    { state: State.BEGAN, ...touches[0] },
+    ...touches.map((touch) => ({ state: State.ACTIVE, ...touch })),
+  ]);
   await passTime(20);
 }
 

@@ -79,9 +79,13 @@ describe('the stamp picker', () => {
     await tap('Stamp');
   }
 
-  it('offers 24 stamps, with the day’s own chosen', async () => {
+  it('offers 24 stamps', async () => {
     await launchPicker();
     expect(screen.getAllByRole('radio')).toHaveLength(24);
+  });
+
+  it('opens with the day’s own stamp chosen', async () => {
+    await launchPicker();
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Tea');
   });
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { fillIn, tap } from '../../testing/actions';
-import { choose, chooseHour, doubleTap, goToDay, savedRows } from '../../testing/editorActions';
+import { choose, chooseHour, doubleTap, fillIn, goToDay, tap } from '../../testing/actions';
 import { launchApp } from '../../testing/launchApp';
+import { savedRows } from '../../testing/queries';
 
 async function startNewEvent(title = 'Dentist') {
   const phone = await launchApp();
@@ -107,10 +107,15 @@ describe('a new event', () => {
 });
 
 describe('a mistake', () => {
-  it('in the title shows on Save, and goes when it is mended', async () => {
+  it('in the title shows on Save', async () => {
     await startNewEvent('  ');
     await tap('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('Give it a title.');
+  });
+
+  it('in the title goes when it is mended', async () => {
+    await startNewEvent('  ');
+    await tap('Save');
     await fillIn('Title', 'Dentist');
     expect(screen.queryByRole('alert')).toBeNull();
   });

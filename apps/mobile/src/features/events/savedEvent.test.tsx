@@ -2,9 +2,9 @@ import { nextDatesOf } from '@mistleaf/almanac/events/occurrences';
 import { anEvent, aRepeat } from '@mistleaf/almanac/testing/records';
 import { screen } from '@testing-library/react-native';
 
-import { fillIn, tap } from '../../testing/actions';
-import { choose, goToDay, savedRows } from '../../testing/editorActions';
+import { choose, fillIn, goToDay, tap } from '../../testing/actions';
 import { launchApp } from '../../testing/launchApp';
+import { savedRows } from '../../testing/queries';
 
 describe('a saved event', () => {
   async function openSwim(fields) {

@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { TERM_NAMES } from '../../locales/words/termNames';
-import { openTab, tap } from '../../testing/actions';
+import { fireGesture, openTab, tap } from '../../testing/actions';
 import { launchApp, passTime, restartApp } from '../../testing/launchApp';
 import { indices } from './board/grid';
 import { fiveStones } from './fiveStones/fiveStones';
@@ -180,13 +179,11 @@ describe('Five stones', () => {
 
 describe('a swipe in Moon merge', () => {
   async function swipe(translation, ending = State.END) {
-    act(() => {
-      fireGestureHandler(getByGestureTestId('sky'), [
-        { state: State.BEGAN },
-        { state: State.ACTIVE },
-        { state: ending, ...translation },
-      ]);
-    });
+    fireGesture('sky', [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: ending, ...translation },
+    ]);
     await passTime(0);
   }
 

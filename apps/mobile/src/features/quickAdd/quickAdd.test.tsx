@@ -1,19 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { linkTo } from '../../routes/links';
-import { fillIn, tap } from '../../testing/actions';
 import {
   choose,
   chooseHour,
   doubleTap,
+  fillIn,
   followLink,
   goToDay,
-  savedRows,
-} from '../../testing/editorActions';
+  tap,
+} from '../../testing/actions';
 import { launchApp, passTime } from '../../testing/launchApp';
+import { button, savedRows } from '../../testing/queries';
 
 const type = (text) => fillIn('What and when', text);
-const button = (name) => screen.queryByRole('button', { name });
 
 async function startQuickAdd(text) {
   const phone = await launchApp();

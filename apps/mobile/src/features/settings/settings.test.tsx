@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import strokesLicence from '../../generated/strokesLicence.json';
-import { openTab, tap } from '../../testing/actions';
+import { choose, openTab, tap } from '../../testing/actions';
 import { launchApp, restartApp, SEOUL } from '../../testing/launchApp';
 import { paletteOf } from '../../theme/palettes';
 
@@ -13,11 +13,6 @@ async function inSettings(options) {
   const phone = await launchApp(options);
   await openTab('Settings');
   return phone;
-}
-
-async function choose(row, option) {
-  await tap(row);
-  await tap(option, 'radio');
 }
 
 describe('a setting', () => {
@@ -30,36 +25,36 @@ describe('a setting', () => {
 
   it('for the clock rewrites the times of plans', async () => {
     await inSettings({ events: [dentist] });
-    await choose(/^Clock/, '12-hour');
+    await choose('Clock', '12-hour');
     await openTab('Today');
     expect(screen.getByText(/3:00 PM/)).toBeOnTheScreen();
   });
 
   it('for the region brings its holidays', async () => {
     await inSettings({ now: '2027-02-07T10:00' });
-    await choose(/^Holidays/, 'South Korea');
+    await choose('Holidays', 'South Korea');
     await openTab('Today');
     expect(screen.getByText(/Seollal/)).toBeOnTheScreen();
   });
 
   it('for no region takes the holidays away', async () => {
     await inSettings({ now: '2027-02-07T10:00', settings: { region: 'KR' } });
-    await choose(/^Holidays/, 'None');
+    await choose('Holidays', 'None');
     await openTab('Today');
     expect(screen.queryByText(/Seollal/)).toBeNull();
   });
 
   it('for the Korean calendar puts the New Year of 2027 a day later', async () => {
     await inSettings({ now: '2027-02-07T10:00' });
-    await choose(/^Lunar calendar/, 'Korean');
+    await choose('Lunar calendar', 'Korean');
     await openTab('Today');
     expect(screen.getByText(/Lunar 1\/1\b/)).toBeOnTheScreen();
   });
 
   it('is still there after a restart', async () => {
     const phone = await inSettings();
-    await choose(/^Week starts on/, 'Saturday');
-    await choose(/^Temperature/, '°F');
+    await choose('Week starts on', 'Saturday');
+    await choose('Temperature', '°F');
     await restartApp(phone);
     await openTab('Settings');
     expect(screen.getByRole('button', { name: /^Week starts on/ })).toHaveTextContent(/Saturday/);
@@ -84,11 +79,17 @@ describe('the phone calendar switch', () => {
     expect(screen.getByRole('switch', { name })).toBeChecked();
   });
 
-  it('stays off without permission, and says why', async () => {
+  it('stays off without permission', async () => {
     const phone = await inSettings();
     phone.phoneCalendar.permission = 'denied';
     await tap(name, 'switch');
     expect(screen.getByRole('switch', { name })).not.toBeChecked();
+  });
+
+  it('says why it has stayed off', async () => {
+    const phone = await inSettings();
+    phone.phoneCalendar.permission = 'denied';
+    await tap(name, 'switch');
     expect(screen.getByRole('alert')).toHaveTextContent(/may not read it/);
   });
 });
@@ -135,15 +136,23 @@ describe('About', () => {
     expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
   });
 
-  it('says what the forecast service is sent, and credits it', async () => {
+  it('says what the forecast service is sent', async () => {
     await inAbout();
     expect(screen.getByText(/it sends your place/)).toBeOnTheScreen();
+  });
+
+  it('credits the forecast service', async () => {
+    await inAbout();
     expect(screen.getByText('Open-Meteo')).toBeOnTheScreen();
   });
 
   it('says that the place stays on the phone when there is no forecast service', async () => {
     await inAbout({ services: { weather: null } });
     expect(screen.getByText(/your place stays on the phone/)).toBeOnTheScreen();
+  });
+
+  it('credits no forecast service when there is none', async () => {
+    await inAbout({ services: { weather: null } });
     expect(screen.queryByText('Open-Meteo')).toBeNull();
   });
 

@@ -3,8 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { fakeAlerts } from '../../../../../dev/standIns/fakeAlerts';
-import { comeBackAt, fillIn, tap } from '../../testing/actions';
-import { goToDay } from '../../testing/editorActions';
+import { comeBackAt, fillIn, goToDay, tap } from '../../testing/actions';
 import { launchApp, launchOn, passTime } from '../../testing/launchApp';
 
 const events = [anEvent({ start: '2027-01-08T15:00', alert1: { on: true, minutesBefore: 1440 } })];
@@ -27,9 +26,13 @@ describe('when permission is refused', () => {
     return phone;
   }
 
-  it('the event is saved, and a banner explains', async () => {
+  it('the event is still saved', async () => {
     await refuse();
     expect(dentist()).toBeOnTheScreen();
+  });
+
+  it('a banner explains', async () => {
+    await refuse();
     expect(banner()).toBeOnTheScreen();
   });
 
@@ -46,11 +49,17 @@ describe('when permission is refused', () => {
     expect(phone.links.permissionsOpened).toBe(true);
   });
 
-  it('giving it later sets the alert and clears the banner', async () => {
+  it('giving it later sets the alert', async () => {
     const phone = await refuse();
     phone.alerts.permission = 'granted';
     await comeBackAt(phone, '2027-01-04T10:05');
     expect(phone.alerts.scheduled).toHaveLength(1);
+  });
+
+  it('giving it later clears the banner', async () => {
+    const phone = await refuse();
+    phone.alerts.permission = 'granted';
+    await comeBackAt(phone, '2027-01-04T10:05');
     expect(banner()).toBeNull();
   });
 

@@ -1,12 +1,11 @@
 import { aSlot, aTimetable } from '@mistleaf/almanac/testing/records';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { linkTo } from '../../routes/links';
-import { fillIn, openTab, tap } from '../../testing/actions';
-import { choose, goToDay } from '../../testing/editorActions';
-import { launchApp, passTime, restartApp } from '../../testing/launchApp';
+import { choose, fillIn, followLink, goToDay, openTab, tap } from '../../testing/actions';
+import { launchApp, restartApp } from '../../testing/launchApp';
+import { button } from '../../testing/queries';
 
-const button = (name) => screen.getByRole('button', { name });
 const storedKeys = (phone) => [...phone.storage.contents.keys()].join();
 
 async function openList(tables) {
@@ -180,8 +179,7 @@ describe('the settings', () => {
 
 it('answers a link to a deleted timetable with a message', async () => {
   const phone = await launchApp();
-  act(() => phone.links.open(linkTo.timetable('gone')));
-  await passTime(0);
+  await followLink(phone, linkTo.timetable('gone'));
   expect(screen.getByText('This timetable is no longer here')).toBeOnTheScreen();
 });
 

@@ -1,9 +1,9 @@
 import { aRepeat, aTodo } from '@mistleaf/almanac/testing/records';
 import { screen } from '@testing-library/react-native';
 
-import { fillIn, tap } from '../../testing/actions';
-import { choose, goToDay, savedRows } from '../../testing/editorActions';
+import { choose, fillIn, goToDay, tap } from '../../testing/actions';
 import { launchApp } from '../../testing/launchApp';
+import { savedRows } from '../../testing/queries';
 
 const tickBox = () => screen.getByRole('checkbox', { name: 'Bins' });
 

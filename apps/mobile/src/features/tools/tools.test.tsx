@@ -2,9 +2,9 @@ import { anEvent, aRepeat } from '@mistleaf/almanac/testing/records';
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { fillIn, openTab, tap } from '../../testing/actions';
-import { choose, savedRows } from '../../testing/editorActions';
+import { choose, fillIn, openTab, tap } from '../../testing/actions';
 import { launchApp } from '../../testing/launchApp';
+import { savedRows } from '../../testing/queries';
 
 async function openTool(name, options) {
   const phone = await launchApp(options);

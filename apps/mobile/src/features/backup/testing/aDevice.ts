@@ -1,14 +1,10 @@
-import { firstSettings } from '@mistleaf/almanac/settings/settings';
-
 import { fakePhotos } from '../../../../../../dev/standIns/fakePhotos';
 import { memoryStorage } from '../../../../../../dev/standIns/memoryStorage';
 import { portableCipher } from '../../../../../../dev/standIns/portableCipher';
-import { createRecords } from '../../../state/records';
+import { loadRecords } from '../../../testing/loadRecords';
 import { makeBackup } from '../makeBackup';
 import { openBackup } from '../openBackup';
 import { restoreBackup } from '../restoreBackup';
-
-const HABITS = { country: 'KR', clock: 24, weekStart: 1, temperatureUnit: 'celsius' };
 
 /** A phone without its screens. Each of `photos` gets a card whose id is its key. */
 export async function aDevice({ photos = {}, storage = memoryStorage(), ...tables } = {}) {
@@ -20,13 +16,7 @@ export async function aDevice({ photos = {}, storage = memoryStorage(), ...table
     newId: () => crypto.randomUUID(),
   };
 
-  async function launch() {
-    const records = createRecords(storage, firstSettings(HABITS));
-    await records.load();
-    return records;
-  }
-
-  const records = await launch();
+  const records = await loadRecords(storage);
   for (const [table, rows] of Object.entries(tables)) records.put(table, ...rows);
   for (const [id, bytes] of Object.entries(photos)) {
     const photo = `${id}.jpg`;
@@ -45,7 +35,7 @@ export async function aDevice({ photos = {}, storage = memoryStorage(), ...table
     restore: (backup) => restoreBackup(services, records, backup),
     /** What the next launch finds, with each card's photo, in base 64, in place of its name. */
     async saved() {
-      const saved = (await launch()).getState().tables;
+      const saved = (await loadRecords(storage)).getState().tables;
       const cards = saved.cards.map((card) => {
         const bytes = services.photos.contents.get(card.photo);
         return { ...card, photo: bytes ? Buffer.from(bytes).toString('base64') : null };
