@@ -30,6 +30,24 @@ describe('a time with no am or pm', () => {
   });
 });
 
+describe('on the 24-hour clock, a time with no am or pm', () => {
+  const startOf = (text) => parseQuickAdd(text, mondayAtTen, 24).start;
+
+  it.each(['flight Fri 5:45', 'flight Fri 5:45-7:00', 'flight Fri 5.45'])(
+    'stays as written in "%s"',
+    (text) => {
+      expect(startOf(text)).toBe('2027-01-08T05:45');
+    },
+  );
+
+  it.each(['dinner 5:45', 'flight tonight 5:45', 'drinks 5:45'])(
+    'is still in the evening in "%s"',
+    (text) => {
+      expect(startOf(text)).toBe('2027-01-04T17:45');
+    },
+  );
+});
+
 it.each([
   ['tomorrow at 3 dentist', 'dentist', '05T15:00', '05T16:00'],
   ['Fri at 10 haircut', 'haircut', '08T10:00', '08T11:00'],

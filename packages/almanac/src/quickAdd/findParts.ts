@@ -1,4 +1,5 @@
 import type { Day } from '../days/day';
+import type { Settings } from '../settings/settings';
 import type { Times } from './clockReading';
 import { findDate, type DatePhrase } from './findDate';
 import { findLength } from './findLength';
@@ -16,8 +17,8 @@ export interface Parts {
   spans: Span[];
 }
 
-export function findParts(text: string, today: Day): Parts {
-  const allTimes = findTimes(text);
+export function findParts(text: string, today: Day, clock: Settings['clock']): Parts {
+  const allTimes = findTimes(text, clock);
   const untimed = withClaimed(text, allTimes);
   const weekdays = findWeekdays(untimed, today);
   const rest = weekdays ? withClaimed(untimed, [weekdays]) : untimed;

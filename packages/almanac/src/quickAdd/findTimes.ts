@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from '../days/durations';
+import type { Settings } from '../settings/settings';
 import { namesHalfOfDay, readRange, readTime, type Times } from './clockReading';
 import {
   findPhrases,
@@ -81,14 +82,16 @@ const WAKING_HOUR = 7;
 const GOING_OUT_HOUR = 10;
 
 /** A time with no am or pm that comes before this hour is after noon. */
-function earliestHourIn(text: string): number {
+function earliestHourIn(text: string, clock: Settings['clock']): number {
   if (text.search(LATE_IN_THE_DAY) >= 0) return NOON_HOUR;
   if (text.search(EARLY_IN_THE_DAY) >= 0) return 0;
-  return text.search(AN_EVENING_OUT) >= 0 ? GOING_OUT_HOUR : WAKING_HOUR;
+  if (text.search(AN_EVENING_OUT) >= 0) return GOING_OUT_HOUR;
+  // On the 24-hour clock, the app itself prints a morning time as "5:45".
+  return clock === 12 ? WAKING_HOUR : 0;
 }
 
-function timeForms(text: string): Form<Times>[] {
-  const earliestHour = earliestHourIn(text);
+function timeForms(text: string, clock: Settings['clock']): Form<Times>[] {
+  const earliestHour = earliestHourIn(text, clock);
   const range = (groups: Groups): Times | null => readRange(groups, earliestHour);
   const time = (groups: Groups): Times | null => readTime(groups, earliestHour);
   const isAboutMoney = text.search(ABOUT_MONEY) >= 0;
@@ -107,9 +110,9 @@ function timeForms(text: string): Form<Times>[] {
 }
 
 /** Every time and range of times in the text. */
-export function findTimes(text: string): TimePhrase[] {
+export function findTimes(text: string, clock: Settings['clock']): TimePhrase[] {
   const isTonight = text.search(TONIGHT) >= 0;
-  return findPhrases(text, timeForms(text)).map((time) => ({
+  return findPhrases(text, timeForms(text, clock)).map((time) => ({
     ...time,
     start: isTonight && time.start < WAKING_HOUR * 60 ? time.start + MINUTES_PER_DAY : time.start,
     namesHalfOfDay: namesHalfOfDay(text.slice(time.from, time.to)),

@@ -4,6 +4,7 @@ import type { DayRange } from '../days/ranges';
 import type { Timing } from '../days/timing';
 import { addMinutes, localTimeOf, minutesIntoDay, wallClockAt } from '../days/wallClock';
 import type { RepeatRule } from '../repeats/repeatRule';
+import type { Settings } from '../settings/settings';
 import type { Times } from './clockReading';
 import { findParts, type Parts } from './findParts';
 import { seriesOver } from './findWeekdays';
@@ -28,14 +29,14 @@ const USUAL_MINUTES = 60;
 const LONGEST_TEXT = 1000;
 
 /** Reads a line such as "Fri 3pm dentist". With no date or time in it, it is today, all day. */
-export function parseQuickAdd(text: string, now: Date): QuickAdd {
+export function parseQuickAdd(text: string, now: Date, clock: Settings['clock'] = 12): QuickAdd {
   const today = localDayOf(now);
   const whole = text.trim();
   if (whole.length > LONGEST_TEXT) return { title: whole, allDay: true, start: today, end: today };
 
   const typed = evenlySpaced(whole);
   const plain = withoutLookalikes(plainCopy(typed));
-  const parts = findParts(plain, today);
+  const parts = findParts(plain, today, clock);
   const { date, weekdays, times, spans } = parts;
   const named = daysNamed(parts, now);
   const series = weekdays && seriesOver(named, weekdays);

@@ -31,7 +31,7 @@ export function Examples({ day, onPick }: Props): ReactElement {
         <LinkRow
           key={text}
           label={text}
-          detail={readingLabel(parseQuickAdd(text, now), formats)}
+          detail={readingLabel(parseQuickAdd(text, now, formats.clock), formats)}
           onPress={() => onPick(text)}
         />
       ))}

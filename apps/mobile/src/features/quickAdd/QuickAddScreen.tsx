@@ -7,6 +7,7 @@ import { useEditor } from '../../components/editors/useEditor';
 import { Group } from '../../components/rows/Group';
 import { TextRow } from '../../components/rows/TextRow';
 import { en } from '../../locales/en';
+import { useFormats } from '../../locales/useFormats';
 import type { ScreenProps } from '../../routes/routes';
 import { useRecords, useServices, useSettings } from '../../state/useStores';
 import { Examples } from './Examples';
@@ -17,13 +18,14 @@ export function QuickAddScreen({ route, navigation }: ScreenProps<'QuickAdd'>): 
   const records = useRecords();
   const { clock, newId } = useServices();
   const { lunarCalendar } = useSettings();
+  const formats = useFormats();
   const [opened] = useState(() => blankQuickDraft(route.params?.day, clock.now()));
   const editor = useEditor(opened, (each: QuickDraft) => quickFaults(each, lunarCalendar));
   const { draft, change, errorOf, scrollRef, submit, finish } = editor;
   const isEmpty = isBlank(draft.text);
 
   function type(text: string): void {
-    change(withText(isBlank(text) ? opened : draft, text, clock.now()));
+    change(withText(isBlank(text) ? opened : draft, text, clock.now(), formats.clock));
   }
 
   function saveValid(valid: QuickDraft): void {

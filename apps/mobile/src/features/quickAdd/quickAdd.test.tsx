@@ -15,8 +15,8 @@ import { button, savedRows } from '../../testing/queries';
 
 const type = (text) => fillIn('What and when', text);
 
-async function startQuickAdd(text) {
-  const phone = await launchApp();
+async function startQuickAdd(text, settings = {}) {
+  const phone = await launchApp({ settings });
   await followLink(phone, linkTo.quickAdd);
   await type(text);
   return phone;
@@ -27,6 +27,14 @@ it('previews the title, day and hours as they are typed', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('tennis');
   expect(button('Start date Tue, Jan 5, 2027')).toBeOnTheScreen();
   expect(button('End time 17:00')).toBeOnTheScreen();
+});
+
+it.each([
+  [24, '5:45'],
+  [12, '5:45 PM'],
+])('reads "5:45" on the %i-hour clock as %s', async (clock, time) => {
+  await startQuickAdd('flight 5:45', { clock });
+  expect(button(`Start time ${time}`)).toBeOnTheScreen();
 });
 
 it('offers examples to try while it is empty', async () => {

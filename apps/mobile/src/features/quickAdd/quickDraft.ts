@@ -7,6 +7,7 @@ import { parseQuickAdd, type QuickAdd } from '@mistleaf/almanac/quickAdd/parseQu
 import { firstOccurrence } from '@mistleaf/almanac/repeats/nearestDays';
 import { NO_REPEAT, type RepeatRule } from '@mistleaf/almanac/repeats/repeatRule';
 import { samePattern } from '@mistleaf/almanac/repeats/rulePattern';
+import type { Settings } from '@mistleaf/almanac/settings/settings';
 
 import type { Faults } from '../../components/editors/faults';
 import { repeatFault, timingFault, titleFault } from '../../components/editors/fieldRules';
@@ -31,8 +32,13 @@ export function blankQuickDraft(day: Day | undefined, now: Date): QuickDraft {
 }
 
 /** An adjusted field stays as it was set, until the text says something new about it. */
-export function withText(draft: QuickDraft, text: string, now: Date): QuickDraft {
-  const reading = parseQuickAdd(text, now);
+export function withText(
+  draft: QuickDraft,
+  text: string,
+  now: Date,
+  clock: Settings['clock'],
+): QuickDraft {
+  const reading = parseQuickAdd(text, now, clock);
   const { title, repeat = NO_REPEAT } = reading;
   return {
     ...draft,
