@@ -1,4 +1,4 @@
-import { randomStream } from '@mistleaf/painter/src/ink/random';
+import { randomStream } from '@mistleaf/almanac/chance/random';
 
 import { tap } from './parts';
 import { inRoom } from './room';

@@ -1,5 +1,5 @@
 // The small sounds that water and paper are built from.
-import type { Random } from '@mistleaf/painter/src/ink/random';
+import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { RATE, sampled } from './track';
 

@@ -1,4 +1,4 @@
-import { randomStream, type Random } from '@mistleaf/painter/src/ink/random';
+import { randomStream, type Random } from '@mistleaf/almanac/chance/random';
 
 import { bubble, noiseIn, pitchBetween, scatteredTimes, tap, wander } from './parts';
 import { inRoom } from './room';

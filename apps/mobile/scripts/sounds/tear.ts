@@ -1,4 +1,4 @@
-import { randomStream } from '@mistleaf/painter/src/ink/random';
+import { randomStream } from '@mistleaf/almanac/chance/random';
 
 import { noiseIn, pitchBetween, scatteredTimes, tap, wander } from './parts';
 import { mixIn, sampled, silence, type Track } from './track';

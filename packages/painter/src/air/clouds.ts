@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { mistOn } from '../ink/marks';
 import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
 import { pulp, thirst } from '../ink/paper';
 import { eachPixel, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { pourTone } from './mist';

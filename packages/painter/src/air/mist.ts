@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { mistOn } from '../ink/marks';
 import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal } from '../ink/noise';
 import { clamp, smooth } from '../ink/numbers';
 import { thirst } from '../ink/paper';
 import { type Box, eachPixel, type Plate, softPlateOf } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { puddles } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';

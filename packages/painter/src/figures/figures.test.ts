@@ -1,9 +1,9 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { describe, expect, it } from 'vitest';
 
 import { inkOn, landOn } from '../ink/marks';
 import { through } from '../ink/path';
 import { eachPixel, indexAt, type Plate } from '../ink/plate';
-import { randomStream } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import { newSheet } from '../ink/sheet';
 import { paintBirds } from './animals/birds';

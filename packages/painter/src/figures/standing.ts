@@ -1,6 +1,7 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Point } from '../ink/geometry';
 import { settle } from '../ink/ground';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { brushDrawing } from './hand/brushDrawing';
 import type { Drawing } from './hand/drawing';

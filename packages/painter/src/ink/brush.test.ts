@@ -1,3 +1,4 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { expect, it } from 'vitest';
 
 import { meanIn } from '../testing/measures';
@@ -6,7 +7,6 @@ import { into } from './deposit';
 import { through } from './path';
 import { boxOfMarks, newPlate } from './plate';
 import { PRESSURE, taper } from './pressure';
-import { randomStream } from './random';
 
 const HEAD = { left: 110, top: 92, right: 190, bottom: 108 };
 const TAIL = { left: 420, top: 92, right: 500, bottom: 108 };

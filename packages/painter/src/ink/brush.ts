@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Deposit } from './deposit';
 import { footprint, traceFootprint, type Track } from './footprint';
 import { noise } from './noise';
@@ -5,7 +7,6 @@ import { smooth } from './numbers';
 import { thirst, tooth } from './paper';
 import { lengthOf, type Path, resample } from './path';
 import { PRESSURE, type Pressure } from './pressure';
-import type { Random } from './random';
 
 export interface Brush {
   /** In pixels, at full pressure. */

@@ -1,7 +1,7 @@
 import type { Deposit } from './deposit';
 import { HEIGHT, newPlate, type Plate, WIDTH } from './plate';
 
-export type Rgb = readonly [red: number, green: number, blue: number];
+type Rgb = readonly [red: number, green: number, blue: number];
 
 /** Reads `#rrggbb` as three values of 0 to 255. */
 export function rgbOf(color: string): Rgb {

@@ -1,5 +1,6 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { mix } from './numbers';
-import type { Random } from './random';
 
 /** In pixels from the painting's top left. */
 export interface Point {

@@ -1,7 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { fractal } from './noise';
 import { smooth } from './numbers';
 import { type Box, boxAround, type Plate, softPlateOf } from './plate';
-import type { Random } from './random';
 
 /** A soft oval, in pixels: a cloud, a pool of ink, a place for emphasis. */
 export interface Blot {

@@ -1,4 +1,4 @@
-import { randomStream } from './random';
+import { randomStream } from '@mistleaf/almanac/chance/random';
 
 const LATTICE = 256;
 const slopeX = new Float32Array(LATTICE * LATTICE);
@@ -50,7 +50,7 @@ export function kinked(x: number, y: number): number {
 
 const TILE = 1024;
 /** `fractal` repeats after this many units, both ways. */
-export const FRACTAL_PERIOD = 8;
+const FRACTAL_PERIOD = 8;
 
 function fractalTile(): Float32Array {
   const values = new Float32Array(TILE * TILE);

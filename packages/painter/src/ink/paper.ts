@@ -1,6 +1,7 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
+
 import { noise } from './noise';
 import { HEIGHT, indexAt, newPlate, PAGE, type Plate, plateOf, softPlateOf, WIDTH } from './plate';
-import { randomStream } from './random';
 
 /** The finest grain is too small to show a join, so one band of it is repeated down the page. */
 const BAND_HEIGHT = HEIGHT / 8;

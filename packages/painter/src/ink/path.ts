@@ -1,6 +1,7 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { distanceBetween, DOWN, headingOf, type Point, pointBetween, toward } from './geometry';
 import { clamp } from './numbers';
-import type { Random } from './random';
 
 export type Path = readonly Point[];
 

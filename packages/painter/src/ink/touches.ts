@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { type Brush, stroke } from './brush';
 import type { Deposit } from './deposit';
 import { distanceBetween, type Point, toward, UP } from './geometry';
@@ -7,9 +9,8 @@ import { pulp, thirst, tooth } from './paper';
 import { curve, shift } from './path';
 import { boxAround, eachPixel } from './plate';
 import { PRESSURE } from './pressure';
-import type { Random } from './random';
 
-export interface Dab extends Brush {
+interface Dab extends Brush {
   angle: number;
   /** In pixels. */
   length: number;
@@ -23,7 +24,7 @@ export function dab(random: Random, deposit: Deposit, center: Point, touch: Dab)
   stroke(random, deposit, curve(path, 0.25, 1), { pressure: PRESSURE.dab, ...touch });
 }
 
-export interface Dot {
+interface Dot {
   /** Its width in pixels. */
   size: number;
   ink: number;
@@ -52,7 +53,7 @@ export function dot(random: Random, deposit: Deposit, center: Point, touch: Dot)
   });
 }
 
-export interface AxeCut {
+interface AxeCut {
   /** The brush is set down on its side between these two points. */
   tip: Point;
   heel: Point;

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from './blur';
 import type { Deposit } from './deposit';
 import { fractal, noise } from './noise';
@@ -14,7 +16,6 @@ import {
   stretchBox,
   WIDTH,
 } from './plate';
-import type { Random } from './random';
 
 interface Puddling {
   /** The rising tones at which each further puddle begins. */
@@ -50,7 +51,7 @@ export function puddles(random: Random, tone: Plate, box: Box, puddling: Puddlin
   return wash;
 }
 
-export interface Dampness {
+interface Dampness {
   /** How far ink creeps, in pixels. */
   radius: number;
   /** About the share of the paper that is damp. Near 0.5, one edge is both lost and found. */

@@ -1,3 +1,4 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { SEAL_SIZE } from '@mistleaf/almanac/paintings/inscriptionFor';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
@@ -12,7 +13,6 @@ import { pulp, thirst, tooth } from '../ink/paper';
 import { type Path, resample } from '../ink/path';
 import { type Box, growBox, newPlate, type Plate, plateOf } from '../ink/plate';
 import { taper } from '../ink/pressure';
-import { randomStream } from '../ink/random';
 import { ALPHA, cornerOf, type Picture, pictureOf } from '../layers/picture';
 import { strokesOf } from './glyph';
 

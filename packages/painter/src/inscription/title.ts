@@ -1,3 +1,4 @@
+import { type Random, randomStream } from '@mistleaf/almanac/chance/random';
 import { TITLE_SIZE } from '@mistleaf/almanac/paintings/inscriptionFor';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
@@ -11,7 +12,6 @@ import { thirst } from '../ink/paper';
 import { curve } from '../ink/path';
 import { boxAround, newPlate, type Plate, plateOf } from '../ink/plate';
 import { taper } from '../ink/pressure';
-import { type Random, randomStream } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import { cornerOf, type Picture, stencilOf } from '../layers/picture';
 import { type GlyphStroke, strokesOf } from './glyph';

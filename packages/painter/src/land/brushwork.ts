@@ -1,9 +1,10 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import type { Deposit } from '../ink/deposit';
 import { pointBetween, toward } from '../ink/geometry';
 import { lengthOf, type Path, pointAlong, resample, shift } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import { axeCut } from '../ink/touches';
 
 interface Line {

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
 import { DOWN, headingOf, type Point, toward } from '../ink/geometry';
@@ -15,7 +17,6 @@ import {
   softPlateOf,
 } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { puddles, soak } from '../ink/wash';

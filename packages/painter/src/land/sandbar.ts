@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { into, scaled, together } from '../ink/deposit';
 import { near, type Point, pointBetween } from '../ink/geometry';
@@ -5,7 +7,6 @@ import { inkOn, landOn } from '../ink/marks';
 import { times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, shift } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { mixColors } from '../ink/color';
 import type { Deposit } from '../ink/deposit';
@@ -6,7 +8,6 @@ import { foliageOn, inkOn, type SeasonColors } from '../ink/marks';
 import { noise } from '../ink/noise';
 import { clamp } from '../ink/numbers';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
 import { HUES } from '../plants/leaves/pigments';

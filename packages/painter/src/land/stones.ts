@@ -1,6 +1,7 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { near, type Point } from '../ink/geometry';
 import { times } from '../ink/numbers';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { layShallows } from '../water/shallows';

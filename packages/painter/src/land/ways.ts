@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
 import { near } from '../ink/geometry';
@@ -6,7 +8,6 @@ import { type Mist, mistVeil } from '../ink/mist';
 import { type Path, pointAlong, resample, roughen, shift } from '../ink/path';
 import { boxAround } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';

@@ -15,7 +15,7 @@ export interface Encoding extends Fineness {
   lean?: Fineness;
 }
 
-export interface Recipe {
+interface Recipe {
   picture: () => Picture;
   encoding: Encoding;
 }

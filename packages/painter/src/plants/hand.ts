@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { type Deposit, scaled, veiled } from '../ink/deposit';
 import type { Point } from '../ink/geometry';
 import { inkOn, snowOn } from '../ink/marks';
@@ -6,7 +8,6 @@ import { fractal } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
 import { pulp } from '../ink/paper';
 import { PAGE, softPlateOf } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
 import { soak } from '../ink/wash';

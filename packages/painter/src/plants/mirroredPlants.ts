@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Coat } from '../ink/color';
 import { fractal, noise } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
 import { eachPixel, growBox, indexAt, PAGE } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 

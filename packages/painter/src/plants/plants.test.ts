@@ -1,10 +1,10 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { describe, expect, it } from 'vitest';
 
 import { findGround } from '../ink/ground';
 import { landOn } from '../ink/marks';
 import { through } from '../ink/path';
 import { boxOfMarks, eachPixel } from '../ink/plate';
-import { randomStream } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import { newSheet, type Sheet } from '../ink/sheet';
 import { digestOf, meanIn } from '../testing/measures';

@@ -1,6 +1,7 @@
+import { type Random, randomStream } from '@mistleaf/almanac/chance/random';
+
 import { AIR_PAINTERS } from '../air/elements';
 import { FIGURE_PAINTERS } from '../figures/elements';
-import { type Random, randomStream } from '../ink/random';
 import { newSheet, type Sheet } from '../ink/sheet';
 import { LAND_PAINTERS } from '../land/elements';
 import { PLANT_PAINTERS } from '../plants/elements';

@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { near, type Point, UP } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
 import { times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, through } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { type FoldStyle, paintFold } from '../land/hills/fold';

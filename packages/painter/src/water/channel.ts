@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { type Point, toward } from '../ink/geometry';
 import { fractal, kinked, noise } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
@@ -11,7 +13,6 @@ import {
   plateOf,
   softPlateOf,
 } from '../ink/plate';
-import type { Random } from '../ink/random';
 import { bottomOf, topOf } from '../land/outline';
 import { GROUND_SQUASH, type Ribbon, stationsOf } from '../land/ribbon';
 

@@ -1,9 +1,10 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import type { Deposit } from '../ink/deposit';
 import { inkOn } from '../ink/marks';
 import { noise } from '../ink/noise';
 import { mix } from '../ink/numbers';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { laneOf, type Ribbon, stationsOf } from '../land/ribbon';
 import { type Touch, touchAt } from '../land/touch';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import type { Deposit } from '../ink/deposit';
 import { blotsAt, boxAroundBlots } from '../ink/mist';
@@ -5,7 +7,6 @@ import { fractal, noise } from '../ink/noise';
 import { clamp, mix } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample } from '../ink/path';
 import { eachPixel, newPlate, type Plate } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Crag } from '../land/rock/crags';
 
 /** One leap of a waterfall. */

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
 import { type Deposit, into, scaled, together } from '../ink/deposit';
@@ -9,7 +11,6 @@ import { thirst } from '../ink/paper';
 import { curve, type Path, pointAlong, resample, roughen } from '../ink/path';
 import { type Box, boxAround, eachPixel, newPlate, type Plate } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
 import { touchAt } from '../land/touch';

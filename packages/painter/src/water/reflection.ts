@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
 import type { Coat } from '../ink/color';
@@ -18,7 +20,6 @@ import {
   WIDTH,
 } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { bleed, puddles } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';

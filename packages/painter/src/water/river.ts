@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { into, scaled, together, veiled } from '../ink/deposit';
 import { near, type Point, toward } from '../ink/geometry';
@@ -7,7 +9,6 @@ import { clamp, smooth, times } from '../ink/numbers';
 import { thirst } from '../ink/paper';
 import { type Path, shift } from '../ink/path';
 import { eachPixel, indexAt } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import { drawInBreaths } from '../land/brushwork';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { pourTone } from '../air/mist';
 import { stroke } from '../ink/brush';
 import { into, together, veiled } from '../ink/deposit';
@@ -7,7 +9,6 @@ import { fractal, noise } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
 import { curve, type Path, shift } from '../ink/path';
 import { growBox, HEIGHT, PAGE, softPlateOf, WIDTH } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { type Facing, seaInkOn } from './foam';

@@ -1,9 +1,10 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { into, scaled, together } from '../ink/deposit';
 import { inkOn } from '../ink/marks';
 import { mix } from '../ink/numbers';
 import { curve } from '../ink/path';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 

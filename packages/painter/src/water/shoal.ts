@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { type Deposit, into, scaled, together } from '../ink/deposit';
 import { near, pointBetween } from '../ink/geometry';
@@ -6,7 +8,6 @@ import { noise } from '../ink/noise';
 import { mix, times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, shift } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import { fillShape } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { into, scaled, together } from '../ink/deposit';
 import { near, type Point } from '../ink/geometry';
@@ -7,7 +9,6 @@ import { fractal } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
 import { curve, type Path } from '../ink/path';
 import { eachPixel, growBox, HEIGHT, PAGE, WIDTH } from '../ink/plate';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';

@@ -1,7 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { mix } from '../ink/numbers';
 import { curve, type Path, shift } from '../ink/path';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';

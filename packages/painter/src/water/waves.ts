@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../ink/brush';
 import { type Deposit, together } from '../ink/deposit';
 import { near, type Point, pointBetween, UP } from '../ink/geometry';
@@ -6,14 +8,13 @@ import { noise } from '../ink/noise';
 import { mix, times } from '../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, roughen, through } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import type { Random } from '../ink/random';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 import { type Claw, type Facing, paintFoam, seaInkOn, signOf } from './foam';
 
-export interface Wave {
+interface Wave {
   /** From left to right. The wave dies away at both ends. */
   crest: Path;
   /** From the middle of its crest down to its trough, in pixels. */

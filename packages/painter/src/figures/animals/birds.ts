@@ -1,6 +1,7 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { mix } from '../../ink/numbers';
 import type { Path } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';

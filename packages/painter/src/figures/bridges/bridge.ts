@@ -1,4 +1,5 @@
-import type { Random } from '../../ink/random';
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { brushDrawing } from '../hand/brushDrawing';

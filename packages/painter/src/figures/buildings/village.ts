@@ -1,5 +1,6 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Path } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import type { Part } from '../hand/drawing';

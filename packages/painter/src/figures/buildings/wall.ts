@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { distanceBetween, type Point, pointBetween } from '../../ink/geometry';
 import { settle } from '../../ink/ground';
 import { mix } from '../../ink/numbers';
 import { lengthOf, type Path, pointAlong, resample } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { brushDrawing } from '../hand/brushDrawing';

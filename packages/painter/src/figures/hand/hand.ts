@@ -1,7 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Point } from '../../ink/geometry';
 import { kinked } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { Pose } from './drawing';
 import type { Robe } from './washes';

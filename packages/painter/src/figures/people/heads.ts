@@ -33,7 +33,7 @@ export const CHILD_HEAD: Drawing = {
 };
 
 /** Its origin is the middle of its brim. */
-export const STRAW_HAT: Drawing = {
+const STRAW_HAT: Drawing = {
   straw: { wash: 'rushes', shape: '-16,0 -7,-4 0,-8.6 / 7,-3.6 16,2 / 0,3 -16,0' },
   ribs: { brush: 'straw', width: 0.8, from: '-1,-7 -11,1', to: '1,-7 11,2', count: 7 },
   crown: { brush: 'fold', width: 1.8, strokes: ['0.6,-9.6 -7,-4 -17,0', '0,-8.6 7,-3.6 15,1'] },

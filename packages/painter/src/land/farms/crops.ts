@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
@@ -6,7 +8,6 @@ import { fractal } from '../../ink/noise';
 import { tooth } from '../../ink/paper';
 import { WIDTH } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { Touch } from '../touch';
 

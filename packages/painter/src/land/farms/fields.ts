@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, together, veiled } from '../../ink/deposit';
 import { near, type Point, pointBetween } from '../../ink/geometry';
@@ -6,7 +8,6 @@ import { fractal, noise } from '../../ink/noise';
 import { mix, smooth, times } from '../../ink/numbers';
 import { curve, type Path, pointAlong } from '../../ink/path';
 import { boxAround, softPlateOf, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';

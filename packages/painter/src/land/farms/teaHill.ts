@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { into, scaled, together, veiled } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
@@ -14,7 +16,6 @@ import {
   shift,
 } from '../../ink/path';
 import { boxAround, eachPixel, indexAt, type Plate } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dab, dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
 import { near, type Point, pointBetween } from '../../ink/geometry';
@@ -7,7 +9,6 @@ import { noise } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, shift } from '../../ink/path';
 import { boxAround, indexAt, softPlateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';

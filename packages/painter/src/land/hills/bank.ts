@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { type Mist, mistVeil } from '../../ink/mist';
 import { mix } from '../../ink/numbers';
 import { type Path, pointAlong } from '../../ink/path';
 import { boxAround, indexAt } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { layShallows } from '../../water/shallows';

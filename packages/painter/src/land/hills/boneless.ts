@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Deposit } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
 import { type Mist, mistVeil } from '../../ink/mist';
@@ -5,7 +7,6 @@ import { fractal } from '../../ink/noise';
 import { smooth } from '../../ink/numbers';
 import { curve, type Path, pointAlong, resample, roughen } from '../../ink/path';
 import { boxAround, newPlate, type Plate, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { type Lobe, lobeOf } from './lobe';

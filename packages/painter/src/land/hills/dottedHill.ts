@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
@@ -14,7 +16,6 @@ import {
   type Plate,
   WIDTH,
 } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { dab } from '../../ink/touches';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { into, veiled } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
@@ -6,7 +8,6 @@ import { mix, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';
 import { curve, headingAlong, type Path, pointAlong, resample, roughen } from '../../ink/path';
 import { type Box, boxAround, eachPixel, type Plate, plateOf, softPlateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { bleed, puddles } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, veiled } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
@@ -5,7 +7,6 @@ import { fractal, noise } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, roughen, shift } from '../../ink/path';
 import { indexAt, newPlate, type Plate, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';

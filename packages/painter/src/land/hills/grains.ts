@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, near } from '../../ink/geometry';
 import { curve, resample, roughen, shift } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import { axeCut } from '../../ink/touches';
 import { drawInBreaths, hangCuts } from '../brushwork';
 import type { Touch } from '../touch';

@@ -1,7 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { distanceBetween, type Point, pointBetween } from '../../ink/geometry';
 import { clamp, mix, times } from '../../ink/numbers';
 import { curve, type Path, pointAlong, resample, shift } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import { topOf } from '../outline';
 
 /** One swelling of the land, measured so that brushwork can follow its form. */

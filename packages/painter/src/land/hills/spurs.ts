@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, veiled } from '../../ink/deposit';
 import { DOWN, near, type Point, toward } from '../../ink/geometry';
@@ -6,7 +8,6 @@ import { noise } from '../../ink/noise';
 import { mix, smooth, times } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, roughen } from '../../ink/path';
 import { type Box, HEIGHT, indexAt, type Plate, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { drawInBreaths } from '../brushwork';
@@ -21,7 +22,7 @@ interface Spur {
 }
 
 /** The bones of a range. */
-export interface Skeleton {
+interface Skeleton {
   crest: Path;
   spurs: Spur[];
   /** Pixels between one spur and the next. */

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, veiled } from '../../ink/deposit';
 import { near } from '../../ink/geometry';
@@ -5,7 +7,6 @@ import { inkOn } from '../../ink/marks';
 import { pointAlong, roughen } from '../../ink/path';
 import { indexAt } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { axeCut, dab } from '../../ink/touches';

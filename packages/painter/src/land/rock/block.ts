@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { kinked } from '../../ink/noise';
 import { clamp } from '../../ink/numbers';
 import {
@@ -10,7 +12,6 @@ import {
   softPlateOf,
   WIDTH,
 } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { insideBy } from '../outline';
 import { type Mass, OUTLINE_SLACK, swellOf } from './crags';
 

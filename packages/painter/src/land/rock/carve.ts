@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { kinked, noise } from '../../ink/noise';
 import { clamp, smooth, times } from '../../ink/numbers';
 import { curve, type Path, roughen, shift } from '../../ink/path';
 import { type Box, boxAround, eachPixel, HEIGHT, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import { type Block, PART } from './block';
 import { type Crag, swellOf } from './crags';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { into } from '../../ink/deposit';
 import { distanceBetween, near } from '../../ink/geometry';
@@ -5,7 +7,6 @@ import { clamp, smooth } from '../../ink/numbers';
 import { curve, type Path, resample, shift } from '../../ink/path';
 import { indexAt, newPlate, type Plate } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { traceContours } from './edges';
 import { onCrag } from './gestures';
 import type { Plan } from './plan';

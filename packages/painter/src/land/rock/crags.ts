@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Point } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { type Path, resample, through } from '../../ink/path';
 import type { Box } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { insideBy } from '../outline';
 import type { Geology } from './hands';
 

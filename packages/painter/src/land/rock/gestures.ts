@@ -1,9 +1,10 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
 import { mix } from '../../ink/numbers';
 import { curve, type Path } from '../../ink/path';
 import { indexAt, type Plate, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { PART } from './block';
 import type { Plan } from './plan';
 

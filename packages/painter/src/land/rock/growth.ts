@@ -1,12 +1,13 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { into } from '../../ink/deposit';
 import { near } from '../../ink/geometry';
+import { inkOn } from '../../ink/marks';
 import { noise } from '../../ink/noise';
 import { smooth } from '../../ink/numbers';
 import { indexAt, newPlate, type Plate } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
-import { inkOn } from '../../ink/marks';
 import { dotMoss, drawRidgePine, paintBush } from '../scrub';
 import { PART } from './block';
 import { scatter, type Spot } from './gestures';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../../ink/blur';
 import { blotsAt, mistVeil } from '../../ink/mist';
 import { fractal, noise } from '../../ink/noise';
@@ -12,7 +14,6 @@ import {
   plateOf,
   softPlateOf,
 } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { banksOf, fallingWater } from '../../water/falls';
 import { PART } from './block';
 import { traceCreases } from './edges';

@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../../ink/blur';
 import { fractal, noise } from '../../ink/noise';
 import type { Path } from '../../ink/path';
 import { type Box, boxAround, eachPixel, indexAt, type Plate, plateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { type Block, PART, roughOut } from './block';
 import { carveCrag, carveTerrace, flood, pierce } from './carve';
 import { type Crag, type Mass, placeCrags } from './crags';

@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../../ink/blur';
 import { inkOn, landOn, mistOn } from '../../ink/marks';
 import { fractal } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { tooth } from '../../ink/paper';
 import { eachPixel, growBox, indexAt, type Plate, plateOf, softPlateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { puddles } from '../../ink/wash';
 import { layShallows } from '../../water/shallows';

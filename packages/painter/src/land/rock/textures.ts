@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { into } from '../../ink/deposit';
 import { DOWN, near, type Point, toward } from '../../ink/geometry';
@@ -6,7 +8,6 @@ import { clamp, smooth } from '../../ink/numbers';
 import { curve, type Path, pointAlong, shift } from '../../ink/path';
 import { indexAt, newPlate, type Plate } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
 import { bleed } from '../../ink/wash';
 import { drawInBreaths, hangCuts } from '../brushwork';

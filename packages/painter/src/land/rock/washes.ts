@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../../ink/blur';
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
@@ -6,7 +8,6 @@ import { noise } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';
 import { eachPixel, newPlate, type Plate, plateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import { bleed, puddles } from '../../ink/wash';
 import { PART } from './block';
 import { fallLine, onCrag, scatter, type Spot } from './gestures';

@@ -1,10 +1,10 @@
+import { type Random, randomStream } from '@mistleaf/almanac/chance/random';
 import type { Frame } from '@mistleaf/almanac/paintings/layer';
 import type { Layout, SparseImage } from '@mistleaf/almanac/paintings/layout';
 import { SEASONS } from '@mistleaf/almanac/solarTerms/season';
 
 import type { Coat } from '../../ink/color';
 import { type Box, boxOfMarks, growBox, HEIGHT, WIDTH } from '../../ink/plate';
-import { type Random, randomStream } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { titleBacking, titlePicture, writeTitle } from '../../inscription/title';
 import type { Scene } from '../../scenes/scene';

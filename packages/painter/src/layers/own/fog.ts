@@ -1,3 +1,4 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
@@ -5,7 +6,6 @@ import { rgbOf } from '../../ink/color';
 import { fractal } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { PAGE, type Plate, plateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { ALPHA, type Picture, pictureOf } from '../picture';
 import { shrink, SOFT, softOf } from '../soft';

@@ -1,3 +1,4 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
@@ -6,7 +7,6 @@ import { fractal, noise } from '../../ink/noise';
 import { clamp, mix, smooth } from '../../ink/numbers';
 import { fibers, pulp, thirst } from '../../ink/paper';
 import { PAGE, type Plate, plateOf, softPlateOf } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { puddles } from '../../ink/wash';
 import { ALPHA, type Picture, pictureOf } from '../picture';

@@ -1,3 +1,4 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
@@ -8,7 +9,6 @@ import type { Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, smooth, times } from '../../ink/numbers';
 import { boxOfMarks, eachPixel, growBox, HEIGHT, indexAt, newPlate } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 
 /** From the widest glow to the closest. `gain` lets a small lantern glow nearly like a window. */

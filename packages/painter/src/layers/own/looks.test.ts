@@ -1,3 +1,4 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { expect, it } from 'vitest';
 
 import { into, scaled, together } from '../../ink/deposit';
@@ -5,7 +6,6 @@ import type { Point } from '../../ink/geometry';
 import { inkOn, lampOn, landOn, mistOn, waterOn } from '../../ink/marks';
 import { shift, through } from '../../ink/path';
 import { boxOfMarks, indexAt } from '../../ink/plate';
-import { randomStream } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import { newSheet } from '../../ink/sheet';
 import { pixelAt } from '../../testing/measures';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { blur } from '../../ink/blur';
 import { stroke } from '../../ink/brush';
 import { into } from '../../ink/deposit';
@@ -5,7 +7,6 @@ import { toward } from '../../ink/geometry';
 import { fractal } from '../../ink/noise';
 import { clamp, smooth, times } from '../../ink/numbers';
 import { eachPixel, HEIGHT, newPlate, type Plate, WIDTH } from '../../ink/plate';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { bleed, puddles } from '../../ink/wash';
 import { shrink, SOFT, SOFT_SCALE, softAt, softOf } from '../soft';

@@ -1,3 +1,4 @@
+import { type Random, randomStream } from '@mistleaf/almanac/chance/random';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
@@ -6,7 +7,6 @@ import { type Deposit, into } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
 import { mix, smooth, times } from '../../ink/numbers';
 import { HEIGHT, newPlate, PAGE, type Plate, WIDTH } from '../../ink/plate';
-import { type Random, randomStream } from '../../ink/random';
 import { dot } from '../../ink/touches';
 import { type Picture, stencilOf } from '../picture';
 import { SOFT, softOf } from '../soft';

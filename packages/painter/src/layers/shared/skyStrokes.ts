@@ -1,3 +1,4 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { stroke } from '../../ink/brush';
@@ -7,7 +8,6 @@ import { smooth, times } from '../../ink/numbers';
 import { pulp } from '../../ink/paper';
 import { curve } from '../../ink/path';
 import { HEIGHT, newPlate, plateOf, WIDTH } from '../../ink/plate';
-import { randomStream } from '../../ink/random';
 import { cornerOf, type Picture, stencilOf } from '../picture';
 
 const SKY = cornerOf({ width: WIDTH, height: HEIGHT / 2 });

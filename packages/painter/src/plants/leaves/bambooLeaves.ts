@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, together } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
 import { clamp } from '../../ink/numbers';
 import { headingAlong, type Path, shift } from '../../ink/path';
 import type { Pressure } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { bowed } from '../bowed';
 import type { Hand } from '../hand';
 import { turnBetween } from '../wood/limb';

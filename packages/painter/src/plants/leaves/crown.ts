@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import type { Deposit } from '../../ink/deposit';
 import { distanceBetween, near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
-import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import { type Hand, leaveAir } from '../hand';

@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, type Point, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { curve } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import { dab, dot } from '../../ink/touches';
 

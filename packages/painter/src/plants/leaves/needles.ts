@@ -1,9 +1,10 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
 import { distanceBetween, near, type Point, pointBetween, toward, UP } from '../../ink/geometry';
 import { clamp, times } from '../../ink/numbers';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import type { Hand } from '../hand';

@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, headingOf, near, type Point, toward } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
-import type { Random } from '../../ink/random';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import type { Hand } from '../hand';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
 import { DOWN, near, type Point, toward, UP } from '../../ink/geometry';
@@ -12,7 +14,6 @@ import {
   shift,
 } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { bowed } from '../bowed';

@@ -1,3 +1,4 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
 import type { Season } from '@mistleaf/almanac/solarTerms/season';
 
 import { stroke } from '../../ink/brush';
@@ -6,7 +7,6 @@ import { DOWN, near, pointBetween, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { curve, headingAlong, type Path, pointAlong } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
@@ -5,7 +7,6 @@ import { noise } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
 import { curve, type Path, pointAlong, roughen } from '../../ink/path';
 import { PRESSURE, type Pressure } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
 import { near, type Point, UP } from '../../ink/geometry';
@@ -7,7 +9,6 @@ import { mix, smooth, times } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, roughen, shift } from '../../ink/path';
 import { newPlate, type Plate, WIDTH } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';

@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
 import { type Point, UP } from '../../ink/geometry';
 import { mix, times } from '../../ink/numbers';
 import { headingAlong, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase } from '../hand';

@@ -1,7 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { near, type Point, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { pointAlong } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { handFor, type PlantBase, thinned } from '../hand';
 import { type Foliage, paintCrown } from '../leaves/crown';

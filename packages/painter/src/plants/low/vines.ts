@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
 import { pointAlong, resample } from '../../ink/path';
 import { taper } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { type Hand, handFor, type PlantBase } from '../hand';
 import { LEAF_MANNERS } from '../leaves/leafMarks';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, headingOf, near, type Point, toward, UP } from '../../ink/geometry';
@@ -7,7 +9,6 @@ import { clamp, mix, smooth, times } from '../../ink/numbers';
 import { curve, headingAlong, lengthOf, type Path, pointAlong, resample } from '../../ink/path';
 import { WIDTH } from '../../ink/plate';
 import { type Pressure, taper } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';

@@ -1,5 +1,6 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { pointAlong } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { type Hand, handFor, type PlantBase } from '../hand';
 import { type Foliage, paintCrown } from '../leaves/crown';

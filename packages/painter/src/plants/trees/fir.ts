@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
 import { DOWN, near, toward, UP } from '../../ink/geometry';
@@ -5,7 +7,6 @@ import { noise } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import { soak } from '../../ink/wash';
 import type { Hand, PlantBase } from '../hand';
 import { evergreenTint } from '../leaves/pigments';

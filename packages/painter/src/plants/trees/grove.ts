@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled, together } from '../../ink/deposit';
 import { near, type Point, toward, UP } from '../../ink/geometry';
@@ -5,7 +7,6 @@ import { noise } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
 import { pointAlong, shift } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';

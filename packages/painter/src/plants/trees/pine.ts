@@ -1,6 +1,7 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { clamp, mix, times } from '../../ink/numbers';
 import { headingAlong, pointAlong } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';
 import { drawNeedles, fansOver, washNeedles } from '../leaves/needles';

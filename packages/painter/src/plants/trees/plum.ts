@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { near, type Point, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import { headingAlong, pointAlong } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase } from '../hand';

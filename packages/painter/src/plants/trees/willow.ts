@@ -1,10 +1,11 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { DOWN, type Point, toward, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import { headingAlong, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';
 import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';

@@ -1,3 +1,5 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { near } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
@@ -12,7 +14,6 @@ import {
   shift,
 } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
-import type { Random } from '../../ink/random';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';

@@ -1,9 +1,10 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { stroke } from '../../ink/brush';
 import { near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import { curve, type Path } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import type { Hand } from '../hand';
 import { girthAt, type Limb, onLimb } from './limb';
 

@@ -1,8 +1,8 @@
+import { randomStream } from '@mistleaf/almanac/chance/random';
 import { expect, it } from 'vitest';
 
 import { distanceBetween } from '../../ink/geometry';
 import { headingAlong, through } from '../../ink/path';
-import { randomStream } from '../../ink/random';
 import { growBranches, type Habit, HABITS } from './growth';
 import { limbThrough } from './limb';
 

@@ -1,7 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { distanceBetween, DOWN, type Point, UP } from '../../ink/geometry';
 import { clamp, mix, times } from '../../ink/numbers';
 import { headingAlong, pointAlong } from '../../ink/path';
-import type { Random } from '../../ink/random';
 import { elbows, girthAt, type Limb, limbThrough, turnBetween } from './limb';
 
 /** How a kind of tree branches. Angles are in radians. */

@@ -1,8 +1,9 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
+
 import { DOWN, headingOf, type Point, toward } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample } from '../../ink/path';
-import type { Random } from '../../ink/random';
 
 interface Build {
   /** Widths in pixels. */
