@@ -1,5 +1,4 @@
 import type { Painters } from '../scenes/element';
-import { type Fields, paintFields } from './farms/fields';
 import { paintTeaHill, type TeaHill } from './farms/teaHill';
 import { paintTerraces, type Terraces } from './farms/terraces';
 import { type Bank, paintBank } from './hills/bank';
@@ -24,7 +23,6 @@ export type LandElement =
   | PiercedStone
   | Terraces
   | TeaHill
-  | Fields
   | Footpath
   | Causeway;
 
@@ -39,7 +37,6 @@ export const LAND_PAINTERS: Painters<LandElement> = {
   piercedStone: paintPiercedStone,
   terraces: paintTerraces,
   teaHill: paintTeaHill,
-  fields: paintFields,
   path: paintFootpath,
   causeway: paintCauseway,
 };

@@ -13,13 +13,12 @@ const way = { course: through('250,100 220,220 270,340'), farWidth: 40, nearWidt
 const AREA = around(250, 250, 240);
 
 const LANDS: LandElement[] = [
-  { ...base, kind: 'farRange', ridge },
+  { ...base, kind: 'farRange', ridge, ink: 0.2 },
   { ...base, kind: 'wetPeak', ridge },
   { ...base, kind: 'dottedHill', ridge },
   { ...base, kind: 'bank', ridge, grain: 'earth' },
   { ...base, kind: 'terraces', highest: spur, lowest: shift(spur, 80, 120), count: 5, step: 12 },
   { ...base, kind: 'teaHill', ridge, step: 30 },
-  { ...base, kind: 'fields', outline: ridge, plotWidth: 150 },
   { ...base, kind: 'sandbar', from: { x: 40, y: 250 }, to: { x: 460, y: 250 }, thickness: 24 },
   { ...base, kind: 'stones', at: { x: 250, y: 300 }, size: 120, count: 3 },
   { ...base, kind: 'path', ...way, steps: true },
@@ -39,7 +38,7 @@ describe.each(LANDS)('$kind', (land) => {
 });
 
 it('draws a far range down from a firm crest into bare paper', () => {
-  const { ink } = painted({ ...base, kind: 'farRange', ridge });
+  const { ink } = painted({ ...base, kind: 'farRange', ridge, ink: 0.2 });
   expect(meanIn(ink, around(250, 325))).toBeLessThan(meanIn(ink, around(250, 170)) / 10);
 });
 

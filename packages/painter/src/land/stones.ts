@@ -5,8 +5,7 @@ import { times } from '../ink/numbers';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { layShallows } from '../water/shallows';
-import { paintFold } from './hills/fold';
-import type { GrainName } from './hills/grains';
+import { type FoldStyle, paintFold } from './hills/fold';
 import { humpRidge } from './hills/lobe';
 import { touchAt } from './touch';
 
@@ -18,7 +17,6 @@ export interface Stones extends ElementBase<'stones'> {
   size: number;
   spread?: number;
   count: number;
-  grain?: GrainName;
   ink?: number;
 }
 
@@ -26,11 +24,10 @@ interface Stone {
   foot: Point;
   /** In pixels. */
   width: number;
-  grain: GrainName;
   ink: number;
 }
 
-export function paintStone(sheet: Sheet, random: Random, { foot, width, grain, ink }: Stone): void {
+export function paintStone(sheet: Sheet, random: Random, { foot, width, ink }: Stone): void {
   const height = width * random.between(0.34, 0.58);
   const summit = { x: foot.x, y: foot.y - height };
   layShallows(sheet, random, {
@@ -40,12 +37,13 @@ export function paintStone(sheet: Sheet, random: Random, { foot, width, grain, i
     depth: width * 0.14,
     ink: 0.13 * ink,
   });
-  const style = { grain, ink, scale: Math.min(1.25, 0.4 + width / 190), moss: 0.9, grounded: true };
+  const scale = Math.min(1.25, 0.4 + width / 190);
+  const style: FoldStyle = { grain: 'stony', ink, scale, moss: 0.9, grounded: true };
   paintFold(sheet, random, humpRidge(random, { summit, width, height, blunt: 0.75 }), style);
 }
 
 export function paintStones(sheet: Sheet, stones: Stones, random: Random): void {
-  const { at, size, spread = size * 1.5, count, grain = 'stony' } = stones;
+  const { at, size, spread = size * 1.5, count } = stones;
   const guests = times(count - 1, () => ({
     foot: near(
       random,
@@ -58,6 +56,5 @@ export function paintStones(sheet: Sheet, stones: Stones, random: Random): void 
   const farToNear = [{ foot: at, width: size }, ...guests].sort(
     (one, other) => one.foot.y - other.foot.y,
   );
-  for (const stone of farToNear)
-    paintStone(sheet, random, { ...stone, grain, ink: touchAt(stones).ink });
+  for (const stone of farToNear) paintStone(sheet, random, { ...stone, ink: touchAt(stones).ink });
 }

@@ -143,12 +143,7 @@ function weather(sheet: Sheet, random: Random, stations: Station[], { ink }: Tou
   );
   for (const { x, y, width } of guarded) {
     const foot = { x, y: y + width * random.between(0.24, 0.36) };
-    paintStone(sheet, random, {
-      foot,
-      width: width * random.between(0.35, 0.7),
-      grain: 'stony',
-      ink,
-    });
+    paintStone(sheet, random, { foot, width: width * random.between(0.35, 0.7), ink });
   }
 }
 

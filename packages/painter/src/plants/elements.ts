@@ -7,7 +7,6 @@ import { paintVines, type Vines } from './low/vines';
 import { type MirroredPlants, paintMirroredPlants } from './mirroredPlants';
 import { type Bamboo, type BambooGrove, paintBamboo, paintBambooGrove } from './trees/bamboo';
 import { type Broadleaf, type OldTree, paintBroadleaf, paintOldTree } from './trees/broadleaf';
-import { type Fir, paintFir } from './trees/fir';
 import { type Grove, paintGrove } from './trees/grove';
 import { paintPine, paintTallPine, type Pine, type TallPine } from './trees/pine';
 import { type OldPlum, paintOldPlum, paintPlum, type Plum } from './trees/plum';
@@ -17,7 +16,6 @@ import { paintWillowBough, type WillowBough } from './trees/willowBough';
 export type PlantElement =
   | Pine
   | TallPine
-  | Fir
   | Broadleaf
   | OldTree
   | Willow
@@ -40,7 +38,6 @@ export type PlantElement =
 export const PLANT_PAINTERS: Painters<PlantElement> = {
   pine: paintPine,
   tallPine: paintTallPine,
-  fir: paintFir,
   broadleaf: paintBroadleaf,
   oldTree: paintOldTree,
   willow: paintWillow,

@@ -96,7 +96,7 @@ function flankWithStones(sheet: Sheet, random: Random, cascade: Cascade): void {
     };
     paintFold(sheet, random, humpRidge(random, hump), style);
     const foot = { x: x + side * width * random.between(0, 0.6), y: lip.y + drop * 1.1 };
-    paintStone(sheet, random, { ...style, foot, width: drop * random.between(0.7, 1.3) });
+    paintStone(sheet, random, { foot, width: drop * random.between(0.7, 1.3), ink: style.ink });
   }
 }
 

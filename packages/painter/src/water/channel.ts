@@ -1,9 +1,8 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { type Point, toward } from '../ink/geometry';
+import type { Point } from '../ink/geometry';
 import { fractal, kinked, noise } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
-import { curve, type Path } from '../ink/path';
 import {
   type Box,
   boxAround,
@@ -54,25 +53,6 @@ export function digChannel(random: Random, river: Ribbon, bankWidth: number): Ch
     );
   });
   return { box, insets, banks, sizeAt };
-}
-
-/** Walks along the water's edge from a point on it. */
-export function followShore({ insets }: Channel, start: Point, length: number): Path {
-  const insetAt = (x: number, y: number): number => insets[indexAt(x, y)];
-  const path = [start];
-  for (let step = 0; step < length / 4; step++) {
-    const { x, y } = path[step];
-    const slopeX = (insetAt(x + 3, y) - insetAt(x - 3, y)) / 6;
-    const slopeY = (insetAt(x, y + 3) - insetAt(x, y - 3)) / 6;
-    const waterward = Math.atan2(slopeY, slopeX);
-    const ashore = toward(
-      { x, y },
-      waterward,
-      clamp(-insetAt(x, y) / (Math.hypot(slopeX, slopeY) + 0.1), -3, 3),
-    );
-    path.push(toward(ashore, waterward + Math.PI / 2, 4));
-  }
-  return curve(path, 0.25, 1);
 }
 
 /** Points on the water's edge, from far to near. */

@@ -11,20 +11,13 @@ import { type Touch, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 
 /** Running water: skeins of fine lines that follow a course. */
-export interface Current extends ElementBase<'current'>, Ribbon {
-  ink?: number;
-}
+export interface Current extends ElementBase<'current'>, Ribbon {}
 
 /** Both in pixels along the course. */
 const STATION_SPACING = 6;
 const SKEIN_SPACING = 70;
 
-export function drawFlow(
-  random: Random,
-  pen: Deposit,
-  ribbon: Ribbon,
-  { ink, scale }: Touch,
-): void {
+function drawFlow(random: Random, pen: Deposit, ribbon: Ribbon, { ink, scale }: Touch): void {
   const stations = stationsOf(ribbon, STATION_SPACING);
   for (let skeins = (stations.length * STATION_SPACING) / SKEIN_SPACING; skeins > 0; skeins--) {
     const share = random.between(0, 0.95) ** 0.55;

@@ -5,31 +5,25 @@ import { into, scaled, together, veiled } from '../ink/deposit';
 import { near, type Point, toward } from '../ink/geometry';
 import { inkOn, landOn, reserveOn, waterOn } from '../ink/marks';
 import { fractal } from '../ink/noise';
-import { clamp, smooth, times } from '../ink/numbers';
+import { clamp, smooth } from '../ink/numbers';
 import { thirst } from '../ink/paper';
-import { type Path, shift } from '../ink/path';
+import type { Path } from '../ink/path';
 import { eachPixel, indexAt } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
-import { drawInBreaths } from '../land/brushwork';
 import type { Ribbon } from '../land/ribbon';
 import { dotMoss, paintBush } from '../land/scrub';
-import { paintStone } from '../land/stones';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { type Channel, digChannel, followShore, shorePoints } from './channel';
-import { drawFlow } from './current';
+import { type Channel, digChannel, shorePoints } from './channel';
 import { levelThrough } from './stillWater';
 
-/** A river or brook between its own low banks. Run its near end off the page, or behind land. */
+/** Bare paper that winds between banks dark with woods. Run its near end off the page. */
 export interface River extends ElementBase<'river'>, Ribbon {
   /** How far the banks spread at the near end, in pixels. */
-  bankWidth?: number;
-  /** How many stones lie along its edges. */
-  stones?: number;
-  /** Seen from far above: the water is bare paper, between banks dark with woods. */
-  fromAbove?: boolean;
-  /** At the near end. It pales towards the far one. */
+  bankWidth: number;
+  /** It is always seen from far above. Water close at hand is a `current` between banks. */
+  fromAbove?: true;
   ink?: number;
 }
 
@@ -57,62 +51,6 @@ function dragNear(random: Random, point: Point, size: number): Path {
   const middle = near(random, point, 110 * size, 34 * size);
   const slope = random.spread(0.05);
   return [-1, 1].map((end) => toward(middle, slope, end * size * random.between(70, 190)));
-}
-
-function paintBanks(
-  sheet: Sheet,
-  random: Random,
-  channel: Channel,
-  shore: Point[],
-  ink: number,
-): void {
-  const stretches = shore.map((point) => ({
-    size: channel.sizeAt(point.y),
-    path: followShore(channel, point, random.between(40, 130)),
-  }));
-  const onBanks = veiled(inkOn(sheet, 0.3), channel.banks);
-  soak(onBanks, { radius: 4, dampness: 0.45 }, (wet) => {
-    for (const { path, size } of stretches) {
-      stroke(random, wet, path, {
-        width: random.between(18, 50) * size,
-        ink: ink * size * random.between(0.1, 0.4),
-        wet: 2,
-        dry: 0.35,
-        side: 0.5,
-      });
-      for (let drags = 3; drags > 0; drags--) {
-        stroke(random, wet, dragNear(random, path[0], size), {
-          width: random.between(20, 60) * size,
-          ink: ink * size * random.between(0.04, 0.16),
-          wet: 2.5,
-          dry: 0.3,
-          side: -0.7,
-        });
-      }
-    }
-  });
-  const pen = inkOn(sheet, 0.8);
-  for (const { path, size } of stretches) {
-    stroke(random, onBanks, dragNear(random, path[0], size), {
-      width: random.between(14, 40) * size,
-      ink: ink * size * random.between(0.2, 0.6),
-      dry: random.between(0.7, 0.95),
-    });
-    if (random.chance(0.55))
-      drawInBreaths(random, pen, path, { width: 5 * size, ink: 1.5 * ink * size, dry: 0.42 });
-    if (random.chance(0.5))
-      drawInBreaths(random, onBanks, shift(path, 0, -13 * size), {
-        width: 3.4 * size,
-        ink: ink * size,
-        dry: 0.45,
-      });
-    if (random.chance(0.3))
-      dotMoss(random, pen, path[0], {
-        size: 7.5 * size,
-        ink: 1.8 * ink * size,
-        count: random.between(3, 10),
-      });
-  }
 }
 
 /** Broad wet drags over the plain, and dry ones that fray its edge into the water. */
@@ -170,21 +108,9 @@ function dotCopses(sheet: Sheet, random: Random, { banks, sizeAt }: Channel, sho
 }
 
 export function paintRiver(sheet: Sheet, river: River, random: Random): void {
-  const touch = touchAt(river);
-  const channel = digChannel(random, river, river.bankWidth ?? 380);
+  const channel = digChannel(random, river, river.bankWidth);
   const shore = shorePoints(random, channel);
   floodChannel(sheet, channel);
-  if (river.fromAbove) {
-    washPlain(sheet, random, channel, shore, touch.ink);
-    dotCopses(sheet, random, channel, shore);
-    return;
-  }
-  drawFlow(random, veiled(inkOn(sheet), sheet.water), river, touch);
-  paintBanks(sheet, random, channel, shore, touch.ink);
-  const feet = times(river.stones ?? 0, () => near(random, random.pick(shore), 22, 6));
-  for (const foot of feet.sort((one, other) => one.y - other.y)) {
-    const size = channel.sizeAt(foot.y);
-    const width = size * (36 + 110 * random.between(0, 1) ** 2);
-    paintStone(sheet, random, { foot, width, grain: 'stony', ink: touch.ink * size });
-  }
+  washPlain(sheet, random, channel, shore, touchAt(river).ink);
+  dotCopses(sheet, random, channel, shore);
 }

@@ -22,8 +22,9 @@ export interface Sea extends ElementBase<'sea'> {
   swell: number;
   facing: Facing;
   /** Where the waves are left out, for haze or a gleam. */
-  calms?: Blot[];
-  ink?: number;
+  calms: Blot[];
+  /** The strength of its ink, where 1 is usual. */
+  ink: number;
 }
 
 /** The middle of a swell's crest, and its height in pixels. */
@@ -35,7 +36,7 @@ interface Swell extends Point {
 const FURTHEST_SWELL = 3.5;
 const BREAKING_SWELL = 26;
 
-function washSea(sheet: Sheet, random: Random, { horizon, calms = [], ink = 1 }: Sea): void {
+function washSea(sheet: Sheet, random: Random, { horizon, calms, ink }: Sea): void {
   const box = growBox({ ...PAGE, top: horizon }, 40);
   const seed = random.between(0, 8);
   const tone = softPlateOf(box, (x, y) => {
@@ -116,7 +117,7 @@ function dragSwell(sheet: Sheet, random: Random, crest: Path, height: number, in
 }
 
 export function paintSea(sheet: Sheet, sea: Sea, random: Random): void {
-  const { horizon, facing, calms = [] } = sea;
+  const { horizon, facing, calms } = sea;
   const seed = random.between(0, 200);
   markWater(sheet, horizon);
   washSea(sheet, random, sea);
@@ -127,7 +128,7 @@ export function paintSea(sheet: Sheet, sea: Sea, random: Random): void {
     const shown = smooth(0, 0.5, patch);
     if (shown < 0.12) continue;
     const there = { ...sheet, distance: mix(1, sheet.distance, nearness) };
-    const ink = (sea.ink ?? 1) * shown * mix(0.45, 1, nearness);
+    const ink = sea.ink * shown * mix(0.45, 1, nearness);
     const crest = crestOf(random, swell);
     if (height < BREAKING_SWELL) dragSwell(there, random, crest, height, ink);
     else

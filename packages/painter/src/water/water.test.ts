@@ -20,6 +20,7 @@ const RIVER: River = {
   course: through('300,100 300,300 300,500'),
   farWidth: 120,
   nearWidth: 160,
+  bankWidth: 200,
 };
 
 it('marks still water below its far shore only', () => {
@@ -40,7 +41,15 @@ it('gives a river banks to stand on, and no footing in its water', () => {
 });
 
 it('sets far waves further off than near ones, so that fog takes them first', () => {
-  const { nearness } = painted({ ...base, kind: 'sea', horizon: 1900, swell: 25, facing: 'left' });
+  const { nearness } = painted({
+    ...base,
+    kind: 'sea',
+    horizon: 1900,
+    swell: 25,
+    facing: 'left',
+    calms: [],
+    ink: 1,
+  });
   const far = meanIn(nearness, { ...PAGE, top: 1900, bottom: 1960 });
   expect(far).toBeLessThan(meanIn(nearness, { ...PAGE, top: 2100 }) / 4);
 });
@@ -68,7 +77,7 @@ it('makes a shoal that birds can stand on', () => {
 });
 
 it('leaves the water bare between the dark banks of a river seen from above', () => {
-  const { ink } = painted({ ...RIVER, fromAbove: true });
+  const { ink } = painted(RIVER);
   expect(meanIn(ink, around(300, 400))).toBeLessThan(meanIn(ink, around(420, 400)) / 10);
 });
 

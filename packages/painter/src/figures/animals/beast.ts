@@ -3,14 +3,12 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
-import { GRAZING_BUFFALO } from './buffalo';
 import { DONKEY_RIDER, PACK_DONKEY } from './donkey';
 import { HERD_BOY } from './herdBoy';
 import { MINNOWS } from './minnows';
 
 const BEASTS = {
   herdBoy: HERD_BOY,
-  grazingBuffalo: GRAZING_BUFFALO,
   donkeyRider: DONKEY_RIDER,
   packDonkey: PACK_DONKEY,
   minnows: MINNOWS,

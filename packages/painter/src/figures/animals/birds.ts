@@ -5,7 +5,7 @@ import type { Path } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
-import { CALLING_CRANE, CRANE_WINGS_SPREAD, CRANE_WINGS_UP, STANDING_CRANE } from './cranes';
+import { CRANE_WINGS_SPREAD, CRANE_WINGS_UP } from './cranes';
 import {
   ALIGHTING_GOOSE,
   FEEDING_GOOSE,
@@ -30,7 +30,6 @@ import { FLYING_EGRET, STANDING_EGRET } from './waterBirds';
 const POSES = {
   far: FAR_BIRDS,
   flyingCranes: [CRANE_WINGS_UP, CRANE_WINGS_SPREAD],
-  standingCranes: [STANDING_CRANE, CALLING_CRANE],
   swallows: [GLIDING_SWALLOW, DARTING_SWALLOW],
   flyingGeese: [GOOSE_WINGS_UP, GOOSE_WINGS_DOWN, GOOSE_WINGS_UP],
   alightingGeese: [ALIGHTING_GOOSE],

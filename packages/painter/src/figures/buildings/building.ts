@@ -3,7 +3,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
-import { GATE_TOWER, WATCHTOWER } from './frontier';
+import { GATE_TOWER } from './frontier';
 import { HOISTED_NET } from './hoistedNet';
 import {
   COTTAGE,
@@ -18,7 +18,7 @@ import { OLD_PAGODA } from './oldPagoda';
 import { THATCHED_PAVILION, TILED_PAVILION, TWO_TIER_PAVILION } from './pavilions';
 import { RIVER_TOWER } from './riverTower';
 import { FAR_PAGODA, GREAT_HALL, HALL, PAGODA } from './temples';
-import { DRYING_NETS, FENCE, GATE, JETTY, QUAY } from './waterside';
+import { GATE, JETTY, QUAY } from './waterside';
 
 const BUILDINGS = {
   cottage: COTTAGE,
@@ -37,11 +37,8 @@ const BUILDINGS = {
   oldPagoda: OLD_PAGODA,
   farPagoda: FAR_PAGODA,
   riverTower: RIVER_TOWER,
-  watchtower: WATCHTOWER,
   gateTower: GATE_TOWER,
-  fence: FENCE,
   gate: GATE,
-  nets: DRYING_NETS,
   hoistedNet: HOISTED_NET,
   jetty: JETTY,
   quay: QUAY,

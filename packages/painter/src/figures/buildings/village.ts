@@ -11,7 +11,6 @@ import { COTTAGE, LONG_HOUSE, STEPPED_HOUSE, TALL_HOUSE, TILED_HOUSE } from './h
 const STREETS = {
   tiled: [TILED_HOUSE, LONG_HOUSE, TALL_HOUSE, TILED_HOUSE, STEPPED_HOUSE, LONG_HOUSE],
   thatched: [COTTAGE],
-  mixed: [COTTAGE, TILED_HOUSE, COTTAGE, LONG_HOUSE],
 };
 
 /** Wet ink dropped behind a house. It ties the houses together, and makes their walls shine. */
@@ -21,8 +20,7 @@ const SHADE: Part = {
   strokes: ['10,-22 -30,-20 -66,-9', '-10,-24 30,-22 68,-11'],
 };
 
-export interface Village
-  extends ElementBase<'village'>, Pick<StandingFigure, 'size' | 'tone' | 'settles'> {
+export interface Village extends ElementBase<'village'>, Pick<StandingFigure, 'size' | 'settles'> {
   roofs: keyof typeof STREETS;
   /** The middle of each house's floor. Lower houses hide higher ones. */
   houses: Path;

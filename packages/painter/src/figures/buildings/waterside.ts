@@ -15,52 +15,7 @@ export const JETTY: Drawing = {
   lantern: lanternPlantedAt('36,-13', 0.7),
 };
 
-/** A net slung between two poles 50 units apart. */
-const HUNG_NET: Drawing = {
-  twine: {
-    wash: 'gauze',
-    shape: '-25,-54 -12,-42 4,-39 25,-50 / 22,-28 15,-12 0,-7 -16,-13 -22,-30 -25,-54',
-  },
-  swags: {
-    brush: 'thread',
-    width: 0.5,
-    from: '-25,-54 -12,-42 4,-39 25,-50',
-    to: '-20,-20 -10,-9 6,-7 19,-19',
-    count: 11,
-  },
-  drops: {
-    brush: 'thread',
-    width: 0.5,
-    from: '-17,-41 -18,-26 -14,-11',
-    to: '17,-39 17,-24 12,-10',
-    count: 13,
-  },
-  gathers: {
-    brush: 'grey',
-    width: [1, 5, 2],
-    strokes: ['-25,-54 -22,-32 -17,-12', '25,-50 22,-30 16,-12'],
-  },
-  headRope: { brush: 'line', width: 1, strokes: ['-25,-54 -12,-42 4,-39 25,-50'] },
-  sinkers: {
-    brush: 'jet',
-    width: [1.4, 1.2],
-    strokes: ['-16,-13 -16,-11', '-8,-8.6 -8,-6.6', '0,-7 0,-5', '8,-8 8,-6', '15,-12 15,-10'],
-  },
-};
-
-export const DRYING_NETS: Drawing = {
-  leftNet: { drawing: HUNG_NET, at: '-23,0' },
-  rightNet: { drawing: HUNG_NET, at: '24,-3', scale: 0.88 },
-  poles: {
-    brush: 'fold',
-    width: 2,
-    strokes: ['-46,1 -47.6,-30 -49,-66', '1,1 2,-30 2.4,-68', '44,1 45.4,-28 47.6,-58'],
-  },
-  prop: { brush: 'fold', width: 1.4, strokes: ['-57,1 -45,-36', '55,1 43,-30'] },
-  lantern: { drawing: LANTERN, at: '51,-54', scale: 0.7 },
-};
-
-export const FENCE: Drawing = {
+const FENCE: Drawing = {
   stakes: { brush: 'fold', width: 1.3, from: '-49,1 -51,-19', to: '49,1 48,-17', count: 12 },
   leaningStakes: { brush: 'fine', width: 1, from: '-48,0 -41,-17', to: '42,0 51,-16', count: 11 },
   rails: { brush: 'line', width: 1, strokes: ['-52,-12 -16,-10.4 18,-12 52,-10'] },

@@ -36,7 +36,6 @@ export const WASHES = {
   paper: {},
   air: { ink: 0.1, inkAtFoot: 0 },
   shadow: { ink: 0.24, inkAtFoot: 0.05, bare: 0.33, sheer: true },
-  gauze: { ink: 0.04, inkAtFoot: 0.24, ochre: 0.1, bare: 0.35, sheer: true },
   tannedNet: { ink: 0.3, inkAtFoot: 0.05, ochre: 0.26, bare: 0.38, run: 0.8, sheer: true },
   hollow: { ink: 1.3, inkAtFoot: 0.45 },
   plaster: { ink: 0, inkAtFoot: 0.06, inkInSnow: 0.26, bare: 0.5 },
@@ -70,10 +69,8 @@ export const WASHES = {
   skin: { pigment: { color: '#c39a72', amount: 0.27 } },
   hemp: { ink: 0.5, inkAtFoot: 0.2, indigo: 0.1, bare: 0.3 },
   horn: { ink: 0.3, inkAtFoot: 0.14, ochre: 0.1, bare: 0.35 },
-  hide: { ink: 1.15, inkAtFoot: 0.3, indigo: 0.04 },
   wetHide: { ink: 0.8, inkAtFoot: 0.2, indigo: 0.04, bare: 0.22, run: 1.1, sinksIntoLand: true },
   down: { ink: 0.05, ochre: 0.2, bare: 0.36 },
-  darkHide: { ink: 1.35, inkAtFoot: 1.1, bare: 0.16 },
 } satisfies Record<string, Wash>;
 
 /** A `robe` takes the colour that its scene gives it. */

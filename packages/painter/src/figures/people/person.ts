@@ -3,8 +3,8 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
-import { LISTENER, READER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
-import { ATTENDANT, BANK_ANGLER, MONK, PORTER, STOOPING_PICKER, TEA_PICKER } from './workers';
+import { LISTENER, SCHOLAR, WALKER, ZITHER_PLAYER } from './scholars';
+import { ATTENDANT, BANK_ANGLER, MONK, PORTER, TEA_PICKER } from './workers';
 
 const PEOPLE = {
   scholar: SCHOLAR,
@@ -12,12 +12,10 @@ const PEOPLE = {
   attendant: ATTENDANT,
   zitherPlayer: ZITHER_PLAYER,
   listener: LISTENER,
-  reader: READER,
   angler: BANK_ANGLER,
   porter: PORTER,
   monk: MONK,
   teaPicker: TEA_PICKER,
-  stoopingPicker: STOOPING_PICKER,
 };
 
 /** Its size is the height of a standing adult, so companions share one size whatever they do. */

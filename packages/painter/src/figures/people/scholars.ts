@@ -172,5 +172,4 @@ export const READER: Drawing = {
   },
   desk: { brush: 'wet', width: [3.4, 3], strokes: ['12,-14 56,-14', '50,-13 51,0'] },
   head: { drawing: SCHOLAR_HEAD, at: '4,-46', tilt: 14, scale: 1.15 },
-  lantern: lanternPlantedAt('62,0'),
 };

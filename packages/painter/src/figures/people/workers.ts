@@ -65,16 +65,6 @@ export const TEA_PICKER: Drawing = {
   lantern: lanternHeldAt('35,-59'),
 };
 
-export const STOOPING_PICKER: Drawing = {
-  ...STRIDING_LEGS,
-  basket: { drawing: BASKET, at: '1,-77', scale: 1.2, tilt: 44 },
-  farArm: { drawing: SLEEVE, at: '19,-57', tilt: 12 },
-  jacket: { drawing: JACKET, at: '-1,-40', tilt: 32 },
-  arm: { drawing: SLEEVE, at: '15,-58', tilt: 36 },
-  head: { drawing: HATTED_HEAD, at: '24,-59', tilt: 34, scale: 1.1 },
-  lantern: lanternPlantedAt('-46,0'),
-};
-
 const WRAPPED_ZITHER: Drawing = {
   cloth: { wash: 'timber', shape: '-31,3 -33,0 -30,-3 / 0,-4 28,-5 / 32,0 28,5 / 0,4.4 -31,3' },
   outline: {

@@ -19,7 +19,7 @@ export interface FarRange extends ElementBase<'farRange'> {
   /** From left to right. The range has dissolved by its lowest point, so keep both ends low. */
   ridge: Path;
   /** Its density at the crest: 0.12 is barely there, and 0.4 is strong. */
-  ink?: number;
+  ink: number;
   indigo?: number;
   /** 1 is craggy and 0 is smooth. */
   rugged?: number;
@@ -73,7 +73,7 @@ function drawDown(random: Random, wash: Plate, ridge: Path, height: Plate): void
 }
 
 export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): void {
-  const { ridge, ink = 0.2, indigo = 0.09 } = range;
+  const { ridge, ink, indigo = 0.09 } = range;
   const box = boxAround(ridge, 60);
   const seed = random.between(0, 8);
   const foot = bottomOf(ridge);

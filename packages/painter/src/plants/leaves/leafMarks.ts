@@ -4,9 +4,7 @@ import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { DOWN, type Point, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
-import { curve } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
-import { fillShape } from '../../ink/shape';
 import { dab, dot } from '../../ink/touches';
 
 /** A brush loaded for one clump of leaves. */
@@ -66,22 +64,6 @@ function starLeaf(random: Random, at: Point, { color, size, ink }: Load): void {
   }
 }
 
-/** Leaves drawn round with a fine line and filled with colour. */
-function outlinedLeaves(random: Random, at: Point, { color, size, ink }: Load): void {
-  const tilt = DOWN + random.spread(0.4);
-  for (const splay of [-1, 1, 0]) {
-    const angle = tilt + splay + random.spread(0.12);
-    const tip = toward(at, angle, size * 1.45);
-    const [left, right] = [-0.6, 0.6].map((bulge) =>
-      curve([at, toward(at, angle + bulge, size * 0.9), tip]),
-    );
-    fillShape(color, [...left, ...[...right].reverse()], ink * 0.22);
-    for (const edge of [left, right]) {
-      stroke(random, color, edge, { width: 0.8 + size * 0.06, ink: 0.8 + ink * 1.4, pulse: 0.6 });
-    }
-  }
-}
-
 function splash(random: Random, at: Point, { color, size, ink }: Load): void {
   dab(random, color, at, {
     angle: 0.25 + random.spread(0.4),
@@ -120,7 +102,6 @@ export const LEAF_MANNERS = {
   flat: { mark: flatDot, gap: 0.46, flatness: 2.4 },
   hanging: { mark: hangingLeaves, gap: 0.72, flatness: 1.4 },
   star: { mark: starLeaf, gap: 0.62, flatness: 2.1 },
-  outlined: { mark: outlinedLeaves, gap: 1.5, flatness: 1.3 },
   splashed: { mark: splash, gap: 0.8, flatness: 1.5 },
   petals: { mark: petals, gap: 0.52, flatness: 1.4 },
 } satisfies Record<string, Manner>;

@@ -9,14 +9,13 @@ import { soak } from '../../ink/wash';
 import type { Hand } from '../hand';
 import { chalkOf, type Hue, HUES, pigmentOf } from './pigments';
 
-export type PlumColor = 'red' | 'pink' | 'white';
+export type PlumColor = 'red' | 'pink';
 
 interface Palette {
   petal: Deposit;
-  /** For stamens, sepals and outlines. */
+  /** For stamens and sepals. */
   ink: Deposit;
   chalk: Deposit;
-  isOutlined: boolean;
 }
 
 /** `flowers` is the share of the spurs in use, and `open` the share of those past the bud. */
@@ -28,7 +27,6 @@ const FLOWERING = {
 const PETALS: Record<PlumColor, Record<keyof typeof FLOWERING, Hue>> = {
   red: { winter: HUES.crimson, spring: HUES.crimson },
   pink: { winter: HUES.crimson, spring: HUES.rouge },
-  white: { winter: HUES.shell, spring: HUES.shell },
 };
 
 /** In pixels. A smaller flower shows no stamens. */
@@ -55,20 +53,17 @@ function drawFlower(random: Random, palette: Palette, heart: Point, size: number
     return toward(beside, facing, Math.cos(angle) * size * 0.29 * foreshortening);
   });
   const wrist = random.fork(heart.x);
-  const ground = { size: size * (palette.isOutlined ? 0.42 : 0.3), stretch: 1, wet: 0.1, ink: 0.9 };
+  const ground = { size: size * 0.3, stretch: 1, wet: 0.1, ink: 0.9 };
   for (const center of centers) dot(random, palette.chalk, center, ground);
   for (const center of centers) {
     const angle = headingOf(heart, center);
-    const tint = palette.isOutlined ? 0.12 : ink * random.between(0.4, 1.5);
+    const tint = ink * random.between(0.4, 1.5);
     const petal = { size: size * wrist.between(0.33, 0.5), stretch: 1.05, wet: size * 0.015 };
     dot(random, palette.petal, near(wrist, center, size * 0.03), {
       ...petal,
       ink: tint,
       angle: angle + wrist.spread(1.2),
     });
-    if (!palette.isOutlined) continue;
-    const rim = times(8, (step) => toward(center, angle + (step - 3.5) * 0.52, size * 0.21));
-    stroke(random, palette.ink, rim, { width: 0.6 + size * 0.04, ink: 0.4 + ink });
   }
   if (size > DETAILED_FLOWER) drawStamens(random, palette.ink, heart, size);
   else dot(random, palette.petal, heart, { size: size * 0.2, ink: 2, wet: 0 });
@@ -102,7 +97,6 @@ export function paintPlumBlossom(hand: Hand, { spurs, size, color }: Blossom): v
       petal: pigmentOf(hand, season, PETALS[color][season]),
       ink: pigmentOf(hand, season, HUES.withered),
       chalk: chalkOf(hand, season),
-      isOutlined: color === 'white',
     };
     const inUse = spurs.filter(() => random.chance(flowers));
     soak(palette.petal, { radius: Math.ceil(size * 0.4), dampness: 0.8 }, (wet) => {

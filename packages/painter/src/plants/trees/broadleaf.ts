@@ -26,6 +26,7 @@ export interface Broadleaf extends PlantBase<'broadleaf'>, Shape {}
 
 /** An ancient tree with crab-claw twigs, drawn limb by limb. */
 export interface OldTree extends PlantBase<'oldTree'>, Drawn, Foliage {
+  fullness: number;
   /** Whether vines hang from the boughs that are drawn. */
   vines?: boolean;
 }
@@ -67,8 +68,6 @@ export function paintOldTree(sheet: Sheet, tree: OldTree, random: Random): void 
   const { twig, leaf } = detailFor(trunk.length * 0.75);
   const branches = growBranches(random, { trunk, boughs, habit: HABITS.crabClaw, twig });
   const tips = branches.map((limb) => pointAlong(limb.spine, 0.7));
-  paintCrown(hand, { fullness: 0.45, ...tree, tips, leaf }, () =>
-    paintTree(hand, trunk, branches, 'furrowed'),
-  );
+  paintCrown(hand, { ...tree, tips, leaf }, () => paintTree(hand, trunk, branches, 'furrowed'));
   if (tree.vines) drapeVines(hand, boughs ?? []);
 }

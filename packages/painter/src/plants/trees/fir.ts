@@ -8,12 +8,10 @@ import { mix, times } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
 import { soak } from '../../ink/wash';
-import type { Hand, PlantBase } from '../hand';
+import type { Hand } from '../hand';
 import { evergreenTint } from '../leaves/pigments';
 import type { Limb } from '../wood/limb';
-import { onTheGround, paintTree, type Standing, standingTrunk } from '../wood/trunk';
-
-export interface Fir extends PlantBase<'fir'>, Standing {}
+import { paintTree, type Standing, standingTrunk } from '../wood/trunk';
 
 /** In pixels. A shorter bough is one touch of the brush, with no needles. */
 const NEEDLED_BOUGH = 16;
@@ -73,5 +71,3 @@ export function brushFir(hand: Hand, fir: Standing): void {
     stroke(random, hand.snow, shift(tier, 0, -width * 0.55), { width, ink: 1.4, pulse: 0.6 });
   }
 }
-
-export const paintFir = onTheGround<Fir>(brushFir);

@@ -3,7 +3,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { near, type Point, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
-import { headingAlong, pointAlong } from '../../ink/path';
+import { headingAlong, type Path, pointAlong } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase } from '../hand';
@@ -31,8 +31,9 @@ export interface Plum extends PlantBase<'plum'>, Standing, Flowering {}
 
 /** A plum, or one branch of it, drawn limb by limb. */
 export interface OldPlum extends PlantBase<'oldPlum'>, Drawn, Flowering {
-  /** A flower's width in pixels. Unless given, it suits the tree. */
-  flower?: number;
+  boughs: Path[];
+  /** A flower's width in pixels. */
+  flower: number;
   /** The heading that its long shoots seek, in radians; upward unless given. */
   sweep?: number;
 }
@@ -125,10 +126,6 @@ function brushPlumWood(
   });
 }
 
-function flowerFor(height: number): number {
-  return Math.sqrt(height) * 0.68;
-}
-
 export function brushPlum(hand: Hand, plum: Standing & Flowering): void {
   const { height } = plum;
   const trunk = standingTrunk(
@@ -137,7 +134,7 @@ export function brushPlum(hand: Hand, plum: Standing & Flowering): void {
     { girth: height * 0.06, kink: 0.6 },
   );
   const boughs = growElbows(hand.random, trunk, 3, height * 0.55);
-  brushPlumWood(hand, trunk, boughs, { ...plum, flower: flowerFor(height) });
+  brushPlumWood(hand, trunk, boughs, { ...plum, flower: Math.sqrt(height) * 0.68 });
 }
 
 export const paintPlum = onTheGround<Plum>(brushPlum);
@@ -145,8 +142,5 @@ export const paintPlum = onTheGround<Plum>(brushPlum);
 export function paintOldPlum(sheet: Sheet, plum: OldPlum, random: Random): void {
   const hand = handFor(sheet, plum, random);
   const trunk = drawnTrunk(hand, plum, 2.5);
-  const boughs = plum.boughs
-    ? drawnBoughs(hand, trunk, plum.boughs)
-    : growElbows(random, trunk, 3, trunk.length * 0.45);
-  brushPlumWood(hand, trunk, boughs, { flower: flowerFor(trunk.length), ...plum });
+  brushPlumWood(hand, trunk, drawnBoughs(hand, trunk, plum.boughs), plum);
 }

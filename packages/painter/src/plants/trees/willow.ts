@@ -29,7 +29,9 @@ interface Blown {
 export interface Willow extends PlantBase<'willow'>, Standing, Blown {}
 
 /** A willow drawn limb by limb. */
-export interface OldWillow extends PlantBase<'oldWillow'>, Drawn, Blown {}
+export interface OldWillow extends PlantBase<'oldWillow'>, Drawn, Blown {
+  boughs: Path[];
+}
 
 export interface Wand {
   path: Path;
@@ -199,8 +201,6 @@ export const paintWillow = onTheGround<Willow>(brushWillow);
 export function paintOldWillow(sheet: Sheet, willow: OldWillow, random: Random): void {
   const hand = handFor(sheet, willow, random);
   const trunk = drawnTrunk(hand, willow, 2);
-  const boughs = willow.boughs
-    ? drawnBoughs(hand, trunk, willow.boughs)
-    : throwRods(random, trunk, 5, trunk.length * 0.42);
+  const boughs = drawnBoughs(hand, trunk, willow.boughs);
   brushWeeping(hand, trunk, boughs, willow.wind ?? 0);
 }
