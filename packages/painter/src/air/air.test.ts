@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
 import { PAGE } from '../ink/plate';
-import { around, painted } from '../land/testing/painted';
-import { meanIn } from '../testing/measures';
+import { around, meanIn } from '../testing/measures';
+import { painted } from '../testing/painted';
 import type { Haze } from './mist';
 
 const base = { name: 'air', distance: 0.5 };

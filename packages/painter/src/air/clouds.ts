@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { mistOn } from '../ink/marks';
 import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
-import { fractal, noise } from '../ink/noise';
+import { fractal, fractalSeed, noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
 import { pulp, thirst } from '../ink/paper';
 import { eachPixel, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plate';
@@ -46,7 +46,7 @@ function thicknessOf(blots: Blot[], seed: number): (x: number, y: number) => num
 /** Reserves one rank of cloud, and adds the shadow behind its crown to `shadows`. */
 function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): void {
   const box = boxAroundBlots(blots, blots[0].radiusY);
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const thickness = softPlateOf(box, thicknessOf(blots, seed), 3);
   const crowns = softPlateOf(
     box,

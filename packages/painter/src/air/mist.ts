@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { mistOn } from '../ink/marks';
 import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
-import { fractal } from '../ink/noise';
+import { fractal, fractalSeed } from '../ink/noise';
 import { clamp, smooth } from '../ink/numbers';
 import { thirst } from '../ink/paper';
 import { type Box, eachPixel, type Plate, softPlateOf } from '../ink/plate';
@@ -25,7 +25,7 @@ export interface Haze extends ElementBase<'haze'> {
 
 export function paintMist(sheet: Sheet, { blots }: MistBand, random: Random): void {
   const box = boxAroundBlots(blots, 100);
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const thickness = softPlateOf(box, (x, y) => {
     const strayX = 130 * fractal(x / 300 + seed, y / 60);
     return blotsAt(blots, x + strayX, y + 44 * fractal(x / 240, y / 110 + seed));
@@ -58,7 +58,7 @@ export function pourTone(
 export function paintHaze(sheet: Sheet, haze: Haze, random: Random): void {
   const { blots, ink = 0.13, indigo = 0.05 } = haze;
   const box = boxAroundBlots(blots, 100);
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const tone = softPlateOf(box, (x, y) => {
     const strayX = 110 * fractal(x / 260 + seed, y / 150);
     return blotsAt(blots, x + strayX, y + 70 * fractal(x / 210, y / 170 + seed));

@@ -1,27 +1,22 @@
-import { randomStream } from '@mistleaf/almanac/chance/random';
 import { describe, expect, it } from 'vitest';
 
-import { inkOn, landOn } from '../ink/marks';
+import { inkOn } from '../ink/marks';
 import { through } from '../ink/path';
-import { eachPixel, indexAt, type Plate } from '../ink/plate';
+import { type Box, eachPixel, indexAt, type Plate } from '../ink/plate';
 import { fillShape } from '../ink/shape';
 import { newSheet } from '../ink/sheet';
-import { paintBirds } from './animals/birds';
-import { type Boat, paintBoat } from './boats/boat';
-import { paintBridge } from './bridges/bridge';
-import { type Building, paintBuilding } from './buildings/building';
-import { paintVillage } from './buildings/village';
-import { paintWall } from './buildings/wall';
-import { paintPerson, type Person } from './people/person';
+import { totalIn } from '../testing/measures';
+import { landWithin, painted, paintedOver } from '../testing/painted';
+import type { Boat } from './boats/boat';
+import type { Building } from './buildings/building';
+import type { Person } from './people/person';
 
 const FIGURE = { name: 'figure', distance: 0, at: { x: 200, y: 200 }, size: 100 };
 const AROUND = { left: 100, top: 50, right: 300, bottom: 400 };
 const ROOF = { left: 190, top: 152, right: 230, bottom: 164 };
 
-function total(plate: Plate, part: Partial<typeof AROUND> = {}) {
-  let sum = 0;
-  eachPixel({ ...AROUND, ...part }, (index) => (sum += plate[index]));
-  return sum;
+function total(plate: Plate, part: Partial<Box> = {}) {
+  return totalIn(plate, { ...AROUND, ...part });
 }
 
 function lowestOf(plate: Plate) {
@@ -30,28 +25,16 @@ function lowestOf(plate: Plate) {
   return lowest;
 }
 
-function land(outline: string) {
-  const sheet = newSheet();
-  fillShape(landOn(sheet), through(outline));
-  return sheet;
-}
-
-function boat(changes: Partial<Boat> = {}, seed = 'boat') {
-  const sheet = newSheet();
-  paintBoat(sheet, { ...FIGURE, kind: 'boat', form: 'skiff', ...changes }, randomStream(seed));
-  return sheet;
+function boat(changes: Partial<Boat> = {}) {
+  return painted({ ...FIGURE, kind: 'boat', form: 'skiff', ...changes });
 }
 
 function house(changes: Partial<Building> = {}, sheet = newSheet()) {
-  const building: Building = { ...FIGURE, kind: 'building', form: 'tiledHouse', ...changes };
-  paintBuilding(sheet, building, randomStream('house'));
-  return sheet;
+  return paintedOver(sheet, { ...FIGURE, kind: 'building', form: 'tiledHouse', ...changes });
 }
 
 function scholar(changes: Partial<Person> = {}, sheet = newSheet()) {
-  const person: Person = { ...FIGURE, kind: 'person', form: 'scholar', ...changes };
-  paintPerson(sheet, person, randomStream('scholar'));
-  return sheet;
+  return paintedOver(sheet, { ...FIGURE, kind: 'person', form: 'scholar', ...changes });
 }
 
 describe('a boat', () => {
@@ -60,7 +43,7 @@ describe('a boat', () => {
   });
 
   it('differs from another of its form', () => {
-    const [one, other] = [boat({}, 'one').ink, boat({}, 'other').ink];
+    const [one, other] = [boat({ name: 'one' }).ink, boat({ name: 'other' }).ink];
     const difference = one.map((ink, index) => Math.abs(ink - other[index]));
     expect(total(difference)).toBeGreaterThan(total(one) * 0.3);
   });
@@ -104,13 +87,13 @@ describe('a house', () => {
   });
 
   it('pales with distance', () => {
-    const far = house({}, { ...newSheet(), distance: 0.9 });
+    const far = house({ distance: 0.9 });
     expect(total(far.ink)).toBeLessThan(total(house().ink) / 2);
   });
 
   it('digs into a slope, so that its low side does not float', () => {
-    const onLevel = house({}, land('100,300 300,300 300,400 100,400'));
-    const onSlope = house({}, land('100,270 300,330 300,400 100,400'));
+    const onLevel = house({}, landWithin('100,300 300,300 300,400 100,400'));
+    const onSlope = house({}, landWithin('100,270 300,330 300,400 100,400'));
     expect(lowestOf(onSlope.lamps)).toBeGreaterThan(lowestOf(onLevel.lamps) + 4);
   });
 });
@@ -119,11 +102,11 @@ describe('a person', () => {
   const LEVEL = '100,300 300,300 300,400 100,400';
 
   it('settles on the ground below', () => {
-    expect(Math.abs(lowestOf(scholar({}, land(LEVEL)).ink) - 300)).toBeLessThan(5);
+    expect(Math.abs(lowestOf(scholar({}, landWithin(LEVEL)).ink) - 300)).toBeLessThan(5);
   });
 
   it('can be kept from settling', () => {
-    expect(lowestOf(scholar({ settles: false }, land(LEVEL)).ink)).toBeLessThan(205);
+    expect(lowestOf(scholar({ settles: false }, landWithin(LEVEL)).ink)).toBeLessThan(205);
   });
 
   it('has a light only when given a lantern', () => {
@@ -132,34 +115,31 @@ describe('a person', () => {
   });
 
   it('can stand on a bridge', () => {
-    const sheet = newSheet();
     const span = { at: { x: 200, y: 350 }, size: 300 };
-    paintBridge(sheet, { ...FIGURE, ...span, kind: 'bridge', form: 'arch' }, randomStream('arch'));
+    const sheet = painted({ ...FIGURE, ...span, kind: 'bridge', form: 'arch' });
     const hem = lowestOf(scholar({ robe: 'red' }, sheet).accents.cover);
     expect(Math.abs(hem - 252)).toBeLessThan(10);
   });
 });
 
 it('lights a window in each house of a village', () => {
-  const sheet = newSheet();
   const houses = through('140,200 260,200');
-  paintVillage(sheet, { ...FIGURE, kind: 'village', roofs: 'tiled', houses }, randomStream('lane'));
+  const sheet = painted({ ...FIGURE, kind: 'village', roofs: 'tiled', houses });
   expect(total(sheet.lamps, { right: 200 })).toBeGreaterThan(10);
   expect(total(sheet.lamps, { left: 200 })).toBeGreaterThan(10);
 });
 
 it('runs a wall along the ridge under its path', () => {
-  const sheet = land('100,350 200,250 300,350');
+  const sheet = landWithin('100,350 200,250 300,350');
   const course = { path: through('110,100 290,100'), height: { far: 20, near: 20 } };
-  paintWall(sheet, { ...FIGURE, ...course, kind: 'wall' }, randomStream('wall'));
+  paintedOver(sheet, { ...FIGURE, ...course, kind: 'wall' });
   expect(total(sheet.ink, { left: 185, right: 215, bottom: 270 })).toBeGreaterThan(30);
   expect(total(sheet.ink, { right: 140, bottom: 270 })).toBe(0);
 });
 
 it('makes the birds of a flock dwindle', () => {
-  const sheet = newSheet();
   const flock = { places: through('150,200 260,200'), size: 80, lastSize: 30 };
-  paintBirds(sheet, { ...FIGURE, ...flock, kind: 'birds', form: 'far' }, randomStream('flock'));
+  const sheet = painted({ ...FIGURE, ...flock, kind: 'birds', form: 'far' });
   const last = total(sheet.ink, { left: 220 });
   expect(last).toBeGreaterThan(0);
   expect(total(sheet.ink, { right: 220 })).toBeGreaterThan(last * 3);

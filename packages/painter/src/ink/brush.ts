@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import type { Deposit } from './deposit';
 import { footprint, traceFootprint, type Track } from './footprint';
-import { noise } from './noise';
+import { noise, noiseSeed } from './noise';
 import { smooth } from './numbers';
 import { thirst, tooth } from './paper';
 import { lengthOf, type Path, resample } from './path';
@@ -43,7 +43,7 @@ function trackOf(path: Path, length: number, brush: Brush, seed: number): Track 
 /** Draws the brush along a path. Ink lands where a loaded bristle meets the paper's tooth. */
 export function stroke(random: Random, deposit: Deposit, path: Path, brush: Brush): void {
   const { width, ink, dry = 0, runOut = 0, wet = 0, side = 0 } = brush;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const length = lengthOf(path);
   if (!(length > 0.01)) return;
   const track = trackOf(path, length, brush, seed);

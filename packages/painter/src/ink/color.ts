@@ -1,7 +1,8 @@
 import type { Deposit } from './deposit';
+import { mix } from './numbers';
 import { HEIGHT, newPlate, type Plate, WIDTH } from './plate';
 
-type Rgb = readonly [red: number, green: number, blue: number];
+export type Rgb = readonly [red: number, green: number, blue: number];
 
 /** Reads `#rrggbb` as three values of 0 to 255. */
 export function rgbOf(color: string): Rgb {
@@ -13,7 +14,7 @@ export function rgbOf(color: string): Rgb {
 /** The `#rrggbb` colour that lies `share` of the way between two others. */
 export function mixColors(from: string, to: string, share: number): string {
   const end = rgbOf(to);
-  const mixed = rgbOf(from).map((start, channel) => start + (end[channel] - start) * share);
+  const mixed = rgbOf(from).map((start, channel) => mix(start, end[channel], share));
   return `#${Buffer.from(Uint8ClampedArray.from(mixed)).toString('hex')}`;
 }
 

@@ -4,9 +4,9 @@ import type { Plate } from './plate';
 export type Deposit = (index: number, amount: number, inset?: number) => void;
 
 /** Adds marks to one plate. */
-export function into(plate: Plate): Deposit {
+export function into(plate: Plate, strength = 1): Deposit {
   return (index, amount) => {
-    plate[index] += amount;
+    plate[index] += amount * strength;
   };
 }
 

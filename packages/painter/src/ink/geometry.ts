@@ -12,12 +12,27 @@ export interface Point {
 export const UP = -Math.PI / 2;
 export const DOWN = Math.PI / 2;
 
+export type Facing = 'left' | 'right';
+
+export function signOf(facing: Facing): number {
+  return facing === 'right' ? 1 : -1;
+}
+
+export function radiansOf(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
 export function distanceBetween(from: Point, to: Point): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
 export function headingOf(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
+}
+
+/** The shorter turn from one heading to another. */
+export function turnBetween(from: number, to: number): number {
+  return Math.atan2(Math.sin(to - from), Math.cos(to - from));
 }
 
 export function pointBetween(from: Point, to: Point, share: number): Point {
@@ -31,4 +46,8 @@ export function toward(from: Point, angle: number, length: number): Point {
 /** A point scattered about `center`, by deviations in pixels. */
 export function near(random: Random, center: Point, spreadX: number, spreadY = spreadX): Point {
   return { x: center.x + random.spread(spreadX), y: center.y + random.spread(spreadY) };
+}
+
+export function anyAngle(random: Random): number {
+  return random.between(0, 2 * Math.PI);
 }

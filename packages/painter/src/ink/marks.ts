@@ -4,15 +4,14 @@ import { ontoCoat } from './color';
 import { type Deposit, together } from './deposit';
 import { clamp } from './numbers';
 import type { Plate } from './plate';
-import type { Sheet } from './sheet';
+import { coatsOf, type Sheet } from './sheet';
 
 /** A mark of this much ink is what the eye sees there, so the pixel takes its distance. */
 const PLAINLY_SEEN = 0.3;
 
 /** What is shown above the ink, and so must be thinned where nearer ink crosses it. */
 function platesOverInk(sheet: Sheet): Plate[] {
-  const coats = [sheet.accents, ...Object.values(sheet.foliage)];
-  return [sheet.lamps, ...coats.map((coat) => coat.cover)];
+  return [sheet.lamps, ...coatsOf(sheet).map((coat) => coat.cover)];
 }
 
 function coverOn(plate: Plate): Deposit {

@@ -1,6 +1,6 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { fractal } from './noise';
+import { fractal, fractalSeed } from './noise';
 import { smooth } from './numbers';
 import { type Box, boxAround, type Plate, softPlateOf } from './plate';
 
@@ -49,7 +49,7 @@ export interface Mist {
 
 /** How much of a form the air lets through, 0 to 1. Mist is only paper that the brush skips. */
 export function mistVeil(random: Random, box: Box, { fade, clouds = [] }: Mist): Plate {
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   return softPlateOf(box, (x, y) => {
     const billow = fractal(x / 300 + seed, y / 170 + seed);
     const sunk = fade ? (y - fade.from) / (fade.to - fade.from) + 0.4 * billow : 0;

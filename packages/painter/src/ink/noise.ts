@@ -1,14 +1,21 @@
-import { randomStream } from '@mistleaf/almanac/chance/random';
+import { type Random, randomStream } from '@mistleaf/almanac/chance/random';
+
+import { anyAngle } from './geometry';
+import { times } from './numbers';
 
 const LATTICE = 256;
-const slopeX = new Float32Array(LATTICE * LATTICE);
-const slopeY = new Float32Array(LATTICE * LATTICE);
-const random = randomStream('noise');
-for (let cell = 0; cell < slopeX.length; cell++) {
-  const angle = random.between(0, 2 * Math.PI);
-  slopeX[cell] = Math.cos(angle);
-  slopeY[cell] = Math.sin(angle);
+
+/** The way that the noise slopes at each corner of the lattice. */
+function latticeSlopes(): { slopeX: Float32Array; slopeY: Float32Array } {
+  const random = randomStream('noise');
+  const angles = times(LATTICE * LATTICE, () => anyAngle(random));
+  return {
+    slopeX: Float32Array.from(angles, Math.cos),
+    slopeY: Float32Array.from(angles, Math.sin),
+  };
 }
+
+const { slopeX, slopeY } = latticeSlopes();
 
 /** Smooth noise, about -1 to 1, one feature a unit. It repeats every `period`, a power of two. */
 export function noise(x: number, y: number, period = LATTICE): number {
@@ -48,6 +55,11 @@ export function kinked(x: number, y: number): number {
   );
 }
 
+/** A place in `noise` or `kinked`, up to `span` units along, so that each mark gets its own. */
+export function noiseSeed(random: Random, span = 200): number {
+  return random.between(0, span);
+}
+
 const TILE = 1024;
 /** `fractal` repeats after this many units, both ways. */
 const FRACTAL_PERIOD = 8;
@@ -81,4 +93,9 @@ export function fractal(x: number, y: number): number {
   const upper = tile[top + left] + (tile[top + right] - tile[top + left]) * across;
   const lower = tile[bottom + left] + (tile[bottom + right] - tile[bottom + left]) * across;
   return upper + (lower - upper) * (tileY - row);
+}
+
+/** A place in `fractal`, so that each wash gets its own. */
+export function fractalSeed(random: Random): number {
+  return random.between(0, FRACTAL_PERIOD);
 }

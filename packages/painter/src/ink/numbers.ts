@@ -17,3 +17,12 @@ export function smooth(from: number, to: number, value: number): number {
 export function times<Item>(count: number, make: (turn: number) => Item): Item[] {
   return Array.from({ length: Math.max(0, Math.round(count)) }, (_, turn) => make(turn));
 }
+
+export function sumOf(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Left (-1) and right (1) by turns. */
+export function sideInTurn(turn: number, sideOfOddTurns = 1): number {
+  return turn % 2 ? sideOfOddTurns : -sideOfOddTurns;
+}

@@ -1,7 +1,18 @@
 import { randomStream } from '@mistleaf/almanac/chance/random';
 
+import { anyAngle } from './geometry';
 import { noise } from './noise';
-import { HEIGHT, indexAt, newPlate, PAGE, type Plate, plateOf, softPlateOf, WIDTH } from './plate';
+import {
+  anyPointIn,
+  HEIGHT,
+  indexAt,
+  newPlate,
+  PAGE,
+  type Plate,
+  plateOf,
+  softPlateOf,
+  WIDTH,
+} from './plate';
 
 /** The finest grain is too small to show a join, so one band of it is repeated down the page. */
 const BAND_HEIGHT = HEIGHT / 8;
@@ -24,9 +35,8 @@ function scatterFibers(): Plate {
   const random = randomStream('fibers');
   const plate = newPlate();
   for (let count = 0; count < FIBER_COUNT; count++) {
-    let x = random.between(0, WIDTH);
-    let y = random.between(0, HEIGHT);
-    let angle = random.between(0, 2 * Math.PI);
+    let { x, y } = anyPointIn(random, PAGE);
+    let angle = anyAngle(random);
     const curl = random.spread(0.07);
     const weight = random.spread(0.5);
     for (let left = random.between(5, 22); left > 0; left--) {

@@ -25,6 +25,14 @@ export function lengthOf(path: Path): number {
   return length;
 }
 
+export function topOf(path: Path): number {
+  return Math.min(...path.map(({ y }) => y));
+}
+
+export function bottomOf(path: Path): number {
+  return Math.max(...path.map(({ y }) => y));
+}
+
 export function shift(path: Path, x: number, y: number): Point[] {
   return path.map((point) => ({ x: point.x + x, y: point.y + y }));
 }
@@ -36,8 +44,23 @@ export function pointAlong(path: Path, share: number): Point {
   return pointBetween(path[step], path[step + 1], place - step);
 }
 
-export function headingAlong(path: Path, share: number): number {
-  return headingOf(pointAlong(path, share - 0.03), pointAlong(path, share + 0.03));
+export function endsOf(path: Path): [first: Point, last: Point] {
+  return [path[0], pointAlong(path, 1)];
+}
+
+/** The way that the path runs at `share`, judged over `reach` of it to each side. */
+export function headingAlong(path: Path, share: number, reach = 0.03): number {
+  return headingOf(pointAlong(path, share - reach), pointAlong(path, share + reach));
+}
+
+/** -1 if the path runs leftward at `share`, and otherwise 1. */
+export function sideAlong(path: Path, share: number): number {
+  return Math.cos(headingAlong(path, share)) < 0 ? -1 : 1;
+}
+
+/** From 0 where the path is upright to 1 where it is level. */
+export function levelnessAlong(path: Path, share: number): number {
+  return Math.abs(Math.cos(headingAlong(path, share)));
 }
 
 /** The same line as evenly spaced points, about `spacing` pixels apart and at least three. */

@@ -1,6 +1,8 @@
+import type { Random } from '@mistleaf/almanac/chance/random';
 import { PAINTING_SIZE } from '@mistleaf/almanac/paintings/layer';
 
-import { clamp } from './numbers';
+import type { Point } from './geometry';
+import { clamp, mix } from './numbers';
 import type { Path } from './path';
 
 export const WIDTH = PAINTING_SIZE.width;
@@ -28,6 +30,24 @@ export function indexAt(x: number, y: number): number {
   return clamp((y + 0.5) | 0, 0, HEIGHT - 1) * WIDTH + clamp((x + 0.5) | 0, 0, WIDTH - 1);
 }
 
+/** Where an index lies on the page. Its y is not rounded down, so it is up to a pixel low. */
+export function pointOf(index: number): Point {
+  return { x: index % WIDTH, y: index / WIDTH };
+}
+
+/** The column and row of an index. */
+export function wholePointOf(index: number): Point {
+  return { x: index % WIDTH, y: Math.floor(index / WIDTH) };
+}
+
+export function areaOf({ left, top, right, bottom }: Box): number {
+  return (right - left) * (bottom - top);
+}
+
+export function anyPointIn(random: Random, { left, top, right, bottom }: Box): Point {
+  return { x: random.between(left, right), y: random.between(top, bottom) };
+}
+
 /** The box with a margin in pixels, kept on the page. */
 export function growBox(box: Box, margin: number): Box {
   return {
@@ -36,6 +56,11 @@ export function growBox(box: Box, margin: number): Box {
     right: clamp(Math.ceil(box.right + margin), 0, WIDTH) | 0,
     bottom: clamp(Math.ceil(box.bottom + margin), 0, HEIGHT) | 0,
   };
+}
+
+/** The page's whole width between two heights. */
+export function bandBetween(top: number, bottom: number, margin = 0): Box {
+  return growBox({ ...PAGE, top, bottom }, margin);
 }
 
 export function boxAround(points: Path, margin = 0): Box {
@@ -79,7 +104,7 @@ export function softPlateOf(
     for (let y = top; y < Math.min(top + spacing, box.bottom); y++) {
       const down = (y - top) / spacing;
       for (let x = box.left; x < box.right; x++) {
-        plate[y * WIDTH + x] = upper[x] + (lower[x] - upper[x]) * down;
+        plate[y * WIDTH + x] = mix(upper[x], lower[x], down);
       }
     }
     upper = lower;
@@ -105,11 +130,16 @@ const FAINTEST_MARK = 0.004;
 
 /** The box around everything on a plate, unless it is blank. */
 export function boxOfMarks(plate: Plate): Box | undefined {
-  const box = { left: WIDTH, top: HEIGHT, right: 0, bottom: 0 };
+  const box = emptyBox();
   for (let index = 0; index < plate.length; index++) {
     if (plate[index] > FAINTEST_MARK) stretchBox(box, index);
   }
   return box.right > 0 ? box : undefined;
+}
+
+/** A box that holds nothing until it is stretched. */
+export function emptyBox(): Box {
+  return { left: WIDTH, top: HEIGHT, right: 0, bottom: 0 };
 }
 
 /** Widens a box, in place, to hold one more pixel. */

@@ -1,5 +1,5 @@
 import type { Deposit } from './deposit';
-import { mix } from './numbers';
+import { clamp, mix } from './numbers';
 import type { Path } from './path';
 import { boxAround, WIDTH } from './plate';
 
@@ -39,4 +39,27 @@ export function fillShape(deposit: Deposit, outline: Path, amount = 1): void {
       row[x] = 0;
     }
   }
+}
+
+/** How many pixels a point lies inside a closed outline; negative outside it. */
+export function insideBy(outline: Path, x: number, y: number): number {
+  let nearest = Infinity;
+  let inside = false;
+  let from = outline[outline.length - 1];
+  for (const to of outline) {
+    const offsetX = x - from.x;
+    const offsetY = y - from.y;
+    const runX = to.x - from.x;
+    const runY = to.y - from.y;
+    const share = clamp((offsetX * runX + offsetY * runY) / (runX * runX + runY * runY || 1));
+    nearest = Math.min(nearest, (offsetX - share * runX) ** 2 + (offsetY - share * runY) ** 2);
+    if (offsetY < 0 !== offsetY < runY && offsetX < (runX * offsetY) / runY) inside = !inside;
+    from = to;
+  }
+  return Math.sqrt(nearest) * (inside ? 1 : -1);
+}
+
+/** The closed outline between two edges that run the same way. */
+export function outlineBetween(edge: Path, otherEdge: Path): Path {
+  return [...edge, ...otherEdge.toReversed()];
 }

@@ -54,3 +54,8 @@ export function newSheet(): Sheet {
     ground: newPlate(),
   };
 }
+
+/** All the body colour, which lies over the ink. */
+export function coatsOf({ accents, foliage }: Sheet): Coat[] {
+  return [accents, ...Object.values(foliage)];
+}

@@ -3,7 +3,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { type Brush, stroke } from './brush';
 import type { Deposit } from './deposit';
 import { distanceBetween, type Point, toward, UP } from './geometry';
-import { noise } from './noise';
+import { noise, noiseSeed } from './noise';
 import { clamp, mix, smooth } from './numbers';
 import { pulp, thirst, tooth } from './paper';
 import { curve, shift } from './path';
@@ -41,7 +41,7 @@ export function dot(random: Random, deposit: Deposit, center: Point, touch: Dot)
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
   const radius = size / 2;
   const softness = 0.6 + wet * 0.5;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const reach = radius * Math.max(1, stretch) * 1.4 + wet * 2 + 1;
   eachPixel(boxAround([center], reach), (index, x, y) => {
     const along = ((x - center.x) * cosine + (y - center.y) * sine) / stretch;
@@ -72,7 +72,7 @@ export function axeCut(random: Random, deposit: Deposit, cut: AxeCut): void {
   if (Math.abs(area) < 4) return;
   const length = Math.hypot(drag.x, drag.y);
   const width = Math.abs(area) / length;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const bow = random.spread(0.25);
   const corners = [tip, heel, ...shift([tip, heel], drag.x, drag.y)];
 

@@ -2,14 +2,14 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { blur } from './blur';
 import type { Deposit } from './deposit';
-import { fractal, noise } from './noise';
+import { fractal, fractalSeed, noise, noiseSeed } from './noise';
 import { clamp, mix, smooth } from './numbers';
 import { fibers, pulp, thirst } from './paper';
 import {
   type Box,
   eachPixel,
+  emptyBox,
   growBox,
-  HEIGHT,
   indexAt,
   newPlate,
   type Plate,
@@ -29,7 +29,7 @@ export function puddles(random: Random, tone: Plate, box: Box, puddling: Puddlin
   const { levels, unrest = 1 } = puddling;
   const wash = newPlate();
   levels.forEach((level, rank) => {
-    const [seedX, seedY] = [random.between(0, 8), random.between(0, 8)];
+    const [seedX, seedY] = [fractalSeed(random), fractalSeed(random)];
     const gap = rank === 0 ? level * 1.5 : level - levels[rank - 1];
     const faintest = Math.max(level - gap * 2, 0.004);
     const flooded = Math.max(level + gap * (1 + unrest), 0.04);
@@ -68,7 +68,7 @@ export function bleed(
   box: Box,
   { radius, dampness }: Dampness,
 ): void {
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   blur(plate, growBox(box, 1), radius, crept);
   for (let y = box.top; y < box.bottom; y++) {
     for (let x = box.left, index = y * WIDTH + x; x < box.right; x++, index++) {
@@ -90,7 +90,7 @@ const cleanPools: Plate[] = [];
 
 /** Runs `paint` into the pool, and returns the box that it wetted. */
 function fillPool(pool: Plate, paint: (wet: Deposit) => void): Box {
-  const box = { left: WIDTH, top: HEIGHT, right: 0, bottom: 0 };
+  const box = emptyBox();
   paint((index, amount) => {
     pool[index] += amount;
     stretchBox(box, index);

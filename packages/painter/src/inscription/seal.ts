@@ -8,12 +8,12 @@ import { rgbOf } from '../ink/color';
 import { into } from '../ink/deposit';
 import type { Point } from '../ink/geometry';
 import { fractal } from '../ink/noise';
-import { clamp, mix, smooth } from '../ink/numbers';
+import { clamp, mix, smooth, sumOf } from '../ink/numbers';
 import { pulp, thirst, tooth } from '../ink/paper';
 import { type Path, resample } from '../ink/path';
 import { type Box, growBox, newPlate, type Plate, plateOf } from '../ink/plate';
 import { taper } from '../ink/pressure';
-import { ALPHA, cornerOf, type Picture, pictureOf } from '../layers/picture';
+import { ALPHA, blendInto, cornerOf, type Picture, pictureOf } from '../layers/picture';
 import { strokesOf } from './glyph';
 
 /** Carved at four times its size on the painting. */
@@ -33,7 +33,7 @@ const EVENNESS = 0.6;
 function spreadOver(values: number[]): (value: number) => number {
   const [least, most] = [Math.min(...values), Math.max(...values)];
   const rankOf = (value: number): number =>
-    values.reduce((sum, other) => sum + smooth(-0.08, 0.08, value - other), 0);
+    sumOf(values.map((other) => smooth(-0.08, 0.08, value - other)));
   const [lowest, highest] = [rankOf(least), rankOf(most)];
   return (value) =>
     mix((value - least) / (most - least), (rankOf(value) - lowest) / (highest - lowest), EVENNESS);
@@ -78,9 +78,7 @@ export function sealPicture(): Picture {
       -0.2,
       pulp[index] + 0.5 * tooth[index] + fractal(x / 90 + 3, y / 90),
     );
-    for (let channel = 0; channel < 3; channel++) {
-      pixel[channel] = mix(cinnabar[channel], paper[channel], clamp(carved[index]));
-    }
+    blendInto(pixel, cinnabar, paper, clamp(carved[index]));
     pixel[ALPHA] = 240 * smooth(0.5, 0.6, face[index] + wear) * mix(0.55, 1, paste);
   });
 }

@@ -6,7 +6,7 @@ import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
 import { into, veiled } from '../ink/deposit';
 import type { Point } from '../ink/geometry';
-import { noise } from '../ink/noise';
+import { noise, noiseSeed } from '../ink/noise';
 import { mix, smooth } from '../ink/numbers';
 import { thirst } from '../ink/paper';
 import { curve } from '../ink/path';
@@ -42,7 +42,7 @@ function writeStroke(
   const shape = newPlate();
   fillShape(into(shape), outline);
   const rounded = blur(shape, box, 2);
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const pressed = plateOf(box, (index, x, y) => {
     const weight = touch.weight + 0.24 * noise(x / 34 + seed, y / 34) + 0.07 * thirst[index];
     const edge = Math.max(0.14, 0.5 - weight);

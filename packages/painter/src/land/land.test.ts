@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { findGround } from '../ink/ground';
 import { shift, through } from '../ink/path';
-import { meanIn } from '../testing/measures';
+import { around, meanIn } from '../testing/measures';
+import { painted } from '../testing/painted';
 import type { LandElement } from './elements';
-import { around, painted } from './testing/painted';
 
 const base = { name: 'land', distance: 0.3 };
 const ridge = through('40,340 160,180 250,120 340,200 460,340');

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
 import { through } from '../ink/path';
-import { meanIn } from '../testing/measures';
-import { around, painted } from './testing/painted';
+import { around, meanIn } from '../testing/measures';
+import { painted } from '../testing/painted';
 
 const { ink, solid } = painted({
   kind: 'piercedStone',

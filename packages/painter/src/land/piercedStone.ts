@@ -2,11 +2,11 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
-import { DOWN, headingOf, type Point, toward } from '../ink/geometry';
+import { DOWN, type Point, toward } from '../ink/geometry';
 import { inkOn, landOn, snowOn } from '../ink/marks';
 import { fractal } from '../ink/noise';
 import { times } from '../ink/numbers';
-import { curve, lengthOf, type Path, pointAlong, resample, roughen, shift } from '../ink/path';
+import { curve, headingAlong, lengthOf, type Path, resample, roughen, shift } from '../ink/path';
 import {
   type Box,
   boxAround,
@@ -17,23 +17,21 @@ import {
   softPlateOf,
 } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
-import { fillShape } from '../ink/shape';
+import { fillShape, insideBy } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { puddles, soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
 import { drawInBreaths, hangCuts } from './brushwork';
-import { insideBy } from './outline';
 import { dotMoss } from './scrub';
-import { touchAt } from './touch';
+import { type Inked, touchAt } from './touch';
 
 /** A Lake Tai stone, which water has worn into hollows and right through. */
-export interface PiercedStone extends ElementBase<'piercedStone'> {
+export interface PiercedStone extends ElementBase<'piercedStone'>, Inked {
   /** Closed, as are its holes. */
   outline: Path;
   holes: Path[];
   /** The lips of its hollows. Each shades what lies to the right of its way along. */
   lips: Path[];
-  ink?: number;
 }
 
 interface Worn {
@@ -78,7 +76,7 @@ function shadeHollow(random: Random, wet: Deposit, lip: Path): void {
   for (const width of HOLLOW_BRUSHES) {
     const beside = lip.map((point, step) => {
       const along = step / lip.length;
-      const heading = headingOf(pointAlong(lip, along - 0.2), pointAlong(lip, along + 0.2));
+      const heading = headingAlong(lip, along, 0.2);
       return toward(point, heading + DOWN, (width / 2) * PRESSURE.swell(along));
     });
     const ink = (22 / width) * random.between(0.5, 1.7);
@@ -145,7 +143,7 @@ function drawEdges(sheet: Sheet, random: Random, worn: Worn, ink: number): void 
 export function paintPiercedStone(sheet: Sheet, stone: PiercedStone, random: Random): void {
   const { ink } = touchAt(stone);
   const worn = carve(random, stone);
-  const land = veiled(together(landOn(sheet), scaled(into(sheet.ochre), 0.04)), worn.body);
+  const land = veiled(together(landOn(sheet), into(sheet.ochre, 0.04)), worn.body);
   eachPixel(worn.box, (index) => land(index, 1));
   brushFace(sheet, random, worn, ink);
   drawEdges(sheet, random, worn, ink);

@@ -3,6 +3,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { stroke } from '../ink/brush';
 import { into, scaled, together } from '../ink/deposit';
 import { near, type Point, pointBetween } from '../ink/geometry';
+import { farToNear } from '../ink/ground';
 import { inkOn, landOn } from '../ink/marks';
 import { times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, shift } from '../ink/path';
@@ -12,16 +13,15 @@ import { soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
 import { drawInBreaths } from './brushwork';
 import { dotMoss } from './scrub';
-import { touchAt } from './touch';
+import { type Inked, touchAt } from './touch';
 
 /** A low spit, shoal or far shore: overlapping tongues, each one flat drag of the brush. */
-export interface Sandbar extends ElementBase<'sandbar'> {
+export interface Sandbar extends ElementBase<'sandbar'>, Inked {
   /** Its root and its tip. */
   from: Point;
   to: Point;
   /** The height of one tongue on the page, in pixels. */
   thickness: number;
-  ink?: number;
   /** 0 is bare sand and 1 is all grass. */
   grassy?: number;
 }
@@ -54,8 +54,8 @@ function layTongue(
   stroke(random, landOn(sheet), tongue, { ...brush, ink: 0.85 });
   const sand = together(
     scaled(inkOn(sheet, 0.15), ink * (0.14 + 0.36 * grassy)),
-    scaled(into(sheet.ochre), 0.34 - 0.2 * grassy),
-    scaled(into(sheet.turf), 0.7 * grassy),
+    into(sheet.ochre, 0.34 - 0.2 * grassy),
+    into(sheet.turf, 0.7 * grassy),
   );
   soak(sand, { radius: 3, dampness: 0.5 }, (wet) => {
     stroke(random, wet, tongue, { ...brush, ink: 1, wet: 1.5, dry: 0.3, side });
@@ -71,11 +71,9 @@ export function paintSandbar(sheet: Sheet, sandbar: Sandbar, random: Random): vo
     const tongue = tongueOf(random, sandbar, Math.max(0, end - random.between(0.25, 0.6)), end);
     return shift(tongue, 0, random.between(-0.4, 1.3) * thickness);
   });
-  const farToNear = [tongueOf(random, sandbar, 0, 0.92), ...lesser].sort(
-    (one, other) => one[0].y - other[0].y,
-  );
+  const tongues = [tongueOf(random, sandbar, 0, 0.92), ...lesser];
   const pen = inkOn(sheet, 0.8);
-  for (const tongue of farToNear) {
+  for (const tongue of farToNear(tongues, ([root]) => root.y)) {
     const width = thickness * random.between(0.9, 1.3);
     layTongue(sheet, random, tongue, width, sandbar);
     const shore = resample(tongue, 8).map(({ x, y }, step, all) => ({

@@ -1,23 +1,23 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { near, type Point } from '../ink/geometry';
+import { farToNear } from '../ink/ground';
 import { times } from '../ink/numbers';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { layShallows } from '../water/shallows';
 import { type FoldStyle, paintFold } from './hills/fold';
 import { humpRidge } from './hills/lobe';
-import { touchAt } from './touch';
+import { type Inked, touchAt } from './touch';
 
 /** A host stone with smaller guests about it, standing in water or on flat ground. */
-export interface Stones extends ElementBase<'stones'> {
+export interface Stones extends ElementBase<'stones'>, Inked {
   /** The foot of the host. */
   at: Point;
   /** The host's width, and how far the guests stray to each side, in pixels. */
   size: number;
   spread?: number;
   count: number;
-  ink?: number;
 }
 
 interface Stone {
@@ -53,8 +53,9 @@ export function paintStones(sheet: Sheet, stones: Stones, random: Random): void 
     ),
     width: size * random.between(0.25, 0.65),
   }));
-  const farToNear = [{ foot: at, width: size }, ...guests].sort(
-    (one, other) => one.foot.y - other.foot.y,
-  );
-  for (const stone of farToNear) paintStone(sheet, random, { ...stone, ink: touchAt(stones).ink });
+  const { ink } = touchAt(stones);
+  const host = { foot: at, width: size };
+  for (const stone of farToNear([host, ...guests], ({ foot }) => foot.y)) {
+    paintStone(sheet, random, { ...stone, ink });
+  }
 }

@@ -8,7 +8,7 @@ import { type Mist, mistVeil } from '../ink/mist';
 import { type Path, pointAlong, resample, roughen, shift } from '../ink/path';
 import { boxAround } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
-import { fillShape } from '../ink/shape';
+import { fillShape, outlineBetween } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { layShallows } from '../water/shallows';
@@ -18,20 +18,16 @@ import { humpRidge } from './hills/lobe';
 import { laneOf, type Ribbon, type Station, stationsOf } from './ribbon';
 import { dotMoss } from './scrub';
 import { paintStone } from './stones';
-import { type Touch, touchAt } from './touch';
-
-interface Way extends Ribbon {
-  ink?: number;
-}
+import { type Inked, type Touch, touchAt } from './touch';
 
 /** A pale track over land that is already painted. */
-export interface Footpath extends ElementBase<'path'>, Way, Mist {
+export interface Footpath extends ElementBase<'path'>, Ribbon, Inked, Mist {
   /** Cuts steps wherever it climbs. */
   steps?: boolean;
 }
 
 /** A raised, grassy walk across water. */
-export interface Causeway extends ElementBase<'causeway'>, Way {}
+export interface Causeway extends ElementBase<'causeway'>, Ribbon, Inked {}
 
 /** In pixels. */
 const STATION_SPACING = 4;
@@ -47,7 +43,7 @@ function vergesOf(random: Random, stations: readonly Station[]): Path[] {
 }
 
 function earthOn(sheet: Sheet): Deposit {
-  return together(landOn(sheet), scaled(inkOn(sheet, 0), 0.04), scaled(into(sheet.ochre), 0.12));
+  return together(landOn(sheet), scaled(inkOn(sheet, 0), 0.04), into(sheet.ochre, 0.12));
 }
 
 function drawVerge(random: Random, pen: Deposit, verge: Path, { ink, scale }: Touch): void {
@@ -89,7 +85,7 @@ function cutSteps(random: Random, pen: Deposit, stations: readonly Station[], in
 
 /** Worn stone is almost bare paper, and catches the light at night. */
 function treadOn(sheet: Sheet): Deposit {
-  return together(landOn(sheet), scaled(into(sheet.ochre), 0.08), scaled(into(sheet.mist), 0.8));
+  return together(landOn(sheet), into(sheet.ochre, 0.08), into(sheet.mist, 0.8));
 }
 
 export function paintFootpath(sheet: Sheet, path: Footpath, random: Random): void {
@@ -101,7 +97,7 @@ export function paintFootpath(sheet: Sheet, path: Footpath, random: Random): voi
   const shade = veiled(veiled(inkOn(sheet, 0.8), sheet.solid), veil);
   const brush = { width: path.nearWidth * 0.6, ink: 0.4 * touch.ink, wet: 4, pulse: 0.9 };
   for (const verge of [left, right]) stroke(random, shade, verge, brush);
-  fillShape(veiled(treadOn(sheet), veil), [...left, ...right.toReversed()]);
+  fillShape(veiled(treadOn(sheet), veil), outlineBetween(left, right));
   if (path.steps) cutSteps(random, pen, stations, touch.ink);
   for (const verge of [left, right]) drawVerge(random, pen, verge, touch);
 }
@@ -156,9 +152,9 @@ export function paintCauseway(sheet: Sheet, causeway: Causeway, random: Random):
     width: station.width * 1.2,
   }));
   const [top, foot] = [vergesOf(random, stations), vergesOf(random, sunken)];
-  const grass = together(inkOn(sheet, 0.5), scaled(into(sheet.turf), 2));
+  const grass = together(inkOn(sheet, 0.5), into(sheet.turf, 2));
 
-  fillShape(earthOn(sheet), [...foot[0], ...foot[1].toReversed()]);
+  fillShape(earthOn(sheet), outlineBetween(foot[0], foot[1]));
   for (const shore of foot) {
     for (let coats = 3; coats > 0; coats--) {
       drawInBreaths(random, veiled(grass, sheet.solid), shore, {
@@ -176,7 +172,7 @@ export function paintCauseway(sheet: Sheet, causeway: Causeway, random: Random):
     });
     step += Math.ceil((random.between(160, 420) * size) / STATION_SPACING);
   }
-  fillShape(earthOn(sheet), [...top[0], ...top[1].toReversed()]);
+  fillShape(earthOn(sheet), outlineBetween(top[0], top[1]));
   for (const verge of top) {
     drawInBreaths(random, veiled(grass, sheet.solid), verge, {
       width: causeway.nearWidth * 0.18,

@@ -1,4 +1,4 @@
-import { clamp, mix } from '../ink/numbers';
+import { clamp, mix, sumOf } from '../ink/numbers';
 import { ALPHA, type Picture, resize, toSharp } from './picture';
 
 interface Fineness {
@@ -66,7 +66,7 @@ function leaner(recipes: Recipes, thrift: number): Recipes {
 }
 
 export function bytesOf(files: ImageFiles): number {
-  return Object.values(files).reduce((sum, file) => sum + file.length, 0);
+  return sumOf(Object.values(files).map((file) => file.length));
 }
 
 /** Encodes images as finely as about `allowance` bytes permit, but never below their leanest. */

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { type Coat, rgbOf } from '../ink/color';
+import { type Coat, type Rgb, rgbOf } from '../ink/color';
+import { mix } from '../ink/numbers';
 import { type Box, eachPixel, type Plate } from '../ink/plate';
 
 export interface Size {
@@ -21,6 +22,13 @@ export const ALPHA = 3;
 /** A box of this size in the page's top left corner, where pictures smaller than the page are made. */
 export function cornerOf({ width, height }: Size): Box {
   return { left: 0, top: 0, right: width, bottom: height };
+}
+
+/** Gives a pixel the colour that lies `share` of the way between two others. */
+export function blendInto(pixel: Float32Array, from: Rgb, to: Rgb, share: number): void {
+  for (let channel = 0; channel < 3; channel++) {
+    pixel[channel] = mix(from[channel], to[channel], share);
+  }
 }
 
 export function pictureOf(box: Box, shade: Shader): Picture {

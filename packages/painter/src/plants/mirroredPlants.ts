@@ -1,10 +1,11 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import type { Coat } from '../ink/color';
-import { fractal, noise } from '../ink/noise';
+import { backdropNearness } from '../ink/ground';
+import { fractal, fractalSeed, noise } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
-import { eachPixel, growBox, indexAt, PAGE } from '../ink/plate';
-import type { Sheet } from '../ink/sheet';
+import { bandBetween, eachPixel, indexAt } from '../ink/plate';
+import { coatsOf, type Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 
 /** Plants at its own distance, and what stands among them, repeated leaf for leaf in still water. */
@@ -16,8 +17,6 @@ export interface MirroredPlants extends ElementBase<'mirroredPlants'> {
   strength?: number;
 }
 
-/** Whatever is further off than this stands on another shore. */
-const DISTANCE_TOLERANCE = 0.12;
 /** Pixels up and down over which the water smears an image. */
 const SMEAR = [-3, -2, -1, 0, 1, 2, 3];
 
@@ -39,10 +38,10 @@ function copyInk(sheet: Sheet, from: number, to: number, share: number): void {
 
 export function paintMirroredPlants(sheet: Sheet, mirror: MirroredPlants, random: Random): void {
   const { shore, depth, strength = 0.45 } = mirror;
-  const coats = [sheet.accents, ...Object.values(sheet.foliage)];
-  const furthest = 1 - sheet.distance - DISTANCE_TOLERANCE;
-  const seed = random.between(0, 8);
-  eachPixel(growBox({ ...PAGE, top: shore, bottom: shore + depth }, 0), (index, x, y) => {
+  const coats = coatsOf(sheet);
+  const furthest = backdropNearness(sheet);
+  const seed = fractalSeed(random);
+  eachPixel(bandBetween(shore, shore + depth), (index, x, y) => {
     const below = y - shore;
     const sway = (2 + below * 0.016) * noise(x / 120 + seed, y / 10);
     const unruffled = smooth(0.6, 0.2, fractal(x / 700 + seed, y / 30));

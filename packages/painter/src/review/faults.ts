@@ -1,7 +1,7 @@
 import { SEAL_SIZE, TITLE_SIZE } from '@mistleaf/almanac/paintings/inscriptionFor';
 import { INSCRIPTION_MARGIN } from '@mistleaf/almanac/paintings/layer';
 
-import { type Box, boxAround, boxOfMarks, eachPixel, HEIGHT, WIDTH } from '../ink/plate';
+import { areaOf, type Box, boxAround, boxOfMarks, eachPixel, HEIGHT, WIDTH } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import { MOON_RADIUS } from '../layers/shared/moon';
 import type { Scene } from '../scenes/scene';
@@ -17,7 +17,7 @@ function shareOf(box: Box, holds: (index: number) => boolean): number {
   eachPixel(box, (index) => {
     if (holds(index)) count++;
   });
-  return count / ((box.right - box.left) * (box.bottom - box.top));
+  return count / areaOf(box);
 }
 
 function titleColumn({ titleSide }: Scene): Box {

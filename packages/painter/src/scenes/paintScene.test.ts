@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { through } from '../ink/path';
 import { WIDTH } from '../ink/plate';
 import { digestOf } from '../testing/measures';
-import { paintScene } from './paintScene';
+import { painted } from '../testing/painted';
 import type { SceneElement } from './scene';
 
 function reeds(name: string, y: number, variant?: number): SceneElement {
@@ -12,12 +12,7 @@ function reeds(name: string, y: number, variant?: number): SceneElement {
 }
 
 function inkOf(...elements: SceneElement[]) {
-  const { ink } = paintScene({
-    name: 'marsh',
-    titleSide: 'left',
-    moon: { x: 900, y: 500 },
-    elements,
-  });
+  const { ink } = painted(...elements);
   const divide = 1000 * WIDTH;
   return { upper: digestOf(ink.subarray(0, divide)), lower: digestOf(ink.subarray(divide)) };
 }

@@ -26,8 +26,7 @@ function paintElement<Kind extends SceneElement['kind']>(
   PAINTERS[kind]({ ...sheet, distance: element.distance }, element, random);
 }
 
-export function paintScene(scene: Pick<Scene, 'name' | 'elements'>): Sheet {
-  const sheet = newSheet();
+export function paintScene(scene: Pick<Scene, 'name' | 'elements'>, sheet = newSheet()): Sheet {
   for (const element of scene.elements) {
     const seed = `${scene.name}/${element.name}/${element.variant ?? 0}`;
     paintElement(sheet, element, randomStream(seed));

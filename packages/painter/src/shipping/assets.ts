@@ -15,6 +15,7 @@ import type { ImageLayer } from '@mistleaf/almanac/paintings/layer';
 import type { Layout } from '@mistleaf/almanac/paintings/layout';
 import sharp from 'sharp';
 
+import { sumOf } from '../ink/numbers';
 import type { ImageFiles } from '../layers/encoding';
 import { fromSharp, type Picture } from '../layers/picture';
 
@@ -80,6 +81,5 @@ export function readLayout(folder: string): Layout | undefined {
 }
 
 export function bytesIn(folder: string): number {
-  const sizes = imageNamesIn(folder).map((name) => statSync(imagePath(folder, name)).size);
-  return sizes.reduce((sum, size) => sum + size, 0);
+  return sumOf(imageNamesIn(folder).map((name) => statSync(imagePath(folder, name)).size));
 }

@@ -11,12 +11,10 @@ import { EVERY_LOOK } from '@mistleaf/almanac/paintings/testing/everyLook';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { times } from '../ink/numbers';
+import { sumOf, times } from '../ink/numbers';
 import { bytesIn, imagePath, layerPath, SHARED } from './assets';
 
 const MEGABYTE = 1_000_000;
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 function filesOf({ name }: Painting, layers: Layer[]) {
   return [
@@ -46,7 +44,7 @@ describe.each(PAINTINGS)('$name', (painting) => {
       decoded[file] = width * height * 4;
     }
     const totals = EVERY_LOOK.map((look) =>
-      sum(filesOf(painting, fullLayers(painting, look)).map((file) => decoded[file])),
+      sumOf(filesOf(painting, fullLayers(painting, look)).map((file) => decoded[file])),
     );
     expect(Math.max(...totals)).toBeLessThanOrEqual(40 * MEGABYTE);
   });
@@ -59,5 +57,5 @@ it('has a moon for every phase', () => {
 
 it('ships all the paintings within 38 MB', () => {
   const folders = [SHARED, ...PAINTINGS.map(({ name }) => name)];
-  expect(sum(folders.map(bytesIn))).toBeLessThanOrEqual(38 * MEGABYTE);
+  expect(sumOf(folders.map(bytesIn))).toBeLessThanOrEqual(38 * MEGABYTE);
 });

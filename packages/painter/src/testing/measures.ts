@@ -1,13 +1,17 @@
 import { createHash } from 'node:crypto';
 
 import type { Point } from '../ink/geometry';
-import { type Box, eachPixel, HEIGHT, type Plate, WIDTH } from '../ink/plate';
+import { areaOf, type Box, eachPixel, HEIGHT, type Plate, WIDTH } from '../ink/plate';
 import type { Picture } from '../layers/picture';
 
-export function meanIn(plate: Plate, box: Box) {
+export function totalIn(plate: Plate, box: Box) {
   let sum = 0;
   eachPixel(box, (index) => (sum += plate[index]));
-  return sum / ((box.right - box.left) * (box.bottom - box.top));
+  return sum;
+}
+
+export function meanIn(plate: Plate, box: Box) {
+  return totalIn(plate, box) / areaOf(box);
 }
 
 export function digestOf(values: Plate | Uint8ClampedArray) {
@@ -19,4 +23,9 @@ export function pixelAt({ pixels, width, height }: Picture, { x, y }: Point) {
   const place = Math.floor((y / HEIGHT) * height) * width + Math.floor((x / WIDTH) * width);
   const [red, green, blue, alpha] = pixels.subarray(place * 4);
   return { red, green, blue, cover: alpha / 255 };
+}
+
+/** The square that reaches `reach` pixels from a point. */
+export function around(x: number, y: number, reach = 10): Box {
+  return { left: x - reach, top: y - reach, right: x + reach, bottom: y + reach };
 }

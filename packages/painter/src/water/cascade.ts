@@ -1,19 +1,19 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
-import { near, type Point, UP } from '../ink/geometry';
+import { type Facing, near, type Point, signOf, UP } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
 import { times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, through } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import { fillShape } from '../ink/shape';
+import { fillShape, outlineBetween } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { type FoldStyle, paintFold } from '../land/hills/fold';
 import { humpRidge } from '../land/hills/lobe';
 import { paintStone } from '../land/stones';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { type Facing, paintFoam, signOf } from './foam';
+import { paintFoam } from './foam';
 
 /** A spring close at hand, spilling over a sill between stones. List several, upstream first. */
 export interface Cascade extends ElementBase<'cascade'> {
@@ -42,7 +42,7 @@ function threadOf({ lip, width, drop, facing }: Cascade, offset: number): Path {
 function spill(sheet: Sheet, random: Random, cascade: Cascade): void {
   const { ink } = touchAt(cascade);
   const pen = inkOn(sheet);
-  fillShape(mistOn(sheet), [...threadOf(cascade, -0.5), ...threadOf(cascade, 0.5).toReversed()]);
+  fillShape(mistOn(sheet), outlineBetween(threadOf(cascade, -0.5), threadOf(cascade, 0.5)));
   for (let offset = -0.5; offset < 0.5; offset += random.between(14, 44) / cascade.width) {
     const thread = threadOf(cascade, offset);
     const gap = thread.slice(

@@ -1,8 +1,9 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import type { Point } from '../ink/geometry';
-import { fractal, kinked, noise } from '../ink/noise';
+import { fractal, kinked, noise, noiseSeed } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
+import { bottomOf, topOf } from '../ink/path';
 import {
   type Box,
   boxAround,
@@ -12,7 +13,6 @@ import {
   plateOf,
   softPlateOf,
 } from '../ink/plate';
-import { bottomOf, topOf } from '../land/outline';
 import { GROUND_SQUASH, type Ribbon, stationsOf } from '../land/ribbon';
 
 /** Where a river's water and its banks lie. */
@@ -34,7 +34,7 @@ export function digChannel(random: Random, river: Ribbon, bankWidth: number): Ch
   const sizeAt = (y: number): number => mix(FURTHEST_SIZE, 1, clamp((y - top) / (bottom - top)));
   const box = { ...boxAround(course, nearWidth + bankWidth), top: Math.floor(top) };
   const stations = stationsOf(river, 14);
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const insets = softPlateOf(box, (x, y) => {
     let inset = -Infinity;
     for (const station of stations) {

@@ -4,7 +4,7 @@ import { stroke } from '../ink/brush';
 import type { Deposit } from '../ink/deposit';
 import { blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, noise } from '../ink/noise';
-import { clamp, mix } from '../ink/numbers';
+import { clamp, mix, sideInTurn } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample } from '../ink/path';
 import { eachPixel, newPlate, type Plate } from '../ink/plate';
 import type { Crag } from '../land/rock/crags';
@@ -32,10 +32,10 @@ function widthAt({ lipWidth, footWidth }: Fall, share: number): number {
 /** Boulders that crowd the fall from each side in turn, so that it is not a strip of tape. */
 export function banksOf(random: Random, fall: Fall): Crag[] {
   const spine = resample(curve(fall.course), BANK_SPACING).slice(0, -1);
-  const first = random.sign();
+  const oddSide = -random.sign();
   return spine.map(({ x, y }, order) => {
     const radius = random.between(18, 32) + fall.footWidth * 0.1;
-    const side = order % 2 === 0 ? first : -first;
+    const side = sideInTurn(order, oddSide);
     const clearance = widthAt(fall, order / spine.length) / 2 + radius * 1.1;
     return {
       x: x + side * clearance,

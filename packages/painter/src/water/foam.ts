@@ -2,8 +2,8 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
-import { type Deposit, into, scaled, together } from '../ink/deposit';
-import { near, type Point, toward, UP } from '../ink/geometry';
+import { type Deposit, into, together } from '../ink/deposit';
+import { type Facing, near, type Point, signOf, toward, UP } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
 import { fractal } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
@@ -13,20 +13,16 @@ import { type Box, boxAround, eachPixel, newPlate, type Plate } from '../ink/pla
 import { PRESSURE } from '../ink/pressure';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
-import { touchAt } from '../land/touch';
+import { type Inked, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 
-export type Facing = 'left' | 'right';
-
 /** White water leaping along the foot of a rock. List it after the rock. */
-export interface Surf extends ElementBase<'surf'> {
+export interface Surf extends ElementBase<'surf'>, Inked {
   along: Path;
   /** How high it leaps, in pixels. */
   height: number;
   /** The way that it is thrown. */
   facing: Facing;
-  /** The strength of the wash around it. Unless given, it follows from the distance. */
-  ink?: number;
 }
 
 /** A spurt of foam, like a hand with its fingers curling over. */
@@ -48,12 +44,8 @@ const LONGEST_OUTLINED = 170;
 /** Surf is thrown in tiers, the tallest first. Each is a share of its height. */
 const SURF_TIERS = [1, 0.6, 0.28];
 
-export function signOf(facing: Facing): number {
-  return facing === 'right' ? 1 : -1;
-}
-
 export function seaInkOn(sheet: Sheet): Deposit {
-  return together(inkOn(sheet, 0.8), scaled(into(sheet.indigo), 0.6));
+  return together(inkOn(sheet, 0.8), into(sheet.indigo, 0.6));
 }
 
 function fingerOf(random: Random, { root, angle, length, curl }: Claw): Path {

@@ -3,21 +3,20 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
 import type { Coat } from '../ink/color';
-import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
-import type { Point } from '../ink/geometry';
+import { type Deposit, into, together, veiled } from '../ink/deposit';
 import { inkOn } from '../ink/marks';
 import { fractal, noise } from '../ink/noise';
 import { clamp, mix, smooth } from '../ink/numbers';
 import {
+  anyPointIn,
+  bandBetween,
   type Box,
   eachPixel,
-  growBox,
   indexAt,
   newPlate,
   PAGE,
   type Plate,
   plateOf,
-  WIDTH,
 } from '../ink/plate';
 import { PRESSURE } from '../ink/pressure';
 import type { Sheet } from '../ink/sheet';
@@ -73,14 +72,10 @@ function mirrorLeaves(
   });
 }
 
-function placeIn(random: Random, box: Box): Point {
-  return { x: random.between(0, WIDTH), y: random.between(box.top, box.bottom) };
-}
-
 /** A loaded brush pulled straight down, as light is on water. */
 function sweepDown(random: Random, wet: Deposit, box: Box): void {
   for (let count = (box.bottom - box.top) / DEPTH_PER.sweep; count > 0; count--) {
-    const { x, y } = placeIn(random, box);
+    const { x, y } = anyPointIn(random, box);
     const reach = random.between(70, 220);
     stroke(
       random,
@@ -104,7 +99,7 @@ function sweepDown(random: Random, wet: Deposit, box: Box): void {
 /** Level touches where the tone changes, so that a shape's edge trembles and its heart lies still. */
 function rippleEdges(random: Random, deposit: Deposit, tone: Plate, box: Box): void {
   for (let count = (box.bottom - box.top) / DEPTH_PER.ripple; count > 0; count--) {
-    const { x, y } = placeIn(random, box);
+    const { x, y } = anyPointIn(random, box);
     const contrast = Math.abs(tone[indexAt(x - 24, y - 10)] - tone[indexAt(x + 24, y + 10)]);
     if (contrast < 0.1) continue;
     const size = mix(0.6, 1.5, (y - box.top) / (box.bottom - box.top));
@@ -123,7 +118,7 @@ function rippleEdges(random: Random, deposit: Deposit, tone: Plate, box: Box): v
 function stillness(random: Random, box: Box, strength: number): Plate {
   const breeze = newPlate();
   for (let count = (box.bottom - box.top) / DEPTH_PER.breeze; count > 0; count--) {
-    const path = levelThrough(random, placeIn(random, box), random.between(300, 800));
+    const path = levelThrough(random, anyPointIn(random, box), random.between(300, 800));
     stroke(random, into(breeze), path, {
       width: random.between(5, 24),
       ink: 0.75,
@@ -137,7 +132,7 @@ function stillness(random: Random, box: Box, strength: number): Plate {
 
 export function paintReflection(sheet: Sheet, reflection: Reflection, random: Random): void {
   const { shore, depth, strength = 0.36 } = reflection;
-  const box = growBox({ ...PAGE, top: shore, bottom: shore + depth }, 0);
+  const box = bandBetween(shore, shore + depth);
   // A peak is mirrored as a whole shape, however bare its faces.
   const shapes = plateOf(
     { ...PAGE, bottom: shore },
@@ -158,7 +153,7 @@ export function paintReflection(sheet: Sheet, reflection: Reflection, random: Ra
   bleed(random, wash, box, { radius: 10, dampness: 0.75 });
   rippleEdges(random, into(wash), tone, box);
 
-  const water = together(inkOn(sheet, 0.45), scaled(into(sheet.indigo), 0.35));
+  const water = together(inkOn(sheet, 0.45), into(sheet.indigo, 0.35));
   eachPixel(box, (index) => {
     water(index, wash[index] * still[index]);
     sheet.turf[index] += color[index] * still[index];

@@ -13,18 +13,17 @@ import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import type { Ribbon } from '../land/ribbon';
 import { dotMoss, paintBush } from '../land/scrub';
-import { touchAt } from '../land/touch';
+import { type Inked, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 import { type Channel, digChannel, shorePoints } from './channel';
 import { levelThrough } from './stillWater';
 
 /** Bare paper that winds between banks dark with woods. Run its near end off the page. */
-export interface River extends ElementBase<'river'>, Ribbon {
+export interface River extends ElementBase<'river'>, Ribbon, Inked {
   /** How far the banks spread at the near end, in pixels. */
   bankWidth: number;
   /** It is always seen from far above. Water close at hand is a `current` between banks. */
   fromAbove?: true;
-  ink?: number;
 }
 
 function floodChannel(sheet: Sheet, { box, insets, banks, sizeAt }: Channel): void {
@@ -61,7 +60,7 @@ function washPlain(
   shore: Point[],
   ink: number,
 ): void {
-  const wash = together(inkOn(sheet, 0.2), scaled(into(sheet.indigo), 0.3));
+  const wash = together(inkOn(sheet, 0.2), into(sheet.indigo, 0.3));
   soak(scaled(wash, ink), { radius: 4, dampness: 0.45 }, (wet) => {
     for (const point of shore) {
       const size = channel.sizeAt(point.y);

@@ -3,15 +3,16 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { pourTone } from '../air/mist';
 import { stroke } from '../ink/brush';
 import { into, together, veiled } from '../ink/deposit';
-import type { Point } from '../ink/geometry';
+import type { Facing, Point } from '../ink/geometry';
+import { farToNear } from '../ink/ground';
 import { type Blot, blotsAt } from '../ink/mist';
-import { fractal, noise } from '../ink/noise';
+import { fractal, fractalSeed, noise, noiseSeed } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
 import { curve, type Path, shift } from '../ink/path';
-import { growBox, HEIGHT, PAGE, softPlateOf, WIDTH } from '../ink/plate';
+import { bandBetween, HEIGHT, softPlateOf, WIDTH } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
-import { type Facing, seaInkOn } from './foam';
+import { seaInkOn } from './foam';
 import { levelThrough, markWater } from './stillWater';
 import { paintWave } from './waves';
 
@@ -37,8 +38,8 @@ const FURTHEST_SWELL = 3.5;
 const BREAKING_SWELL = 26;
 
 function washSea(sheet: Sheet, random: Random, { horizon, calms, ink }: Sea): void {
-  const box = growBox({ ...PAGE, top: horizon }, 40);
-  const seed = random.between(0, 8);
+  const box = bandBetween(horizon, HEIGHT, 40);
+  const seed = fractalSeed(random);
   const tone = softPlateOf(box, (x, y) => {
     const lost = 3 + 36 * smooth(-0.3, 0.5, noise(x / 380 + seed, seed));
     const streaks = fractal(x / 700 + seed, Math.sqrt(Math.max(0, y - horizon + 40)) / 3.5);
@@ -89,7 +90,7 @@ function swellsOf(random: Random, { horizon, swell }: Sea): Swell[] {
     }
     y += 14 + usual * 1.15;
   }
-  return swells.sort((one, other) => one.y - other.y);
+  return farToNear(swells, ({ y }) => y);
 }
 
 function crestOf(random: Random, { x, y, height }: Swell): Path {
@@ -118,7 +119,7 @@ function dragSwell(sheet: Sheet, random: Random, crest: Path, height: number, in
 
 export function paintSea(sheet: Sheet, sea: Sea, random: Random): void {
   const { horizon, facing, calms } = sea;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   markWater(sheet, horizon);
   washSea(sheet, random, sea);
   for (const swell of swellsOf(random, sea)) {

@@ -1,7 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
-import { into, scaled, together } from '../ink/deposit';
+import { into, together } from '../ink/deposit';
 import { inkOn } from '../ink/marks';
 import { mix } from '../ink/numbers';
 import { curve } from '../ink/path';
@@ -20,7 +20,7 @@ interface Shallows {
 /** Long level strokes of thin ink: the shadow that seats a bank or a stone in the water. */
 export function layShallows(sheet: Sheet, random: Random, shallows: Shallows): void {
   const { from, to, depth, ink } = shallows;
-  const wash = together(inkOn(sheet), scaled(into(sheet.indigo), 0.25));
+  const wash = together(inkOn(sheet), into(sheet.indigo, 0.25));
   soak(wash, { radius: 3, dampness: 0.4 }, (wet) => {
     for (let count = 3 + depth / 8; count > 0; count--) {
       const y = shallows.y + random.between(0, 1) ** 1.6 * depth;

@@ -8,21 +8,20 @@ import { noise } from '../ink/noise';
 import { mix, times } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample, shift } from '../ink/path';
 import { PRESSURE } from '../ink/pressure';
-import { fillShape } from '../ink/shape';
+import { fillShape, outlineBetween } from '../ink/shape';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
 import { soak } from '../ink/wash';
 import { drawInBreaths } from '../land/brushwork';
 import { dotMoss } from '../land/scrub';
-import { type Touch, touchAt } from '../land/touch';
+import { type Inked, type Touch, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 
 /** A broad flat of sand that the tide has left, seen from above. It is darkest where it is wet. */
-export interface Shoal extends ElementBase<'shoal'> {
+export interface Shoal extends ElementBase<'shoal'>, Inked {
   /** Both run from its root to its tip. */
   farShore: Path;
   nearShore: Path;
-  ink?: number;
   /** 0 is bare sand and 1 is all grass. */
   grassy?: number;
 }
@@ -97,14 +96,14 @@ export function paintShoal(sheet: Sheet, shoal: Shoal, random: Random): void {
   const touch = touchAt(shoal);
   const drags = dragsOf(random, shoal, touch.scale);
   const land = landOn(sheet);
-  fillShape(land, [...curve(farShore), ...curve(nearShore).reverse()], 0.6);
+  fillShape(land, outlineBetween(curve(farShore), curve(nearShore)), 0.6);
   for (const { path, width } of drags)
     stroke(random, land, path, { width, ink: 0.8, pressure: PRESSURE.leaf });
 
   const sand = together(
     scaled(inkOn(sheet, 0.15), touch.ink),
-    scaled(into(sheet.ochre), 1.3 - grassy),
-    scaled(into(sheet.turf), 1.6 * grassy),
+    into(sheet.ochre, 1.3 - grassy),
+    into(sheet.turf, 1.6 * grassy),
   );
   soak(sand, { radius: 4, dampness: 0.45 }, (wet) => {
     for (const { path, across, width } of drags) {

@@ -1,14 +1,14 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
-import { into, scaled, together } from '../ink/deposit';
-import { near, type Point } from '../ink/geometry';
+import { into, together } from '../ink/deposit';
+import { anyAngle, near, type Point } from '../ink/geometry';
 import { inkOn, waterOn } from '../ink/marks';
 import type { Blot } from '../ink/mist';
 import { fractal } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
 import { curve, type Path } from '../ink/path';
-import { eachPixel, growBox, HEIGHT, PAGE, WIDTH } from '../ink/plate';
+import { bandBetween, eachPixel, HEIGHT, WIDTH } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
@@ -41,7 +41,7 @@ export function levelThrough(random: Random, { x, y }: Point, length: number): P
 /** Marks a band of the page as water, except where land already stands in it. */
 export function markWater(sheet: Sheet, top: number, bottom = BELOW_PAGE): void {
   const water = waterOn(sheet);
-  eachPixel(growBox({ ...PAGE, top, bottom }, 40), (index, x, y) => {
+  eachPixel(bandBetween(top, bottom, 40), (index, x, y) => {
     const level = y + 24 * fractal(x / 420, y / 40);
     const within = smooth(top - 20, top + 50, level) * smooth(bottom + 20, bottom - 50, level);
     water(index, within * (1 - Math.min(1, sheet.solid[index])));
@@ -51,7 +51,7 @@ export function markWater(sheet: Sheet, top: number, bottom = BELOW_PAGE): void 
 export function paintStillWater(sheet: Sheet, water: StillWater, random: Random): void {
   const { top, bottom = BELOW_PAGE, wash = 1 } = water;
   markWater(sheet, top, bottom);
-  const pale = together(into(sheet.ink), into(sheet.snowInk), scaled(into(sheet.indigo), 0.5));
+  const pale = together(into(sheet.ink), into(sheet.snowInk), into(sheet.indigo, 0.5));
   for (let count = (wash * (bottom - top)) / 36; count > 0; count--) {
     const nearness = random.between(0, 1) ** 1.5;
     const y = mix(top + 16, bottom - 30, nearness);
@@ -74,7 +74,7 @@ export function paintRipples(sheet: Sheet, ripples: Ripples, random: Random): vo
   for (let ripple = 0; ripple < count; ripple++) {
     const { x, y } = near(random, area, area.radiusX / 2, area.radiusY / 2);
     const length = random.between(50, 170) * scale;
-    const phase = random.between(0, 2 * Math.PI);
+    const phase = anyAngle(random);
     const path = times(13, (step) => ({
       x: x + length * (step / 12 - 0.5),
       y: y + swell * Math.sin(phase + (step * length) / (140 * scale)),

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { through } from '../ink/path';
 import { PAGE } from '../ink/plate';
 import type { WetPeak } from '../land/hills/wetPeak';
-import { around, painted } from '../land/testing/painted';
-import { meanIn } from '../testing/measures';
+import { around, meanIn } from '../testing/measures';
+import { painted } from '../testing/painted';
 import type { River } from './river';
 
 const base = { name: 'water', distance: 0.3 };

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
 import { type Deposit, together } from '../ink/deposit';
-import { near, type Point, pointBetween, UP } from '../ink/geometry';
+import { type Facing, near, type Point, pointBetween, signOf, UP } from '../ink/geometry';
 import { inkOn, mistOn, reserveOn, waterOn } from '../ink/marks';
 import { noise } from '../ink/noise';
 import { mix, times } from '../ink/numbers';
@@ -10,9 +10,9 @@ import { curve, lengthOf, type Path, pointAlong, resample, roughen, through } fr
 import { PRESSURE } from '../ink/pressure';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
-import { touchAt } from '../land/touch';
+import { type Inked, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { type Claw, type Facing, paintFoam, seaInkOn, signOf } from './foam';
+import { type Claw, paintFoam, seaInkOn } from './foam';
 
 interface Wave {
   /** From left to right. The wave dies away at both ends. */
@@ -27,9 +27,9 @@ interface Wave {
 }
 
 /** One great wave: sweeps of dark water, hung from a crest of bare paper. */
-export interface Breaker extends ElementBase<'breaker'>, Pick<Wave, 'crest' | 'height' | 'facing'> {
+export interface Breaker
+  extends ElementBase<'breaker'>, Pick<Wave, 'crest' | 'height' | 'facing'>, Inked {
   breaking?: number;
-  ink?: number;
 }
 
 /** Lines down the face of a wave that rolls right, in heights from its crest. */

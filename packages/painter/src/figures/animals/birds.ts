@@ -1,5 +1,6 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import type { Facing } from '../../ink/geometry';
 import { mix } from '../../ink/numbers';
 import type { Path } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
@@ -49,7 +50,7 @@ export interface Birds
   places: Path;
   /** The birds dwindle from `size` for the first to this for the last. */
   lastSize?: number;
-  facing?: 'left' | 'right' | 'either';
+  facing?: Facing | 'either';
   /** The pose that the first bird takes, from 0. */
   firstPose?: number;
   /** Whether each drops to the ground below its place. */

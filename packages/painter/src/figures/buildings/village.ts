@@ -1,5 +1,6 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import { farToNear } from '../../ink/ground';
 import type { Path } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
@@ -30,7 +31,7 @@ export function paintVillage(sheet: Sheet, village: Village, random: Random): vo
   const street = STREETS[village.roofs];
   const first = Math.floor(random.between(0, street.length));
   const plots = village.houses.map((at, number) => ({ at, number }));
-  for (const { at, number } of plots.sort((one, other) => one.at.y - other.at.y)) {
+  for (const { at, number } of farToNear(plots, (plot) => plot.at.y)) {
     const own = random.fork(number);
     const size = village.size * own.between(0.85, 1.1);
     const drawing = street[(first + number) % street.length];

@@ -1,7 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import type { Point } from '../../ink/geometry';
-import { kinked } from '../../ink/noise';
+import { type Facing, type Point, radiansOf, signOf } from '../../ink/geometry';
+import { kinked, noiseSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import type { Sheet } from '../../ink/sheet';
 import type { Pose } from './drawing';
@@ -13,7 +13,7 @@ export interface Figure {
   at: Point;
   /** Pixels for 100 units of its drawing. */
   size: number;
-  facing?: 'left' | 'right';
+  facing?: Facing;
   /** In degrees, clockwise. */
   tilt?: number;
   /** The strength of its ink, where 1 is full. Unless given, it pales with distance. */
@@ -42,7 +42,7 @@ const FREEDOM = { swayUnits: 0.9, swayLength: 19, stretch: 0.03, tiltDegrees: 0.
 const TONE_AT_HORIZON = 0.35;
 
 function swayed(hand: Hand): Hand {
-  const seed = hand.random.between(0, 200);
+  const seed = noiseSeed(hand.random);
   const { swayUnits, swayLength } = FREEDOM;
   const place = ({ x, y }: Point): Point =>
     hand.place({
@@ -54,8 +54,8 @@ function swayed(hand: Hand): Hand {
 
 /** The hand moved to a new origin within its drawing. */
 export function posed(hand: Hand, origin: Point, { scale = 1, stretch = 1, tilt = 0 }: Pose): Hand {
-  const cosine = scale * Math.cos((tilt * Math.PI) / 180);
-  const sine = scale * Math.sin((tilt * Math.PI) / 180);
+  const cosine = scale * Math.cos(radiansOf(tilt));
+  const sine = scale * Math.sin(radiansOf(tilt));
   const place = ({ x, y }: Point): Point =>
     hand.place({
       x: origin.x + x * stretch * cosine - y * sine,
@@ -76,7 +76,7 @@ export function handFor(sheet: Sheet, figure: Figure, random: Random): Hand {
   };
   const pose = {
     scale: figure.size / 100,
-    stretch: (figure.facing === 'left' ? -1 : 1) * (1 + random.spread(FREEDOM.stretch)),
+    stretch: signOf(figure.facing ?? 'right') * (1 + random.spread(FREEDOM.stretch)),
     tilt: (figure.tilt ?? 0) + random.spread(FREEDOM.tiltDegrees),
   };
   return swayed(posed(overPage, figure.at, pose));

@@ -1,10 +1,10 @@
 import { type Deposit, into } from '../../ink/deposit';
 import { accentOn, bodyOn, inkOn, lampOn, landOn, snowOn } from '../../ink/marks';
-import { fractal, noise } from '../../ink/noise';
+import { fractal, fractalSeed, noise } from '../../ink/noise';
 import { clamp, mix, smooth } from '../../ink/numbers';
 import { tooth } from '../../ink/paper';
 import { type Path, shift } from '../../ink/path';
-import { boxAround, WIDTH } from '../../ink/plate';
+import { boxAround, wholePointOf } from '../../ink/plate';
 import { fillShape } from '../../ink/shape';
 import { soak } from '../../ink/wash';
 import type { Patch } from './drawing';
@@ -37,13 +37,13 @@ function flood(
 ): void {
   if (top + foot === 0) return;
   const box = boxAround(outline);
-  const seed = hand.random.between(0, 8);
+  const seed = fractalSeed(hand.random);
   const puddle = PUDDLE_SIZE * Math.max(1, hand.scale);
   const creep = clamp((box.bottom - box.top) * CREEP.share, CREEP.least, CREEP.most);
   const radius = Math.round(Math.max(creep, run * hand.scale));
 
   function loadAt(index: number): number {
-    const [x, y] = [index % WIDTH, Math.floor(index / WIDTH)];
+    const { x, y } = wholePointOf(index);
     const pooling = fractal(x / puddle + seed, y / puddle + seed);
     const streak = 0.5 + 0.6 * pooling + 0.16 * noise(x / 5 + y / 16, y / 34) + 0.1 * tooth[index];
     const touched = bare ? mix(0.12, 1, smooth(bare - 0.07, bare + 0.07, streak)) : 1;
@@ -60,7 +60,7 @@ function flood(
 function lostAtFoot(deposit: Deposit, outline: Path): Deposit {
   const { top, bottom } = boxAround(outline);
   return (index, amount) => {
-    const [x, y] = [index % WIDTH, Math.floor(index / WIDTH)];
+    const { x, y } = wholePointOf(index);
     const above = ((bottom - y) / (bottom - top)) * (1 + fractal(x / 40, y / 40));
     deposit(index, amount * smooth(0, 1 / 3, above));
   };

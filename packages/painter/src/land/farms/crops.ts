@@ -4,9 +4,9 @@ import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
 import { inkOn } from '../../ink/marks';
-import { fractal } from '../../ink/noise';
+import { fractal, fractalSeed } from '../../ink/noise';
 import { tooth } from '../../ink/paper';
-import { WIDTH } from '../../ink/plate';
+import { pointOf } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
 import type { Sheet } from '../../ink/sheet';
 import type { Touch } from '../touch';
@@ -22,15 +22,12 @@ const PLOTS = {
 /** Washes one plot in the state of its crop, unevenly, as a level brush leaves it. */
 export function cropOn(sheet: Sheet, random: Random): Deposit {
   const plot = random.pick(Object.values(PLOTS));
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const pen = inkOn(sheet, 0.3);
   return (index, amount) => {
+    const { x, y } = pointOf(index);
     const load =
-      amount *
-      Math.max(
-        0,
-        0.8 + 1.4 * fractal((index % WIDTH) / 260 + seed, index / WIDTH / 30) + 0.2 * tooth[index],
-      );
+      amount * Math.max(0, 0.8 + 1.4 * fractal(x / 260 + seed, y / 30) + 0.2 * tooth[index]);
     pen(index, load * plot.ink);
     sheet.indigo[index] += load * plot.indigo;
     sheet.ochre[index] += load * plot.ochre;

@@ -1,10 +1,10 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
-import { into, scaled, together, veiled } from '../../ink/deposit';
+import { into, together, veiled } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
 import { foliageOn, inkOn, snowOn } from '../../ink/marks';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { clamp, mix } from '../../ink/numbers';
 import {
   curve,
@@ -48,7 +48,7 @@ const TIPS = { spring: '#8fa566', summer: '#4a7355', autumn: '#8f8f4a' };
 
 /** The first hedge is the skyline. Each one below is wider spaced, flatter and more wayward. */
 function hedgesOf(random: Random, lobe: Lobe, step: number): Hedge[] {
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const skyline = resample(curve(resample(lobe.ridge, 70)), 8);
   const hedges: Hedge[] = [];
   for (let drop = 0; drop < lobe.height;) {
@@ -119,11 +119,7 @@ function leafBush(sheet: Sheet, random: Random, { x, y, height, angle, ink }: Bu
 }
 
 function paintHedge(sheet: Sheet, random: Random, bushes: Bush[]): void {
-  const wash = together(
-    inkOn(sheet, 0.5),
-    scaled(into(sheet.indigo), 0.7),
-    scaled(into(sheet.turf), 0.7),
-  );
+  const wash = together(inkOn(sheet, 0.5), into(sheet.indigo, 0.7), into(sheet.turf, 0.7));
   soak(wash, { radius: 6, dampness: 0.55 }, (wet) => {
     for (const bush of bushes) {
       const { height, angle, ink } = bush;
@@ -149,7 +145,7 @@ export function paintTeaHill(sheet: Sheet, hill: TeaHill, random: Random): void 
   eachPixel(boxAround(lobe.ridge), (index) => {
     sheet.turf[index] *= 1 - 0.85 * Math.sqrt(body[index]);
   });
-  const earth = veiled(together(inkOn(sheet, 0), scaled(into(sheet.ochre), 2)), body);
+  const earth = veiled(together(inkOn(sheet, 0), into(sheet.ochre, 2)), body);
   for (const hedge of hedgesOf(random, lobe, hill.step)) {
     const { path, height } = hedge;
     stroke(random, earth, shift(path, 0, height * 0.7), {

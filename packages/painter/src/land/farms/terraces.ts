@@ -5,7 +5,7 @@ import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit'
 import { near, type Point, pointBetween } from '../../ink/geometry';
 import { inkOn, landOn, waterOn } from '../../ink/marks';
 import { type Mist, mistVeil } from '../../ink/mist';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, resample, shift } from '../../ink/path';
 import { boxAround, indexAt, softPlateOf } from '../../ink/plate';
@@ -14,11 +14,11 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { drawInBreaths } from '../brushwork';
 import { dotMoss } from '../scrub';
-import { type Touch, touchAt } from '../touch';
+import { type Inked, type Touch, touchAt } from '../touch';
 import { cropOn, drawSeedling } from './crops';
 
 /** A hillside cut into rice paddies. Hide its foot with `fade`, nearer land or the page's edge. */
-export interface Terraces extends ElementBase<'terraces'>, Mist {
+export interface Terraces extends ElementBase<'terraces'>, Mist, Inked {
   /** The lips of its highest and lowest paddies, point for point, from behind the hill to its front. */
   highest: Path;
   lowest: Path;
@@ -26,7 +26,6 @@ export interface Terraces extends ElementBase<'terraces'>, Mist {
   count: number;
   /** The usual height of the bank under each, in pixels. */
   step: number;
-  ink?: number;
 }
 
 /** How far a lip strays, in pixels: with its neighbours, by itself, and in or out of the hill. */
@@ -116,7 +115,7 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
   const box = boxAround([...highest, ...lowest], 100);
   const veil = mistVeil(random, box, terraces);
   const touch = touchAt(terraces);
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   // The banks are dark in the gullies and all but lost on the spurs, or they read as stripes.
   const shade = softPlateOf(
     box,
@@ -124,7 +123,7 @@ export function paintTerraces(sheet: Sheet, terraces: Terraces, random: Random):
       veil[indexAt(x, y)] *
       mix(0.14, 1.8, smooth(-0.45, 0.45, noise((x + y * 0.4) / 230 + seed, y / 330))),
   );
-  const pen = veiled(together(inkOn(sheet, 0.75), scaled(into(sheet.turf), 0.45)), shade);
+  const pen = veiled(together(inkOn(sheet, 0.75), into(sheet.turf, 0.45)), shade);
   for (let level = count - 1; level >= 0; level--) {
     const own = random.fork(level);
     const share = (level + own.between(-0.3, 0.3)) / (count - 1);

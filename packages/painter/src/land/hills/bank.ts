@@ -2,26 +2,24 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { type Mist, mistVeil } from '../../ink/mist';
 import { mix } from '../../ink/numbers';
-import { type Path, pointAlong } from '../../ink/path';
+import { endsOf, type Path, pointAlong } from '../../ink/path';
 import { boxAround, indexAt } from '../../ink/plate';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { layShallows } from '../../water/shallows';
 import { paintBush } from '../scrub';
-import { touchAt } from '../touch';
+import { type Inked, touchAt } from '../touch';
 import { type FoldStyle, paintFold } from './fold';
 import { type GrainName, GRAINS } from './grains';
 import { humpRidge, type Lobe, type Place, pointOnLobe } from './lobe';
 
 /** A bank, a slope or a low hill, drawn in line. It stands in water unless it fades into mist. */
-export interface Bank extends ElementBase<'bank'>, Mist {
+export interface Bank extends ElementBase<'bank'>, Mist, Inked {
   /** From its left foot, over the top, to its right foot. The shore runs between the feet. */
   ridge: Path;
   grain: GrainName;
   /** How many lesser folds grow out of it. */
   folds?: number;
-  /** 1 in the foreground. Unless given, it follows from the distance. */
-  ink?: number;
   /** Amounts, where 1 is usual. */
   moss?: number;
   bushes?: number;
@@ -73,7 +71,7 @@ export function paintBank(sheet: Sheet, bank: Bank, random: Random): void {
   const veil = mistVeil(random, boxAround(ridge, 200), bank);
   const style = { ...touchAt(bank), grain, moss, veil, grounded: !bank.fade };
   if (style.grounded) {
-    const [first, last] = [ridge[0], pointAlong(ridge, 1)];
+    const [first, last] = endsOf(ridge);
     const reach = 130 * style.scale;
     layShallows(sheet, random.fork('shallows'), {
       from: first.x - reach,

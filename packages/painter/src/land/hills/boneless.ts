@@ -6,17 +6,16 @@ import { type Mist, mistVeil } from '../../ink/mist';
 import { fractal } from '../../ink/noise';
 import { smooth } from '../../ink/numbers';
 import { curve, type Path, pointAlong, resample, roughen } from '../../ink/path';
-import { boxAround, newPlate, type Plate, WIDTH } from '../../ink/plate';
+import { boxAround, newPlate, type Plate, pointOf } from '../../ink/plate';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
+import type { Inked } from '../touch';
 import { type Lobe, lobeOf } from './lobe';
 
 /** A hill with no outline, whose foot dissolves. */
-export interface BonelessHill extends Mist {
+export interface BonelessHill extends Mist, Inked {
   /** From its left foot, over the top, to its right foot. It is gone by the higher foot. */
   ridge: Path;
-  /** 1 in the foreground. Unless given, it follows from the distance. */
-  ink?: number;
 }
 
 export interface Raised {
@@ -39,7 +38,7 @@ export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughnes
   const body = newPlate();
   const land = landOn(sheet);
   fillShape((index, cover) => {
-    const [x, y] = [index % WIDTH, index / WIDTH];
+    const { x, y } = pointOf(index);
     const drift = fractal(x / 170, y / 130);
     body[index] =
       cover * veil[index] * smooth(0, melting, foot - y - melting * 0.3 * (0.7 + drift));
@@ -55,7 +54,8 @@ export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughnes
 export function inkBetweenDrifts(sheet: Sheet, steepness: number): Deposit {
   const pen = inkOn(sheet, 0);
   return (index, amount) => {
-    const drift = fractal((index % WIDTH) / 70, index / WIDTH / (50 * steepness));
+    const { x, y } = pointOf(index);
+    const drift = fractal(x / 70, y / (50 * steepness));
     pen(index, amount);
     sheet.snowInk[index] += amount * (0.06 + 0.55 * smooth(0.02, 0.14, drift));
   };

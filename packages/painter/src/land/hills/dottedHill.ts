@@ -3,17 +3,21 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { stroke } from '../../ink/brush';
 import { type Deposit, into, scaled, together, veiled } from '../../ink/deposit';
 import { near, type Point } from '../../ink/geometry';
+import { farToNear } from '../../ink/ground';
 import { foliageOn, inkOn } from '../../ink/marks';
-import { fractal } from '../../ink/noise';
+import { fractal, fractalSeed } from '../../ink/noise';
 import { mix, smooth, times } from '../../ink/numbers';
-import { curve, type Path, pointAlong, resample, shift } from '../../ink/path';
+import { bottomOf, curve, type Path, pointAlong, resample, shift, topOf } from '../../ink/path';
 import {
+  anyPointIn,
+  areaOf,
   type Box,
   boxAround,
   eachPixel,
   indexAt,
   newPlate,
   type Plate,
+  pointOf,
   WIDTH,
 } from '../../ink/plate';
 import { fillShape } from '../../ink/shape';
@@ -21,7 +25,6 @@ import type { Sheet } from '../../ink/sheet';
 import { dab } from '../../ink/touches';
 import { bleed, puddles, soak } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
-import { bottomOf, topOf } from '../outline';
 import { drawRidgePine, scrubColors } from '../scrub';
 import { type Touch, touchAt } from '../touch';
 import { type BonelessHill, raise, type Raised } from './boneless';
@@ -61,7 +64,7 @@ function spursOf(random: Random, lobe: Lobe, scale: number): Path[] {
     const width = 1.3 * height * (lobe.width / lobe.height);
     return resample(curve(humpRidge(random, { summit, width, height, blunt: 0.3 })), 4);
   });
-  return spurs.sort((one, other) => topOf(one) - topOf(other));
+  return farToNear(spurs, topOf);
 }
 
 /** Each fold pales downward, and so sets off the crest of the next. */
@@ -69,10 +72,10 @@ function woodsOf(random: Random, crests: Path[], body: Plate): Plate {
   const woods = newPlate();
   for (const crest of crests) {
     const [top, foot] = [topOf(crest), bottomOf(crest)];
-    const seed = random.between(0, 8);
+    const seed = fractalSeed(random);
     const depths = new Float32Array(WIDTH);
     fillShape((index, cover) => {
-      const [x, y] = [index % WIDTH, index / WIDTH];
+      const { x, y } = pointOf(index);
       depths[x] += cover;
       const load =
         mix(1.15, 0.6, (y - top) / (foot - top)) + 0.5 * fractal(x / 210 + seed, y / 150);
@@ -101,7 +104,7 @@ function washFolds(sheet: Sheet, random: Random, hill: Hillside): void {
     }
   }
   bleed(random, wash, box, { radius: 5, dampness: 0.4 });
-  const pen = together(scaled(inkOn(sheet, 0.18), 0.5 * ink), scaled(into(sheet.indigo), 0.16));
+  const pen = together(scaled(inkOn(sheet, 0.18), 0.5 * ink), into(sheet.indigo, 0.16));
   eachPixel(box, (index) => {
     pen(index, wash[index]);
     // Colour keeps to the woods, so that the hollows stay paper.
@@ -116,11 +119,10 @@ function placesIn(
   area: number,
   shyness: number,
 ): Point[] {
-  const tries = ((box.right - box.left) * (box.bottom - box.top)) / scale ** 2 / area;
-  return times(tries, () => ({
-    x: random.between(box.left, box.right),
-    y: random.between(box.top, box.bottom),
-  })).filter(({ x, y }) => random.chance(woods[indexAt(x, y)] ** shyness));
+  const tries = areaOf(box) / scale ** 2 / area;
+  return times(tries, () => anyPointIn(random, box)).filter(({ x, y }) =>
+    random.chance(woods[indexAt(x, y)] ** shyness),
+  );
 }
 
 /** A few dots from one load of the brush, each paler. They are not clipped: they break the skyline. */

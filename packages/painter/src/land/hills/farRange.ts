@@ -3,15 +3,24 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { stroke } from '../../ink/brush';
 import { into, veiled } from '../../ink/deposit';
 import { inkOn, landOn } from '../../ink/marks';
-import { fractal, kinked, noise } from '../../ink/noise';
+import { fractal, fractalSeed, kinked, noise, noiseSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';
-import { curve, headingAlong, type Path, pointAlong, resample, roughen } from '../../ink/path';
+import {
+  bottomOf,
+  curve,
+  headingAlong,
+  type Path,
+  pointAlong,
+  resample,
+  roughen,
+  topOf,
+} from '../../ink/path';
 import { type Box, boxAround, eachPixel, type Plate, plateOf, softPlateOf } from '../../ink/plate';
+import { insideBy } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { bleed, puddles } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
-import { bottomOf, insideBy, topOf } from '../outline';
 import { drawSkeleton, shadeGullies, skeletonOf } from './spurs';
 
 /** Mountains without bones: one loaded brush along the ridge, drawn down with clear water. */
@@ -29,7 +38,7 @@ export interface FarRange extends ElementBase<'farRange'> {
 
 /** How many pixels each place lies under the skyline. */
 function insetsOf(random: Random, { ridge, rugged = 1 }: FarRange, box: Box): Plate {
-  const seed = random.between(0, 99);
+  const seed = noiseSeed(random, 99);
   const floor = bottomOf(ridge) + 400;
   const outline = [
     ...roughen(random, curve(ridge, 0.24 - 0.14 * rugged, 1), { amount: 0.11 * rugged, grain: 36 }),
@@ -75,7 +84,7 @@ function drawDown(random: Random, wash: Plate, ridge: Path, height: Plate): void
 export function paintFarRange(sheet: Sheet, range: FarRange, random: Random): void {
   const { ridge, ink, indigo = 0.09 } = range;
   const box = boxAround(ridge, 60);
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const foot = bottomOf(ridge);
   const rise = Math.min(420, (foot - topOf(ridge)) * 0.9);
   const insets = insetsOf(random, range, box);

@@ -2,11 +2,21 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import { type Deposit, veiled } from '../../ink/deposit';
+import type { Point } from '../../ink/geometry';
 import { inkOn, landOn } from '../../ink/marks';
 import { fractal, noise } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
-import { curve, lengthOf, type Path, pointAlong, resample, roughen, shift } from '../../ink/path';
-import { indexAt, newPlate, type Plate, WIDTH } from '../../ink/plate';
+import {
+  curve,
+  endsOf,
+  lengthOf,
+  type Path,
+  pointAlong,
+  resample,
+  roughen,
+  shift,
+} from '../../ink/path';
+import { indexAt, newPlate, type Plate, pointOf } from '../../ink/plate';
 import { fillShape } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';
@@ -65,7 +75,7 @@ function surfaceOf(sheet: Sheet, lobe: Lobe): Deposit {
   const pen = inkOn(sheet, 0);
   return (index, amount) => {
     if (body[index] === 0) return;
-    const [x, y] = [index % WIDTH, index / WIDTH];
+    const { x, y } = pointOf(index);
     const down = (y - lobe.top) / lobe.height + 0.5 * fractal(x / 70, y / 40);
     pen(index, amount * body[index]);
     sheet.turf[index] += 0.3 * Math.min(amount, 0.3) * body[index];
@@ -149,7 +159,7 @@ function drawEdges(sheet: Sheet, random: Random, lobe: Lobe, foot: Path, style: 
 
 /** Ochre at the foot and the season's colour on the brow. */
 function tint(sheet: Sheet, lobe: Lobe, style: FoldStyle, index: number): void {
-  const [x, y] = [index % WIDTH, index / WIDTH];
+  const { x, y } = pointOf(index);
   const low = smooth(0.1, 1, (y - lobe.top) / lobe.height + 0.5 * noise(x / 90, y / 60));
   const strength = body[index] * Math.min(1, Math.sqrt(style.ink));
   sheet.ochre[index] += strength * (0.02 + 0.12 * low);
@@ -159,7 +169,7 @@ function tint(sheet: Sheet, lobe: Lobe, style: FoldStyle, index: number): void {
 }
 
 /** 1 where the fold is solid, falling to 0 where it melts away. */
-function firmnessAt(lobe: Lobe, { grounded, open }: FoldStyle, x: number, y: number): number {
+function firmnessAt(lobe: Lobe, { grounded, open }: FoldStyle, { x, y }: Point): number {
   const standing = grounded ? 1 : smooth(0, lobe.height * 0.5, footAt(lobe, x) - y);
   if (open === undefined) return standing;
   const lost = lobe.flanks[open];
@@ -171,7 +181,7 @@ export function paintFold(sheet: Sheet, random: Random, sketch: Path, style: Fol
   const { texture, run, rounding } = GRAINS[style.grain];
   const broken = roughen(random, sketch, { amount: 0.11, grain: run * style.scale });
   const lobe = lobeOf(resample(curve(broken, rounding), Math.min(3, lengthOf(broken) / 12)));
-  const [first, last] = [lobe.ridge[0], pointAlong(lobe.ridge, 1)];
+  const [first, last] = endsOf(lobe.ridge);
   const belly = { x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 + 8 * style.scale };
   const foot = roughen(random, [last, belly, first], { amount: 0.06, grain: 28 });
   const shape = [...lobe.ridge, ...foot];
@@ -179,7 +189,7 @@ export function paintFold(sheet: Sheet, random: Random, sketch: Path, style: Fol
   shadeHollow(sheet, random, lobe, style);
   const land = landOn(sheet);
   fillShape((index, cover) => {
-    const standing = firmnessAt(lobe, style, index % WIDTH, index / WIDTH);
+    const standing = firmnessAt(lobe, style, pointOf(index));
     body[index] = cover * standing * (style.veil?.[index] ?? 1);
     land(index, Math.min(cover * standing, body[index] * 2));
     tint(sheet, lobe, style, index);

@@ -2,8 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { distanceBetween, type Point, pointBetween } from '../../ink/geometry';
 import { clamp, mix, times } from '../../ink/numbers';
-import { curve, type Path, pointAlong, resample, shift } from '../../ink/path';
-import { topOf } from '../outline';
+import { curve, type Path, pointAlong, resample, shift, topOf } from '../../ink/path';
 
 /** One swelling of the land, measured so that brushwork can follow its form. */
 export interface Lobe {

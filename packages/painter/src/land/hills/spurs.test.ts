@@ -2,8 +2,8 @@ import { expect, it } from 'vitest';
 
 import { through } from '../../ink/path';
 import { newPlate, PAGE } from '../../ink/plate';
-import { meanIn } from '../../testing/measures';
-import { around, painted } from '../testing/painted';
+import { around, meanIn } from '../../testing/measures';
+import { painted } from '../../testing/painted';
 import type { FarRange } from './farRange';
 import { shadeGullies } from './spurs';
 

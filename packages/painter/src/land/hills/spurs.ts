@@ -6,12 +6,11 @@ import { DOWN, near, type Point, toward } from '../../ink/geometry';
 import { inkOn } from '../../ink/marks';
 import { noise } from '../../ink/noise';
 import { mix, smooth, times } from '../../ink/numbers';
-import { curve, lengthOf, type Path, pointAlong, roughen } from '../../ink/path';
+import { curve, lengthOf, type Path, pointAlong, roughen, topOf } from '../../ink/path';
 import { type Box, HEIGHT, indexAt, type Plate, WIDTH } from '../../ink/plate';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { drawInBreaths } from '../brushwork';
-import { topOf } from '../outline';
 import { dotMoss, drawRidgePine, paintBush } from '../scrub';
 import type { Touch } from '../touch';
 

@@ -1,6 +1,6 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { kinked } from '../../ink/noise';
+import { kinked, noiseSeed } from '../../ink/noise';
 import { clamp } from '../../ink/numbers';
 import {
   type Box,
@@ -12,7 +12,7 @@ import {
   softPlateOf,
   WIDTH,
 } from '../../ink/plate';
-import { insideBy } from '../outline';
+import { insideBy } from '../../ink/shape';
 import { type Mass, OUTLINE_SLACK, swellOf } from './crags';
 
 /** What `Block.crag` holds. Each carved crag has a number of its own, from `firstCrag` up. */
@@ -40,7 +40,7 @@ export interface Block {
 
 /** Made of flat triangles, so that contours get elbows and not wobbles. */
 function foldOf(random: Random, box: Box, size: number): Plate {
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   function foldAt(x: number, y: number): number {
     const across = (x + y * 0.3) / size + seed;
     const down = (y - x * 0.35) / size;

@@ -1,5 +1,6 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import { anyAngle } from '../../ink/geometry';
 import { kinked, noise } from '../../ink/noise';
 import { clamp, smooth, times } from '../../ink/numbers';
 import { curve, type Path, roughen, shift } from '../../ink/path';
@@ -32,7 +33,7 @@ function chisel(random: Random, { radiusX, radiusY }: Crag, geology: Geology): F
   const lean = geology.lean + random.spread(0.09);
   const squatness = Math.min(1, (radiusX / radiusY) ** 2);
   return RINGS.flatMap(({ count, rise }) => {
-    const start = random.between(0, 2 * Math.PI);
+    const start = anyAngle(random);
     return times(count, (turn) => {
       const around = start + ((turn + random.spread(0.2)) / count) * 2 * Math.PI;
       const tilt = rise + random.spread(0.12);

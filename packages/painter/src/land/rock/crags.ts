@@ -3,8 +3,8 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import type { Point } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { type Path, resample, through } from '../../ink/path';
-import type { Box } from '../../ink/plate';
-import { insideBy } from '../outline';
+import { areaOf, type Box } from '../../ink/plate';
+import { insideBy } from '../../ink/shape';
 import type { Geology } from './hands';
 
 /** The shape that the scene asks for, and the stone that fills it. */
@@ -83,7 +83,7 @@ function cragAt(random: Random, mass: Mass, { x, y }: Point, radiusX: number): C
 }
 
 function bodyCrags(random: Random, mass: Mass, box: Box): Crag[] {
-  const area = (box.right - box.left) * (box.bottom - box.top);
+  const area = areaOf(box);
   const tries = (8 * area) / (mass.cragSize ** 2 * mass.tall);
   const placed: Crag[] = [];
   const withBuds: Crag[] = [];

@@ -1,6 +1,6 @@
 import type { Point } from '../../ink/geometry';
 import { type Path, through } from '../../ink/path';
-import { eachPixel, growBox, indexAt, WIDTH } from '../../ink/plate';
+import { eachPixel, growBox, indexAt, wholePointOf, WIDTH } from '../../ink/plate';
 import { PART } from './block';
 import type { Relief } from './relief';
 
@@ -16,7 +16,7 @@ function follow(marks: Set<number>, crag: Uint16Array, start: number): Path {
   const path: Point[] = [];
   let next: number | undefined = start;
   while (next !== undefined) {
-    const here: Point = { x: next % WIDTH, y: Math.floor(next / WIDTH) };
+    const here = wholePointOf(next);
     marks.delete(next);
     path.push(here);
     next = NEIGHBORS.map(({ x, y }) => indexAt(here.x + x, here.y + y)).find(

@@ -4,7 +4,7 @@ import type { Deposit } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
 import { mix } from '../../ink/numbers';
 import { curve, type Path } from '../../ink/path';
-import { indexAt, type Plate, WIDTH } from '../../ink/plate';
+import { anyPointIn, areaOf, indexAt, type Plate, WIDTH } from '../../ink/plate';
 import { PART } from './block';
 import type { Plan } from './plan';
 
@@ -20,10 +20,8 @@ export function* scatter(
   area: number,
   odds: (spot: Spot) => number,
 ): Generator<Spot> {
-  const { left, top, right, bottom } = relief.box;
-  for (let count = ((right - left) * (bottom - top)) / area; count > 0; count--) {
-    const x = random.between(left, right);
-    const y = random.between(top, bottom);
+  for (let count = areaOf(relief.box) / area; count > 0; count--) {
+    const { x, y } = anyPointIn(random, relief.box);
     const spot = { x, y, index: indexAt(x, y) };
     const crag = relief.crag[spot.index];
     if (crag !== PART.air && crag !== PART.terrace && random.chance(odds(spot))) yield spot;

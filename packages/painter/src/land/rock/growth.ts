@@ -3,7 +3,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { into } from '../../ink/deposit';
 import { near } from '../../ink/geometry';
 import { inkOn } from '../../ink/marks';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { smooth } from '../../ink/numbers';
 import { indexAt, newPlate, type Plate } from '../../ink/plate';
 import type { Sheet } from '../../ink/sheet';
@@ -82,7 +82,7 @@ export function hideSources(sheet: Sheet, { rock, relief }: Plan, random: Random
 
 export function plantBushes(sheet: Sheet, plan: Plan, random: Random): void {
   const { bushes, line, ink } = plan.rock;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const odds = (spot: Spot): number =>
     footholdAt(plan, spot) * smooth(-0.2, 0.3, noise(spot.x / 120 + seed, spot.y / 120));
   for (const spot of scatter(random, plan, 230 / bushes, odds)) {

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { blur } from '../../ink/blur';
 import { blotsAt, mistVeil } from '../../ink/mist';
-import { fractal, noise } from '../../ink/noise';
+import { fractal, fractalSeed, noise, noiseSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import type { Path } from '../../ink/path';
 import {
@@ -65,7 +65,7 @@ function temperOf(crag: number): number {
 /** Whole crags that stand forward are left bare, so that the ink gathers between them. */
 function quietFaces(random: Random, rock: StyledRock, relief: Relief, emphasis: Plate): Plate {
   const { box, crag, crack, gully, right, descent } = relief;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const reach = rock.cragSize * 3;
   const drift = softPlateOf(box, (x, y) => noise(x / reach + seed, y / reach), 8);
   const threshold = mix(1.1, -0.7, rock.bare);
@@ -104,7 +104,7 @@ function emphasisOf(
   { splashes = [], waterline = Infinity }: StyledRock,
   box: Box,
 ): Plate {
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   return softPlateOf(box, (x, y) => {
     const strayX = 90 * fractal(x / 170, y / 170 + seed);
     const strayY = 110 * fractal(x / 330 + seed, y / 380);
@@ -124,7 +124,7 @@ export function planRock(random: Random, rock: StyledRock): Plan {
   const emphasis = emphasisOf(random, rock, box);
   const quiet = quietFaces(random, rock, relief, emphasis);
   const form = modelling(rock, relief);
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
 
   const tone = plateOf(box, (index, x, y) => {
     if (relief.crag[index] === PART.air) return 0;

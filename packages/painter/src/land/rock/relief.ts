@@ -1,7 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { blur } from '../../ink/blur';
-import { fractal, noise } from '../../ink/noise';
+import { fractal, noise, noiseSeed } from '../../ink/noise';
 import type { Path } from '../../ink/path';
 import { type Box, boxAround, eachPixel, indexAt, type Plate, plateOf } from '../../ink/plate';
 import { type Block, PART, roughOut } from './block';
@@ -27,7 +27,7 @@ export interface Relief extends Block {
 
 function wearRunnels(random: Random, block: Block, { cragSize, tall, lean }: Mass): void {
   const { crag, depth, foldX } = block;
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const [cosine, sine] = [Math.cos(lean), Math.sin(lean)];
   eachPixel(block.box, (index, x, y) => {
     if (crag[index] === PART.air) depth[index] = 0;

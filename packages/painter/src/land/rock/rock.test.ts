@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { findGround } from '../../ink/ground';
 import { through } from '../../ink/path';
 import { PAGE } from '../../ink/plate';
-import { digestOf, meanIn } from '../../testing/measures';
-import { around, painted } from '../testing/painted';
+import { around, digestOf, meanIn } from '../../testing/measures';
+import { painted } from '../../testing/painted';
 import type { Rock } from './element';
 
 const ROCK: Rock = {

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { blur } from '../../ink/blur';
 import { inkOn, landOn, mistOn } from '../../ink/marks';
-import { fractal } from '../../ink/noise';
+import { fractal, fractalSeed } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { tooth } from '../../ink/paper';
 import { eachPixel, growBox, indexAt, type Plate, plateOf, softPlateOf } from '../../ink/plate';
@@ -86,7 +86,7 @@ function printInk(sheet: Sheet, plan: Plan, work: Brushwork): void {
 function printColor(sheet: Sheet, plan: Plan, work: Brushwork, random: Random): void {
   const { rock, seen, quiet } = plan;
   const { box, cover, gully, descent, up } = plan.relief;
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const verdure = blur(work.moss, box, 14);
   const patches = softPlateOf(box, (x, y) => fractal(x / 200 - seed, y / 260));
   const sunned = plateOf(
@@ -121,7 +121,7 @@ function printSkirt(
 ): void {
   if (!rock.fade) return;
   const { from, to } = rock.fade;
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const band = growBox({ ...relief.box, top: Math.max(relief.box.top, from - 100) }, 0);
   const tone = softPlateOf(band, (x, y) => {
     const below = (y - to + 100 * fractal(x / 330 + seed, y / 110)) / (to - from);

@@ -3,7 +3,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { stroke } from '../../ink/brush';
 import { into } from '../../ink/deposit';
 import { DOWN, near, type Point, toward } from '../../ink/geometry';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { curve, type Path, pointAlong, shift } from '../../ink/path';
 import { indexAt, newPlate, type Plate } from '../../ink/plate';
@@ -134,7 +134,7 @@ const joints: Texture = (random, plan, plate, amount) => {
 };
 
 const woods: Texture = (random, plan, plate, amount) => {
-  const seed = random.between(0, 200);
+  const seed = noiseSeed(random);
   const wooded = ({ x, y, index }: Spot): number =>
     smooth(0.08, 0.6, plan.tone[index]) * smooth(-0.35, 0.4, noise(x / 120 + seed, y / 120));
   for (const spot of scatter(random, plan, 80 / amount, wooded)) {

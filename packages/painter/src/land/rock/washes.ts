@@ -4,7 +4,7 @@ import { blur } from '../../ink/blur';
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
 import { blotsAt } from '../../ink/mist';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';
 import { eachPixel, newPlate, type Plate, plateOf } from '../../ink/plate';
@@ -64,7 +64,7 @@ export function laySplashes(random: Random, plan: Plan): Plate {
   const { rock, relief, scale } = plan;
   const splashes = newPlate();
   if (rock.splashed === 0) return splashes;
-  const seed = random.between(0, 99);
+  const seed = noiseSeed(random, 99);
   const margin = blur(relief.cover, relief.box, 7);
   const nearRock: Deposit = (index, amount) => {
     if (relief.crag[index] === PART.terrace) return;

@@ -3,11 +3,11 @@ import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
 import { rgbOf } from '../../ink/color';
-import { fractal } from '../../ink/noise';
+import { fractal, fractalSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { PAGE, type Plate, plateOf } from '../../ink/plate';
 import type { Sheet } from '../../ink/sheet';
-import { ALPHA, type Picture, pictureOf } from '../picture';
+import { ALPHA, blendInto, type Picture, pictureOf } from '../picture';
 import { shrink, SOFT, softOf } from '../soft';
 
 /** How much fog hides in its gaps and in its banks, at each distance. */
@@ -25,7 +25,7 @@ function shareNearer({ nearness }: Sheet, from: number, to: number): Plate {
 
 /** 1 in a bank and 0 in a gap. Banks part around houses and boats, which are often the subject. */
 function fogBanks({ lamps }: Sheet, random: Random): Plate {
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const dwellings = blur(shrink(lamps), SOFT, 26);
   return softOf((index, x, y) => {
     const drift = smooth(-0.4, 0.3, fractal(x / 900 + seed, (y + x * 0.1) / 300 + seed));
@@ -48,9 +48,7 @@ export function fogPicture(sheet: Sheet, random: Random): Picture {
     const spared = Math.max(smooth(0.05, 0.6, near[index]), 0.7 * clearing);
     const beyond = mix(hiddenAt(index, FAR), hiddenAt(index, MIDDLE), middle[index]);
     const grayness = (1 - banks[index]) * (1 - clearing);
-    for (let channel = 0; channel < 3; channel++) {
-      pixel[channel] = mix(paper[channel], gray[channel], grayness);
-    }
+    blendInto(pixel, paper, gray, grayness);
     pixel[ALPHA] = 255 * mix(beyond, hiddenAt(index, NEAR), spared);
   });
 }

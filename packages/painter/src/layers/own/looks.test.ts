@@ -22,21 +22,21 @@ const SKY = { x: 700, y: 500 };
 const CLOUD = { x: 1100, y: 500 };
 const POND = { x: 700, y: 1900 };
 
-const around = ({ x, y }: Point) => shift(through('-100,-100 100,-100 100,100 -100,100'), x, y);
+const squareAt = ({ x, y }: Point) => shift(through('-100,-100 100,-100 100,100 -100,100'), x, y);
 const sheet = newSheet();
 
 function paintLand(center: Point, distance: number) {
   const there = { ...sheet, distance };
   fillShape(
     together(landOn(there), scaled(inkOn(there, 0), 0.3), into(sheet.turf)),
-    around(center),
+    squareAt(center),
   );
 }
 
 paintLand(FAR_HILL, 0.9);
 paintLand(NEAR_CLIFF, 0.1);
-fillShape(mistOn(sheet), around(CLOUD));
-fillShape(waterOn(sheet), around(POND));
+fillShape(mistOn(sheet), squareAt(CLOUD));
+fillShape(waterOn(sheet), squareAt(POND));
 fillShape(lampOn(sheet), through('300,1500 316,1500 316,1516 300,1516'));
 const survey = surveyOf(sheet, randomStream('test'));
 

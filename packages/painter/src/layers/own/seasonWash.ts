@@ -49,7 +49,7 @@ const PIGMENTS: Record<Season, Record<Part, string>> = {
   },
 };
 
-function coatsOf({ ochre, indigo, turf, solid, nearness, ink }: Survey): Record<Part, Plate> {
+function thicknessesOf({ ochre, indigo, turf, solid, nearness, ink }: Survey): Record<Part, Plate> {
   const lush = softOf((_, x, y) => smooth(-0.3, 0.35, fractal(x / 260 + 2, y / 190)));
   const far = softOf((index) => smooth(0.6, 0.25, nearness[index]));
   const painted = softOf((index) => clamp(solid[index]) * smooth(0, 0.16, ink[index]));
@@ -70,7 +70,7 @@ function coatsOf({ ochre, indigo, turf, solid, nearness, ink }: Survey): Record<
  * as the most absorbed channel loses, and the colour gives back what the other two should keep.
  */
 export function seasonWash(survey: Survey, season: Season): Picture {
-  const coats = coatsOf(survey);
+  const coats = thicknessesOf(survey);
   const washes = PARTS.map((part) => ({
     coat: coats[part],
     absorbs: rgbOf(PIGMENTS[season][part]).map((value) => -Math.log(value / 255)),

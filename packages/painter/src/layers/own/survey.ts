@@ -4,7 +4,7 @@ import { blur } from '../../ink/blur';
 import { stroke } from '../../ink/brush';
 import { into } from '../../ink/deposit';
 import { toward } from '../../ink/geometry';
-import { fractal } from '../../ink/noise';
+import { fractal, fractalSeed } from '../../ink/noise';
 import { clamp, smooth, times } from '../../ink/numbers';
 import { eachPixel, HEIGHT, newPlate, type Plate, WIDTH } from '../../ink/plate';
 import type { Sheet } from '../../ink/sheet';
@@ -45,7 +45,7 @@ function valleyMist(solid: Plate, nearness: Plate): Plate {
 }
 
 function luminousAir(random: Random, valleys: Plate, clouds: Plate, water: Plate): Plate {
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const openWater = blur(water, SOFT, 8);
   const drifted = softOf((index, x, y) => {
     const billow = fractal(x / 520 + seed, y / 150);
@@ -57,7 +57,7 @@ function luminousAir(random: Random, valleys: Plate, clouds: Plate, water: Plate
 }
 
 function skySweeps(random: Random): Plate {
-  const seed = random.between(0, 8);
+  const seed = fractalSeed(random);
   const tone = softOf((_, x, y) => 0.36 + 0.5 * fractal(x / 900 + seed, (y + x * 0.12) / 280));
   const wash = puddles(random, tone, SOFT, { levels: [0.12, 0.28, 0.45, 0.62], unrest: 0.4 });
   times(SWEEP_COUNT, () => {

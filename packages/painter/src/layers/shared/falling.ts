@@ -6,7 +6,7 @@ import { stroke } from '../../ink/brush';
 import { type Deposit, into } from '../../ink/deposit';
 import { DOWN, type Point, toward } from '../../ink/geometry';
 import { mix, smooth, times } from '../../ink/numbers';
-import { HEIGHT, newPlate, PAGE, type Plate, WIDTH } from '../../ink/plate';
+import { anyPointIn, HEIGHT, newPlate, PAGE, type Plate } from '../../ink/plate';
 import { dot } from '../../ink/touches';
 import { type Picture, stencilOf } from '../picture';
 import { SOFT, softOf } from '../soft';
@@ -40,7 +40,7 @@ function scatterEndlessly(count: number, mark: Mark): Plate {
   const random = randomStream(`fall of ${count}`);
   const plate = newPlate();
   times(count, (turn) => {
-    const [x, y] = [random.between(0, WIDTH), random.between(0, HEIGHT)];
+    const { x, y } = anyPointIn(random, PAGE);
     for (const offset of [-HEIGHT, 0, HEIGHT]) {
       mark(random.fork(turn), into(plate), { x, y: y + offset });
     }

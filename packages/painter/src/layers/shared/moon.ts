@@ -2,6 +2,7 @@ import { MOON_IMAGE_SIZE } from '@mistleaf/almanac/paintings/moonImage';
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
 import { blur } from '../../ink/blur';
+import { radiansOf } from '../../ink/geometry';
 import { fractal, noise } from '../../ink/noise';
 import { smooth } from '../../ink/numbers';
 import { pulp, thirst } from '../../ink/paper';
@@ -24,7 +25,7 @@ function fromCenter(x: number, y: number): number {
 /** The sunlit part of the disc. Its inner edge is left wet, so it feathers into the paper. */
 function litPart(disc: Plate, phase: number): Plate {
   const sunward = phase < 180 ? 1 : -1;
-  const shadowEdge = Math.cos((phase * Math.PI) / 180);
+  const shadowEdge = Math.cos(radiansOf(phase));
   return plateOf(SQUARE, (index, x, y) => {
     const halfChord = Math.sqrt(Math.max(0, MOON_RADIUS ** 2 - (y - CENTER) ** 2));
     const inLight = sunward * (x - CENTER) - shadowEdge * halfChord;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { times } from '../../ink/numbers';
+import { sumOf, times } from '../../ink/numbers';
 import { ALPHA, type Picture } from '../picture';
 import { cloudPicture, mistPicture } from './drifting';
 import { FALLS, rainPicture } from './falling';
@@ -12,10 +12,8 @@ function alphaAt({ pixels, width }: Picture, x: number, y: number) {
 
 /** How unlike two lines of pixels are, from 0 (the same) to 1 (no mark in common). */
 function mismatch(first: number[], second: number[]) {
-  const sum = (values: number[]) => values.reduce((total, value) => total + value);
-  return (
-    sum(first.map((value, place) => Math.abs(value - second[place]))) / sum([...first, ...second])
-  );
+  const differences = first.map((value, place) => Math.abs(value - second[place]));
+  return sumOf(differences) / sumOf([...first, ...second]);
 }
 
 it.each([

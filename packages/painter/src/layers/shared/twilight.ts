@@ -1,7 +1,7 @@
 import { rgbOf } from '../../ink/color';
 import { fractal } from '../../ink/noise';
 import { clamp, mix, smooth } from '../../ink/numbers';
-import { ALPHA, type Picture, pictureOf } from '../picture';
+import { ALPHA, blendInto, type Picture, pictureOf } from '../picture';
 import { SOFT } from '../soft';
 
 interface Band {
@@ -51,9 +51,7 @@ export function twilightPicture(bands: Band[]): Picture {
     const streak = 0.1 * fractal(x / 190, (y + x * 0.07) / 26) * smooth(0.7, 0.3, height);
     const place = clamp(height + streak) * last;
     const upper = Math.min(last - 1, Math.floor(place));
-    for (let channel = 0; channel < 3; channel++) {
-      pixel[channel] = mix(colors[upper][channel], colors[upper + 1][channel], place - upper);
-    }
+    blendInto(pixel, colors[upper], colors[upper + 1], place - upper);
     pixel[ALPHA] = 255 * mix(bands[upper].cover, bands[upper + 1].cover, place - upper);
   });
 }

@@ -2,13 +2,12 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import { type Deposit, together } from '../../ink/deposit';
-import { DOWN, type Point, toward } from '../../ink/geometry';
+import { DOWN, type Point, toward, turnBetween } from '../../ink/geometry';
 import { clamp } from '../../ink/numbers';
-import { headingAlong, type Path, shift } from '../../ink/path';
+import { levelnessAlong, type Path, shift } from '../../ink/path';
 import type { Pressure } from '../../ink/pressure';
 import { bowed } from '../bowed';
 import type { Hand } from '../hand';
-import { turnBetween } from '../wood/limb';
 import { evergreenTint, GREEN_TO_GOLD, LEAFY_SEASONS, pigmentOf } from './pigments';
 
 /** A leaf of a group: its angle from the group's heading, and its length and start in leaves. */
@@ -119,7 +118,7 @@ export function inkSprigs(hand: Hand, sprigs: Sprig[]): void {
   for (const sprig of sprigs) {
     const depth = 1.5 + sprig.leaf * 0.12;
     for (const blade of writeSprig(random, line, sprig, tone * random.between(1.1, 2.4))) {
-      const isLevel = Math.abs(Math.cos(headingAlong(blade, 0.4))) > 0.55;
+      const isLevel = levelnessAlong(blade, 0.4) > 0.55;
       const cap = shift(blade.slice(0, -2), 0, -depth * 0.65);
       if (isLevel) stroke(random, snow, cap, { width: depth, ink: 1.4, pulse: 0.6, wet: 0.6 });
     }

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import type { Deposit } from '../../ink/deposit';
 import { distanceBetween, near, type Point } from '../../ink/geometry';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
@@ -61,7 +61,7 @@ const BEFORE_THE_WOOD = 0.58;
 
 /** Clumps gather into masses. The most vigorous comes first, and is the last to be bare. */
 function gatherClumps({ random }: Hand, { tips, leaf }: Crown): Clump[] {
-  const seed = random.between(0, 99);
+  const seed = noiseSeed(random, 99);
   const clumps = spaced(tips, leaf * CLUMP.gap, 1.2).map((center) => {
     const mass = noise(center.x / (leaf * 7) + seed, center.y / (leaf * 4));
     return {

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, type Point, toward, UP } from '../../ink/geometry';
+import { anyAngle, DOWN, type Point, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { PRESSURE } from '../../ink/pressure';
 import { dab, dot } from '../../ink/touches';
@@ -78,7 +78,7 @@ function splash(random: Random, at: Point, { color, size, ink }: Load): void {
 }
 
 function petals(random: Random, at: Point, { color, size, ink }: Load): void {
-  const turn = random.between(0, 2 * Math.PI);
+  const turn = anyAngle(random);
   const count = random.pick([1, 1, 2, 3, 4]);
   times(count, (petal) => {
     const angle = turn + petal * 1.35 + random.spread(0.2);

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, headingOf, near, type Point, toward } from '../../ink/geometry';
+import { anyAngle, DOWN, headingOf, near, type Point, toward } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
@@ -44,7 +44,7 @@ function drawStamens(random: Random, ink: Deposit, heart: Point, size: number): 
 
 /** Five round petals, seen full face or turned aside. */
 function drawFlower(random: Random, palette: Palette, heart: Point, size: number): void {
-  const facing = random.between(0, 2 * Math.PI);
+  const facing = anyAngle(random);
   const foreshortening = random.pick([1, 1, 0.8, 0.5]);
   const ink = random.between(0.25, 0.95);
   const centers = times(5, (petal) => {

@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
-import { DOWN, near, type Point, toward, UP } from '../../ink/geometry';
+import { DOWN, near, type Point, toward, turnBetween, UP } from '../../ink/geometry';
 import { mix, times } from '../../ink/numbers';
 import {
   curve,
@@ -20,7 +20,6 @@ import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase } from '../hand';
 import { HUES, LEAFY_SEASONS, pigmentOf } from '../leaves/pigments';
 import { feetOf, type Stand } from '../scatter';
-import { turnBetween } from '../wood/limb';
 import { drawLotusFlower, drawPod, type LotusFlower } from './lotusFlowers';
 import { floatLeaf, foldLeaf, hangLeaf, splashLeaf } from './lotusLeaves';
 

@@ -3,11 +3,11 @@ import type { Season } from '@mistleaf/almanac/solarTerms/season';
 
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, near, pointBetween, toward, UP } from '../../ink/geometry';
+import { anyAngle, DOWN, near, pointBetween, toward, UP } from '../../ink/geometry';
 import { times } from '../../ink/numbers';
 import { curve, headingAlong, type Path, pointAlong } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
-import { fillShape } from '../../ink/shape';
+import { fillShape, outlineBetween } from '../../ink/shape';
 import { dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import { bowed } from '../bowed';
@@ -58,7 +58,7 @@ function drawPetal(hand: Hand, season: Season, { edges, length }: Petal): void {
   const { random } = hand;
   const [left, right] = edges;
   const rouge = pigmentOf(hand, season, HUES.rouge);
-  fillShape(chalkOf(hand, season), [...left, ...right.toReversed()], 1.5);
+  fillShape(chalkOf(hand, season), outlineBetween(left, right), 1.5);
   soak(rouge, { radius: Math.ceil(length * 0.02), dampness: 0.5 }, (wet) => {
     for (const across of [0.2, 0.5, 0.8]) {
       const lane = left.map((point, step) => pointBetween(point, right[step], across));
@@ -84,7 +84,7 @@ function drawHeart(hand: Hand, season: Season, { stalk, size }: LotusFlower): vo
   const ink = pigmentOf(hand, season, HUES.withered);
   dot(random, pigmentOf(hand, season, HUES.gamboge), heart, { size: size * 0.24, ink: 0.6 });
   times(size / 7, () => {
-    const angle = random.between(0, 2 * Math.PI);
+    const angle = anyAngle(random);
     const anther = toward(heart, angle, size * random.between(0.1, 0.24));
     dot(random, ink, anther, { size: size * 0.028, ink: 2.2, angle, stretch: 2.2, wet: 0 });
   });

@@ -6,10 +6,19 @@ import { near, type Point, UP } from '../../ink/geometry';
 import { inkOn, landOn } from '../../ink/marks';
 import { fractal, noise } from '../../ink/noise';
 import { mix, smooth, times } from '../../ink/numbers';
-import { curve, lengthOf, type Path, pointAlong, resample, roughen, shift } from '../../ink/path';
-import { newPlate, type Plate, WIDTH } from '../../ink/plate';
+import {
+  curve,
+  endsOf,
+  lengthOf,
+  type Path,
+  pointAlong,
+  resample,
+  roughen,
+  shift,
+} from '../../ink/path';
+import { newPlate, type Plate, pointOf, WIDTH } from '../../ink/plate';
 import { PRESSURE } from '../../ink/pressure';
-import { fillShape } from '../../ink/shape';
+import { fillShape, outlineBetween } from '../../ink/shape';
 import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';
 import { drawInBreaths } from '../../land/brushwork';
@@ -40,16 +49,16 @@ const MELTING_END = 170;
 function raiseGround({ sheet, misted }: Hand, { brow, depth }: Swell): Plate {
   const body = newPlate();
   const land = misted(landOn(sheet));
-  const [first, last] = [brow[0], pointAlong(brow, 1)];
+  const [first, last] = endsOf(brow);
   const skyline = times(WIDTH, (x) => (brow.find((point) => point.x >= x) ?? last).y);
   const raise: Deposit = (index, cover) => {
-    const [x, y] = [index % WIDTH, index / WIDTH];
+    const { x, y } = pointOf(index);
     const down = (y - skyline[x]) / depth + 0.3 * Math.abs(fractal(x / 260, y / 70));
     const ends = smooth(0, MELTING_END, Math.min(x - first.x, last.x - x));
     body[index] = cover * ends * smooth(1, 0.4, down);
     land(index, body[index]);
   };
-  fillShape(raise, [...brow, ...shift(brow, 0, depth).reverse()]);
+  fillShape(raise, outlineBetween(brow, shift(brow, 0, depth)));
   return body;
 }
 
@@ -69,7 +78,7 @@ function sweepGround({ sheet, random, misted, tone }: Hand, swell: Swell, body: 
   const count = lengthOf(swell.brow) / (55 * swell.scale);
   const width = Math.min(swell.depth * 0.4, 100 * swell.scale);
   const pen = misted(veiled(scaled(inkOn(sheet, 0.14), tone), body));
-  const tint = together(scaled(into(sheet.turf), 0.4), scaled(into(sheet.ochre), 0.12));
+  const tint = together(into(sheet.turf, 0.4), into(sheet.ochre, 0.12));
   soak(together(pen, misted(veiled(tint, body))), { radius: 5, dampness: 0.5 }, (wet) => {
     times(count, () => {
       const down = 0.75 * random.between(0, 1) ** 1.7;

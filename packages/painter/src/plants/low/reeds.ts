@@ -4,7 +4,7 @@ import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
 import { type Point, UP } from '../../ink/geometry';
 import { mix, times } from '../../ink/numbers';
-import { headingAlong, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
+import { headingAlong, lengthOf, type Path, pointAlong, shift, sideAlong } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
 import type { Sheet } from '../../ink/sheet';
 import { bowed } from '../bowed';
@@ -39,7 +39,7 @@ function growStem(random: Random, foot: Point, { height, wind = BREEZE }: Bed): 
 function drawReedLeaf(random: Random, deposit: Deposit, stem: Path): Path {
   const along = random.between(0.25, 0.92);
   const height = lengthOf(stem);
-  const lee = Math.cos(headingAlong(stem, 1)) < 0 ? -1 : 1;
+  const lee = sideAlong(stem, 1);
   const side = random.chance(0.8) ? lee : -lee;
   const leaf = bowed(pointAlong(stem, along), {
     heading: headingAlong(stem, along) + side * random.between(0.25, 0.7),

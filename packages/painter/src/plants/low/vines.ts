@@ -2,7 +2,7 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import { near, type Point } from '../../ink/geometry';
-import { noise } from '../../ink/noise';
+import { noise, noiseSeed } from '../../ink/noise';
 import { mix, times } from '../../ink/numbers';
 import { pointAlong, resample } from '../../ink/path';
 import { taper } from '../../ink/pressure';
@@ -24,7 +24,7 @@ const YEAR = {
 
 function hangStrand(hand: Hand, from: Point, length: number): void {
   const { random, tone } = hand;
-  const seed = random.between(0, 99);
+  const seed = noiseSeed(random, 99);
   const strand = times(3 + length / 4, (step) => {
     const sway = Math.min(step * 1.5, 11) * noise(step / 12, seed) + 2 * noise(step / 2.5, seed);
     return { x: from.x + sway, y: from.y + step * 4 };

@@ -2,12 +2,12 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { DOWN, headingOf, near, type Point, toward, UP } from '../../ink/geometry';
+import { DOWN, headingOf, near, type Point, toward, turnBetween, UP } from '../../ink/geometry';
 import { bodyOn } from '../../ink/marks';
 import { noise } from '../../ink/noise';
-import { clamp, mix, smooth, times } from '../../ink/numbers';
+import { clamp, mix, sideInTurn, smooth, times } from '../../ink/numbers';
 import { curve, headingAlong, lengthOf, type Path, pointAlong, resample } from '../../ink/path';
-import { WIDTH } from '../../ink/plate';
+import { pointOf } from '../../ink/plate';
 import { type Pressure, taper } from '../../ink/pressure';
 import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
@@ -17,7 +17,6 @@ import { type Hand, handFor, type PlantBase, thinned } from '../hand';
 import { colorSprigs, inkSprigs, inkStrayLeaf, type Sprig } from '../leaves/bambooLeaves';
 import { evergreenTint } from '../leaves/pigments';
 import { feetOf, groundNear, type Stand } from '../scatter';
-import { turnBetween } from '../wood/limb';
 
 /** Near bamboo, with every joint and leaf written. */
 export interface Bamboo extends PlantBase<'bamboo'> {
@@ -62,7 +61,8 @@ function jointsOf(random: Random): number[] {
 function stoppedAt(deposit: Deposit, stop: Point, heading: number): Deposit {
   const [aheadX, aheadY] = [Math.cos(heading), Math.sin(heading)];
   return (index, amount) => {
-    const beyond = ((index % WIDTH) - stop.x) * aheadX + (index / WIDTH - stop.y) * aheadY;
+    const { x, y } = pointOf(index);
+    const beyond = (x - stop.x) * aheadX + (y - stop.y) * aheadY;
     deposit(index, amount * clamp(-beyond));
   };
 }
@@ -95,12 +95,12 @@ function drawCulm({ sheet, random, line, misted, tone }: Hand, culm: Path, joint
 
 /** A twig leaves each upper joint, to left and right in turn. */
 function growTwigs(random: Random, culm: Path, joints: number[], wind: number): Path[] {
-  const firstSide = random.sign();
+  const oddSide = random.sign();
   const lowest = BARE_CULM + random.spread(0.07);
   return joints
     .filter((along) => along > lowest)
     .map((along, turn) => {
-      const side = turn % 2 ? firstSide : -firstSide;
+      const side = sideInTurn(turn, oddSide);
       return bowed(pointAlong(culm, along), {
         heading: headingAlong(culm, along) + side * random.between(0.45, 0.85) + wind * 0.7,
         bend: side * random.between(0.2, 0.8) + wind * 1.6,
@@ -114,7 +114,7 @@ function forkTwig(random: Random, twig: Path, leaf: number, fullness: number): P
   const count = Math.round((lengthOf(twig) / leaf) * fullness * random.between(0.8, 1.7));
   const forks = times(count, (turn) => {
     const along = mix(0.3, 0.85, turn / count);
-    const splay = (turn % 2 ? 1 : -1) * random.between(0.4, 0.9);
+    const splay = sideInTurn(turn) * random.between(0.4, 0.9);
     const heading = headingAlong(twig, along) + splay;
     const length = leaf * random.between(0.4, 1.1);
     return bowed(pointAlong(twig, along), {

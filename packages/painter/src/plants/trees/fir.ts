@@ -4,7 +4,7 @@ import { stroke } from '../../ink/brush';
 import { type Deposit, scaled } from '../../ink/deposit';
 import { DOWN, near, toward, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
-import { mix, times } from '../../ink/numbers';
+import { mix, sideInTurn, times } from '../../ink/numbers';
 import { curve, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
 import { soak } from '../../ink/wash';
@@ -24,7 +24,7 @@ function growTiers(random: Random, { spine, length }: Limb): Path[] {
   const lowest = random.between(0.12, 0.3);
   const tiers = times(count, (turn) => {
     const height = (turn + random.spread(1)) / count;
-    const side = turn % 2 ? 1 : -1;
+    const side = sideInTurn(turn);
     const vigor = random.between(0.45, 1.2) * Math.exp(1.1 * noise(height * 5, length + side * 3));
     const reach = (2 + length * mix(0.14, 0.04, height)) * vigor;
     const from = pointAlong(spine, mix(lowest, 1, height));

@@ -1,7 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { clamp, mix, times } from '../../ink/numbers';
-import { headingAlong, pointAlong } from '../../ink/path';
+import { clamp, mix, sideInTurn, times } from '../../ink/numbers';
+import { pointAlong, sideAlong } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';
 import { drawNeedles, fansOver, washNeedles } from '../leaves/needles';
@@ -54,13 +54,13 @@ function reachOut(random: Random, parent: Limb, { along, length, droop }: Reach)
 function growBoughs(random: Random, trunk: Limb, reach: number): Limb[] {
   const count = random.pick([5, 6, 7]);
   const lowest = random.between(0.48, 0.6);
-  const firstSide = random.sign();
+  const oddSide = random.sign();
   return times(count, (turn) => {
     const height = (turn + random.between(0, 0.6)) / count;
     const length = trunk.length * reach * mix(1, 0.4, height) * random.between(0.6, 1.2);
     return reachOut(random, trunk, {
       along: mix(lowest, 1, height),
-      length: length * (turn % 2 ? firstSide : -firstSide),
+      length: length * sideInTurn(turn, oddSide),
       droop: mix(0.75, 0.1, height) + random.spread(0.15),
     });
   });
@@ -70,7 +70,7 @@ function growTwigs(random: Random, bough: Limb, needle: number, from: number): L
   const count = Math.round((bough.length * (1 - from)) / (needle * 1.35));
   return times(count, (turn) => {
     const along = mix(from, 0.95, (turn + random.between(0, 1)) / count);
-    const outward = Math.cos(headingAlong(bough.spine, along)) < 0 ? -1 : 1;
+    const outward = sideAlong(bough.spine, along);
     return reachOut(random, bough, {
       along,
       length: needle * random.between(1.6, 4.2) * (random.chance(0.75) ? outward : -outward),

@@ -1,8 +1,8 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { near, type Point, UP } from '../../ink/geometry';
+import { near, type Point, turnBetween, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
-import { clamp, mix, times } from '../../ink/numbers';
+import { clamp, mix, sideInTurn, times } from '../../ink/numbers';
 import { headingAlong, type Path, pointAlong } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import { bowed } from '../bowed';
@@ -10,7 +10,7 @@ import { type Hand, handFor, type PlantBase } from '../hand';
 import { paintCrown } from '../leaves/crown';
 import { paintPlumBlossom, type PlumColor } from '../leaves/plumBlossom';
 import { spaced } from '../scatter';
-import { elbows, endOf, girthAt, type Limb, limbThrough, turnBetween } from '../wood/limb';
+import { elbows, endOf, girthAt, type Limb, limbThrough } from '../wood/limb';
 import {
   type Drawn,
   drawnBoughs,
@@ -43,10 +43,10 @@ const CLOSE_FLOWER = 30;
 
 /** Old wood turns back on itself in sharp elbows, like the character 女. */
 function growElbows(random: Random, parent: Limb, count: number, reach: number): Limb[] {
-  const firstSide = random.sign();
+  const oddSide = random.sign();
   return times(count, (turn) => {
     const along = mix(0.3, 0.88, (turn + random.between(0, 0.8)) / count);
-    const side = turn % 2 ? firstSide : -firstSide;
+    const side = sideInTurn(turn, oddSide);
     const heading = headingAlong(parent.spine, along) + side * random.between(0.7, 1.25);
     const length = reach * (1.3 - along) * random.between(0.7, 1.3);
     const course = { heading, turn: turnBetween(heading, UP) * 0.2, length, runs: 4, kink: 0.6 };

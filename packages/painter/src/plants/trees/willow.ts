@@ -3,8 +3,8 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 import { stroke } from '../../ink/brush';
 import { DOWN, type Point, toward, UP } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
-import { clamp, mix, times } from '../../ink/numbers';
-import { headingAlong, lengthOf, type Path, pointAlong, shift } from '../../ink/path';
+import { clamp, mix, sideInTurn, times } from '../../ink/numbers';
+import { headingAlong, lengthOf, type Path, pointAlong, shift, sideAlong } from '../../ink/path';
 import { PRESSURE, taper } from '../../ink/pressure';
 import type { Sheet } from '../../ink/sheet';
 import { soak } from '../../ink/wash';
@@ -60,10 +60,10 @@ const GUST_SIZE = 230;
 
 /** Rods spring upward, and bow outward under the weight of their wands. */
 function throwRods(random: Random, parent: Limb, count: number, length: number): Limb[] {
-  const firstSide = random.sign();
+  const oddSide = random.sign();
   return times(count, (turn) => {
     const along = mix(0.38, 0.88, (turn + random.between(0, 0.8)) / count);
-    const side = turn % 2 ? firstSide : -firstSide;
+    const side = sideInTurn(turn, oddSide);
     const joints = elbows(random, pointAlong(parent.spine, along), {
       heading: UP + side * random.between(0.35, 0.85),
       turn: side * random.between(0.1, 0.7),
@@ -96,7 +96,7 @@ function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
 }
 
 function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
-  const outward = Math.cos(headingAlong(rod.spine, 0.9)) < 0 ? -1 : 1;
+  const outward = sideAlong(rod.spine, 0.9);
   const forward = random.between(0, 1);
   const tress = { ...fall, height: fall.height * random.between(0.55, 1.1) };
   const bearing = Math.min(0.75, (fall.height * 0.16) / rod.length);
@@ -127,7 +127,7 @@ function leafWands(hand: Hand, wands: Wand[], season: LeafySeason, summerLeaf: n
       const from = pointAlong(path, along);
       if (noise(from.x / (summerLeaf * 3), from.y / (summerLeaf * 4)) < -0.3) return;
       const hang = headingAlong(path, Math.max(along, 0.5));
-      const angle = hang + (turn % 2 ? 1 : -1) * random.between(0.08, 0.5);
+      const angle = hang + sideInTurn(turn) * random.between(0.08, 0.5);
       stroke(random, pigment, [from, toward(from, angle, leaf * random.between(0.7, 1.3))], {
         width: 1 + leaf * random.between(0.08, 0.16),
         ink: ink * mix(0.3, 1.5, forward ** 2) * random.between(0.5, 1.3),

@@ -2,8 +2,8 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
 import { near } from '../../ink/geometry';
-import { noise } from '../../ink/noise';
-import { mix, times } from '../../ink/numbers';
+import { noise, noiseSeed } from '../../ink/noise';
+import { mix, sideInTurn, times } from '../../ink/numbers';
 import {
   curve,
   headingAlong,
@@ -36,8 +36,8 @@ const WANDS_IN_A_TRESS = 3;
 function fray(random: Random, tress: Path, forward: number): Wand[] {
   const line = resample(curve(tress, 0.28, 4), 8);
   const strays = times(WANDS_IN_A_TRESS - 1, (turn) => {
-    const drift = (turn % 2 ? 1 : -1) * random.between(50, 130);
-    const seed = random.between(0, 99);
+    const drift = sideInTurn(turn) * random.between(50, 130);
+    const seed = noiseSeed(random, 99);
     const path = line.slice(0, line.length * random.between(0.5, 0.92)).map(({ x, y }, step) => ({
       x: x + (step / line.length) ** 0.8 * (drift + 50 * noise(step / 45, seed)),
       y,
@@ -78,7 +78,7 @@ function writeLeaves(hand: Hand, { path, forward }: Wand, season: LeafySeason): 
       const along = mix(0.08, 1, (turn + random.between(0, 1)) / count);
       const from = pointAlong(path, along);
       if (noise(from.x / 90, from.y / 130) < -0.22) return;
-      const splay = (turn % 2 ? 1 : -1) * random.between(0.2, 0.8);
+      const splay = sideInTurn(turn) * random.between(0.2, 0.8);
       const length = LEAF_LENGTH * leaf * mix(1.25, 0.8, along) * random.between(0.7, 1.25);
       const heading = headingAlong(path, along) + splay;
       stroke(random, wet, bowed(from, { heading, bend: -splay * random.between(0, 1.1), length }), {

@@ -1,7 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../../ink/brush';
-import { near, type Point } from '../../ink/geometry';
+import { anyAngle, near, type Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, times } from '../../ink/numbers';
 import { curve, type Path } from '../../ink/path';
@@ -16,7 +16,7 @@ interface Spot {
 
 /** An open oval lying along the limb. Its `radius` is a share of the limb's. */
 function ovalOn(random: Random, limb: Limb, { along, across }: Spot, radius: number): Point[] {
-  const start = random.between(0, 2 * Math.PI);
+  const start = anyAngle(random);
   const reach = (radius * girthAt(limb, along) * random.between(0.6, 0.95)) / limb.length;
   return times(random.between(4, 8), (step) => {
     const angle = start + step * 0.85;

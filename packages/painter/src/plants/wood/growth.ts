@@ -1,9 +1,9 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { distanceBetween, DOWN, type Point, UP } from '../../ink/geometry';
-import { clamp, mix, times } from '../../ink/numbers';
+import { distanceBetween, DOWN, type Point, turnBetween, UP } from '../../ink/geometry';
+import { clamp, mix, sideInTurn, times } from '../../ink/numbers';
 import { headingAlong, pointAlong } from '../../ink/path';
-import { elbows, girthAt, type Limb, limbThrough, turnBetween } from './limb';
+import { elbows, girthAt, type Limb, limbThrough } from './limb';
 
 /** How a kind of tree branches. Angles are in radians. */
 export interface Habit {
@@ -132,13 +132,13 @@ type Branching = Pick<Habit, 'clearTrunk' | 'boughs' | 'reach'>;
 
 function branchOut(growth: Growth, parent: Limb, { clearTrunk, boughs, reach }: Branching): Limb[] {
   const { random, twig } = growth;
-  const firstSide = random.sign();
+  const oddSide = random.sign();
   return times(boughs, (turn): Limb[] => {
     const height = (turn + random.between(0, 0.7)) / boughs;
     const length = parent.length * reach * mix(1, 0.3, height) * random.between(0.5, 1.25);
     const bud = {
       along: mix(clearTrunk, 0.95, height),
-      side: turn % 2 ? firstSide : -firstSide,
+      side: sideInTurn(turn, oddSide),
       length: Math.max(length, twig * random.between(0.55, 1)),
     };
     const [roomiest] = times(TRIES_FOR_ROOM, () => sprout(growth, parent, bud)).sort(

@@ -1,9 +1,9 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { DOWN, headingOf, type Point, toward } from '../../ink/geometry';
+import { DOWN, type Point, toward } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix } from '../../ink/numbers';
-import { curve, lengthOf, type Path, pointAlong, resample } from '../../ink/path';
+import { curve, headingAlong, lengthOf, type Path, pointAlong, resample } from '../../ink/path';
 
 interface Build {
   /** Widths in pixels. */
@@ -41,8 +41,7 @@ export function girthAt({ girth, tipGirth, flare = 0, length }: Limb, along: num
 export function onLimb(limb: Limb, along: number, across: number): Point {
   const { spine, length } = limb;
   const girth = girthAt(limb, along);
-  const step = (3 + girth * 0.4) / length;
-  const heading = headingOf(pointAlong(spine, along - step), pointAlong(spine, along + step));
+  const heading = headingAlong(spine, along, (3 + girth * 0.4) / length);
   const place = (along * length) / (10 + limb.girth * 0.8);
   const flank = length + Math.sign(across) * 7;
   const knob = 1 + 0.3 * noise(place, flank) + 0.13 * noise(place * 3.1, flank);
@@ -71,9 +70,4 @@ export function elbows(random: Random, from: Point, course: Course): Point[] {
     if (random.chance(0.85)) side *= -1;
   }
   return joints;
-}
-
-/** The shorter turn from one heading to another. */
-export function turnBetween(from: number, to: number): number {
-  return Math.atan2(Math.sin(to - from), Math.cos(to - from));
 }

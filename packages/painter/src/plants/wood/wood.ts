@@ -3,9 +3,9 @@ import { into } from '../../ink/deposit';
 import { distanceBetween, type Point } from '../../ink/geometry';
 import { bodyOn } from '../../ink/marks';
 import { clamp, mix, smooth, times } from '../../ink/numbers';
-import { headingAlong, pointAlong } from '../../ink/path';
+import { levelnessAlong, pointAlong } from '../../ink/path';
 import { PRESSURE } from '../../ink/pressure';
-import { fillShape } from '../../ink/shape';
+import { fillShape, outlineBetween } from '../../ink/shape';
 import { type Hand, mottled } from '../hand';
 import { type Bark, BARKS, paintBark } from './bark';
 import { girthAt, type Limb, onLimb } from './limb';
@@ -60,7 +60,7 @@ function drawThinWood({ random, line, tone }: Hand, limb: Limb): void {
 
 function reserveBody({ sheet, misted, shade, tone }: Hand, limb: Limb, bark: Bark): void {
   const stretch = { from: 0, to: whereThinsTo(limb, GIRTHS.solid) };
-  const outline = [...lineOn(limb, stretch, -1), ...lineOn(limb, stretch, 1).reverse()];
+  const outline = outlineBetween(lineOn(limb, stretch, -1), lineOn(limb, stretch, 1));
   fillShape(misted(bodyOn(sheet)), outline);
   fillShape(misted(mottled(into(sheet.ochre))), outline, BARKS[bark].ochre);
   fillShape(shade, outline, 0.09 * tone);
@@ -125,8 +125,7 @@ function heapSnow({ random, snow }: Hand, limb: Limb): void {
     const { x, y } = pointAlong(limb.spine, along);
     return { x, y: y - girthAt(limb, along) * 0.42 - depthAt(along) * 0.5 };
   });
-  const levelAt = (along: number): number =>
-    smooth(0.25, 0.75, Math.abs(Math.cos(headingAlong(limb.spine, along))));
+  const levelAt = (along: number): number => smooth(0.25, 0.75, levelnessAlong(limb.spine, along));
   const width = depthAt(0);
   const pressure = (along: number): number => (levelAt(along) * depthAt(along)) / width;
   stroke(random, snow, ridge, { width, ink: 1.5, pressure, pulse: 0.9, wet: 0.6, dry: 0.25 });
