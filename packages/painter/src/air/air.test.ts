@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { PAGE } from '../ink/plate';
 import { around, meanIn } from '../testing/measures';
 import { painted } from '../testing/painted';
-import type { Haze } from './mist';
+import type { Haze } from './haze';
 
 const base = { name: 'air', distance: 0.5 };
 const GLOOM: Haze = {

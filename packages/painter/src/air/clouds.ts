@@ -1,14 +1,14 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import { type Blot, blotsAt, boxAroundBlots } from '../ink/blots';
 import { mistOn } from '../ink/marks';
-import { type Blot, blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, fractalSeed, noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
 import { pulp, thirst } from '../ink/paper';
 import { eachPixel, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
-import { pourTone } from './mist';
+import { pourTone } from './haze';
 
 interface Shaded {
   /** The grey washed behind the billows, so that they show against bare paper. 1 is usual. */

@@ -1,6 +1,7 @@
 import type { Painters } from '../scenes/element';
 import { type Cloud, type CloudSea, paintCloud, paintCloudSea } from './clouds';
-import { type Haze, type MistBand, paintHaze, paintMist } from './mist';
+import { type Haze, paintHaze } from './haze';
+import { type MistBand, paintMist } from './mist';
 
 export type AirElement = MistBand | Haze | Cloud | CloudSea;
 

@@ -10,7 +10,8 @@ import type { Rock } from './rock/element';
 import { paintRock } from './rock/rock';
 import { paintSandbar, type Sandbar } from './sandbar';
 import { paintStones, type Stones } from './stones';
-import { type Causeway, type Footpath, paintCauseway, paintFootpath } from './ways';
+import { type Causeway, paintCauseway } from './ways/causeway';
+import { type Footpath, paintFootpath } from './ways/footpath';
 
 export type LandElement =
   | Rock

@@ -1,11 +1,13 @@
 import type { Painters } from '../scenes/element';
+import { type Grass, paintGrass } from './low/grass';
 import { type Lotus, type NearLotus, paintLotus, paintNearLotus } from './low/lotus';
 import { type Meadow, paintMeadow } from './low/meadow';
-import { type Grass, paintGrass, paintReeds, type Reeds } from './low/reeds';
+import { paintReeds, type Reeds } from './low/reeds';
 import { paintShrubs, type Shrubs } from './low/shrubs';
 import { paintVines, type Vines } from './low/vines';
 import { type MirroredPlants, paintMirroredPlants } from './mirroredPlants';
-import { type Bamboo, type BambooGrove, paintBamboo, paintBambooGrove } from './trees/bamboo';
+import { type Bamboo, paintBamboo } from './trees/bamboo';
+import { type BambooGrove, paintBambooGrove } from './trees/bambooGrove';
 import { type Broadleaf, type OldTree, paintBroadleaf, paintOldTree } from './trees/broadleaf';
 import { type Grove, paintGrove } from './trees/grove';
 import { paintPine, paintTallPine, type Pine, type TallPine } from './trees/pine';

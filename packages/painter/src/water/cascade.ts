@@ -1,6 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
+import type { Deposit } from '../ink/deposit';
 import { type Facing, near, type Point, signOf, UP } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
 import { times } from '../ink/numbers';
@@ -13,7 +14,7 @@ import { humpRidge } from '../land/hills/lobe';
 import { paintStone } from '../land/stones';
 import { touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { paintFoam } from './foam';
+import { type Claw, paintFoam } from './foam';
 
 /** A spring close at hand, spilling over a sill between stones. List several, upstream first. */
 export interface Cascade extends ElementBase<'cascade'> {
@@ -38,11 +39,8 @@ function threadOf({ lip, width, drop, facing }: Cascade, offset: number): Path {
   return resample(curve(leap), 4);
 }
 
-/** Bare paper, with dark gaps where the wet sill shows between its ribbons. */
-function spill(sheet: Sheet, random: Random, cascade: Cascade): void {
-  const { ink } = touchAt(cascade);
-  const pen = inkOn(sheet);
-  fillShape(mistOn(sheet), outlineBetween(threadOf(cascade, -0.5), threadOf(cascade, 0.5)));
+/** Dark gaps, where the wet sill shows between the ribbons of water. */
+function darkenGaps(random: Random, pen: Deposit, cascade: Cascade, ink: number): void {
   for (let offset = -0.5; offset < 0.5; offset += random.between(14, 44) / cascade.width) {
     const thread = threadOf(cascade, offset);
     const gap = thread.slice(
@@ -64,6 +62,9 @@ function spill(sheet: Sheet, random: Random, cascade: Cascade): void {
       runOut: 0.7,
     });
   }
+}
+
+function drawThreads(random: Random, pen: Deposit, cascade: Cascade, ink: number): void {
   for (let count = cascade.width / 7; count > 0; count--) {
     const thread = threadOf(cascade, random.between(-0.5, 0.5));
     const drawn = thread.slice(
@@ -100,10 +101,9 @@ function flankWithStones(sheet: Sheet, random: Random, cascade: Cascade): void {
   }
 }
 
-export function paintCascade(sheet: Sheet, cascade: Cascade, random: Random): void {
-  spill(sheet, random, cascade);
-  flankWithStones(sheet, random, cascade);
-  const claws = times(4 + cascade.width / 18, () => {
+/** The foam that springs up where the water lands. */
+function splashOf(random: Random, cascade: Cascade): Claw[] {
+  return times(4 + cascade.width / 18, () => {
     const offset = random.between(-0.5, 0.5);
     const root = near(random, pointAlong(threadOf(cascade, offset), 1), 6);
     return {
@@ -113,5 +113,13 @@ export function paintCascade(sheet: Sheet, cascade: Cascade, random: Random): vo
       curl: Math.sign(offset),
     };
   });
-  paintFoam(sheet, random, claws, touchAt(cascade).ink * 0.6);
+}
+
+export function paintCascade(sheet: Sheet, cascade: Cascade, random: Random): void {
+  const { ink } = touchAt(cascade);
+  fillShape(mistOn(sheet), outlineBetween(threadOf(cascade, -0.5), threadOf(cascade, 0.5)));
+  darkenGaps(random, inkOn(sheet), cascade, ink);
+  drawThreads(random, inkOn(sheet), cascade, ink);
+  flankWithStones(sheet, random, cascade);
+  paintFoam(sheet, random, splashOf(random, cascade), ink * 0.6);
 }

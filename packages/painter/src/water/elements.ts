@@ -1,12 +1,13 @@
 import type { Painters } from '../scenes/element';
 import { type Cascade, paintCascade } from './cascade';
 import { type Current, paintCurrent } from './current';
-import { paintSurf, type Surf } from './foam';
 import { paintReflection, type Reflection } from './reflection';
+import { paintRipples, type Ripples } from './ripples';
 import { paintRiver, type River } from './river';
 import { paintSea, type Sea } from './sea';
 import { paintShoal, type Shoal } from './shoal';
-import { paintRipples, paintStillWater, type Ripples, type StillWater } from './stillWater';
+import { paintStillWater, type StillWater } from './stillWater';
+import { paintSurf, type Surf } from './surf';
 import { paintSweeps, type Sweeps } from './sweeps';
 import { type Breaker, paintBreaker } from './waves';
 

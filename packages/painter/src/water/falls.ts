@@ -1,8 +1,8 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import { blotsAt, boxAroundBlots } from '../ink/blots';
 import { stroke } from '../ink/brush';
 import type { Deposit } from '../ink/deposit';
-import { blotsAt, boxAroundBlots } from '../ink/mist';
 import { fractal, noise } from '../ink/noise';
 import { clamp, mix, sideInTurn } from '../ink/numbers';
 import { curve, type Path, pointAlong, resample } from '../ink/path';
@@ -85,6 +85,24 @@ function leaveRibbons(random: Random, whiten: Deposit, fall: Fall): void {
   }
 }
 
+/** Fine threads and broad grey veils, where the rock shows through the water. */
+function streakFall(random: Random, thin: Deposit, fall: Fall): void {
+  for (let thread = 0; thread < 8 + fall.footWidth / 4; thread++) {
+    const from = random.between(0, 0.85) ** 1.6;
+    const offset = random.between(-0.45, 0.45);
+    const strand = strandOf(fall, offset, from, from + random.between(0.12, 0.4));
+    const brush = { width: random.between(1.2, 4.5), ink: random.between(0.05, 0.24), dry: 0.25 };
+    stroke(random, thin, strand, brush);
+  }
+  for (let veil = 0; veil < Math.min(MOST_VEILS, fall.footWidth / 14); veil++) {
+    const from = random.between(0, 0.6);
+    const offset = random.between(-0.4, 0.4);
+    const strand = strandOf(fall, offset, from, from + random.between(0.15, 0.35));
+    const width = fall.footWidth * random.between(0.06, 0.16);
+    stroke(random, thin, strand, { width, ink: random.between(0.05, 0.16), wet: 2, runOut: 0.6 });
+  }
+}
+
 function leaveSpray(whiten: Deposit, { course, footWidth }: Fall): void {
   const puff = [{ ...pointAlong(course, 1), radiusX: footWidth * 1.05, radiusY: footWidth * 0.5 }];
   eachPixel(boxAroundBlots(puff), (index, x, y) => {
@@ -104,35 +122,7 @@ export function fallingWater(random: Random, falls: readonly Fall[]): Plate {
   };
   for (const fall of falls) {
     leaveRibbons(random, whiten, fall);
-    for (let thread = 0; thread < 8 + fall.footWidth / 4; thread++) {
-      const from = random.between(0, 0.85) ** 1.6;
-      const strand = strandOf(
-        fall,
-        random.between(-0.45, 0.45),
-        from,
-        from + random.between(0.12, 0.4),
-      );
-      stroke(random, thin, strand, {
-        width: random.between(1.2, 4.5),
-        ink: random.between(0.05, 0.24),
-        dry: 0.25,
-      });
-    }
-    for (let veil = 0; veil < Math.min(MOST_VEILS, fall.footWidth / 14); veil++) {
-      const from = random.between(0, 0.6);
-      const strand = strandOf(
-        fall,
-        random.between(-0.4, 0.4),
-        from,
-        from + random.between(0.15, 0.35),
-      );
-      stroke(random, thin, strand, {
-        width: fall.footWidth * random.between(0.06, 0.16),
-        ink: random.between(0.05, 0.16),
-        wet: 2,
-        runOut: 0.6,
-      });
-    }
+    streakFall(random, thin, fall);
     leaveSpray(whiten, fall);
   }
   return white;

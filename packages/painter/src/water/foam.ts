@@ -2,8 +2,8 @@ import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { blur } from '../ink/blur';
 import { stroke } from '../ink/brush';
-import { type Deposit, into, together } from '../ink/deposit';
-import { type Facing, near, type Point, signOf, toward, UP } from '../ink/geometry';
+import { type Deposit, into } from '../ink/deposit';
+import { near, type Point, toward } from '../ink/geometry';
 import { inkOn, mistOn } from '../ink/marks';
 import { fractal } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
@@ -13,17 +13,7 @@ import { type Box, boxAround, eachPixel, newPlate, type Plate } from '../ink/pla
 import { PRESSURE } from '../ink/pressure';
 import type { Sheet } from '../ink/sheet';
 import { dot } from '../ink/touches';
-import { type Inked, touchAt } from '../land/touch';
-import type { ElementBase } from '../scenes/element';
-
-/** White water leaping along the foot of a rock. List it after the rock. */
-export interface Surf extends ElementBase<'surf'>, Inked {
-  along: Path;
-  /** How high it leaps, in pixels. */
-  height: number;
-  /** The way that it is thrown. */
-  facing: Facing;
-}
+import { seaInkOn } from './surface';
 
 /** A spurt of foam, like a hand with its fingers curling over. */
 export interface Claw {
@@ -40,13 +30,6 @@ const FINGERS = 4;
 const FINGER_STEPS = 9;
 /** A longer claw than this, in pixels, ends in mist. */
 const LONGEST_OUTLINED = 170;
-
-/** Surf is thrown in tiers, the tallest first. Each is a share of its height. */
-const SURF_TIERS = [1, 0.6, 0.28];
-
-export function seaInkOn(sheet: Sheet): Deposit {
-  return together(inkOn(sheet, 0.8), into(sheet.indigo, 0.6));
-}
 
 function fingerOf(random: Random, { root, angle, length, curl }: Claw): Path {
   const path = [near(random, root, length * 0.06)];
@@ -152,22 +135,4 @@ export function paintFoam(sheet: Sheet, random: Random, claws: readonly Claw[], 
   }
   washAround(sheet, white, box, { reach: Math.round(1.2 * Math.sqrt(longest)), ink: 0.3 * ink });
   for (const { claw, fingers } of hands) modelFinger(sheet, random, fingers[0], claw.length, ink);
-}
-
-export function paintSurf(sheet: Sheet, surf: Surf, random: Random): void {
-  const curl = signOf(surf.facing);
-  const line = curve(surf.along);
-  for (const tier of SURF_TIERS) {
-    const height = surf.height * tier;
-    const claws = resample(line, 2 * Math.sqrt(height)).map((point, step, all) => ({
-      root: near(random, point, height * 0.1),
-      angle: UP + curl * random.between(-0.3, 0.5 + (1 - tier)),
-      length:
-        height * random.between(0.5, 1.2) * (0.4 + 0.6 * Math.sin((Math.PI * step) / all.length)),
-      curl,
-    }));
-    paintFoam(sheet, random, claws, touchAt(surf).ink * mix(0.7, 1, tier));
-  }
-  const width = 5 * Math.sqrt(surf.height);
-  stroke(random, mistOn(sheet), line, { width, ink: 0.9, wet: width * 0.1, dry: 0.5, pulse: 0.3 });
 }

@@ -22,7 +22,7 @@ import { PRESSURE } from '../ink/pressure';
 import type { Sheet } from '../ink/sheet';
 import { bleed, puddles } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
-import { levelThrough } from './stillWater';
+import { levelThrough } from './surface';
 
 /** What is painted so far above a shore, brushed again below it in thin, wet ink. */
 export interface Reflection extends ElementBase<'reflection'> {

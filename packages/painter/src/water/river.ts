@@ -1,7 +1,7 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
 import { stroke } from '../ink/brush';
-import { into, scaled, together, veiled } from '../ink/deposit';
+import { type Deposit, into, scaled, together, veiled } from '../ink/deposit';
 import { near, type Point, toward } from '../ink/geometry';
 import { inkOn, landOn, reserveOn, waterOn } from '../ink/marks';
 import { fractal } from '../ink/noise';
@@ -16,7 +16,7 @@ import { dotMoss, paintBush } from '../land/scrub';
 import { type Inked, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
 import { type Channel, digChannel, shorePoints } from './channel';
-import { levelThrough } from './stillWater';
+import { levelThrough } from './surface';
 
 /** Bare paper that winds between banks dark with woods. Run its near end off the page. */
 export interface River extends ElementBase<'river'>, Ribbon, Inked {
@@ -25,6 +25,9 @@ export interface River extends ElementBase<'river'>, Ribbon, Inked {
   /** It is always seen from far above. Water close at hand is a `current` between banks. */
   fromAbove?: true;
 }
+
+/** How far each drag of the brush strays from the shore, in pixels at the near end. */
+const INLAND_DRAGS = [0, 110, 240];
 
 function floodChannel(sheet: Sheet, { box, insets, banks, sizeAt }: Channel): void {
   const [land, reserve, water] = [landOn(sheet), reserveOn(sheet), waterOn(sheet)];
@@ -52,41 +55,26 @@ function dragNear(random: Random, point: Point, size: number): Path {
   return [-1, 1].map((end) => toward(middle, slope, end * size * random.between(70, 190)));
 }
 
-/** Broad wet drags over the plain, and dry ones that fray its edge into the water. */
-function washPlain(
-  sheet: Sheet,
-  random: Random,
-  channel: Channel,
-  shore: Point[],
-  ink: number,
-): void {
-  const wash = together(inkOn(sheet, 0.2), into(sheet.indigo, 0.3));
-  soak(scaled(wash, ink), { radius: 4, dampness: 0.45 }, (wet) => {
-    for (const point of shore) {
-      const size = channel.sizeAt(point.y);
-      for (const inland of [0, 110, 240]) {
-        const drag = dragNear(
-          random,
-          near(random, point, inland * size, inland * size * 0.3),
-          size,
-        );
-        const brush = {
-          width: 70 * size,
-          ink: random.between(0.06, 0.19),
-          wet: 2.5,
-          dry: 0.4,
-          side: -0.8,
-        };
-        stroke(random, veiled(wet, channel.banks), drag, brush);
-      }
-      const spit = levelThrough(random, point, size * random.between(70, 200));
-      stroke(random, wet, spit, {
-        width: size * random.between(6, 20),
-        ink: size * random.between(0.15, 0.55),
-        dry: 0.5,
-        side: 0.6,
-      });
-    }
+/** Broad wet drags over the plain near a point, and a dry one that frays it into the water. */
+function dragShore(random: Random, wet: Deposit, channel: Channel, point: Point): void {
+  const size = channel.sizeAt(point.y);
+  for (const inland of INLAND_DRAGS) {
+    const drag = dragNear(random, near(random, point, inland * size, inland * size * 0.3), size);
+    const brush = {
+      width: 70 * size,
+      ink: random.between(0.06, 0.19),
+      wet: 2.5,
+      dry: 0.4,
+      side: -0.8,
+    };
+    stroke(random, veiled(wet, channel.banks), drag, brush);
+  }
+  const spit = levelThrough(random, point, size * random.between(70, 200));
+  stroke(random, wet, spit, {
+    width: size * random.between(6, 20),
+    ink: size * random.between(0.15, 0.55),
+    dry: 0.5,
+    side: 0.6,
   });
 }
 
@@ -110,6 +98,9 @@ export function paintRiver(sheet: Sheet, river: River, random: Random): void {
   const channel = digChannel(random, river, river.bankWidth);
   const shore = shorePoints(random, channel);
   floodChannel(sheet, channel);
-  washPlain(sheet, random, channel, shore, touchAt(river).ink);
+  const wash = together(inkOn(sheet, 0.2), into(sheet.indigo, 0.3));
+  soak(scaled(wash, touchAt(river).ink), { radius: 4, dampness: 0.45 }, (wet) => {
+    for (const point of shore) dragShore(random, wet, channel, point);
+  });
   dotCopses(sheet, random, channel, shore);
 }

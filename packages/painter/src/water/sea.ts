@@ -1,19 +1,18 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
-import { pourTone } from '../air/mist';
+import { pourTone } from '../air/haze';
+import { type Blot, blotsAt } from '../ink/blots';
 import { stroke } from '../ink/brush';
 import { into, together, veiled } from '../ink/deposit';
 import type { Facing, Point } from '../ink/geometry';
 import { farToNear } from '../ink/ground';
-import { type Blot, blotsAt } from '../ink/mist';
 import { fractal, fractalSeed, noise, noiseSeed } from '../ink/noise';
 import { clamp, mix, smooth, times } from '../ink/numbers';
 import { curve, type Path, shift } from '../ink/path';
 import { bandBetween, HEIGHT, softPlateOf, WIDTH } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
-import { seaInkOn } from './foam';
-import { levelThrough, markWater } from './stillWater';
+import { levelThrough, markWater, seaInkOn } from './surface';
 import { paintWave } from './waves';
 
 /** Open sea from a horizon to the foot of the page. Its distance is that of the nearest swell. */

@@ -38,6 +38,7 @@ interface Drag {
 const STEPS = 40;
 /** Pixels of the shoal's depth at its root for each drag. */
 const DRAG_SPACING = 14;
+const SAND_BRUSH = { pressure: PRESSURE.leaf, wet: 1.5, dry: 0.3, runOut: 0.3, pulse: 0.5 };
 
 function dragsOf(random: Random, shoal: Shoal, scale: number): Drag[] {
   const [far, close] = [shoal.farShore, shoal.nearShore].map((shore) => resample(curve(shore), 8));
@@ -54,6 +55,21 @@ function dragsOf(random: Random, shoal: Shoal, scale: number): Drag[] {
     });
     const width = (8 + depthAt((from + to) / 2) * 0.2) * random.between(0.6, 1.3);
     return { path, across, width };
+  });
+}
+
+function washSand(sheet: Sheet, random: Random, shoal: Shoal, drags: Drag[]): void {
+  const { grassy = 0 } = shoal;
+  const sand = together(
+    scaled(inkOn(sheet, 0.15), touchAt(shoal).ink),
+    into(sheet.ochre, 1.3 - grassy),
+    into(sheet.turf, 1.6 * grassy),
+  );
+  soak(sand, { radius: 4, dampness: 0.45 }, (wet) => {
+    for (const { path, across, width } of drags) {
+      const ink = mix(0.1, 0.3, across ** 4) * random.between(0.5, 1.4);
+      stroke(random, wet, path, { ...SAND_BRUSH, width, ink, side: random.sign() * 0.8 });
+    }
   });
 }
 
@@ -92,7 +108,7 @@ function drawWaterline(
 }
 
 export function paintShoal(sheet: Sheet, shoal: Shoal, random: Random): void {
-  const { farShore, nearShore, grassy = 0 } = shoal;
+  const { farShore, nearShore } = shoal;
   const touch = touchAt(shoal);
   const drags = dragsOf(random, shoal, touch.scale);
   const land = landOn(sheet);
@@ -100,26 +116,7 @@ export function paintShoal(sheet: Sheet, shoal: Shoal, random: Random): void {
   for (const { path, width } of drags)
     stroke(random, land, path, { width, ink: 0.8, pressure: PRESSURE.leaf });
 
-  const sand = together(
-    scaled(inkOn(sheet, 0.15), touch.ink),
-    into(sheet.ochre, 1.3 - grassy),
-    into(sheet.turf, 1.6 * grassy),
-  );
-  soak(sand, { radius: 4, dampness: 0.45 }, (wet) => {
-    for (const { path, across, width } of drags) {
-      const ink = mix(0.1, 0.3, across ** 4) * random.between(0.5, 1.4);
-      stroke(random, wet, path, {
-        width,
-        ink,
-        pressure: PRESSURE.leaf,
-        side: random.sign() * 0.8,
-        wet: 1.5,
-        dry: 0.3,
-        runOut: 0.3,
-        pulse: 0.5,
-      });
-    }
-  });
+  washSand(sheet, random, shoal, drags);
   for (const drag of drags) {
     if (random.chance(0.6)) markTide(random, inkOn(sheet, 0.3), drag, touch);
     if (random.chance(drag.across ** 5)) drawWaterline(random, inkOn(sheet, 0.8), drag, touch);

@@ -6,7 +6,7 @@ import { curve, type Path, shift } from '../ink/path';
 import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
-import { seaInkOn } from './foam';
+import { seaInkOn } from './surface';
 
 /** A few strokes of the broadest brush: a run of dark water, or the rain cloud over it. */
 export interface Sweeps extends ElementBase<'sweeps'> {

@@ -12,7 +12,8 @@ import type { Sheet } from '../ink/sheet';
 import { soak } from '../ink/wash';
 import { type Inked, touchAt } from '../land/touch';
 import type { ElementBase } from '../scenes/element';
-import { type Claw, paintFoam, seaInkOn } from './foam';
+import { type Claw, paintFoam } from './foam';
+import { seaInkOn } from './surface';
 
 interface Wave {
   /** From left to right. The wave dies away at both ends. */

@@ -7,6 +7,8 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
 import { CRANE_WINGS_SPREAD, CRANE_WINGS_UP } from './cranes';
+import { CROW_WINGS_DOWN, CROW_WINGS_UP, HUNCHED_CROW, PERCHED_CROW } from './crows';
+import { FAR_BIRDS } from './farBirds';
 import {
   ALIGHTING_GOOSE,
   FEEDING_GOOSE,
@@ -16,15 +18,7 @@ import {
   WATCHFUL_GOOSE,
 } from './geese';
 import { CALLING_GULL, GLIDING_GULL, HUNCHED_GULL, PREENING_GULL, RISING_GULL } from './gulls';
-import {
-  CROW_WINGS_DOWN,
-  CROW_WINGS_UP,
-  DARTING_SWALLOW,
-  FAR_BIRDS,
-  GLIDING_SWALLOW,
-  HUNCHED_CROW,
-  PERCHED_CROW,
-} from './smallBirds';
+import { DARTING_SWALLOW, GLIDING_SWALLOW } from './swallows';
 import { FLYING_EGRET, STANDING_EGRET } from './waterBirds';
 
 /** The birds of a group take their form's poses in turn. */

@@ -4,8 +4,10 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { brushDrawing } from '../hand/brushDrawing';
 import { type Figure, handFor } from '../hand/hand';
+import { ARCH_BRIDGE } from './archBridge';
+import { LONG_BRIDGE } from './longBridge';
+import { PLANK_BRIDGE } from './plankBridge';
 import { RAINBOW_BRIDGE } from './rainbowBridge';
-import { ARCH_BRIDGE, LONG_BRIDGE, PLANK_BRIDGE } from './spans';
 
 const BRIDGES = {
   arch: ARCH_BRIDGE,

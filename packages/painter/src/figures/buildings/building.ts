@@ -4,6 +4,7 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { stand, type StandingFigure } from '../standing';
 import { GATE_TOWER } from './frontier';
+import { GATE } from './gate';
 import { HOISTED_NET } from './hoistedNet';
 import {
   COTTAGE,
@@ -18,7 +19,7 @@ import { OLD_PAGODA } from './oldPagoda';
 import { THATCHED_PAVILION, TILED_PAVILION, TWO_TIER_PAVILION } from './pavilions';
 import { RIVER_TOWER } from './riverTower';
 import { FAR_PAGODA, GREAT_HALL, HALL, PAGODA } from './temples';
-import { GATE, JETTY, QUAY } from './waterside';
+import { JETTY, QUAY } from './waterside';
 
 const BUILDINGS = {
   cottage: COTTAGE,

@@ -8,7 +8,7 @@ import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { layShallows } from '../../water/shallows';
 import { paintBush } from '../scrub';
-import { type Inked, touchAt } from '../touch';
+import { type Inked, type Touch, touchAt } from '../touch';
 import { type FoldStyle, paintFold } from './fold';
 import { type GrainName, GRAINS } from './grains';
 import { humpRidge, type Lobe, type Place, pointOnLobe } from './lobe';
@@ -66,40 +66,45 @@ function plantBushes(
   }
 }
 
+function standInWater(sheet: Sheet, random: Random, ridge: Path, { ink, scale }: Touch): void {
+  const [first, last] = endsOf(ridge);
+  const reach = 130 * scale;
+  layShallows(sheet, random, {
+    from: first.x - reach,
+    to: last.x + reach,
+    y: Math.min(first.y, last.y) + 4,
+    depth: 52 * scale,
+    ink: 0.14 * ink,
+  });
+}
+
+/** A fold that grows out of its parent, and melts into it on the side nearer the summit. */
+function paintLesserFold(
+  sheet: Sheet,
+  random: Random,
+  parent: Lobe,
+  place: Place,
+  style: FoldStyle,
+): Lobe {
+  const outward = pointOnLobe(parent, place).x - parent.flanks[0][0].x;
+  const ink = style.ink * random.between(0.8, 1.2);
+  const lesser: FoldStyle = { ...style, ink, open: outward > 0 ? 0 : 1 };
+  return paintFold(sheet, random, lesserRidge(random, parent, place, lesser), lesser);
+}
+
 export function paintBank(sheet: Sheet, bank: Bank, random: Random): void {
   const { ridge, grain, folds = 3, moss = 1.4, bushes = 1 } = bank;
   const veil = mistVeil(random, boxAround(ridge, 200), bank);
   const style = { ...touchAt(bank), grain, moss, veil, grounded: !bank.fade };
-  if (style.grounded) {
-    const [first, last] = endsOf(ridge);
-    const reach = 130 * style.scale;
-    layShallows(sheet, random.fork('shallows'), {
-      from: first.x - reach,
-      to: last.x + reach,
-      y: Math.min(first.y, last.y) + 4,
-      depth: 52 * style.scale,
-      ink: 0.14 * style.ink,
-    });
-  }
+  if (style.grounded) standInWater(sheet, random.fork('shallows'), ridge, style);
   const parent = paintFold(sheet, random, ridge, style);
   plantBushes(sheet, random.fork('bushes'), parent, style, bushes);
   const start = random.between(0, 1);
   for (let fold = 0; fold < folds; fold++) {
-    const stream = random.fork(fold);
+    const own = random.fork(fold);
     const across = mix(0.12, 0.88, (start + fold * GOLDEN_STEP) % 1);
-    const down = mix(0.12, 0.72, (fold + stream.between(0, 1)) / folds);
-    const outward = pointOnLobe(parent, { across, down }).x - parent.flanks[0][0].x;
-    const lesser: FoldStyle = {
-      ...style,
-      ink: style.ink * stream.between(0.8, 1.2),
-      open: outward > 0 ? 0 : 1,
-    };
-    const lobe = paintFold(
-      sheet,
-      stream,
-      lesserRidge(stream, parent, { across, down }, lesser),
-      lesser,
-    );
-    plantBushes(sheet, stream, lobe, style, bushes * 0.6);
+    const down = mix(0.12, 0.72, (fold + own.between(0, 1)) / folds);
+    const lobe = paintLesserFold(sheet, own, parent, { across, down }, style);
+    plantBushes(sheet, own, lobe, style, bushes * 0.6);
   }
 }

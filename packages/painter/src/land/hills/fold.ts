@@ -92,16 +92,16 @@ function washFace(
 ): void {
   const { width, height } = lobe;
   const ink = style.ink * GRAINS[style.grain].wash;
+  const wetFoot = {
+    width: Math.min(height * 0.9, 70),
+    ink: 0.36 * ink,
+    wet: 2,
+    pulse: 0.8,
+    dry: 0.2,
+  };
   soak(surface, { radius: 5, dampness: 0.48 }, (wet) => {
     fillShape(wet, [...lobe.ridge, ...foot], 0.04 * ink);
-    if (style.grounded)
-      stroke(random, wet, foot, {
-        width: Math.min(height * 0.9, 70),
-        ink: 0.36 * ink,
-        wet: 2,
-        pulse: 0.8,
-        dry: 0.2,
-      });
+    if (style.grounded) stroke(random, wet, foot, wetFoot);
     for (let count = 2 + (width * height) / (broadBrush(lobe) * 190); count > 0; count--) {
       const length = random.between(0.2, 0.6) * Math.max(height, width * 0.6);
       stroke(random, wet, followForm(random, lobe, length), {

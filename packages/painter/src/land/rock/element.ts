@@ -1,4 +1,5 @@
-import type { Blot, Mist } from '../../ink/mist';
+import type { Blot } from '../../ink/blots';
+import type { Mist } from '../../ink/mist';
 import type { Path } from '../../ink/path';
 import type { ElementBase } from '../../scenes/element';
 import type { Fall } from '../../water/falls';

@@ -1,7 +1,8 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import { blotsAt } from '../../ink/blots';
 import { blur } from '../../ink/blur';
-import { blotsAt, mistVeil } from '../../ink/mist';
+import { mistVeil } from '../../ink/mist';
 import { fractal, fractalSeed, noise, noiseSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import type { Path } from '../../ink/path';
@@ -113,20 +114,17 @@ function emphasisOf(
   });
 }
 
-export function planRock(random: Random, rock: StyledRock): Plan {
-  const { falls = [] } = rock;
-  const box = visibleBox(rock);
-  const banks = falls.flatMap((fall, order) => banksOf(random.fork(`banks ${order}`), fall));
-  const relief = buildRelief(random.fork('relief'), rock, box, banks);
-  const water = fallingWater(random.fork('water'), falls);
-  const spray = falls.length > 0 ? blur(water, box, 26) : water;
-  const seen = visibility(random, rock, relief);
-  const emphasis = emphasisOf(random, rock, box);
-  const quiet = quietFaces(random, rock, relief, emphasis);
+/** The tone of the form, deepened where it is stressed or wet, and lifted on its quiet faces. */
+function toneOf(
+  random: Random,
+  plan: Pick<Plan, 'rock' | 'relief' | 'seen' | 'quiet' | 'spray'>,
+  emphasis: Plate,
+): Plate {
+  const { rock, relief, seen, quiet, spray } = plan;
   const form = modelling(rock, relief);
   const seed = fractalSeed(random);
 
-  const tone = plateOf(box, (index, x, y) => {
+  return plateOf(relief.box, (index, x, y) => {
     if (relief.crag[index] === PART.air) return 0;
     if (relief.crag[index] === PART.terrace)
       return Math.max(0, 0.02 + 0.3 * fractal(x / 190, y / 26));
@@ -137,6 +135,19 @@ export function planRock(random: Random, rock: StyledRock): Plan {
     const wetted = smooth(0, 0.2, spray[index]) * (0.7 + form[index]);
     return Math.max(0.045 * mood, stone * (1 - 0.82 * quiet[index]) + wetted) * seen[index];
   });
+}
+
+export function planRock(random: Random, rock: StyledRock): Plan {
+  const { falls = [] } = rock;
+  const box = visibleBox(rock);
+  const banks = falls.flatMap((fall, order) => banksOf(random.fork(`banks ${order}`), fall));
+  const relief = buildRelief(random.fork('relief'), rock, box, banks);
+  const water = fallingWater(random.fork('water'), falls);
+  const spray = falls.length > 0 ? blur(water, box, 26) : water;
+  const seen = visibility(random, rock, relief);
+  const emphasis = emphasisOf(random, rock, box);
+  const quiet = quietFaces(random, rock, relief, emphasis);
+  const tone = toneOf(random, { rock, relief, seen, quiet, spray }, emphasis);
   const scale = Math.sqrt(rock.cragSize / 80);
   return { rock, relief, creases: traceCreases(relief), scale, seen, quiet, water, spray, tone };
 }

@@ -5,8 +5,9 @@ import { fractal, noise, noiseSeed } from '../../ink/noise';
 import type { Path } from '../../ink/path';
 import { type Box, boxAround, eachPixel, indexAt, type Plate, plateOf } from '../../ink/plate';
 import { type Block, PART, roughOut } from './block';
-import { carveCrag, carveTerrace, flood, pierce } from './carve';
+import { carveCrag } from './carve';
 import { type Crag, type Mass, placeCrags } from './crags';
+import { carveTerrace, flood, pierce } from './landforms';
 
 interface Landform extends Mass {
   holes?: Path[];

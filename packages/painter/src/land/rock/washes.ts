@@ -1,9 +1,9 @@
 import type { Random } from '@mistleaf/almanac/chance/random';
 
+import { blotsAt } from '../../ink/blots';
 import { blur } from '../../ink/blur';
 import { stroke } from '../../ink/brush';
 import type { Deposit } from '../../ink/deposit';
-import { blotsAt } from '../../ink/mist';
 import { noise, noiseSeed } from '../../ink/noise';
 import { clamp, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';

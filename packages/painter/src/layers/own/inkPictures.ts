@@ -55,12 +55,8 @@ export function inkPicture(sheet: Sheet): Picture {
   return onPaper(dried(sheet.ink), sheet.accents, PALETTE.paper);
 }
 
-/** Snow is never painted: the sky and water are washed around it. */
-export function snowPicture(
-  sheet: Sheet,
-  { mist, sweeps, solid }: Survey,
-  random: Random,
-): Picture {
+/** The wash for a snowy sky: deepest overhead and close around the land, and kept off mist. */
+function leadenTone(sheet: Sheet, { mist, sweeps, solid }: Survey): Plate {
   const heaped = shrink(sheet.snow);
   const aura = blur(
     softOf((index) => clamp(solid[index] + 2 * heaped[index])),
@@ -73,7 +69,12 @@ export function snowPicture(
     const density = LEADEN.open + Math.hypot(LEADEN.zenith * smooth(1150, 50, y), aroundLand);
     return density * (0.6 + 0.75 * sweeps[index]) * (1 - 0.75 * mist[index]);
   });
-  const tone = softPlateOf(PAGE, (x, y) => softAt(leaden, x, y));
+  return softPlateOf(PAGE, (x, y) => softAt(leaden, x, y));
+}
+
+/** Snow is never painted: the sky and water are washed around it. */
+export function snowPicture(sheet: Sheet, survey: Survey, random: Random): Picture {
+  const tone = leadenTone(sheet, survey);
   const pooled = puddles(random, tone, PAGE, { levels: LEADEN_PUDDLES, unrest: 0.5 });
   const ink = dried(sheet.snowInk);
   const washed = plateOf(PAGE, (index) => {

@@ -8,7 +8,15 @@ import type { Deposit } from '../../ink/deposit';
 import type { Point } from '../../ink/geometry';
 import { noise } from '../../ink/noise';
 import { clamp, mix, smooth, times } from '../../ink/numbers';
-import { boxOfMarks, eachPixel, growBox, HEIGHT, indexAt, newPlate } from '../../ink/plate';
+import {
+  type Box,
+  boxOfMarks,
+  eachPixel,
+  growBox,
+  HEIGHT,
+  indexAt,
+  newPlate,
+} from '../../ink/plate';
 import type { Sheet } from '../../ink/sheet';
 
 /** From the widest glow to the closest. `gain` lets a small lantern glow nearly like a window. */
@@ -26,32 +34,38 @@ function onOpenWater(deposit: Deposit, { water, ink }: Sheet): Deposit {
     deposit(index, amount * clamp(water[index]) * Math.exp(-2 * ink[index]));
 }
 
-/** Lit windows and lanterns, with their glow in the air and their streaks on the water. */
-export function lamplight(sheet: Sheet): Coat {
-  const coat = newCoat();
-  const lit = boxOfMarks(sheet.lamps);
-  if (!lit) return coat;
-  const box = growBox(lit, REFLECTION.drop + REFLECTION.length * 3.5);
-
+function spreadGlow(coat: Coat, sheet: Sheet, box: Box): void {
   for (const { color, radius, gain, ink } of LAMP_GLOWS) {
     const spread = blur(sheet.lamps, box, radius);
     const rounded = blur(spread, box, radius / 2);
     const glow = ontoCoat(coat, color);
     eachPixel(box, (index) => glow(index, ink * (1 - Math.exp(-gain * rounded[index]))));
   }
+}
 
+function streakWater(coat: Coat, sheet: Sheet, box: Box): void {
   const source = blur(sheet.lamps, box, 7);
   const fallen = newPlate();
   const streak = onOpenWater(ontoCoat(coat, REFLECTION.color), sheet);
-  const flame = ontoCoat(coat, FLAME.color);
   eachPixel(box, (index, x, y) => {
     const above = fallen[indexAt(x, y - 1)] * (1 - 1 / REFLECTION.length);
     fallen[index] = Math.max(clamp(source[indexAt(x, y - REFLECTION.drop)] * 2), above);
     const rippled = fallen[indexAt(x + 22 * noise(x / 90, y / 5.3), y - 1)] - 0.03;
     if (rippled > 0)
       streak(index, REFLECTION.ink * rippled * smooth(-0.2, 0.4, noise(x / 60, y / 4.3)));
-    flame(index, FLAME.ink * sheet.lamps[index]);
   });
+}
+
+/** Lit windows and lanterns, with their glow in the air and their streaks on the water. */
+export function lamplight(sheet: Sheet): Coat {
+  const coat = newCoat();
+  const lit = boxOfMarks(sheet.lamps);
+  if (!lit) return coat;
+  const box = growBox(lit, REFLECTION.drop + REFLECTION.length * 3.5);
+  spreadGlow(coat, sheet, box);
+  streakWater(coat, sheet, box);
+  const flame = ontoCoat(coat, FLAME.color);
+  eachPixel(box, (index) => flame(index, FLAME.ink * sheet.lamps[index]));
   return coat;
 }
 

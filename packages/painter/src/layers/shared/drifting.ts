@@ -1,6 +1,6 @@
 import { PALETTE } from '@mistleaf/almanac/paintings/palette';
 
-import { type Blot, blotsAt } from '../../ink/mist';
+import { type Blot, blotsAt } from '../../ink/blots';
 import { fractal } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import { thirst } from '../../ink/paper';

@@ -12,22 +12,19 @@ import { type Hand, handFor, type PlantBase } from '../hand';
 import { GREEN_TO_GOLD, HUES, LEAFY_SEASONS, pigmentOf } from '../leaves/pigments';
 import { feetOf, type Stand } from '../scatter';
 
-interface Bed extends Stand {
+export interface BlownStand extends Stand {
   /** Radians that the tips are bowed; positive to the right. */
   wind?: number;
 }
 
 /** Green in spring and summer, and plumed in autumn and winter. */
-export interface Reeds extends PlantBase<'reeds'>, Bed {}
+export interface Reeds extends PlantBase<'reeds'>, BlownStand {}
 
-/** Its count is of tufts. */
-export interface Grass extends PlantBase<'grass'>, Bed {}
-
-const BREEZE = 0.35;
+export const BREEZE = 0.35;
 /** Coloured leaves on each reed, and blades in each tuft. */
-const NEW_GROWTH = { spring: 3, summer: 4, autumn: 2 };
+export const NEW_GROWTH = { spring: 3, summer: 4, autumn: 2 };
 
-function growStem(random: Random, foot: Point, { height, wind = BREEZE }: Bed): Path {
+function growStem(random: Random, foot: Point, { height, wind = BREEZE }: BlownStand): Path {
   return bowed(foot, {
     heading: UP + wind * 0.25 + random.spread(0.13),
     bend: wind * random.between(0.4, 1.5) + random.spread(0.12),
@@ -94,29 +91,4 @@ export function paintReeds(sheet: Sheet, reeds: Reeds, random: Random): void {
     const root = { x: foot.x, y: foot.y + reeds.height * 0.08 * forward };
     brushReed(hand, growStem(random, root, reeds), mix(0.3, 1.7, forward * forward));
   });
-}
-
-export function paintGrass(sheet: Sheet, grass: Grass, random: Random): void {
-  const { height, wind = BREEZE } = grass;
-  const hand = handFor(sheet, grass, random);
-  const drawBlade = (deposit: Deposit, foot: Point): void => {
-    const splay = random.spread(0.4);
-    const blade = bowed(
-      { x: foot.x + splay * height * 0.35, y: foot.y },
-      {
-        heading: UP + splay * 0.7,
-        bend: splay + wind * 2,
-        length: height * random.between(0.35, 1),
-      },
-    );
-    const brush = { width: 1.5 + height * 0.022, ink: random.between(0.6, 1.5) };
-    stroke(random, deposit, blade, { ...brush, pressure: PRESSURE.nail });
-  };
-  for (const foot of feetOf(hand, grass)) {
-    for (const season of LEAFY_SEASONS) {
-      const color = pigmentOf(hand, season, GREEN_TO_GOLD[season]);
-      times(NEW_GROWTH[season] * 2, () => drawBlade(color, foot));
-    }
-    times(4, () => drawBlade(scaled(hand.line, hand.tone), foot));
-  }
 }

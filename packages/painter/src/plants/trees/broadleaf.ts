@@ -7,12 +7,12 @@ import { type Foliage, paintCrown } from '../leaves/crown';
 import { drapeVines } from '../low/vines';
 import type { Bark } from '../wood/bark';
 import { growBranches, type HabitName, HABITS } from '../wood/growth';
+import { paintTree } from '../wood/tree';
 import {
   type Drawn,
   drawnBoughs,
   drawnTrunk,
   onTheGround,
-  paintTree,
   type Standing,
   standingTrunk,
 } from '../wood/trunk';

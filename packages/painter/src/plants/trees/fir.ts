@@ -11,7 +11,8 @@ import { soak } from '../../ink/wash';
 import type { Hand } from '../hand';
 import { evergreenTint } from '../leaves/pigments';
 import type { Limb } from '../wood/limb';
-import { paintTree, type Standing, standingTrunk } from '../wood/trunk';
+import { paintTree } from '../wood/tree';
+import { type Standing, standingTrunk } from '../wood/trunk';
 
 /** In pixels. A shorter bough is one touch of the brush, with no needles. */
 const NEEDLED_BOUGH = 16;

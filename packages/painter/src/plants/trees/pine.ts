@@ -7,12 +7,12 @@ import { type Hand, handFor, leaveAir, type PlantBase } from '../hand';
 import { drawNeedles, fansOver, washNeedles } from '../leaves/needles';
 import { drapeVines } from '../low/vines';
 import { elbows, girthAt, type Limb, limbThrough } from '../wood/limb';
+import { paintTree } from '../wood/tree';
 import {
   type Drawn,
   drawnBoughs,
   drawnTrunk,
   onTheGround,
-  paintTree,
   type Standing,
   standingTrunk,
 } from '../wood/trunk';

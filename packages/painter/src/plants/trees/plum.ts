@@ -7,16 +7,16 @@ import { headingAlong, type Path, pointAlong } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase } from '../hand';
-import { paintCrown } from '../leaves/crown';
+import { type Foliage, paintCrown } from '../leaves/crown';
 import { paintPlumBlossom, type PlumColor } from '../leaves/plumBlossom';
 import { spaced } from '../scatter';
 import { elbows, endOf, girthAt, type Limb, limbThrough } from '../wood/limb';
+import { paintTree } from '../wood/tree';
 import {
   type Drawn,
   drawnBoughs,
   drawnTrunk,
   onTheGround,
-  paintTree,
   type Standing,
   standingTrunk,
 } from '../wood/trunk';
@@ -26,20 +26,25 @@ interface Flowering {
   blossom?: PlumColor;
 }
 
+interface Sprays {
+  /** A flower's width in pixels. */
+  flower: number;
+  /** The heading that the long shoots seek, in radians; upward unless given. */
+  sweep?: number;
+}
+
 /** It flowers in winter and spring, and is in leaf in summer and autumn. */
 export interface Plum extends PlantBase<'plum'>, Standing, Flowering {}
 
 /** A plum, or one branch of it, drawn limb by limb. */
-export interface OldPlum extends PlantBase<'oldPlum'>, Drawn, Flowering {
+export interface OldPlum extends PlantBase<'oldPlum'>, Drawn, Flowering, Sprays {
   boughs: Path[];
-  /** A flower's width in pixels. */
-  flower: number;
-  /** The heading that its long shoots seek, in radians; upward unless given. */
-  sweep?: number;
 }
 
 /** In pixels. A tree with larger flowers is near enough to show the shape of its leaves. */
 const CLOSE_FLOWER = 30;
+const CLOSE_FOLIAGE: Foliage = { species: 'apricot', leaves: 'hanging', fullness: 0.6 };
+const FAR_FOLIAGE: Foliage = { species: 'apricot', fullness: 0.9 };
 
 /** Old wood turns back on itself in sharp elbows, like the character 女. */
 function growElbows(random: Random, parent: Limb, count: number, reach: number): Limb[] {
@@ -85,45 +90,36 @@ function findSpurs(random: Random, limbs: Limb[], flower: number): Point[] {
   return spaced(spurs.filter(isFavored), flower * 0.72);
 }
 
-function brushPlumWood(
-  hand: Hand,
+/** The branches and shoots that grow from the old wood, and the old wood's own ends. */
+function growYoungWood(
+  random: Random,
   trunk: Limb,
   boughs: Limb[],
-  plum: Flowering & { flower: number; sweep?: number },
-): void {
-  const { random } = hand;
-  const { flower, blossom = 'pink', sweep = UP } = plum;
-  const branches = [trunk, ...boughs].flatMap((limb) =>
-    growElbows(
-      random,
-      limb,
-      Math.round(clamp(limb.length / flower / 4.5, 2, 5)),
-      flower * 4 + limb.length * 0.18,
-    ),
-  );
+  { flower, sweep = UP }: Sprays,
+): { young: Limb[]; ends: Limb[] } {
+  const branches = [trunk, ...boughs].flatMap((limb) => {
+    const count = Math.round(clamp(limb.length / flower / 4.5, 2, 5));
+    return growElbows(random, limb, count, flower * 4 + limb.length * 0.18);
+  });
   const ends = [trunk, ...boughs].map((limb) => endOf(limb, flower * 7));
   const shoots = [...boughs, ...ends, ...branches].flatMap((limb) =>
     growShoots(random, limb, flower, sweep),
   );
-  const young = [...branches, ...shoots];
+  return { young: [...branches, ...shoots], ends };
+}
+
+function brushPlumWood(hand: Hand, trunk: Limb, boughs: Limb[], plum: Flowering & Sprays): void {
+  const { flower, blossom = 'pink' } = plum;
+  const { young, ends } = growYoungWood(hand.random, trunk, boughs, plum);
   const tips = [...young, ...ends].map((limb) => pointAlong(limb.spine, 0.85));
-  const leaf = 3 + flower * 0.6;
+  const foliage = flower > CLOSE_FLOWER ? CLOSE_FOLIAGE : FAR_FOLIAGE;
   paintCrown(
     hand,
-    {
-      species: 'apricot',
-      seasons: ['summer', 'autumn'],
-      ...(flower > CLOSE_FLOWER ? { leaves: 'hanging', fullness: 0.6 } : { fullness: 0.9 }),
-      tips,
-      leaf,
-    },
+    { ...foliage, seasons: ['summer', 'autumn'], tips, leaf: 3 + flower * 0.6 },
     () => paintTree(hand, trunk, [...young, ...boughs], 'blackened'),
   );
-  paintPlumBlossom(hand, {
-    spurs: findSpurs(random, [...young, ...ends], flower),
-    size: flower,
-    color: blossom,
-  });
+  const spurs = findSpurs(hand.random, [...young, ...ends], flower);
+  paintPlumBlossom(hand, { spurs, size: flower, color: blossom });
 }
 
 export function brushPlum(hand: Hand, plum: Standing & Flowering): void {

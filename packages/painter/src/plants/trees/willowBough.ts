@@ -20,8 +20,9 @@ import { soak } from '../../ink/wash';
 import { bowed } from '../bowed';
 import { type Hand, handFor, type PlantBase } from '../hand';
 import { GREEN_TO_GOLD, LEAFY_SEASONS, type LeafySeason, pigmentOf } from '../leaves/pigments';
-import { type Drawn, drawnBoughs, drawnTrunk, paintTree } from '../wood/trunk';
-import { LEAFING, type Wand } from './willow';
+import { LEAFING, type Wand } from '../leaves/wands';
+import { paintTree } from '../wood/tree';
+import { type Drawn, drawnBoughs, drawnTrunk } from '../wood/trunk';
 
 /** Part of a willow at arm's length, with every leaf written. */
 export interface WillowBough extends PlantBase<'willowBough'>, Drawn {

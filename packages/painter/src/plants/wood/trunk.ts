@@ -1,15 +1,10 @@
-import { distanceBetween, near, type Point, toward, UP } from '../../ink/geometry';
+import { distanceBetween, type Point, UP } from '../../ink/geometry';
 import { settle } from '../../ink/ground';
-import { times } from '../../ink/numbers';
-import { headingAlong, type Path, pointAlong, roughen, shift } from '../../ink/path';
-import { indexAt } from '../../ink/plate';
-import { dot } from '../../ink/touches';
+import { type Path, roughen, shift } from '../../ink/path';
 import type { Painter } from '../../scenes/element';
 import { type Hand, handFor, type PlantBase } from '../hand';
 import { groundNear } from '../scatter';
-import { type Bark, paintKnot } from './bark';
-import { elbows, girthAt, type Limb, limbThrough, onLimb } from './limb';
-import { paintWood } from './wood';
+import { elbows, girthAt, type Limb, limbThrough } from './limb';
 
 /** A tree whose shape is left to chance. */
 export interface Standing {
@@ -33,7 +28,7 @@ export interface Drawn {
 
 const FLARE = 0.45;
 /** In pixels: the finest trunk that is drawn, and the finest that show roots and a knot. */
-const LEAST_GIRTH = { trunk: 1.8, roots: 13, knot: 30 };
+export const LEAST_GIRTH = { trunk: 1.8, roots: 13, knot: 30 };
 
 interface Bearing {
   girth: number;
@@ -90,50 +85,4 @@ export function drawnBoughs(hand: Hand, trunk: Limb, paths: Path[]): Limb[] {
     boughs.push(limbThrough(gnarled(hand, [fork.point, ...rest], girth), { girth, tipGirth: 1.8 }));
   }
   return boughs;
-}
-
-/** Each root spreads as wide as it can while its tip still finds the ground. */
-function growRoots({ sheet, random }: Hand, trunk: Limb): Limb[] {
-  const { spine, girth } = trunk;
-  const inward = headingAlong(spine, 0) + Math.PI;
-  return [-1.15, 1.15, random.spread(0.35)].flatMap((splay) => {
-    const from = pointAlong(spine, (girth * random.between(0.45, 0.8)) / trunk.length);
-    const length = girth * (1.2 + Math.abs(splay) * random.between(0.5, 1.2));
-    const heading = times(5, (turn) => inward + splay * (1 - turn / 5)).find((angle) => {
-      const tip = toward(from, angle, length);
-      return sheet.ground[indexAt(tip.x, tip.y)] > 0;
-    });
-    if (heading === undefined) return [];
-    const course = {
-      heading: heading - splay * 0.3,
-      turn: splay * 0.45,
-      length,
-      runs: 4,
-      kink: 0.35,
-    };
-    return [limbThrough(elbows(random, from, course), { girth: girth * 0.55, tipGirth: 2 })];
-  });
-}
-
-function dotMoss({ random, shade, tone }: Hand, center: Point, size: number, count: number): void {
-  times(count, () =>
-    dot(random, shade, near(random, center, size * count * 0.3, size * 0.7), {
-      size: size * random.between(0.5, 1.2),
-      ink: tone * random.between(0.9, 2.4),
-      angle: random.spread(0.5),
-    }),
-  );
-}
-
-/** A whole bare tree: its roots, its trunk, its branches and the moss on them. */
-export function paintTree(hand: Hand, trunk: Limb, branches: Limb[], bark: Bark): void {
-  const { random } = hand;
-  const roots = trunk.girth > LEAST_GIRTH.roots ? growRoots(hand, trunk) : [];
-  const moss = 2.2 + Math.sqrt(trunk.girth) * 0.6;
-  paintWood(hand, [...roots, ...branches, trunk], bark);
-  if (trunk.girth > LEAST_GIRTH.knot) paintKnot(hand, trunk);
-  dotMoss(hand, trunk.spine[0], moss, Math.min(14, trunk.girth * 0.5 - 2));
-  times(trunk.girth / 6 - 1, () =>
-    dotMoss(hand, onLimb(trunk, random.between(0.05, 0.7), random.sign()), moss * 0.8, 2),
-  );
 }
