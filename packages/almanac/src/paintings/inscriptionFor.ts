@@ -21,6 +21,7 @@ const SEAL_FRAME: Frame = {
 /** The backing keeps the title readable where a short screen moves it over a hill or bright mist. */
 const BY_DAY = { title: PALETTE.ink, backing: PALETTE.paper };
 const BY_NIGHT = { title: PALETTE.moonlight, backing: PALETTE.night };
+const BACKING_OPACITY = 0.3;
 
 export function inscriptionOfLayout(layout: Layout, { light }: Look): Inscription {
   const colors = light === 'day' ? BY_DAY : BY_NIGHT;
@@ -29,7 +30,11 @@ export function inscriptionOfLayout(layout: Layout, { light }: Look): Inscriptio
     width: TITLE_SIZE.width / PAINTING_SIZE.width,
     height: HEIGHT / PAINTING_SIZE.width,
     layers: [
-      ownLayer('titleBacking', { frame: TITLE_FRAME, tint: colors.backing, opacity: 0.3 }),
+      ownLayer('titleBacking', {
+        frame: TITLE_FRAME,
+        tint: colors.backing,
+        opacity: BACKING_OPACITY,
+      }),
       ownLayer('title', { frame: TITLE_FRAME, tint: colors.title }),
       sharedLayer('seal', { frame: SEAL_FRAME }),
     ],

@@ -10,13 +10,16 @@ export const SKY_FRAME: Frame = { x: 0, y: 0, width: 1, height: 0.5 };
 const MIST_FRAME: Frame = { x: 0, y: 0.3, width: 1, height: 0.5 };
 /** In the painting's pixels. */
 const HALO_SIZE = 900;
-const LEAVES_UNDER_SNOW = 0.6;
+
+const LEAF_OPACITY_IN_SNOW = 0.6;
+/** The time that each moving sheet takes to travel its own length. */
+const SECONDS = { cloud: 240, mist: 110, rainFar: 3.4, rainNear: 1.7, snowFar: 46, snowNear: 21 };
 
 function landLayers(layout: Layout, { season, condition, light }: Look): Layer[] {
   const snowing = condition === 'snow';
   const { tint, opacity } = LIGHT_MOODS[light].glow ?? SEASON_GLOWS[season];
   // Plum blossom is at its best in snow, so winter's is never thinned.
-  const leaves = snowing && season !== 'winter' ? LEAVES_UNDER_SNOW : 1;
+  const leaves = snowing && season !== 'winter' ? LEAF_OPACITY_IN_SNOW : 1;
   return [
     ...(snowing ? [ownLayer('snow')] : [ownLayer('ink'), ownLayer(`${season}Wash`)]),
     ownLayer('glow', { tint, opacity: opacity * WEATHER_MOODS[condition].glow }),
@@ -66,28 +69,28 @@ function driftingLayers({ condition, light }: Look): Layer[] {
     sharedLayer('cloud', {
       frame: SKY_FRAME,
       opacity: cloud,
-      motion: { direction: 'across', seconds: 240 },
+      motion: { direction: 'across', seconds: SECONDS.cloud },
     }),
     sharedLayer('mist', {
       frame: MIST_FRAME,
       opacity: mist,
       tint: LIGHT_MOODS[light].mist,
-      motion: { direction: 'across', seconds: 110 },
+      motion: { direction: 'across', seconds: SECONDS.mist },
     }),
   ];
 }
 
-function fallingLayer(name: string, tint: string, seconds: number): Layer {
-  return sharedLayer(name, { tint, motion: { direction: 'down', seconds } });
+function fallingLayer(name: keyof typeof SECONDS, tint: string): Layer {
+  return sharedLayer(name, { tint, motion: { direction: 'down', seconds: SECONDS[name] } });
 }
 
 function fallingLayers({ condition, light }: Look): Layer[] {
   const { rain, snow } = LIGHT_MOODS[light];
   if (condition === 'rain') {
-    return [fallingLayer('rainFar', rain, 3.4), fallingLayer('rainNear', rain, 1.7)];
+    return [fallingLayer('rainFar', rain), fallingLayer('rainNear', rain)];
   }
   if (condition === 'snow') {
-    return [fallingLayer('snowFar', snow, 46), fallingLayer('snowNear', snow, 21)];
+    return [fallingLayer('snowFar', snow), fallingLayer('snowNear', snow)];
   }
   return [];
 }

@@ -26,6 +26,9 @@ const WEATHER_LAYERS: Record<Condition, Layer[]> = {
   fog: [ownLayer('fog')],
 };
 
+/** Rain and snow have washed the sky already, so the whole night's wash would be too dark. */
+const THIN_NIGHT = fillLayer(PALETTE.night, 0.44);
+
 function landLayers(layout: Layout, { season, condition }: Look): Layer[] {
   const leaves = sparseLayers(layout, `${season}Leaves`);
   if (condition === 'snow') return [ownLayer('snowSmall'), ...leaves];
@@ -34,9 +37,8 @@ function landLayers(layout: Layout, { season, condition }: Look): Layer[] {
 
 function darknessLayers({ season, condition, light }: Look): Layer[] {
   if (light !== 'night') return [sharedLayer(`${light}Small`)];
-  // Rain and snow have washed the sky already, so the whole night's wash would be too dark.
   const washed = condition === 'rain' || condition === 'snow';
-  return [NIGHT_CASTS[season], washed ? fillLayer(PALETTE.night, 0.44) : ownLayer('night')];
+  return [NIGHT_CASTS[season], washed ? THIN_NIGHT : ownLayer('night')];
 }
 
 function nightLayers(layout: Layout, look: Look): Layer[] {

@@ -5,7 +5,7 @@ import { mistOn } from '../ink/marks';
 import { fractal, fractalSeed, noise } from '../ink/noise';
 import { mix, smooth, times } from '../ink/numbers';
 import { pulp, thirst } from '../ink/paper';
-import { eachPixel, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plate';
+import { eachPixel, FAINTEST_MARK, newPlate, type Plate, softPlateOf, WIDTH } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 import { pourTone } from './haze';
@@ -29,8 +29,8 @@ export interface CloudSea extends ElementBase<'cloudSea'>, Shaded {
   nearBillow: number;
 }
 
-/** The thickness at which a cloud's edge lies. */
-const EDGE = 0.47;
+/** A blot of strength 1 has a thickness of 1 at its heart. */
+const THICKNESS_AT_EDGE = 0.47;
 
 function thicknessOf(blots: Blot[], seed: number): (x: number, y: number) => number {
   const size = blots[0].radiusY;
@@ -59,11 +59,11 @@ function billow(sheet: Sheet, random: Random, blots: Blot[], shadows: Plate): vo
   );
   const white = mistOn(sheet);
   eachPixel(box, (index, x, y) => {
-    if (thickness[index] < 0.004) return;
+    if (thickness[index] < FAINTEST_MARK) return;
     const softness = mix(0.45, 0.09, crowns[index] * (1 - 0.7 * sheet.solid[index]));
     const cover = smooth(
-      EDGE - softness,
-      EDGE + softness,
+      THICKNESS_AT_EDGE - softness,
+      THICKNESS_AT_EDGE + softness,
       thickness[index] * (1 + 0.1 * thirst[index]),
     );
     const shadow = crowns[index] * smooth(0.25, 0.85, thickness[index] ** 0.25);

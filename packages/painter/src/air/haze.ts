@@ -4,7 +4,7 @@ import { type Blot, blotsAt, boxAroundBlots } from '../ink/blots';
 import { fractal, fractalSeed } from '../ink/noise';
 import { clamp } from '../ink/numbers';
 import { thirst } from '../ink/paper';
-import { type Box, eachPixel, type Plate, softPlateOf } from '../ink/plate';
+import { type Box, eachPixel, FAINTEST_MARK, type Plate, softPlateOf } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 import { puddles } from '../ink/wash';
 import type { ElementBase } from '../scenes/element';
@@ -27,7 +27,7 @@ export function pourTone(
 ): void {
   const wash = puddles(random, tone, box, { levels: [0.12, 0.3, 0.55, 0.9], unrest: 0.6 });
   eachPixel(box, (index) => {
-    if (tone[index] < 0.004) return;
+    if (tone[index] < FAINTEST_MARK) return;
     const amount = (wash[index] * 0.5 + tone[index] * 0.5) * (1 + 0.08 * thirst[index]);
     sheet.ink[index] += amount * ink;
     sheet.indigo[index] += amount * indigo;

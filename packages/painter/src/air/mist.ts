@@ -23,7 +23,8 @@ export function paintMist(sheet: Sheet, { blots }: MistBand, random: Random): vo
   });
   const mist = mistOn(sheet);
   eachPixel(box, (index) => {
-    if (thickness[index] > 0.03)
+    if (thickness[index] > 0.03) {
       mist(index, smooth(0.03, 0.95, thickness[index] * (1 + 0.05 * thirst[index])));
+    }
   });
 }

@@ -9,6 +9,7 @@ import { PROJECT, writeAtomically } from '../shipping/assets';
 
 /** Android may cut an icon to a circle of this share of its width. */
 const SAFE_SHARE = 0.6;
+/** In pixels. */
 const NOTIFICATION_SIZE = 96;
 
 function withinSafeCircle(picture: Picture): Sharp {

@@ -17,7 +17,7 @@ import { paintingsCalled } from '../scenes/findScene';
 import { layerPath, readImage, readLayout } from '../shipping/assets';
 import { countOf, typedPath } from './options';
 
-interface Plan {
+interface SheetPlan {
   name: string;
   views: { painting: Painting; look: Look }[];
   columns: number;
@@ -25,12 +25,13 @@ interface Plan {
   width: number;
 }
 
+/** Both in pixels. */
 const PHONE_WIDTH = 390;
 const THUMBNAIL_WIDTH = 200;
 const FAMILY_COUNT = new Set(PAINTINGS.map(({ family }) => family)).size;
 
-/** Every painting once, a family to a column, taking the looks in turn along each row and column. */
-function overview(lookList = 'spring,summer,autumn,snow'): Plan {
+/** Every painting once, a family to a column, with the looks taken in turn both ways. */
+function overview(lookList = 'spring,summer,autumn,snow'): SheetPlan {
   const looks = looksCalled(lookList);
   const views = PAINTINGS.map((painting, place) => ({
     painting,
@@ -40,7 +41,7 @@ function overview(lookList = 'spring,summer,autumn,snow'): Plan {
 }
 
 /** Each chosen painting in each look. */
-function comparison(words: string[], lookList = 'spring,autumn,night,snow,fog'): Plan {
+function comparison(words: string[], lookList = 'spring,autumn,night,snow,fog'): SheetPlan {
   const looks = looksCalled(lookList);
   const paintings = words.flatMap(paintingsCalled);
   const views = paintings.flatMap((painting) => looks.map((look) => ({ painting, look })));

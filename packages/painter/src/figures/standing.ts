@@ -24,6 +24,7 @@ function footingOf(sheet: Sheet, { at, size }: Figure): Point {
   return { x: at.x, y: Math.min(Math.max(...sides), middle.y + FOOTING.deepest * size) };
 }
 
+/** Brushes a drawing with its foot on the ground. */
 export function stand(
   sheet: Sheet,
   figure: StandingFigure,

@@ -10,6 +10,7 @@ import { cornerOf } from '../layers/picture';
 import { paintScene } from '../scenes/paintScene';
 import type { SceneElement } from '../scenes/scene';
 
+/** In pixels. */
 export const EMBLEM_SIZE = 1024;
 export const EMBLEM_BOX = cornerOf({ width: EMBLEM_SIZE, height: EMBLEM_SIZE });
 

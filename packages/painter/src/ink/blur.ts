@@ -1,5 +1,6 @@
 import { type Box, newPlate, type Plate, WIDTH } from './plate';
 
+/** Holds what is blurred across but not yet down. One plate is reused, for speed. */
 const halfway = newPlate();
 
 function averageAcross(source: Plate, result: Plate, box: Box, reach: number): void {

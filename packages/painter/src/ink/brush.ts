@@ -20,7 +20,7 @@ export interface Brush {
   runOut?: number;
   /** Pixels of feathering at the edge. A wet stroke also dries with a darker rim. */
   wet?: number;
-  /** The brush laid on its side, -1 to 1: dark and crisp at the tip, pale and broken at the heel. */
+  /** Laid on its side, -1 to 1: dark and crisp at the tip, pale and broken at the heel. */
   side?: number;
   /** Unsteady pressing and lifting of the wrist, 0 to about 1. */
   pulse?: number;

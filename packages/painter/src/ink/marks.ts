@@ -60,7 +60,7 @@ export function accentOn(sheet: Sheet, color: string): Deposit {
   return together(ontoCoat(sheet.accents, color), distanceOn(sheet));
 }
 
-/** Snow heaped on a bough or a roof. It hides the ink so far, in snow only. */
+/** Snow heaped on a bough or a roof. It hides the ink laid so far, in snow only. */
 export function snowOn(sheet: Sheet): Deposit {
   const heap = coverOn(sheet.snow);
   return (index, amount) => {

@@ -3,6 +3,7 @@ import { type Random, randomStream } from '@mistleaf/almanac/chance/random';
 import { anyAngle } from './geometry';
 import { times } from './numbers';
 
+/** Cells each way. It is a power of two, so that a bit mask wraps round it. */
 const LATTICE = 256;
 
 /** The way that the noise slopes at each corner of the lattice. */
@@ -60,6 +61,7 @@ export function noiseSeed(random: Random, span = 200): number {
   return random.between(0, span);
 }
 
+/** `fractal` is worked out once, as a square of this many samples each way. */
 const TILE = 1024;
 /** `fractal` repeats after this many units, both ways. */
 const FRACTAL_PERIOD = 8;

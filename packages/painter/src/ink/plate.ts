@@ -126,7 +126,7 @@ function softRow(box: Box, valueAt: (x: number) => number, spacing: number): Flo
 }
 
 /** Anything fainter cannot be seen. */
-const FAINTEST_MARK = 0.004;
+export const FAINTEST_MARK = 0.004;
 
 /** The box around everything on a plate, unless it is blank. */
 export function boxOfMarks(plate: Plate): Box | undefined {

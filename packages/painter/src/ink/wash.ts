@@ -9,6 +9,7 @@ import {
   type Box,
   eachPixel,
   emptyBox,
+  FAINTEST_MARK,
   growBox,
   indexAt,
   newPlate,
@@ -31,7 +32,7 @@ export function puddles(random: Random, tone: Plate, box: Box, puddling: Puddlin
   levels.forEach((level, rank) => {
     const [seedX, seedY] = [fractalSeed(random), fractalSeed(random)];
     const gap = rank === 0 ? level * 1.5 : level - levels[rank - 1];
-    const faintest = Math.max(level - gap * 2, 0.004);
+    const faintest = Math.max(level - gap * 2, FAINTEST_MARK);
     const flooded = Math.max(level + gap * (1 + unrest), 0.04);
     for (let y = box.top; y < box.bottom; y++) {
       for (let x = box.left, index = y * WIDTH + x; x < box.right; x++, index++) {
@@ -44,7 +45,7 @@ export function puddles(random: Random, tone: Plate, box: Box, puddling: Puddlin
           0.04 + 0.8 * smooth(-0.25, 0.45, noise(x / 130 + seedY * 9, y / 170 + seedX * 9));
         const rim = over > 0 ? (0.02 / melt) * Math.exp(-over * 7) : 0;
         wash[index] +=
-          gap * smooth(-melt, melt, over) * (1 + rim) * smooth(0.004, 0.04, tone[index]);
+          gap * smooth(-melt, melt, over) * (1 + rim) * smooth(FAINTEST_MARK, 0.04, tone[index]);
       }
     }
   });
@@ -54,11 +55,13 @@ export function puddles(random: Random, tone: Plate, box: Box, puddling: Puddlin
 interface Dampness {
   /** How far ink creeps, in pixels. */
   radius: number;
-  /** About the share of the paper that is damp. Near 0.5, one edge is both lost and found. */
+  /** 0 is dry paper and 2 is sodden. Near 0.5, one edge is both lost and found. */
   dampness: number;
 }
 
+/** Where the ink would get to. One plate is reused, for speed. */
 const crept = newPlate();
+/** How many fronts the ink leaves between bare paper and a density of 1. */
 const FRONTS_PER_TONE = 4.2;
 
 /** Lets a plate's ink creep in place. It stops at feathered fronts: a blur looks out of focus. */
@@ -86,6 +89,7 @@ export function bleed(
   }
 }
 
+/** Blank plates to reuse. There are several, since one `soak` may run within another. */
 const cleanPools: Plate[] = [];
 
 /** Runs `paint` into the pool, and returns the box that it wetted. */

@@ -26,7 +26,7 @@ const CELLS = [
 const KNIFE = { width: 9.5, ink: 2, pressure: taper(0.85), pulse: 0.2, squareHead: true };
 /** The slope at which written strokes climb, which a carver levels. */
 const WRITTEN_CLIMB = 0.13;
-/** How far strokes are moved toward being evenly spaced, 0 to 1. */
+/** How far strokes are moved towards being evenly spaced, 0 to 1. */
 const EVENNESS = 0.6;
 
 /** Maps values onto 0 to 1, spreading them out where they crowd. */

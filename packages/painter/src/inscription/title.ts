@@ -18,6 +18,7 @@ import { type GlyphStroke, strokesOf } from './glyph';
 
 /** Written at twice its size on the painting, so that the paper's grain is fine beside it. */
 const COLUMN = cornerOf({ width: TITLE_SIZE.width * 2, height: TITLE_SIZE.height * 2 });
+/** Above the first character and below the last, in pixels. */
 const END_MARGIN = 18;
 /** A hand writes a character of few strokes smaller and heavier. `weight` thickens, 0 to 0.5. */
 const SIMPLE = { strokes: 3, size: 138, weight: 0.3 };

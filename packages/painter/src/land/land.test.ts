@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { findGround } from '../ink/ground';
 import { shift, through } from '../ink/path';
+import type { Sheet } from '../ink/sheet';
 import { around, meanIn } from '../testing/measures';
 import { painted } from '../testing/painted';
 import type { LandElement } from './elements';
@@ -26,14 +27,18 @@ const LANDS: LandElement[] = [
 ];
 
 describe.each(LANDS)('$kind', (land) => {
+  let sheet: Sheet;
+
+  beforeAll(() => {
+    sheet = { ...painted(land), distance: land.distance };
+  });
+
   it('can be stood on', () => {
-    const sheet = { ...painted(land), distance: land.distance };
     expect(findGround(sheet, { x: 250, y: 0 })).toBeDefined();
   });
 
   it('is whiter under snow', () => {
-    const { ink, snowInk } = painted(land);
-    expect(meanIn(snowInk, AREA)).toBeLessThan(meanIn(ink, AREA) * 0.8);
+    expect(meanIn(sheet.snowInk, AREA)).toBeLessThan(meanIn(sheet.ink, AREA) * 0.8);
   });
 });
 

@@ -91,7 +91,7 @@ function shadeHollow(random: Random, wet: Deposit, lip: Path): void {
   }
 }
 
-/** A stretch of some edge, echoed a little way off, so that all the brushwork eddies round the holes. */
+/** A stretch of some edge, echoed a little way off, so that brushwork eddies round the holes. */
 function eddyOf(random: Random, { outline, lips }: Worn): Path {
   const edge = random.chance(0.45) ? outline : random.pick(lips);
   const from = Math.floor(random.between(0, edge.length - 8));

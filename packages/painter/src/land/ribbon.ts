@@ -19,6 +19,7 @@ export interface Station extends Point {
 /** Level ground shows this share of its depth on the page. */
 export const GROUND_SQUASH = 0.32;
 
+/** Stations about `spacing` pixels apart, from the far end to the near one. */
 export function stationsOf({ course, farWidth, nearWidth }: Ribbon, spacing: number): Station[] {
   return resample(curve(course, 0.25, 3), spacing).map(({ x, y }, step, all) => ({
     x,

@@ -19,6 +19,7 @@ interface Growth {
   ink: number;
 }
 
+/** A low, level cluster of dots. */
 export function dotMoss(
   random: Random,
   deposit: Deposit,

@@ -44,15 +44,11 @@ export function paintStone(sheet: Sheet, random: Random, { foot, width, ink }: S
 
 export function paintStones(sheet: Sheet, stones: Stones, random: Random): void {
   const { at, size, spread = size * 1.5, count } = stones;
-  const guests = times(count - 1, () => ({
-    foot: near(
-      random,
-      { x: at.x + random.sign() * random.between(0.3, 1) * spread, y: at.y + size * 0.08 },
-      0,
-      spread * 0.12,
-    ),
-    width: size * random.between(0.25, 0.65),
-  }));
+  const guests = times(count - 1, () => {
+    const x = at.x + random.sign() * random.between(0.3, 1) * spread;
+    const foot = near(random, { x, y: at.y + size * 0.08 }, 0, spread * 0.12);
+    return { foot, width: size * random.between(0.25, 0.65) };
+  });
   const { ink } = touchAt(stones);
   const host = { foot: at, width: size };
   for (const stone of farToNear([host, ...guests], ({ foot }) => foot.y)) {

@@ -9,7 +9,7 @@ interface Fineness {
 }
 
 export interface Encoding extends Fineness {
-  /** Alpha is rounded to multiples of this. WebP keeps alpha exactly, so fewer levels are smaller. */
+  /** Alpha is rounded to multiples of this. WebP keeps it exactly, so fewer levels save bytes. */
   alphaStep?: number;
   /** The least that will do when bytes must be saved. */
   lean?: Fineness;

@@ -17,9 +17,10 @@ export interface Picture extends Size {
 /** Sets the four values of `pixel`, each 0 to 255, for one place on the page. */
 type Shader = (pixel: Float32Array, index: number, x: number, y: number) => void;
 
+/** The place of alpha among a pixel's four values. */
 export const ALPHA = 3;
 
-/** A box of this size in the page's top left corner, where pictures smaller than the page are made. */
+/** A box of this size in the page's top left corner, where smaller pictures are made. */
 export function cornerOf({ width, height }: Size): Box {
   return { left: 0, top: 0, right: width, bottom: height };
 }

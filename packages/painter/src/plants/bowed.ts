@@ -7,13 +7,19 @@ interface Bow {
   length: number;
 }
 
-const STEPS = 10;
+const STEPS_IN_A_BOW = 10;
 
 /** The line of anything supple that is held at one end: a blade, a reed, a culm or a leaf. */
 export function bowed(from: Point, { heading, bend, length }: Bow): Point[] {
   const path = [from];
-  for (let step = 0; step < STEPS; step++) {
-    path.push(toward(path[step], heading + bend * (step / (STEPS - 1)) ** 1.6, length / STEPS));
+  for (let step = 0; step < STEPS_IN_A_BOW; step++) {
+    path.push(
+      toward(
+        path[step],
+        heading + bend * (step / (STEPS_IN_A_BOW - 1)) ** 1.6,
+        length / STEPS_IN_A_BOW,
+      ),
+    );
   }
   return path;
 }

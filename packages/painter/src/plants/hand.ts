@@ -33,12 +33,15 @@ export interface Hand {
   misted: (deposit: Deposit) => Deposit;
 }
 
-const FARTHEST_TONE = 0.32;
+/** The strength of ink at the horizon, where 1 is that at our feet. */
+const TONE_AT_HORIZON = 0.32;
+/** The share of a wash's ink that still shows in snow. */
 const SHADE_UNDER_SNOW = 0.55;
 
 /** No brush is loaded evenly for long: marks come richer here and more watery there. */
 const BRUSH_LOAD = softPlateOf(PAGE, (x, y) => Math.exp(0.8 * fractal(x / 70, y / 70)));
 
+/** Makes marks uneven, as the load of the brush and the pulp of the paper do. */
 export function mottled(deposit: Deposit): Deposit {
   return (index, amount) => deposit(index, amount * BRUSH_LOAD[index] * (1 + 0.16 * pulp[index]));
 }
@@ -46,7 +49,7 @@ export function mottled(deposit: Deposit): Deposit {
 export function handFor(sheet: Sheet, plant: PlantBase<string>, random: Random): Hand {
   const veil = plant.mist && mistVeil(random.fork('mist'), PAGE, plant.mist);
   const misted = (deposit: Deposit): Deposit => (veil ? veiled(deposit, veil) : deposit);
-  const tone = plant.tone ?? mix(1, FARTHEST_TONE, smooth(0.05, 0.8, plant.distance));
+  const tone = plant.tone ?? mix(1, TONE_AT_HORIZON, smooth(0.05, 0.8, plant.distance));
   return {
     sheet,
     random,
@@ -63,14 +66,14 @@ export function thinned(hand: Hand, share: number): Hand {
   return { ...hand, tone: hand.tone * share, snow: scaled(hand.snow, Math.sqrt(share)) };
 }
 
-/** The most that is lifted of the ink behind a crown. */
-const AIR = 0.45;
+/** A share of the ink behind a crown. */
+const MOST_INK_LIFTED = 0.45;
 
 /** Pales whatever lies behind a crown, so that its twigs can be read against a dark hill. */
 export function leaveAir(hand: Hand, points: readonly Point[], radius: number): void {
   const { ink, snowInk } = hand.sheet;
   const lift: Deposit = (index, amount) => {
-    const kept = 1 - AIR * clamp(amount);
+    const kept = 1 - MOST_INK_LIFTED * clamp(amount);
     ink[index] *= kept;
     snowInk[index] *= kept;
   };

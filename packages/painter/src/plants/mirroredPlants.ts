@@ -8,7 +8,7 @@ import { bandBetween, eachPixel, indexAt } from '../ink/plate';
 import { coatsOf, type Sheet } from '../ink/sheet';
 import type { ElementBase } from '../scenes/element';
 
-/** Plants at its own distance, and what stands among them, repeated leaf for leaf in still water. */
+/** Plants at its own distance, and what is among them, mirrored leaf for leaf in still water. */
 export interface MirroredPlants extends ElementBase<'mirroredPlants'> {
   /** The y of their waterline, and how far below it their image reaches, in pixels. */
   shore: number;

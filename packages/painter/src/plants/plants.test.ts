@@ -13,6 +13,7 @@ const base = { name: 'plant', distance: 0 };
 const standing = { ...base, foot: { x: 300, y: 400 }, height: 180 };
 const stand = { ...base, along: through('220,400 380,400'), height: 120, count: 4 };
 const maple = { ...standing, kind: 'broadleaf', species: 'maple' } as const;
+const loneMaple = painted(maple);
 
 const groundAt = (y: number) => landWithin(`100,${y} 500,${y} 500,600 100,600`);
 
@@ -27,18 +28,18 @@ function colorOf({ cover, colors }: Sheet['accents']) {
 
 describe('through the year', () => {
   it('leaves a broadleaf bare in winter', () => {
-    const { foliage } = painted(maple);
+    const { foliage } = loneMaple;
     expect(meanIn(foliage.summer.cover, AREA)).toBeGreaterThan(0);
     expect(meanIn(foliage.winter.cover, AREA)).toBe(0);
   });
 
   it('fills a crown out from spring to summer', () => {
-    const { spring, summer } = painted(maple).foliage;
+    const { spring, summer } = loneMaple.foliage;
     expect(meanIn(summer.cover, AREA)).toBeGreaterThan(1.4 * meanIn(spring.cover, AREA));
   });
 
   it('turns a maple from green to red in autumn', () => {
-    const { foliage } = painted(maple);
+    const { foliage } = loneMaple;
     const [summer, autumn] = [colorOf(foliage.summer), colorOf(foliage.autumn)];
     expect(summer.green).toBeGreaterThan(summer.red);
     expect(autumn.red).toBeGreaterThan(1.5 * autumn.green);
@@ -167,13 +168,11 @@ describe('in weather', () => {
 
 describe('the hand', () => {
   it('paints the same tree again under the same name', () => {
-    expect(digestOf(painted(maple).ink)).toBe(digestOf(painted(maple).ink));
+    expect(digestOf(painted(maple).ink)).toBe(digestOf(loneMaple.ink));
   });
 
   it('paints another tree under another name', () => {
-    expect(digestOf(painted({ ...maple, name: 'another' }).ink)).not.toBe(
-      digestOf(painted(maple).ink),
-    );
+    expect(digestOf(painted({ ...maple, name: 'another' }).ink)).not.toBe(digestOf(loneMaple.ink));
   });
 
   it('pales a tree with distance', () => {

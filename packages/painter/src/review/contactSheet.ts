@@ -6,7 +6,9 @@ import { PROJECT } from '../shipping/assets';
 
 export const REVIEW_FOLDER = path.join(PROJECT, 'packages/painter/out');
 
+/** Between pictures, in pixels. */
 const GAP = 8;
+const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
 
 /** Writes pictures of one size in rows on white, as a PNG or JPEG by the file's extension. */
 export async function writeContactSheet(
@@ -31,7 +33,5 @@ export async function writeContactSheet(
 
   mkdirSync(path.dirname(file), { recursive: true });
   const sheet = toSharp({ pixels, width, height }).removeAlpha();
-  await (
-    file.endsWith('.png') ? sheet.png() : sheet.jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
-  ).toFile(file);
+  await (file.endsWith('.png') ? sheet.png() : sheet.jpeg(JPEG)).toFile(file);
 }

@@ -6,6 +6,7 @@ import type { Sheet } from '../ink/sheet';
 import { MOON_RADIUS } from '../layers/shared/moon';
 import type { Scene } from '../scenes/scene';
 
+/** The density above which ink spoils the moon or the title. */
 const DARK_INK = 0.5;
 /** The share of the moon or the title that may be crossed. */
 const TOLERANCE = 0.03;

@@ -4,6 +4,7 @@ import { SEASONS } from '@mistleaf/almanac/solarTerms/season';
 import { CONDITIONS } from '@mistleaf/almanac/weather/weatherDay';
 
 const WORDS: readonly string[] = [...SEASONS, ...CONDITIONS, ...LIGHTS];
+/** The phase in degrees, when a look names none. */
 const GIBBOUS_MOON = 140;
 
 /** Names for several looks at once. */

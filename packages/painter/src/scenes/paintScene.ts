@@ -26,6 +26,7 @@ function paintElement<Kind extends SceneElement['kind']>(
   PAINTERS[kind]({ ...sheet, distance: element.distance }, element, random);
 }
 
+/** Paints the elements in order, each from a random stream of its own. */
 export function paintScene(scene: Pick<Scene, 'name' | 'elements'>, sheet = newSheet()): Sheet {
   for (const element of scene.elements) {
     const seed = `${scene.name}/${element.name}/${element.variant ?? 0}`;

@@ -26,7 +26,10 @@ export interface Channel {
   sizeAt: (y: number) => number;
 }
 
+/** Of things at the far end, as a share of their size at the near end. */
 const FURTHEST_SIZE = 0.35;
+/** About how many pixels of the water's edge there are for each point taken on it. */
+const SHORE_POINT_SPACING = 55;
 
 export function digChannel(random: Random, river: Ribbon, bankWidth: number): Channel {
   const { course, nearWidth } = river;
@@ -60,7 +63,7 @@ export function shorePoints(random: Random, { box, insets }: Channel): Point[] {
   const points: Point[] = [];
   eachPixel({ ...box, top: box.top + 40 }, (index, x, y) => {
     const crosses = insets[index] * insets[indexAt(x + 1, y + 1)] < 0;
-    if (crosses && random.chance(1 / 55)) points.push({ x, y });
+    if (crosses && random.chance(1 / SHORE_POINT_SPACING)) points.push({ x, y });
   });
   return points;
 }

@@ -31,8 +31,9 @@ function drawSkein(random: Random, pen: Deposit, stations: Station[], { ink, sca
         x: x + 6 * size * noise(x / 90, y / 45),
         y: y + 6 * size * noise(x / 55 + 9, y / 70),
       }));
-    if (thread === 0)
+    if (thread === 0) {
       stroke(random, pen, path, { width: 22 * size, ink: 0.05 * ink, wet: 3, dry: 0.35 });
+    }
     stroke(random, pen, path, {
       width: random.between(1.5, 2.8) * size,
       ink: ink * random.between(0.2, 0.55),

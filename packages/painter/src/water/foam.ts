@@ -26,17 +26,17 @@ export interface Claw {
   curl: number;
 }
 
-const FINGERS = 4;
-const FINGER_STEPS = 9;
+const FINGERS_IN_A_CLAW = 4;
+const STEPS_IN_A_FINGER = 9;
 /** A longer claw than this, in pixels, ends in mist. */
 const LONGEST_OUTLINED = 170;
 
 function fingerOf(random: Random, { root, angle, length, curl }: Claw): Path {
   const path = [near(random, root, length * 0.06)];
-  const stride = (length * random.between(0.55, 1.15)) / FINGER_STEPS;
+  const stride = (length * random.between(0.55, 1.15)) / STEPS_IN_A_FINGER;
   const [fan, hook] = [random.spread(0.3), random.between(0.8, 2.8)];
-  for (let step = 0; step < FINGER_STEPS; step++) {
-    const turn = fan + hook * (step / FINGER_STEPS) ** 2.2;
+  for (let step = 0; step < STEPS_IN_A_FINGER; step++) {
+    const turn = fan + hook * (step / STEPS_IN_A_FINGER) ** 2.2;
     path.push(toward(path[step], angle + curl * turn, stride));
   }
   return curve(path, 0.25, 1);
@@ -127,7 +127,7 @@ export function paintFoam(sheet: Sheet, random: Random, claws: readonly Claw[], 
   );
   const hands = claws.map((claw) => ({
     claw,
-    fingers: times(FINGERS, () => fingerOf(random, claw)),
+    fingers: times(FINGERS_IN_A_CLAW, () => fingerOf(random, claw)),
   }));
   const white = newPlate();
   for (const { claw, fingers } of hands) {

@@ -96,7 +96,7 @@ function sweepDown(random: Random, wet: Deposit, box: Box): void {
   }
 }
 
-/** Level touches where the tone changes, so that a shape's edge trembles and its heart lies still. */
+/** Level touches where the tone changes, so a shape's edge trembles and its heart lies still. */
 function rippleEdges(random: Random, deposit: Deposit, tone: Plate, box: Box): void {
   for (let count = (box.bottom - box.top) / DEPTH_PER.ripple; count > 0; count--) {
     const { x, y } = anyPointIn(random, box);

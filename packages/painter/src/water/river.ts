@@ -89,8 +89,9 @@ function dotCopses(sheet: Sheet, random: Random, { banks, sizeAt }: Channel, sho
       ink: 1.3 * size,
       count: random.between(4, 16),
     });
-    if (random.chance(0.4 * banks[indexAt(copse.x, copse.y)]))
+    if (random.chance(0.4 * banks[indexAt(copse.x, copse.y)])) {
       paintBush(sheet, random, copse, { size: 38 * size, ink: 0.7 * size });
+    }
   }
 }
 

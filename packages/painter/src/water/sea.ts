@@ -131,7 +131,7 @@ export function paintSea(sheet: Sheet, sea: Sea, random: Random): void {
     const ink = sea.ink * shown * mix(0.45, 1, nearness);
     const crest = crestOf(random, swell);
     if (height < BREAKING_SWELL) dragSwell(there, random, crest, height, ink);
-    else
+    else {
       paintWave(there, random, {
         crest,
         height,
@@ -139,5 +139,6 @@ export function paintSea(sheet: Sheet, sea: Sea, random: Random): void {
         ink: ink * 0.75,
         breaking: random.between(0.3, 0.75),
       });
+    }
   }
 }

@@ -35,7 +35,7 @@ interface Drag {
   width: number;
 }
 
-const STEPS = 40;
+const POINTS_IN_A_DRAG = 40;
 /** Pixels of the shoal's depth at its root for each drag. */
 const DRAG_SPACING = 14;
 const SAND_BRUSH = { pressure: PRESSURE.leaf, wet: 1.5, dry: 0.3, runOut: 0.3, pulse: 0.5 };
@@ -48,8 +48,8 @@ function dragsOf(random: Random, shoal: Shoal, scale: number): Drag[] {
     const across = turn / count;
     const to = Math.min(1, random.between(0.4, 1.25));
     const from = Math.max(0, to - random.between(0.45, 0.9));
-    const path = times(STEPS, (step) => {
-      const share = mix(from, to, step / (STEPS - 1));
+    const path = times(POINTS_IN_A_DRAG, (step) => {
+      const share = mix(from, to, step / (POINTS_IN_A_DRAG - 1));
       const { x, y } = pointBetween(pointAlong(far, share), pointAlong(close, share), across);
       return { x, y: y + 13 * scale * noise(x / 170, y / 60) };
     });
@@ -102,7 +102,7 @@ function drawWaterline(
   { path, width }: Drag,
   { ink, scale }: Touch,
 ): void {
-  const edge = shift(path.slice(STEPS * random.between(0.2, 0.6)), 0, width * 0.2);
+  const edge = shift(path.slice(POINTS_IN_A_DRAG * random.between(0.2, 0.6)), 0, width * 0.2);
   drawInBreaths(random, pen, edge, { width: 4 * scale, ink: 1.1 * ink, dry: 0.45 });
   dotMoss(random, pen, random.pick(edge), { size: 7 * scale, ink: 1.7 * ink, count: 7 });
 }
@@ -113,8 +113,9 @@ export function paintShoal(sheet: Sheet, shoal: Shoal, random: Random): void {
   const drags = dragsOf(random, shoal, touch.scale);
   const land = landOn(sheet);
   fillShape(land, outlineBetween(curve(farShore), curve(nearShore)), 0.6);
-  for (const { path, width } of drags)
+  for (const { path, width } of drags) {
     stroke(random, land, path, { width, ink: 0.8, pressure: PRESSURE.leaf });
+  }
 
   washSand(sheet, random, shoal, drags);
   for (const drag of drags) {

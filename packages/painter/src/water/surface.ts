@@ -9,6 +9,7 @@ import { curve, type Path } from '../ink/path';
 import { bandBetween, eachPixel, HEIGHT } from '../ink/plate';
 import type { Sheet } from '../ink/sheet';
 
+/** A y far enough down that a shore there does not show. */
 export const BELOW_PAGE = HEIGHT + 100;
 
 /** The path of a level stroke, drawn either way by a hand that is not quite steady. */

@@ -5,7 +5,6 @@ import { PAGE } from '../ink/plate';
 import type { WetPeak } from '../land/hills/wetPeak';
 import { around, meanIn } from '../testing/measures';
 import { painted } from '../testing/painted';
-import type { River } from './river';
 
 const base = { name: 'water', distance: 0.3 };
 const PEAK: WetPeak = {
@@ -14,14 +13,14 @@ const PEAK: WetPeak = {
   name: 'peak',
   ridge: through('100,420 170,160 250,80 330,170 400,420'),
 };
-const RIVER: River = {
+const river = painted({
   ...base,
   kind: 'river',
   course: through('300,100 300,300 300,500'),
   farWidth: 120,
   nearWidth: 160,
   bankWidth: 200,
-};
+});
 
 it('marks still water below its far shore only', () => {
   const { water } = painted({ ...base, kind: 'stillWater', top: 1800 });
@@ -35,7 +34,7 @@ it('reflects a peak under itself, and not beside it', () => {
 });
 
 it('gives a river banks to stand on, and no footing in its water', () => {
-  const { ground } = painted(RIVER);
+  const { ground } = river;
   expect(meanIn(ground, around(420, 400))).toBeGreaterThan(0);
   expect(meanIn(ground, around(300, 400))).toBe(0);
 });
@@ -45,7 +44,7 @@ it('sets far waves further off than near ones, so that fog takes them first', ()
     ...base,
     kind: 'sea',
     horizon: 1900,
-    swell: 25,
+    swell: 15,
     facing: 'left',
     calms: [],
     ink: 1,
@@ -76,8 +75,8 @@ it('makes a shoal that birds can stand on', () => {
   expect(meanIn(ground, around(200, 300))).toBeGreaterThan(0);
 });
 
-it('leaves the water bare between the dark banks of a river seen from above', () => {
-  const { ink } = painted(RIVER);
+it('leaves the water bare between the dark banks of a river', () => {
+  const { ink } = river;
   expect(meanIn(ink, around(300, 400))).toBeLessThan(meanIn(ink, around(420, 400)) / 10);
 });
 

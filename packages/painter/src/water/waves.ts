@@ -39,7 +39,7 @@ const FACES = {
   hollow: through('0,0 -0.26,0.25 -0.16,0.68 0.45,1 1.4,1.2'),
 };
 
-/** A wet brush and a dry one. `width` and `spacing` are in heights, and `reach` is a share of a face. */
+/** Wet, then dry. `width` and `spacing` are in heights, and `reach` is a share of a face. */
 const COATS = [
   { width: 0.44, spacing: 0.34, ink: 0.4, reach: 0.6, dry: 0.2, dampness: 0.56 },
   { width: 0.34, spacing: 0.7, ink: 0.45, reach: 1, dry: 0.66, dampness: 0.15 },

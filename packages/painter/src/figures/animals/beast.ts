@@ -14,7 +14,7 @@ const BEASTS = {
   minnows: MINNOWS,
 };
 
-/** The size of a buffalo or a shoal is its length. A donkey takes that of the people beside it. */
+/** Its size is its length, except that a donkey takes the size of the people beside it. */
 export interface Beast extends ElementBase<'beast'>, StandingFigure {
   form: keyof typeof BEASTS;
 }

@@ -47,7 +47,7 @@ export interface Birds
   facing?: Facing | 'either';
   /** The pose that the first bird takes, from 0. */
   firstPose?: number;
-  /** Whether each drops to the ground below its place. */
+  /** Whether each drops to the ground below its place; false unless given. */
   settles?: boolean;
 }
 

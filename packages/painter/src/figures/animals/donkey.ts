@@ -37,7 +37,7 @@ export const DONKEY_RIDER: Drawing = {
     wash: 'robe',
     shape: '-3,-91 -12,-84 -17,-68 -21,-50 / -8,-45 0,-31 / 13,-33 / 12,-50 / 14,-65 7,-80 3,-90',
   },
-  shade: { brush: 'grey', width: 6, strokes: ['-9,-82 -13,-64 -14,-51'] },
+  shade: { brush: 'gray', width: 6, strokes: ['-9,-82 -13,-64 -14,-51'] },
   back: {
     brush: 'fold',
     width: 2.5,
@@ -57,7 +57,7 @@ export const PACK_DONKEY: Drawing = {
     wash: 'rushes',
     shape: '-21,-37 -23,-52 -16,-60 / -12,-69 2,-68 / 10,-58 12,-38 / -4,-34 -21,-37',
   },
-  sag: { brush: 'grey', width: 8, strokes: ['-17,-54 -16,-40 6,-39'] },
+  sag: { brush: 'gray', width: 8, strokes: ['-17,-54 -16,-40 6,-39'] },
   ropes: {
     brush: 'fold',
     width: 2.2,

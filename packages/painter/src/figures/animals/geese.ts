@@ -26,7 +26,7 @@ const WING: Drawing = {
 
 const BODY_IN_FLIGHT: Drawing = {
   breast: { brush: 'ochre', width: [5, 13, 11, 3], strokes: ['21,0 2,3 -26,2'] },
-  belly: { brush: 'grey', width: [3, 8, 6, 1], strokes: ['24,0 12,4 -4,6 -22,4'] },
+  belly: { brush: 'gray', width: [3, 8, 6, 1], strokes: ['24,0 12,4 -4,6 -22,4'] },
   back: { brush: 'dark', width: [4, 8, 7, 2], strokes: ['20,-2 2,-4 -28,-1'] },
   tail: { brush: 'quill', width: 3.4, from: '-26,-1 -39,-3', to: '-25,2 -37,5', count: 3 },
 };
@@ -64,7 +64,7 @@ export const ALIGHTING_GOOSE: Drawing = {
 const BODY_ON_LAND: Drawing = {
   legs: { brush: 'post', width: 2.6, strokes: ['2,-16 3,0 / 12,0', '-8,-16 -9,0 / -2,0'] },
   breast: { wash: 'down', shape: '22,-46 27,-30 14,-15 -14,-14 -42,-28 / -10,-44 22,-46' },
-  belly: { brush: 'grey', width: [6, 13, 8, 2], strokes: ['20,-44 21,-29 8,-19 -24,-19'] },
+  belly: { brush: 'gray', width: [6, 13, 8, 2], strokes: ['20,-44 21,-29 8,-19 -24,-19'] },
   wing: { brush: 'sweep', width: [12, 22, 16, 2], strokes: ['13,-39 -10,-35 -42,-28'] },
   coverts: {
     brush: 'feather',

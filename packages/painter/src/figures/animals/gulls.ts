@@ -5,7 +5,7 @@ import type { Drawing } from '../hand/drawing';
 
 /** A bill, an eye and a smudge behind it: the paper does the rest. Its origin is the eye. */
 const FACE: Drawing = {
-  crown: { brush: 'grey', width: [2, 5, 6, 2], strokes: ['5,-2 -1,-4 -7,-1 -10,7'] },
+  crown: { brush: 'gray', width: [2, 5, 6, 2], strokes: ['5,-2 -1,-4 -7,-1 -10,7'] },
   bill: { brush: 'fold', width: 2.4, strokes: ['5,1 12,2 17,4.4', '5,3.4 14,4.4'] },
   eye: { brush: 'jet', width: [1.6, 1.8], strokes: ['-0.4,0 1,0'] },
 };
@@ -13,7 +13,7 @@ const FACE: Drawing = {
 /** Its origin is its root, and it reaches up and back. */
 const OPEN_WING: Drawing = {
   vane: { wash: 'paper', shape: '7,0 4,-22 / -14,-38 -34,-47 / -18,-28 -10,-17 -9,1' },
-  arm: { brush: 'grey', width: [12, 14, 9, 2], strokes: ['-1,0 -3,-20 / -27,-41'] },
+  arm: { brush: 'gray', width: [12, 14, 9, 2], strokes: ['-1,0 -3,-20 / -27,-41'] },
   feathers: { brush: 'damp', width: 4, from: '-8,-30 -21,-29', to: '2,-5 -12,-2', count: 6 },
   wrist: { brush: 'scrub', width: 1.8, strokes: ['6,-6 3,-23 / -18,-40'] },
   quills: { brush: 'quill', width: 2.8, from: '-16,-38 -41,-52', to: '-15,-32 -30,-37', count: 3 },
@@ -22,7 +22,7 @@ const OPEN_WING: Drawing = {
 const BODY_IN_FLIGHT: Drawing = {
   body: { wash: 'paper', shape: '23,-1 17,-5 6,-3 -8,-2 -25,0 / -24,5 / -8,7 8,7 17,2 23,-1' },
   belly: { brush: 'scrub', width: 1.4, strokes: ['20,1.4 8,7 -8,7 -22,4'] },
-  tail: { brush: 'grey', width: [3, 5, 6], strokes: ['6,5 -10,4 -27,2'] },
+  tail: { brush: 'gray', width: [3, 5, 6], strokes: ['6,5 -10,4 -27,2'] },
   face: { drawing: FACE, at: '18,-2', scale: 0.66 },
 };
 
@@ -43,7 +43,7 @@ const BODY_AT_REST: Drawing = {
     wash: 'paper',
     shape: '27,-52 18,-55 9,-47 -16,-38 -42,-29 / -12,-16 13,-17 27,-31 27,-52',
   },
-  down: { brush: 'grey', width: [3, 9, 7, 2], strokes: ['25,-40 19,-24 0,-18 -30,-24'] },
+  down: { brush: 'gray', width: [3, 9, 7, 2], strokes: ['25,-40 19,-24 0,-18 -30,-24'] },
   breast: { brush: 'masonry', width: 2.4, strokes: ['27,-45 27,-31 13,-17 -6,-15'] },
   mantle: { brush: 'sweep', width: [6, 17, 13, 3], strokes: ['13,-42 -6,-35 -34,-31'] },
   coverts: { brush: 'feather', width: 3.4, from: '2,-42 -22,-37', to: '6,-30 -20,-27', count: 3 },

@@ -2,7 +2,7 @@ import type { Drawing } from '../hand/drawing';
 
 /** Seen from above: one stroke for its back, and a touch for each fin. */
 const MINNOW: Drawing = {
-  flanks: { brush: 'grey', width: [7, 15, 11, 5, 2], strokes: ['44,0 20,-3 -8,0 -32,8'] },
+  flanks: { brush: 'gray', width: [7, 15, 11, 5, 2], strokes: ['44,0 20,-3 -8,0 -32,8'] },
   back: { brush: 'dark', width: [5, 8, 5, 1.4], strokes: ['44,-1 20,-5 -8,-1 -34,8'] },
   fins: {
     brush: 'silver',

@@ -10,7 +10,7 @@ const LUGSAIL: Drawing = {
     shape: '11,-78 / -22,-100 / -33,-76 -39,-46 -38,-17 / -12,-13 13,-15 / 15,-46 11,-78',
   },
   belly: {
-    brush: 'grey',
+    brush: 'gray',
     width: 8,
     from: '-22,-91 -8,-82 9,-73',
     to: '-36,-24 -14,-20 10,-21',
@@ -67,7 +67,7 @@ export const JUNK: Drawing = {
 export const FAR_SAIL: Drawing = {
   reflection: { brush: 'water', width: 6, strokes: ['-38,8 34,8', '-18,18 16,18'] },
   cloth: { wash: 'sail', shape: '16,-84 / -12,-100 / -22,-60 -24,-16 / 16,-14 / 21,-50 16,-84' },
-  belly: { brush: 'grey', width: 16, strokes: ['-4,-90 -12,-55 -13,-18'] },
+  belly: { brush: 'gray', width: 16, strokes: ['-4,-90 -12,-55 -13,-18'] },
   battens: { brush: 'fine', width: 1.8, from: '-16,-80 18,-68', to: '-23,-34 19,-30', count: 4 },
   leech: { brush: 'fold', width: 2.8, strokes: ['-13,-101 17,-84', '10,-106 12,-56 8,-4'] },
   hull: { brush: 'wet', width: [4, 9, 8, 2], strokes: ['-38,-9 -20,-2 16,-2 40,-8'] },

@@ -13,7 +13,7 @@ const SPAN: Drawing = {
     wash: 'stone',
     shape: '-51,0 / -51,-54 / 51,-54 / 51,0 / 35,0 / 29,-26 12,-41 -12,-41 -29,-26 -35,0',
   },
-  weathering: { brush: 'grey', width: 16, strokes: ['-42,-48 -44,0', '36,-48 45,-22'] },
+  weathering: { brush: 'gray', width: 16, strokes: ['-42,-48 -44,0', '36,-48 45,-22'] },
   courses: {
     brush: 'fine',
     width: 2,
@@ -24,7 +24,7 @@ const SPAN: Drawing = {
 
 /** Five low stone arches, 100 units long. Its origin is on the water under its middle. */
 export const LONG_BRIDGE: Drawing = {
-  ramps: { brush: 'grey', width: 5, strokes: ['-42,-5 -54,-1', '42,-5 54,-1'] },
+  ramps: { brush: 'gray', width: 5, strokes: ['-42,-5 -54,-1', '42,-5 54,-1'] },
   outerSpans: { drawing: SPAN, at: '-37,0 37,0', scale: 0.155 },
   innerSpans: { drawing: SPAN, at: '-20,0 20,0', scale: 0.19 },
   middleSpan: { drawing: SPAN, scale: 0.215 },

@@ -10,7 +10,7 @@ const MERLON: Drawing = {
 export const WATCHTOWER: Drawing = {
   walls: { wash: 'rampart', shape: '-43,10 / -35,-78 / 35,-78 / 43,10' },
   shadedSide: { wash: 'shadow', shape: '16,12 / 13,-78 / 35,-78 / 43,10' },
-  weathering: { brush: 'grey', width: 16, strokes: ['24,-76 30,6', '-28,-74 -32,-24'] },
+  weathering: { brush: 'gray', width: 16, strokes: ['24,-76 30,6', '-28,-74 -32,-24'] },
   courses: { brush: 'masonry', width: 1.6, from: '-35,-68 35,-68', to: '-41,-6 41,-6', count: 6 },
   corners: {
     brush: 'fold',
@@ -25,7 +25,7 @@ export const GATE_TOWER: Drawing = {
   hall: { drawing: GREAT_HALL, at: '0,-36', scale: 0.76 },
   walls: { wash: 'rampart', shape: '-50,4 / -44,-38 / 44,-38 / 50,4' },
   weathering: {
-    brush: 'grey',
+    brush: 'gray',
     width: 11,
     strokes: ['38,-36 42,2', '-38,-36 -41,-8', '22,-36 24,-16'],
   },
@@ -43,7 +43,7 @@ export const GATE_TOWER: Drawing = {
 /** A length of wall that runs from x 0 to 100, and stands 100 high on its ridge. */
 export const WALL_LENGTH: Drawing = {
   face: { wash: 'rampart', shape: '-1,22 / -1,-78 / 50,-78 101,-78 / 101,22 / 50,26 -1,22' },
-  weathering: { brush: 'grey', width: 34, strokes: ['30,-72 34,10'] },
+  weathering: { brush: 'gray', width: 34, strokes: ['30,-72 34,10'] },
   courses: { brush: 'fine', width: 3, from: '4,-52 70,-52', to: '30,-4 98,-4', count: 3 },
   walk: { brush: 'post', width: 5, strokes: ['-2,-68 50,-68 102,-68'] },
   foot: { brush: 'scrub', width: 13, strokes: ['-8,20 50,24 108,20'] },

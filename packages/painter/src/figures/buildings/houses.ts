@@ -20,7 +20,7 @@ export const COTTAGE: Drawing = {
 
 export const TILED_HOUSE: Drawing = {
   walls: { wash: 'plaster', shape: '-47,-1 / -47,-33 / -32,-52 / 46,-31 / 46,0 / -12,2' },
-  shade: { brush: 'grey', width: 7, strokes: ['-12,-25 16,-26 46,-27'] },
+  shade: { brush: 'gray', width: 7, strokes: ['-12,-25 16,-26 46,-27'] },
   corners: {
     brush: 'fine',
     width: 1.3,
@@ -36,7 +36,7 @@ export const TILED_HOUSE: Drawing = {
 
 export const LONG_HOUSE: Drawing = {
   walls: { wash: 'plaster', shape: '-46,0 / -46,-27 / 46,-27 / 46,0' },
-  shade: { brush: 'grey', width: 6, strokes: ['46,-22 0,-22 -46,-23'] },
+  shade: { brush: 'gray', width: 6, strokes: ['46,-22 0,-22 -46,-23'] },
   corners: { brush: 'fine', width: 1.3, strokes: ['-46,-26 -46.5,0', '46,-26 46.5,0'] },
   door: { drawing: DOOR, at: '-20,1', scale: 0.9 },
   windows: { drawing: WINDOW, at: '9,-13 27,-13', scale: 0.9 },
@@ -66,7 +66,7 @@ export const TALL_HOUSE: Drawing = {
 /** A gable that rises above its roof in steps, each capped with black tile. */
 export const STEPPED_HOUSE: Drawing = {
   wing: { wash: 'plaster', shape: '0,0 / 0,-36 / 48,-36 / 48,0' },
-  wingShade: { brush: 'grey', width: 7, strokes: ['10,-30 48,-31'] },
+  wingShade: { brush: 'gray', width: 7, strokes: ['10,-30 48,-31'] },
   wingRoof: { drawing: LONG_ROOF, at: '22,-35', stretch: 0.6 },
   gable: {
     wash: 'plaster',

@@ -39,7 +39,7 @@ export const LONG_ROOF: Drawing = {
 
 /** The eaves of a lower storey, which turn up at both corners. */
 export const SKIRT_ROOF: Drawing = {
-  shadow: { brush: 'grey', width: [5, 5], strokes: ['-35,3 35,3'] },
+  shadow: { brush: 'gray', width: [5, 5], strokes: ['-35,3 35,3'] },
   slope: {
     wash: 'tile',
     shape: '-30,-12 / 30,-12 / 40,-6.5 52,-6 / 40,-0.5 0,1 -40,-0.5 -52,-6 / -40,-6.5 -30,-12',
@@ -61,7 +61,7 @@ export const SKIRT_ROOF: Drawing = {
 
 /** The hip-and-gable roof of a hall. */
 export const HALL_ROOF: Drawing = {
-  shadow: { brush: 'grey', width: [5, 5], strokes: ['-35,3 35,3'] },
+  shadow: { brush: 'gray', width: [5, 5], strokes: ['-35,3 35,3'] },
   slope: {
     wash: 'tile',
     shape:
@@ -106,7 +106,7 @@ export const POINTED_ROOF: Drawing = {
 };
 
 export const THATCHED_ROOF: Drawing = {
-  shadow: { brush: 'grey', width: 6, strokes: ['-42,2 0,5 44,2'] },
+  shadow: { brush: 'gray', width: 6, strokes: ['-42,2 0,5 44,2'] },
   thatch: {
     wash: 'thatch',
     shape: '-26,-30 0,-28.5 25,-31 / 38,-15 53,-2 / 22,1 -18,3 / -52,-3 / -38,-15 -26,-30',

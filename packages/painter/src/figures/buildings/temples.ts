@@ -3,7 +3,7 @@ import { LANTERN } from '../lantern';
 import { COLONNADE, PLINTH } from './joinery';
 import { HALL_ROOF, POINTED_ROOF, SKIRT_ROOF } from './roofs';
 
-// Halls are 100 units wide. Pagodas and towers are 100 units tall.
+// Halls are 100 units wide. Pagodas are 100 units tall.
 
 export const HALL: Drawing = {
   plinth: { drawing: PLINTH, at: '0,-6', scale: 0.88 },
@@ -51,7 +51,7 @@ export const PAGODA: Drawing = {
 /** A pagoda as distance leaves it: a grey shaft and one touch for each roof. */
 export const FAR_PAGODA: Drawing = {
   shaft: { wash: 'timber', shape: '-10,2 / -5,-80 / 5,-80 / 10,2' },
-  shade: { brush: 'grey', width: [5, 9], strokes: ['2,-78 5,0'] },
+  shade: { brush: 'gray', width: [5, 9], strokes: ['2,-78 5,0'] },
   lamp: { wash: 'window', shape: '-3,-47 / -3,-56 / 3,-56 / 3,-47' },
   roofs: {
     brush: 'wet',

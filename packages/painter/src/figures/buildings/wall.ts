@@ -7,6 +7,7 @@ import { lengthOf, type Path, pointAlong, resample } from '../../ink/path';
 import type { Sheet } from '../../ink/sheet';
 import type { ElementBase } from '../../scenes/element';
 import { brushDrawing } from '../hand/brushDrawing';
+import { DRAWING_SIZE } from '../hand/drawing';
 import { handFor } from '../hand/hand';
 import { WALL_LENGTH, WATCHTOWER } from './frontier';
 
@@ -20,7 +21,7 @@ export interface Wall extends ElementBase<'wall'> {
   towers?: number[];
 }
 
-interface Station {
+interface WallStation {
   at: Point;
   size: number;
 }
@@ -28,14 +29,14 @@ interface Station {
 /** In heights of the wall. */
 const TOWER_SIZE = 2.3;
 
-function stationAt(sheet: Sheet, { path, height }: Wall, share: number): Station {
+function stationAt(sheet: Sheet, { path, height }: Wall, share: number): WallStation {
   const at = settle(sheet, pointAlong(resample(path, 4), share));
   return { at, size: mix(height.far, height.near, share) };
 }
 
 /** Stations about as far apart as the wall is high. */
-function survey(sheet: Sheet, wall: Wall): Station[] {
-  const stations: Station[] = [];
+function stationsAlong(sheet: Sheet, wall: Wall): WallStation[] {
+  const stations: WallStation[] = [];
   for (let share = 0; share <= 1;) {
     const station = stationAt(sheet, wall, share);
     stations.push(station);
@@ -44,20 +45,20 @@ function survey(sheet: Sheet, wall: Wall): Station[] {
   return stations;
 }
 
-function buildBetween(sheet: Sheet, from: Station, to: Station, random: Random): void {
+function buildBetween(sheet: Sheet, from: WallStation, to: WallStation, random: Random): void {
   const lengths = Math.max(1, Math.round(distanceBetween(from.at, to.at) / from.size));
   for (let built = 0; built < lengths; built++) {
     const place = ({ x, y }: Point): Point => {
-      const share = (built + x / 100) / lengths;
+      const share = (built + x / DRAWING_SIZE) / lengths;
       const foot = pointBetween(from.at, to.at, share);
-      return { x: foot.x, y: foot.y + (y / 100) * mix(from.size, to.size, share) };
+      return { x: foot.x, y: foot.y + (y / DRAWING_SIZE) * mix(from.size, to.size, share) };
     };
     brushDrawing({ ...handFor(sheet, from, random.fork(built)), place }, WALL_LENGTH);
   }
 }
 
 export function paintWall(sheet: Sheet, wall: Wall, random: Random): void {
-  const stations = survey(sheet, wall);
+  const stations = stationsAlong(sheet, wall);
   const towers = (wall.towers ?? []).map((share) => stationAt(sheet, wall, share));
   stations
     .slice(1)

@@ -39,7 +39,7 @@ export const BRUSHES = {
   jet: { ink: 3, pressure: even, wet: 0.25, pulse: 0.12 },
   quill: { ink: 2.2, pressure: leaf, dry: 0.1, runOut: 0.25, wet: 0.4, pulse: 0.15 },
   silver: { ink: 0.3, dry: 0.2, wet: 0.5, side: 0.5, pulse: 0.15 },
-  grey: { ink: 0.19, pressure: swell, dry: 0.38, wet: 1.2, side: 0.7, pulse: 0.6, bloom: 0.2 },
+  gray: { ink: 0.19, pressure: swell, dry: 0.38, wet: 1.2, side: 0.7, pulse: 0.6, bloom: 0.2 },
   water: { ink: 0.14, pressure: swell, dry: 0.3, wet: 1.6, pulse: 0.8, bloom: 0.3 },
   ripple: { ink: 0.42, pressure: swell, dry: 0.38, pulse: 0.8, whim: 1 },
   ochre: { ink: 0.45, color: '#c08f5e', wet: 0.5 },

@@ -21,6 +21,9 @@ const SLIP = 0.4;
 const BLOOM = { share: 0.16, furthest: 0.9 };
 /** A large figure is not a small one enlarged: its lines thicken by this power of its scale. */
 const LINE_GROWTH = 0.86;
+/** Of a brush that names none, 0 to 1. */
+const USUAL_WHIM = 0.2;
+const STEPS_IN_A_STROKE = 12;
 
 function pressureThrough(widths: number[]): Pressure {
   const widest = Math.max(...widths);
@@ -47,7 +50,9 @@ function inBreaths({ random }: Hand, path: Path, breath = Infinity): Path[] {
   return times(count, (piece) => {
     const from = (piece + (piece === 0 ? 0 : random.between(-0.3, 0.05))) / count;
     const to = Math.min(1, (piece + 1 + random.between(0, 0.2)) / count);
-    return times(13, (step) => pointAlong(line, mix(from, to, step / 12)));
+    return times(STEPS_IN_A_STROKE + 1, (step) =>
+      pointAlong(line, mix(from, to, step / STEPS_IN_A_STROKE)),
+    );
   });
 }
 
@@ -75,7 +80,7 @@ function strokeOnDampPaper(
 export function brushLine(hand: Hand, path: Path, { brush: name, width }: Brushwork): void {
   const { sheet, random, scale } = hand;
   const brush: FigureBrush = BRUSHES[name];
-  const { whim = 0.2, wet = 0 } = brush;
+  const { whim = USUAL_WHIM, wet = 0 } = brush;
   const deposit = brush.color ? accentOn(sheet, brush.color) : inkOn(sheet, brush.underSnow);
   const modelled = Array.isArray(width);
   const pixels = modelled ? Math.max(...width) * scale : width * scale ** LINE_GROWTH;
@@ -92,17 +97,18 @@ export function brushLine(hand: Hand, path: Path, { brush: name, width }: Brushw
   }
 }
 
+/** Brushes a row of strokes, fewer where the figure is too small to keep them apart. */
 export function hatch(hand: Hand, hatching: Hatching): void {
   const { random } = hand;
-  const { whim = 0.2 }: FigureBrush = BRUSHES[hatching.brush];
+  const { whim = USUAL_WHIM }: FigureBrush = BRUSHES[hatching.brush];
   const [first, last] = [pathOf(hatching.from), pathOf(hatching.to)];
   const span = lengthOf([pointAlong(first, 0.7), pointAlong(last, 0.7)].map(hand.place));
   const count = Math.round(clamp(span / CLOSEST_HATCHING + 1, 2, hatching.count));
   for (let rank = 0; rank < count; rank++) {
     const across = clamp((rank + random.spread(0.3 * whim ** 1.5)) / (count - 1));
     const [lateTouch, earlyLift] = times(2, () => random.between(0, 0.26 * whim ** 2));
-    const path = times(13, (step) => {
-      const along = mix(lateTouch, 1 - earlyLift, step / 12);
+    const path = times(STEPS_IN_A_STROKE + 1, (step) => {
+      const along = mix(lateTouch, 1 - earlyLift, step / STEPS_IN_A_STROKE);
       return pointBetween(pointAlong(first, along), pointAlong(last, along), across);
     });
     brushLine(hand, shift(path, 0, random.spread(whim ** 2)), hatching);

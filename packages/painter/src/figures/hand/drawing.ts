@@ -1,6 +1,9 @@
 import type { BrushName } from './brushes';
 import type { Robe, WashName } from './washes';
 
+/** The units of a drawing that a figure's `size` stands for. */
+export const DRAWING_SIZE = 100;
+
 /**
  * A line that flows through x,y pairs, with a slash after each sharp corner: `0,0 5,-3 9,0 / 9,6`.
  * It is in the drawing's own units, and y runs down.
@@ -49,6 +52,7 @@ export type Part = Patch | Strokes | Hatching | Inset;
 
 /**
  * Named parts, from back to front. A drawing faces right, and is about 100 units in size.
+ * A part's name seeds its random stream, so renaming it changes its handwriting.
  * The scene decides whether parts named `lantern`, `crew` and `mooring` are painted.
  */
 export interface Drawing {

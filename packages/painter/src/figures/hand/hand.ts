@@ -4,7 +4,7 @@ import { type Facing, type Point, radiansOf, signOf } from '../../ink/geometry';
 import { kinked, noiseSeed } from '../../ink/noise';
 import { mix, smooth } from '../../ink/numbers';
 import type { Sheet } from '../../ink/sheet';
-import type { Pose } from './drawing';
+import { DRAWING_SIZE, type Pose } from './drawing';
 import type { Robe } from './washes';
 
 /** What a scene may say of any figure. */
@@ -39,6 +39,7 @@ export interface Hand {
 
 /** How far the hand strays from a drawing. The parts stray together, so that they stay joined. */
 const FREEDOM = { swayUnits: 0.9, swayLength: 19, stretch: 0.03, tiltDegrees: 0.7 };
+/** The strength of ink at the horizon, where 1 is that at our feet. */
 const TONE_AT_HORIZON = 0.35;
 
 function swayed(hand: Hand): Hand {
@@ -75,7 +76,7 @@ export function handFor(sheet: Sheet, figure: Figure, random: Random): Hand {
     leftOut: figure.lantern ? [] : ['lantern'],
   };
   const pose = {
-    scale: figure.size / 100,
+    scale: figure.size / DRAWING_SIZE,
     stretch: signOf(figure.facing ?? 'right') * (1 + random.spread(FREEDOM.stretch)),
     tilt: (figure.tilt ?? 0) + random.spread(FREEDOM.tiltDegrees),
   };

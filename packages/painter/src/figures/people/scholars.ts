@@ -9,7 +9,7 @@ export const SCHOLAR: Drawing = {
     shape:
       '-4,-83 -11,-76 -14,-64 -19,-52 -15,-36 / -17,-16 -27,-1 / -6,1 14,0 / 11,-18 12,-46 9,-72 3,-82',
   },
-  shade: { brush: 'grey', width: 6, strokes: ['-8,-74 -11,-54 -13,-36', '-6,-30 -9,-14 -16,-2'] },
+  shade: { brush: 'gray', width: 6, strokes: ['-8,-74 -11,-54 -13,-36', '-6,-30 -9,-14 -16,-2'] },
   back: {
     brush: 'fold',
     width: 2.4,
@@ -40,7 +40,7 @@ export const WALKER: Drawing = {
     shape:
       '2,-80 -8,-74 -14,-58 -13,-40 -17,-20 -25,-7 / -4,-3 15,-5 / 12,-18 11,-33 / 17,-33 23,-54 / 14,-62 9,-77',
   },
-  shade: { brush: 'grey', width: 6, strokes: ['-4,-72 -9,-54 -9,-32 -16,-9', '10,-54 14,-38'] },
+  shade: { brush: 'gray', width: 6, strokes: ['-4,-72 -9,-54 -9,-32 -16,-9', '10,-54 14,-38'] },
   back: {
     brush: 'fold',
     width: 2.5,
@@ -67,7 +67,7 @@ export const ZITHER_PLAYER: Drawing = {
     wash: 'robe',
     shape: '-3,-47 -13,-41 -19,-26 -22,-12 -31,-1 / 0,2 31,0 / 27,-10 23,-22 14,-34 5,-46',
   },
-  shade: { brush: 'grey', width: 6, strokes: ['-10,-39 -15,-22 -22,-4', '-8,-4 8,-3 24,-4'] },
+  shade: { brush: 'gray', width: 6, strokes: ['-10,-39 -15,-22 -22,-4', '-8,-4 8,-3 24,-4'] },
   back: {
     brush: 'fold',
     width: 2.4,
@@ -119,7 +119,7 @@ export const LISTENER: Drawing = {
       '-9,-46 -17,-41 -21,-29 / -24,-15 -31,-2 / -14,1 6,2 35,0 / 26,-8 22,-21 17,-28 / 7,-31 4,-39 0,-45',
   },
   shade: {
-    brush: 'grey',
+    brush: 'gray',
     width: 6,
     strokes: ['-14,-38 -18,-20 -23,-3', '-7,-24 -2,-12 8,-8', '16,-18 19,-9 26,-2'],
   },

@@ -28,7 +28,7 @@ export const JACKET: Drawing = {
     wash: 'robe',
     shape: '7,-33 -4,-29 -11,-15 -10,-4 -17,10 / -2,12 13,8 / 10,-4 15,-19 14,-30',
   },
-  shade: { brush: 'grey', width: 7, strokes: ['1,-28 -6,-14 -9,9'] },
+  shade: { brush: 'gray', width: 7, strokes: ['1,-28 -6,-14 -9,9'] },
   outline: {
     brush: 'fold',
     width: 2.6,
@@ -55,7 +55,7 @@ export const STRAW_CAPE: Drawing = {
     wash: 'rushes',
     shape: '0,-45 -13,-38 -21,-25 / -19,-20 -26,-3 / -8,0 11,-3 / 15,-20 10,-41',
   },
-  shade: { brush: 'grey', width: 10, strokes: ['-7,-37 -14,-20 -19,-3', '-14,-20 0,-17 12,-19'] },
+  shade: { brush: 'gray', width: 10, strokes: ['-7,-37 -14,-20 -19,-3', '-14,-20 0,-17 12,-19'] },
   skirt: {
     brush: 'straw',
     width: 1.7,

@@ -35,7 +35,7 @@ export const MONK: Drawing = {
     wash: 'robe',
     shape: '5,-79 -6,-73 -12,-54 -14,-28 -23,-7 / -4,-4 15,-6 / 12,-28 13,-50 16,-66 13,-77',
   },
-  shade: { brush: 'grey', width: 7, strokes: ['-1,-71 -7,-50 -8,-28 -15,-8'] },
+  shade: { brush: 'gray', width: 7, strokes: ['-1,-71 -7,-50 -8,-28 -15,-8'] },
   outline: {
     brush: 'fold',
     width: 2.7,

@@ -20,7 +20,7 @@ import type { Sheet } from '../../ink/sheet';
 import { dab, dot } from '../../ink/touches';
 import { soak } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
-import { type BonelessHill, raise } from '../hills/boneless';
+import { type BonelessHill, raiseHill } from '../hills/boneless';
 import type { Lobe } from '../hills/lobe';
 import { touchAt } from '../touch';
 
@@ -140,7 +140,7 @@ function paintHedge(sheet: Sheet, random: Random, bushes: Bush[]): void {
 
 export function paintTeaHill(sheet: Sheet, hill: TeaHill, random: Random): void {
   const { ink } = touchAt(hill);
-  const { lobe, body } = raise(sheet, random, hill, 0.04);
+  const { lobe, body } = raiseHill(sheet, random, hill, 0.04);
   // The season's colour is kept for the hedges.
   eachPixel(boxAround(lobe.ridge), (index) => {
     sheet.turf[index] *= 1 - 0.85 * Math.sqrt(body[index]);

@@ -19,7 +19,7 @@ import { cropOn, drawSeedling } from './crops';
 
 /** A hillside cut into rice paddies. Hide its foot with `fade`, nearer land or the page's edge. */
 export interface Terraces extends ElementBase<'terraces'>, Mist, Inked {
-  /** The lips of its highest and lowest paddies, point for point, from behind the hill to its front. */
+  /** The lips of its highest and lowest paddies, point for point, each from back to front. */
   highest: Path;
   lowest: Path;
   /** How many paddies. */
@@ -30,7 +30,9 @@ export interface Terraces extends ElementBase<'terraces'>, Mist, Inked {
 
 /** How far a lip strays, in pixels: with its neighbours, by itself, and in or out of the hill. */
 const STRAY = { together: 44, alone: 10, sideways: 70 };
+/** Of the paddies. */
 const FLOODED_SHARE = 0.33;
+/** Of each lip, which the brush leaves undrawn. */
 const LOST_SHARE = 0.22;
 /** How far across a paddy each row of rice stands, from its lip. */
 const RICE_ROWS = [0.15, 0.36, 0.57];

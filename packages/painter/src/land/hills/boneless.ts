@@ -18,14 +18,19 @@ export interface BonelessHill extends Mist, Inked {
   ridge: Path;
 }
 
-export interface Raised {
+export interface RaisedHill {
   lobe: Lobe;
   /** How much of the hill shows at each pixel, 0 to 1. */
   body: Plate;
 }
 
 /** Clears a place for the hill, and tints it. `roughness` is about 0.1 for earth, 0.2 for stone. */
-export function raise(sheet: Sheet, random: Random, hill: BonelessHill, roughness: number): Raised {
+export function raiseHill(
+  sheet: Sheet,
+  random: Random,
+  hill: BonelessHill,
+  roughness: number,
+): RaisedHill {
   const lobe = lobeOf(
     resample(
       curve(roughen(random, curve(hill.ridge, 0.12, 1), { amount: roughness, grain: 22 })),

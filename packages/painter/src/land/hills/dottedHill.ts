@@ -27,13 +27,13 @@ import { bleed, puddles, soak } from '../../ink/wash';
 import type { ElementBase } from '../../scenes/element';
 import { drawRidgePine, scrubColors } from '../scrub';
 import { type Touch, touchAt } from '../touch';
-import { type BonelessHill, raise, type Raised } from './boneless';
+import { type BonelessHill, type RaisedHill, raiseHill } from './boneless';
 import { humpRidge, type Lobe } from './lobe';
 
 /** The Mi family's hill: wet folds, each dark along its crest under coats of level dots. */
 export interface DottedHill extends ElementBase<'dottedHill'>, BonelessHill {}
 
-interface Hillside extends Raised, Touch {
+interface Hillside extends RaisedHill, Touch {
   box: Box;
   /** The skyline, then the crests of the spurs in front of it. */
   crests: Path[];
@@ -42,8 +42,8 @@ interface Hillside extends Raised, Touch {
 }
 
 /**
- * Each coat is smaller, darker and drier, and its `shyness` keeps it closer to the crests. `size` is
- * in pixels, and `area` is square pixels of the thickest woods for each run of dots.
+ * Each coat is smaller, darker and drier, and its `shyness` keeps it closer to the crests.
+ * `size` is in pixels, and `area` is square pixels of the thickest woods for each run of dots.
  */
 const COATS = [
   { size: 20, ink: 0.16, area: 800, shyness: 1.2, dampness: 0.58, underSnow: 0.1 },
@@ -125,7 +125,7 @@ function placesIn(
   );
 }
 
-/** A few dots from one load of the brush, each paler. They are not clipped: they break the skyline. */
+/** A few dots from one load of the brush, each paler. They are free to break the skyline. */
 function layDots(
   random: Random,
   deposit: Deposit,
@@ -181,7 +181,7 @@ function plantCopses(random: Random, pen: Deposit, { lobe, woods, ink, scale }: 
 
 export function paintDottedHill(sheet: Sheet, element: DottedHill, random: Random): void {
   const { ink, scale } = touchAt(element);
-  const { lobe, body } = raise(sheet, random, element, 0.13);
+  const { lobe, body } = raiseHill(sheet, random, element, 0.13);
   const crests = [lobe.ridge, ...spursOf(random, lobe, scale)];
   const box = boxAround(lobe.ridge, 20);
   const hill = { lobe, body, ink, scale, box, crests, woods: woodsOf(random, crests, body) };

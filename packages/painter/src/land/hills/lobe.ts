@@ -93,8 +93,9 @@ export function shadedPlace(random: Random, lowest: number): Place {
 
 /** A stroke that follows the form: down a steep lobe, or along the slope of a low one. */
 export function followForm(random: Random, lobe: Lobe, length: number): Path {
-  if (lobe.width < lobe.height * 1.8)
+  if (lobe.width < lobe.height * 1.8) {
     return runDown(lobe, shadedPlace(random, 0.75), length, random.spread(0.08));
+  }
   const flank = lobe.flanks[random.chance(lobe.flanks[0].length / lobe.ridge.length) ? 0 : 1];
   const from = Math.floor(random.between(0, 0.75) * flank.length);
   const sunk = random.between(0.08, 0.85) * (footAt(lobe, flank[from].x) - flank[from].y);

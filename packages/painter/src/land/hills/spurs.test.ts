@@ -12,7 +12,7 @@ const RANGE: FarRange = {
   name: 'range',
   distance: 0.4,
   ink: 0.5,
-  ridge: through('20,400 160,180 330,120 480,200 640,400'),
+  ridge: through('20,260 110,110 220,70 320,120 420,260'),
 };
 
 it("leaves a spur's back paler than the gully beyond it", () => {

@@ -124,9 +124,11 @@ function plantWoods(sheet: Sheet, random: Random, edge: Path, seen: Plate, touch
     const shade = { size: random.between(14, 34) * scale, ink: 0.4 * ink, wet: 3 };
     dot(random, veiled(inkOn(sheet, 0.2), sheet.solid), { x, y: y + shade.size * 0.6 }, shade);
     const size = random.between(22, 52) * scale;
-    if (random.chance(0.4)) drawRidgePine(random, pen, foot, { size, ink: 2.6 * ink });
-    else if (random.chance(0.3))
+    if (random.chance(0.4)) {
+      drawRidgePine(random, pen, foot, { size, ink: 2.6 * ink });
+    } else if (random.chance(0.3)) {
       paintBush(sheet, random, foot, { size: size * 0.8, ink: Math.sqrt(ink) });
+    }
   }
 }
 

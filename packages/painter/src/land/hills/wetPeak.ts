@@ -15,7 +15,7 @@ import type { ElementBase } from '../../scenes/element';
 import { drawInBreaths } from '../brushwork';
 import { dotMoss, paintBush } from '../scrub';
 import { type Touch, touchAt } from '../touch';
-import { type BonelessHill, inkBetweenDrifts, raise, type Raised } from './boneless';
+import { type BonelessHill, inkBetweenDrifts, type RaisedHill, raiseHill } from './boneless';
 import { type Lobe, pointOnLobe, runDown, shadedPlace } from './lobe';
 
 /** A tower in a dozen sweeps of a loaded brush, with dense ink dropped in while it is wet. */
@@ -70,8 +70,9 @@ function crackFace(random: Random, deposit: Deposit, lobe: Lobe, ink: number): v
     const run = runDown(lobe, shadedPlace(random, 0.7), random.between(40, 150));
     const [tip] = run;
     const crack = roughen(random, [tip, pointAlong(run, 1)], { amount: 0.12, grain: 22 });
-    if (random.chance(0.45))
+    if (random.chance(0.45)) {
       drawInBreaths(random, deposit, crack, { width: 4, ink: 1.3 * ink, dry: 0.36 });
+    }
     axeCut(random, deposit, {
       tip,
       heel: { x: tip.x + random.between(12, 30), y: tip.y + random.between(4, 16) },
@@ -85,7 +86,7 @@ function crackFace(random: Random, deposit: Deposit, lobe: Lobe, ink: number): v
 function growScrub(
   sheet: Sheet,
   random: Random,
-  { lobe, body }: Raised,
+  { lobe, body }: RaisedHill,
   { ink, scale }: Touch,
 ): void {
   const pen = inkOn(sheet, 0.6);
@@ -100,19 +101,20 @@ function growScrub(
       ink: 1.5 * strength,
       count: random.between(4, 12),
     });
-    if (random.chance(0.5))
+    if (random.chance(0.5)) {
       paintBush(
         sheet,
         random,
         { x: place.x, y: place.y + 10 },
         { size: 28 * scale, ink: 0.7 * strength },
       );
+    }
   }
 }
 
 export function paintWetPeak(sheet: Sheet, peak: WetPeak, random: Random): void {
   const touch = touchAt(peak);
-  const raised = raise(sheet, random, peak, 0.17);
+  const raised = raiseHill(sheet, random, peak, 0.17);
   const { lobe, body } = raised;
   const wash = inkBetweenDrifts(sheet, 4);
   soak(wash, { radius: 5, dampness: 0.36 }, (wet) =>

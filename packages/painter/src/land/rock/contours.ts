@@ -22,6 +22,7 @@ interface Breath {
   edgeLength: number;
 }
 
+/** `weight` scales the line, and `drawn` is the share of its breaths that the brush takes. */
 const CONTOUR = { weight: 1, drawn: 0.9 };
 const CREASE = { weight: 0.6, drawn: 0.35 };
 

@@ -3,10 +3,10 @@ import type { Mist } from '../../ink/mist';
 import type { Path } from '../../ink/path';
 import type { ElementBase } from '../../scenes/element';
 import type { Fall } from '../../water/falls';
-import type { Hand, HandName } from './hands';
+import type { HandName, RockHand } from './hands';
 
 /** A mountain, a cliff or a boulder. Any field of its hand may be given to override it. */
-export interface Rock extends ElementBase<'rock'>, Mist, Partial<Hand> {
+export interface Rock extends ElementBase<'rock'>, Mist, Partial<RockHand> {
   hand: HandName;
   /** Paints it as seen from far off. */
   pale?: boolean;
@@ -26,4 +26,4 @@ export interface Rock extends ElementBase<'rock'>, Mist, Partial<Hand> {
 }
 
 /** A rock with every field of its hand filled in. */
-export type StyledRock = Rock & Hand;
+export type StyledRock = Rock & RockHand;

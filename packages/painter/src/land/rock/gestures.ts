@@ -14,7 +14,7 @@ export interface Spot extends Point {
 }
 
 /** About one spot for each `area` square pixels of rough rock, thinned by the odds at each. */
-export function* scatter(
+export function* scatterSpots(
   random: Random,
   { relief }: Plan,
   area: number,
@@ -38,7 +38,7 @@ interface Run {
   lead?: number;
 }
 
-const STEPS = 6;
+const STEPS_IN_A_RUN = 6;
 
 /** The way that water would run from a point. */
 export function fallLine(random: Random, { relief, rock }: Plan, from: Point, run: Run): Path {
@@ -49,11 +49,11 @@ export function fallLine(random: Random, { relief, rock }: Plan, from: Point, ru
   const home = indexAt(from.x, from.y);
   const path = [{ x: from.x, y: from.y - lead * length }];
   let heading = downhill(home);
-  for (let step = 0; step < STEPS; step++) {
+  for (let step = 0; step < STEPS_IN_A_RUN; step++) {
     const index = indexAt(path[step].x, path[step].y);
     if (crag[index] === crag[home]) heading = mix(heading, downhill(index), 0.5);
     heading += random.spread(wander);
-    path.push(toward(path[step], heading, length / STEPS));
+    path.push(toward(path[step], heading, length / STEPS_IN_A_RUN));
   }
   return curve(path, 0.25, 1);
 }

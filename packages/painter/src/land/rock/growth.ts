@@ -10,7 +10,7 @@ import type { Sheet } from '../../ink/sheet';
 import { dot } from '../../ink/touches';
 import { dotMoss, drawRidgePine, paintBush } from '../scrub';
 import { PART } from './block';
-import { scatter, type Spot } from './gestures';
+import { scatterSpots, type Spot } from './gestures';
 import type { Plan } from './plan';
 
 /** 1 on a visible, dry upper edge, and 0 elsewhere. */
@@ -33,7 +33,7 @@ export function layMoss(random: Random, plan: Plan): Plate {
   const plate = newPlate();
   const size = 2 + plan.rock.line * 0.8;
   const odds = (spot: Spot): number => footholdAt(plan, spot) * (0.1 + fertilityAt(plan, spot));
-  for (const spot of scatter(random, plan, 90 / plan.rock.moss, odds)) {
+  for (const spot of scatterSpots(random, plan, 90 / plan.rock.moss, odds)) {
     const lush = fertilityAt(plan, spot);
     if (random.chance(lush)) {
       const blot = { size: size * random.between(2.5, 5), ink: random.between(0.12, 0.35), wet: 3 };
@@ -50,7 +50,7 @@ export function plantPines(sheet: Sheet, plan: Plan, random: Random): void {
   const pen = inkOn(sheet, 0.85);
   const odds = (spot: Spot): number =>
     footholdAt(plan, spot) * fertilityAt(plan, spot) ** 2 * (isSkyline(plan, spot) ? 0.8 : 0.2);
-  for (const spot of scatter(random, plan, 55, odds)) {
+  for (const spot of scatterSpots(random, plan, 55, odds)) {
     drawRidgePine(
       random,
       pen,
@@ -85,7 +85,7 @@ export function plantBushes(sheet: Sheet, plan: Plan, random: Random): void {
   const seed = noiseSeed(random);
   const odds = (spot: Spot): number =>
     footholdAt(plan, spot) * smooth(-0.2, 0.3, noise(spot.x / 120 + seed, spot.y / 120));
-  for (const spot of scatter(random, plan, 230 / bushes, odds)) {
+  for (const spot of scatterSpots(random, plan, 230 / bushes, odds)) {
     for (let count = random.between(0.5, 2); count > 0; count--) {
       const foot = near(random, { x: spot.x, y: spot.y + 6 }, 9, 4);
       if (plan.relief.crag[indexAt(foot.x, foot.y)] === PART.air) continue;

@@ -26,7 +26,7 @@ export interface Textures {
 }
 
 /** One painter's way with rock. Amounts without a unit are 1 where usual. */
-export interface Hand extends Geology, Textures {
+export interface RockHand extends Geology, Textures {
   /** The strength of all its ink. Distance is mostly this. */
   ink: number;
   /** The width of a contour, in pixels. */
@@ -52,7 +52,7 @@ export interface Hand extends Geology, Textures {
   turf: number;
 }
 
-const USUAL: Hand = {
+const USUAL: RockHand = {
   cragSize: 88,
   tall: 3.2,
   lean: 0,
@@ -195,12 +195,12 @@ export const HANDS = {
     moss: 0.4,
     bushes: 0.5,
   },
-} satisfies Record<string, Hand>;
+} satisfies Record<string, RockHand>;
 
 export type HandName = keyof typeof HANDS;
 
 /** Laid over any hand for rock far off: mostly water, and hardly any drawing. */
-export const PALE: Partial<Hand> = {
+export const PALE: Partial<RockHand> = {
   cragSize: 50,
   buds: 1,
   ink: 0.36,

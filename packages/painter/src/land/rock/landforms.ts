@@ -8,8 +8,11 @@ import { fillShape } from '../../ink/shape';
 import { type Block, PART } from './block';
 import { swellOf } from './crags';
 
-/** The tallest wall under a terrace, in pixels. */
+/** In pixels: the tallest wall under a terrace, and each of its flutes. */
 const WALL_HEIGHT = 95;
+const FLUTE_WIDTH = 46;
+/** In radians. Stepping by it makes neighbouring flutes and beds unlike, with no pattern. */
+const GOLDEN_ANGLE = 2.4;
 
 /** Levels a table of rock at a depth, and returns the y of its front edge in each column. */
 function levelTable(random: Random, block: Block, top: Path, level: number): Uint16Array {
@@ -42,10 +45,10 @@ export function carveTerrace(random: Random, block: Block, top: Path): void {
     for (let y = edge[x] + 1; y < Math.min(edge[x] + height, HEIGHT); y++) {
       const index = y * WIDTH + x;
       const share = (y - edge[x]) / height;
-      const flute = Math.floor((x + 2 * block.foldX[index]) / 46);
+      const flute = Math.floor((x + 2 * block.foldX[index]) / FLUTE_WIDTH);
       [crag[index], block.facet[index]] = [PART.terraceWall, flute];
       depth[index] = (level - 30) * (1 - share) + Math.max(depth[index], block.core[index]) * share;
-      [block.right[index], block.up[index]] = [0.55 + 0.4 * Math.sin(flute * 2.4), -0.2];
+      [block.right[index], block.up[index]] = [0.55 + 0.4 * Math.sin(flute * GOLDEN_ANGLE), -0.2];
       block.descent[index] = share;
     }
   }
@@ -63,7 +66,7 @@ export function pierce(random: Random, block: Block, hole: Path): void {
   fillShape((index) => {
     if (crag[index] === PART.air) return;
     const bed = Math.floor((index / WIDTH + 4 * block.foldY[index]) / BED_THICKNESS);
-    const jut = Math.sin(bed * 2.4);
+    const jut = Math.sin(bed * GOLDEN_ANGLE);
     [crag[index], block.facet[index]] = [PART.innerWall, bed];
     depth[index] = block.core[index] - 40 - thickness + 30 * jut;
     [block.right[index], block.up[index], block.descent[index]] = [0.6 - 0.3 * jut, -0.3, 0.3];
@@ -77,7 +80,7 @@ export function pierce(random: Random, block: Block, hole: Path): void {
 }
 
 /** Cuts away what is under water. Nearer crags meet it lower on the page. */
-export function flood({ box, crag, depth }: Block, waterline: number): void {
+export function cutAtWaterline({ box, crag, depth }: Block, waterline: number): void {
   const shoreDepth = swellOf(0, waterline);
   eachPixel(box, (index, x, y) => {
     const forward = 44 * smooth(0, 220, depth[index] - shoreDepth) - 22;

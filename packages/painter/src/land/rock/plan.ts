@@ -26,7 +26,7 @@ export interface Plan {
   rock: StyledRock;
   relief: Relief;
   creases: Path[];
-  /** The size of the brushes, where 1 suits a crag 160 pixels wide. */
+  /** The size of the brushes, where 1 is usual. */
   scale: number;
   /** How much of the rock the air lets through. */
   seen: Plate;
@@ -41,6 +41,8 @@ export interface Plan {
 
 /** Room for a halo and for trees, in pixels. */
 const MARGIN = 115;
+/** The `cragSize` that suits brushes of scale 1, in pixels. */
+const USUAL_CRAG_SIZE = 80;
 
 /** Nothing need be carved below the mist or the water. */
 function visibleBox({ outline, fade, waterline = Infinity }: StyledRock): Box {
@@ -81,7 +83,7 @@ function quietFaces(random: Random, rock: StyledRock, relief: Relief, emphasis: 
 }
 
 /** The tone that the form alone asks for. */
-function modelling({ brow, cragSize }: StyledRock, relief: Relief): Plate {
+function toneOfForm({ brow, cragSize }: StyledRock, relief: Relief): Plate {
   const { box, crag, crack, gully, right, up, descent } = relief;
   const carved = plateOf(box, (index) => {
     if (crag[index] === PART.air) return 0;
@@ -121,13 +123,14 @@ function toneOf(
   emphasis: Plate,
 ): Plate {
   const { rock, relief, seen, quiet, spray } = plan;
-  const form = modelling(rock, relief);
+  const form = toneOfForm(rock, relief);
   const seed = fractalSeed(random);
 
   return plateOf(relief.box, (index, x, y) => {
     if (relief.crag[index] === PART.air) return 0;
-    if (relief.crag[index] === PART.terrace)
+    if (relief.crag[index] === PART.terrace) {
       return Math.max(0, 0.02 + 0.3 * fractal(x / 190, y / 26));
+    }
     const mood = 1 + 0.9 * fractal(x / 330 + seed, y / 380 - seed);
     const deepened = form[index] * (0.8 + Math.min(form[index], 0.6));
     const stone =
@@ -148,6 +151,6 @@ export function planRock(random: Random, rock: StyledRock): Plan {
   const emphasis = emphasisOf(random, rock, box);
   const quiet = quietFaces(random, rock, relief, emphasis);
   const tone = toneOf(random, { rock, relief, seen, quiet, spray }, emphasis);
-  const scale = Math.sqrt(rock.cragSize / 80);
+  const scale = Math.sqrt(rock.cragSize / USUAL_CRAG_SIZE);
   return { rock, relief, creases: traceCreases(relief), scale, seen, quiet, water, spray, tone };
 }

@@ -7,7 +7,7 @@ import { type Box, boxAround, eachPixel, indexAt, type Plate, plateOf } from '..
 import { type Block, PART, roughOut } from './block';
 import { carveCrag } from './carve';
 import { type Crag, type Mass, placeCrags } from './crags';
-import { carveTerrace, flood, pierce } from './landforms';
+import { carveTerrace, cutAtWaterline, pierce } from './landforms';
 
 interface Landform extends Mass {
   holes?: Path[];
@@ -62,7 +62,7 @@ export function buildRelief(random: Random, form: Landform, box: Box, banks: Cra
   });
   for (const hole of form.holes ?? []) pierce(random, block, hole);
   if (form.terrace) carveTerrace(random, block, form.terrace);
-  if (form.waterline !== undefined) flood(block, form.waterline);
+  if (form.waterline !== undefined) cutAtWaterline(block, form.waterline);
   wearRunnels(random, block, form);
 
   const cover = plateOf(box, (index) => (block.crag[index] === PART.air ? 0 : 1));

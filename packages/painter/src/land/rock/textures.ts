@@ -11,12 +11,14 @@ import { PRESSURE } from '../../ink/pressure';
 import { dot } from '../../ink/touches';
 import { bleed } from '../../ink/wash';
 import { drawInBreaths, hangCuts } from '../brushwork';
-import { fallLine, onCrag, scatter, type Spot } from './gestures';
+import { fallLine, onCrag, scatterSpots, type Spot } from './gestures';
 import type { Textures } from './hands';
 import type { Plan } from './plan';
 
 type Texture = (random: Random, plan: Plan, plate: Plate, amount: number) => void;
 
+/** Square pixels of rock for each chance of a mark, at a usual covering. */
+const AREA_PER = { raindrop: 40, hemp: 1100, rubbing: 1100, crack: 3000, joint: 420, woodDot: 80 };
 /** A crag that shows less than this many pixels each way is left plain: hatched, it is an eye. */
 const KNOB_HEIGHT = 24;
 
@@ -27,14 +29,14 @@ function isKnob({ relief: { crag } }: Plan, { x, y, index }: Spot): boolean {
 /** Texture gathers where the tone is deep, and all but misses the quiet faces. */
 function shadedSpots(random: Random, plan: Plan, area: number): Iterable<Spot> {
   const { seen, quiet, tone } = plan;
-  return scatter(random, plan, area, (spot) => {
+  return scatterSpots(random, plan, area, (spot) => {
     const stray = 0.05 * seen[spot.index] ** 2 * (1 - 0.5 * quiet[spot.index]);
     return isKnob(plan, spot) ? 0 : stray + clamp(tone[spot.index], 0, 0.5);
   });
 }
 
 const raindrop: Texture = (random, plan, plate, amount) => {
-  for (const spot of shadedSpots(random, plan, 40 / amount)) {
+  for (const spot of shadedSpots(random, plan, AREA_PER.raindrop / amount)) {
     const run = { length: random.between(7, 20), skew: random.spread(0.16) };
     stroke(random, onCrag(random, plan, spot.index, plate), fallLine(random, plan, spot, run), {
       width: random.between(2, 4.6),
@@ -46,7 +48,7 @@ const raindrop: Texture = (random, plan, plate, amount) => {
 };
 
 const hemp: Texture = (random, plan, plate, amount) => {
-  for (const spot of shadedSpots(random, plan, 1100 / amount)) {
+  for (const spot of shadedSpots(random, plan, AREA_PER.hemp / amount)) {
     const deposit = onCrag(random, plan, spot.index, plate);
     for (let threads = random.between(1, 4); threads > 0; threads--) {
       const length = random.between(40, 140) * plan.scale;
@@ -62,7 +64,7 @@ const hemp: Texture = (random, plan, plate, amount) => {
 };
 
 const rubbing: Texture = (random, plan, plate, amount) => {
-  for (const spot of shadedSpots(random, plan, 1100 / amount)) {
+  for (const spot of shadedSpots(random, plan, AREA_PER.rubbing / amount)) {
     const length = random.between(50, 150) * plan.scale;
     const run = { length, skew: random.spread(0.2), wander: 0.18, lead: 0.15 };
     stroke(random, onCrag(random, plan, spot.index, plate), fallLine(random, plan, spot, run), {
@@ -81,10 +83,13 @@ const axe: Texture = (random, plan, plate, amount) => {
   const wrist = rock.lean >= 0 ? 1 : -1;
   const angle = DOWN + wrist * 0.42;
   const ledges = creases.filter((crease) => Math.abs(crease[0].x - pointAlong(crease, 1).x) > 24);
-  const cracks = Array.from(shadedSpots(random, plan, (3000 * scale) / amount), (spot) => [
-    spot,
-    toward(spot, angle - wrist * random.between(0.8, 1.2), random.between(25, 70) * scale),
-  ]);
+  const cracks = Array.from(
+    shadedSpots(random, plan, (AREA_PER.crack * scale) / amount),
+    (spot) => [
+      spot,
+      toward(spot, angle - wrist * random.between(0.8, 1.2), random.between(25, 70) * scale),
+    ],
+  );
   for (const brow of [...ledges, ...cracks]) {
     const middle = pointAlong(brow, 0.5);
     const index = indexAt(middle.x, middle.y);
@@ -93,8 +98,9 @@ const axe: Texture = (random, plan, plate, amount) => {
     const cuts = { width: 26 * scale, length, angle, ink: 1 - 0.4 * quiet[index] };
     const deposit = onCrag(random, plan, index, plate);
     hangCuts(random, deposit, brow, cuts);
-    if (random.chance(0.5))
+    if (random.chance(0.5)) {
       drawInBreaths(random, deposit, brow, { width: rock.line * 0.7, ink: 1.6, dry: 0.35 });
+    }
   }
 };
 
@@ -118,7 +124,7 @@ const joints: Texture = (random, plan, plate, amount) => {
     relief.crag[indexAt(x + 5, y)] === relief.crag[index]
       ? 0
       : seen[index] * (0.7 - 0.6 * quiet[index]);
-  for (const spot of scatter(random, plan, 420 / amount, onEdge)) {
+  for (const spot of scatterSpots(random, plan, AREA_PER.joint / amount, onEdge)) {
     const deposit = onCrag(random, plan, spot.index, plate);
     const joint = jointFrom(random, plan, spot);
     stroke(random, deposit, curve(joint, 0.1), {
@@ -137,7 +143,7 @@ const woods: Texture = (random, plan, plate, amount) => {
   const seed = noiseSeed(random);
   const wooded = ({ x, y, index }: Spot): number =>
     smooth(0.08, 0.6, plan.tone[index]) * smooth(-0.35, 0.4, noise(x / 120 + seed, y / 120));
-  for (const spot of scatter(random, plan, 80 / amount, wooded)) {
+  for (const spot of scatterSpots(random, plan, AREA_PER.woodDot / amount, wooded)) {
     dot(
       random,
       into(plate),

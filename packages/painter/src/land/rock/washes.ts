@@ -10,7 +10,7 @@ import { thirst } from '../../ink/paper';
 import { eachPixel, newPlate, type Plate, plateOf } from '../../ink/plate';
 import { bleed, puddles } from '../../ink/wash';
 import { PART } from './block';
-import { fallLine, onCrag, scatter, type Spot } from './gestures';
+import { fallLine, onCrag, scatterSpots, type Spot } from './gestures';
 import type { Plan } from './plan';
 
 /** In pixels, at a scale of 1. */
@@ -18,6 +18,10 @@ const BRUSH_WIDTHS = [46, 26, 13];
 
 /** On raw paper the rim of a stroke resists later ones by this share, and stays as a pale seam. */
 const RIM_RESISTANCE = 0.6;
+/** Square pixels of rock for each chance of a splash, at a scale of 1. */
+const AREA_PER_SPLASH = 480;
+/** The density at which splashes saturate. */
+const DEEPEST_SPLASH = 2.3;
 
 /** Half the tone is puddled. Wet strokes, large to small, each make up what is still lacking. */
 export function layWash(random: Random, plan: Plan): Plate {
@@ -30,7 +34,9 @@ export function layWash(random: Random, plan: Plan): Plate {
   const lack = ({ index }: Spot): number => tone[index] - wash[index];
 
   for (const width of BRUSH_WIDTHS.map((usual) => usual * scale)) {
-    for (const spot of scatter(random, plan, width * width, (at) => smooth(0.02, 0.2, lack(at)))) {
+    for (const spot of scatterSpots(random, plan, width * width, (at) =>
+      smooth(0.02, 0.2, lack(at)),
+    )) {
       const lay = onCrag(random, plan, spot.index, wash);
       const resisted: Deposit = (index, amount, inset = Infinity) => {
         lay(index, Math.min(amount, tone[index] * 1.2 + 0.02) * (1 - rims[index]));
@@ -71,8 +77,8 @@ export function laySplashes(random: Random, plan: Plan): Plate {
     splashes[index] += amount * smooth(0.12, 0.22, margin[index] * (1 + 0.5 * thirst[index]));
   };
 
-  const area = (480 * scale * scale) / rock.splashed;
-  for (const spot of scatter(random, plan, area, (at) => splashOdds(plan, seed, at))) {
+  const area = (AREA_PER_SPLASH * scale * scale) / rock.splashed;
+  for (const spot of scatterSpots(random, plan, area, (at) => splashOdds(plan, seed, at))) {
     const run = { length: random.between(22, 75) * scale, skew: random.spread(0.7) };
     stroke(random, nearRock, fallLine(random, plan, spot, run), {
       width: random.between(14, 42) * scale,
@@ -87,7 +93,7 @@ export function laySplashes(random: Random, plan: Plan): Plate {
   bleed(random, runs, relief.box, { radius: 11, dampness: 2 });
   eachPixel(relief.box, (index) => {
     const pooled = splashes[index] * 0.6 + runs[index] * 0.6;
-    splashes[index] = pooled && 2.3 * Math.tanh(pooled / 2.3);
+    splashes[index] = pooled && DEEPEST_SPLASH * Math.tanh(pooled / DEEPEST_SPLASH);
   });
   return splashes;
 }

@@ -16,7 +16,7 @@ import type { Survey } from './survey';
 /** Light absorbed by each unit of ink. */
 export const INK_STRENGTH = 1.08;
 const SNOW_PAPER = '#faf9f4';
-/** Densities of the wash that makes bare paper read as snow: everywhere, and what each part adds. */
+/** Densities of the wash that makes paper read as snow: everywhere, and what each part adds. */
 const LEADEN = { open: 0.06, zenith: 0.27, aroundLand: 0.2 };
 /** The densities at which that wash leaves a tide line. */
 const LEADEN_PUDDLES = [0.05, 0.11, 0.17, 0.24, 0.32];

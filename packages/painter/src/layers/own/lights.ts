@@ -51,8 +51,9 @@ function streakWater(coat: Coat, sheet: Sheet, box: Box): void {
     const above = fallen[indexAt(x, y - 1)] * (1 - 1 / REFLECTION.length);
     fallen[index] = Math.max(clamp(source[indexAt(x, y - REFLECTION.drop)] * 2), above);
     const rippled = fallen[indexAt(x + 22 * noise(x / 90, y / 5.3), y - 1)] - 0.03;
-    if (rippled > 0)
+    if (rippled > 0) {
       streak(index, REFLECTION.ink * rippled * smooth(-0.2, 0.4, noise(x / 60, y / 4.3)));
+    }
   });
 }
 

@@ -39,13 +39,14 @@ fillShape(mistOn(sheet), squareAt(CLOUD));
 fillShape(waterOn(sheet), squareAt(POND));
 fillShape(lampOn(sheet), through('300,1500 316,1500 316,1516 300,1516'));
 const survey = surveyOf(sheet, randomStream('test'));
+const fog = fogPicture(sheet, randomStream('test'));
 
 it('loses the distance in fog, though it is low on the page', () => {
-  expect(pixelAt(fogPicture(sheet, randomStream('test')), FAR_HILL).cover).toBeGreaterThan(0.6);
+  expect(pixelAt(fog, FAR_HILL).cover).toBeGreaterThan(0.6);
 });
 
 it('spares the foreground from fog, though it is high on the page', () => {
-  expect(pixelAt(fogPicture(sheet, randomStream('test')), NEAR_CLIFF).cover).toBeLessThan(0.15);
+  expect(pixelAt(fog, NEAR_CLIFF).cover).toBeLessThan(0.15);
 });
 
 it('leaves snowy land white under a washed sky', () => {

@@ -26,6 +26,7 @@ const CLOUDS: Blot[] = [
 
 /** The thickness of cloud at which each further wash of it begins. */
 const CLOUD_WASHES = [0.12, 0.3, 0.52, 0.78];
+/** The opacity that each wash adds. */
 const CLOUD_WASH_COVER = 0.075;
 
 /** The blots, and their copies a page to each side. */

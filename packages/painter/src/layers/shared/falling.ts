@@ -12,21 +12,21 @@ import { type Picture, stencilOf } from '../picture';
 import { SOFT, softOf } from '../soft';
 
 /** One sheet of drops or flakes. */
-interface Fall {
+interface Shower {
   count: number;
   /** The width of the largest, in pixels. */
   size: number;
   ink: number;
 }
 
-export const FALLS = {
+export const SHOWERS = {
   rainFar: { count: 900, size: 2.4, ink: 0.2 },
   rainNear: { count: 170, size: 3.8, ink: 0.34 },
   rainSmall: { count: 380, size: 4.6, ink: 0.3 },
   snowFar: { count: 1100, size: 6, ink: 0.85 },
   snowNear: { count: 170, size: 13, ink: 1 },
   snowSmall: { count: 520, size: 13, ink: 1 },
-} satisfies Record<string, Fall>;
+} satisfies Record<string, Shower>;
 
 /** The sheets travel straight down, so the rain may lean only a little. */
 const RAIN_HEADING = DOWN + 0.13;
@@ -48,7 +48,7 @@ function scatterEndlessly(count: number, mark: Mark): Plate {
   return plate;
 }
 
-export function rainPicture({ count, size, ink }: Fall): Picture {
+export function rainPicture({ count, size, ink }: Shower): Picture {
   const streaks = scatterEndlessly(count, (random, deposit, from) => {
     const width = size * random.between(0.55, 1);
     const length = width * STREAK_LENGTH_PER_WIDTH * random.between(0.6, 1.3);
@@ -59,7 +59,7 @@ export function rainPicture({ count, size, ink }: Fall): Picture {
 }
 
 /** White flicked from the brush. */
-export function snowfallPicture({ count, size, ink }: Fall): Picture {
+export function snowfallPicture({ count, size, ink }: Shower): Picture {
   const flakes = scatterEndlessly(count, (random, deposit, center) =>
     dot(random, deposit, center, {
       size: size * mix(0.4, 1, random.between(0, 1) ** 2),

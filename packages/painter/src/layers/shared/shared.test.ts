@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { sumOf, times } from '../../ink/numbers';
 import { ALPHA, type Picture } from '../picture';
 import { cloudPicture, mistPicture } from './drifting';
-import { FALLS, rainPicture } from './falling';
+import { rainPicture, SHOWERS } from './falling';
 import { MOON_RADIUS, moonPicture } from './moon';
 
 function alphaAt({ pixels, width }: Picture, x: number, y: number) {
@@ -29,7 +29,7 @@ it.each([
 });
 
 it('repeats rain downward without a seam', () => {
-  const rain = rainPicture(FALLS.rainNear);
+  const rain = rainPicture(SHOWERS.rainNear);
   const row = (y: number) => times(rain.width, (x) => alphaAt(rain, x, y));
   expect(mismatch(row(0), row(rain.height - 1))).toBeLessThan(0.25);
 });

@@ -7,7 +7,7 @@ import { sealPicture } from '../../inscription/seal';
 import { type Encoding, recipeOf, type Recipes } from '../encoding';
 import { cornerOf, type Picture, stencilOf } from '../picture';
 import { cloudPicture, mistPicture } from './drifting';
-import { FALLS, rainPicture, snowfallPicture, squallPicture } from './falling';
+import { rainPicture, SHOWERS, snowfallPicture, squallPicture } from './falling';
 import { haloPicture, moonPicture } from './moon';
 import { skyStrokesPicture } from './skyStrokes';
 import { twilightPicture, TWILIGHTS } from './twilight';
@@ -41,12 +41,12 @@ export const SHARED_RECIPES: Recipes = {
   cloud: recipeOf(cloudPicture, HALF),
   skyStrokes: recipeOf(skyStrokesPicture, { ...HALF, alphaStep: 2 }),
   squall: recipeOf(squallPicture, WHOLE),
-  rainFar: recipeOf(() => rainPicture(FALLS.rainFar), { ...HALF, alphaStep: 4 }),
-  rainNear: recipeOf(() => rainPicture(FALLS.rainNear), { ...HALF, alphaStep: 4 }),
-  rainfallSmall: recipeOf(() => rainPicture(FALLS.rainSmall), { ...THIRD, alphaStep: 4 }),
-  snowFar: recipeOf(() => snowfallPicture(FALLS.snowFar), HALF),
-  snowNear: recipeOf(() => snowfallPicture(FALLS.snowNear), HALF),
-  snowfallSmall: recipeOf(() => snowfallPicture(FALLS.snowSmall), THIRD),
+  rainFar: recipeOf(() => rainPicture(SHOWERS.rainFar), { ...HALF, alphaStep: 4 }),
+  rainNear: recipeOf(() => rainPicture(SHOWERS.rainNear), { ...HALF, alphaStep: 4 }),
+  rainfallSmall: recipeOf(() => rainPicture(SHOWERS.rainSmall), { ...THIRD, alphaStep: 4 }),
+  snowFar: recipeOf(() => snowfallPicture(SHOWERS.snowFar), HALF),
+  snowNear: recipeOf(() => snowfallPicture(SHOWERS.snowNear), HALF),
+  snowfallSmall: recipeOf(() => snowfallPicture(SHOWERS.snowSmall), THIRD),
   dawn: recipeOf(() => twilightPicture(TWILIGHTS.dawn), WHOLE),
   dusk: recipeOf(() => twilightPicture(TWILIGHTS.dusk), WHOLE),
   dawnSmall: recipeOf(() => twilightPicture(TWILIGHTS.dawnSmall), HALF),

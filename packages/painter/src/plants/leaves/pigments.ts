@@ -4,6 +4,7 @@ import { mixColors } from '../../ink/color';
 import { type Deposit, scaled, together } from '../../ink/deposit';
 import { foliageOn } from '../../ink/marks';
 import { clamp, times } from '../../ink/numbers';
+import { FAINTEST_MARK } from '../../ink/plate';
 import { type Hand, mottled } from '../hand';
 
 /** One colour as a brush carries it: watered, pure, and with ink on the tip. */
@@ -38,8 +39,9 @@ export const GREEN_TO_GOLD: Record<LeafySeason, Hue> = {
   autumn: HUES.gamboge,
 };
 
-/** The weights of ink at which a mark begins to show, and is a hue's pale and its deep. */
-const INK_RANGE = { faintest: 0.004, pale: 0.18, deep: 2.4 };
+/** The weights of ink at which a mark is a hue's pale and its deep. */
+const INK_RANGE = { pale: 0.18, deep: 2.4 };
+/** Steps from a hue's pale to its deep. */
 const SHADES = 24;
 /** The grey that colours tend to, and the share of the way that they get by the horizon. */
 const HAZE = { color: '#7d8280', share: 0.32 };
@@ -48,7 +50,7 @@ function shadeOf({ pale, pure, deep }: Hue, depth: number): string {
   return depth < 0.5 ? mixColors(pale, pure, depth * 2) : mixColors(pure, deep, depth * 2 - 1);
 }
 
-/** A hue that shows in one season. Like real pigment, it deepens toward ink where it lies thick. */
+/** A hue that shows in one season. Like real pigment, it darkens where it lies thick. */
 export function pigmentOf(hand: Hand, season: Season, hue: Hue): Deposit {
   const { sheet } = hand;
   const shades = times(SHADES + 1, (shade) => {
@@ -58,7 +60,7 @@ export function pigmentOf(hand: Hand, season: Season, hue: Hue): Deposit {
   const range = Math.log(INK_RANGE.deep / INK_RANGE.pale);
   const strength = hand.tone ** 0.6;
   const pigment: Deposit = (index, amount) => {
-    if (amount < INK_RANGE.faintest) return;
+    if (amount < FAINTEST_MARK) return;
     const depth = clamp(Math.log(amount / INK_RANGE.pale) / range);
     shades[Math.round(depth * SHADES)](index, amount * strength);
   };

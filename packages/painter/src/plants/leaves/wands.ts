@@ -17,7 +17,7 @@ export interface Wand {
   forward: number;
 }
 
-interface Fall {
+interface Hang {
   /** The tree's height in pixels. */
   height: number;
   wind: number;
@@ -37,10 +37,10 @@ const WAND_STEPS = 60;
 const GUST_SIZE = 230;
 
 /** A wand leaves its rod upward, arches over, and then hangs with the wind. */
-function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
-  const room = (fall.floor - from.y) * random.between(0.7, 0.98);
-  const length = Math.min(room, fall.height * random.between(0.3, 0.66));
-  const arch = fall.height * random.between(0.018, 0.06);
+function letFall(random: Random, from: Point, side: number, hang: Hang): Path {
+  const room = (hang.floor - from.y) * random.between(0.7, 0.98);
+  const length = Math.min(room, hang.height * random.between(0.3, 0.66));
+  const arch = hang.height * random.between(0.018, 0.06);
   const lift = side * random.between(0.7, 2);
   const stray = random.spread(0.05);
   const path = [from];
@@ -48,19 +48,19 @@ function letFall(random: Random, from: Point, side: number, fall: Fall): Path {
     const { x, y } = path[step];
     const along = step / WAND_STEPS;
     const gust = noise(x / GUST_SIZE, y / GUST_SIZE);
-    const blown = fall.wind * along * (1.5 + gust) + 0.12 * gust + stray;
+    const blown = hang.wind * along * (1.5 + gust) + 0.12 * gust + stray;
     const swing = mix(blown, lift, Math.exp(-(((along * length) / arch / 1.6) ** 1.3)));
     path.push(toward(path[step], DOWN - swing, length / WAND_STEPS));
   }
   return path;
 }
 
-export function hangWands(random: Random, rod: Limb, fall: Fall): Wand[] {
+export function hangWands(random: Random, rod: Limb, hang: Hang): Wand[] {
   const outward = sideAlong(rod.spine, 0.9);
   const forward = random.between(0, 1);
-  const tress = { ...fall, height: fall.height * random.between(0.55, 1.1) };
-  const bearing = Math.min(0.75, (fall.height * 0.16) / rod.length);
-  return times(Math.min(5, 3 + fall.height / 450), (turn) => {
+  const tress = { ...hang, height: hang.height * random.between(0.55, 1.1) };
+  const bearing = Math.min(0.75, (hang.height * 0.16) / rod.length);
+  return times(Math.min(5, 3 + hang.height / 450), (turn) => {
     const from = pointAlong(rod.spine, turn === 0 ? 1 : 1 - random.between(0, bearing));
     const side = turn === 0 || random.chance(0.72) ? outward : -outward;
     return {
@@ -91,8 +91,8 @@ export function leafWands(
       const along = random.between(0.1, 1);
       const from = pointAlong(path, along);
       if (noise(from.x / (summerLeaf * 3), from.y / (summerLeaf * 4)) < -0.3) return;
-      const hang = headingAlong(path, Math.max(along, 0.5));
-      const angle = hang + sideInTurn(turn) * random.between(0.08, 0.5);
+      const heading = headingAlong(path, Math.max(along, 0.5));
+      const angle = heading + sideInTurn(turn) * random.between(0.08, 0.5);
       stroke(random, pigment, [from, toward(from, angle, leaf * random.between(0.7, 1.3))], {
         width: 1 + leaf * random.between(0.08, 0.16),
         ink: ink * mix(0.3, 1.5, forward ** 2) * random.between(0.5, 1.3),

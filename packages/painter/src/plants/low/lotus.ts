@@ -131,8 +131,9 @@ function paintBed(hand: Hand, { leaves, flowers }: Bed): void {
   const { random, line, tone } = hand;
   for (const leaf of leaves) snapStalk(hand, leaf);
   for (const { stalk } of flowers) drawStalk(random, scaled(line, tone * 0.8), stalk);
-  for (const { stalk, ink } of leaves)
+  for (const { stalk, ink } of leaves) {
     drawStalk(random, scaled(line, tone * (0.4 + ink * 0.6)), stalk);
+  }
   leaves.forEach((leaf, turn) => paintLeaf({ ...hand, random: random.fork(turn) }, leaf));
   flowers.forEach((flower, turn) => paintFlower({ ...hand, random: random.fork(turn) }, flower));
 }
@@ -160,11 +161,14 @@ export function paintLotus(sheet: Sheet, lotus: Lotus, random: Random): void {
   paintBed(hand, { leaves, flowers });
 }
 
-function supple<Part extends { stalk: Path }>(part: Part): Part {
+function withCurvedStalk<Part extends { stalk: Path }>(part: Part): Part {
   return { ...part, stalk: resample(curve(part.stalk, 0.3, 3), 6) };
 }
 
 export function paintNearLotus(sheet: Sheet, lotus: NearLotus, random: Random): void {
-  const bed = { leaves: lotus.leaves.map(supple), flowers: lotus.flowers.map(supple) };
+  const bed = {
+    leaves: lotus.leaves.map(withCurvedStalk),
+    flowers: lotus.flowers.map(withCurvedStalk),
+  };
   paintBed(handFor(sheet, lotus, random), bed);
 }

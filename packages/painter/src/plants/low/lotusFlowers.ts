@@ -53,7 +53,7 @@ function growPetal(random: Random, { stalk, size }: LotusFlower, splay: number):
   return { edges, length };
 }
 
-/** Wet strokes are pulled down from the point and run dry. The outline only half agrees with them. */
+/** Wet strokes are pulled down from the point and run dry. The outline only half agrees. */
 function drawPetal(hand: Hand, season: Season, { edges, length }: Petal): void {
   const { random } = hand;
   const [left, right] = edges;

@@ -38,8 +38,9 @@ function ribOf(disc: Disc, angle: number, from: number, to: number, veer = 0): P
   return times(8, (step) => onDisc(disc, angle + (veer * step) / 7, mix(from, to, step / 7)));
 }
 
-const SWEEPS = 13;
-const VEINS = 12;
+const SWEEP_COUNT = 13;
+const VEIN_COUNT = 12;
+/** Broad at a leaf's rim, and lifted towards its heart. */
 const FANNING: Pressure = (along) => 0.15 + 0.85 * Math.sin(Math.PI * mix(0.22, 1, along ** 0.7));
 
 function sweepLeaf(random: Random, wet: Deposit, disc: Disc): void {
@@ -47,8 +48,8 @@ function sweepLeaf(random: Random, wet: Deposit, disc: Disc): void {
   const heavySide = DOWN + random.spread(1.1);
   const rim = times(40, (step) => onDisc(disc, (step * Math.PI) / 20, 1));
   fillShape(wet, rim, ink * 0.17);
-  times(SWEEPS, (sweep) => {
-    const angle = ((sweep + random.spread(0.2)) * 2 * Math.PI) / SWEEPS;
+  times(SWEEP_COUNT, (sweep) => {
+    const angle = ((sweep + random.spread(0.2)) * 2 * Math.PI) / SWEEP_COUNT;
     stroke(random, wet, ribOf(disc, angle, random.between(0.68, 0.95), 0.12), {
       width: radius * mix(openness, 1, Math.abs(Math.sin(angle))) * random.between(0.36, 0.56),
       ink: ink * random.between(0.4, 0.85) * (1 + 0.7 * Math.cos(angle - heavySide)),
@@ -66,8 +67,8 @@ function veinLeaf(random: Random, wet: Deposit, disc: Disc): void {
   const { center, radius, ink } = disc;
   const brush = { width: 1 + radius * 0.016, pressure: PRESSURE.nail, pulse: 0.8, dry: 0.25 };
   dot(random, wet, center, { size: radius * 0.06, ink: 1 + ink });
-  times(VEINS, (vein) => {
-    const angle = ((vein + random.spread(0.25)) * 2 * Math.PI) / VEINS;
+  times(VEIN_COUNT, (vein) => {
+    const angle = ((vein + random.spread(0.25)) * 2 * Math.PI) / VEIN_COUNT;
     const fork = random.between(0.4, 0.65);
     const loaded = { ...brush, ink: (0.5 + ink * 1.3) * random.between(0.5, 1.2) };
     stroke(random, wet, ribOf(disc, angle, 0.1, random.between(0.7, 0.95)), loaded);
@@ -83,14 +84,14 @@ export function splashLeaf(random: Random, pigment: Deposit, disc: Disc): void {
   });
 }
 
-const FOLDS = 9;
+const FOLD_COUNT = 9;
 
 /** The ribs of a dead leaf, which hangs from its stalk like a half-closed umbrella. */
 export function foldLeaf(random: Random, top: Point, size: number): Path[] {
   const tilt = DOWN + random.sign() * random.between(0.15, 0.5);
   const opening = random.between(1.3, 2.3);
-  return times(FOLDS, (fold) => {
-    const splay = (fold / (FOLDS - 1) - 0.5) * opening + random.spread(0.08);
+  return times(FOLD_COUNT, (fold) => {
+    const splay = (fold / (FOLD_COUNT - 1) - 0.5) * opening + random.spread(0.08);
     const length = size * random.between(0.7, 1.15);
     const rib = bowed(top, { heading: tilt + splay, bend: (DOWN - tilt - splay) * 0.8, length });
     return curve(roughen(random, rib, { amount: 0.2, grain: size * 0.06 }));

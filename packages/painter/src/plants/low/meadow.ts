@@ -121,8 +121,9 @@ function flickGrass(
     });
     stroke(random, line, blade, { width: 2.4 * scale, ink, pressure: PRESSURE.nail });
   });
-  if (random.chance(0.4))
+  if (random.chance(0.4)) {
     dotMoss(random, line, center, { size: 8 * scale, ink: 2 * tone, count: 7 });
+  }
 }
 
 export function paintMeadow(sheet: Sheet, meadow: Meadow, random: Random): void {

@@ -20,8 +20,9 @@ export interface BlownStand extends Stand {
 /** Green in spring and summer, and plumed in autumn and winter. */
 export interface Reeds extends PlantBase<'reeds'>, BlownStand {}
 
+/** The usual wind, in radians. */
 export const BREEZE = 0.35;
-/** Coloured leaves on each reed, and blades in each tuft. */
+/** Coloured leaves on each reed, and pairs of blades in each tuft of grass. */
 export const NEW_GROWTH = { spring: 3, summer: 4, autumn: 2 };
 
 function growStem(random: Random, foot: Point, { height, wind = BREEZE }: BlownStand): Path {

@@ -14,7 +14,7 @@ import { handFor, type PlantBase, thinned } from '../hand';
 import { colorSprigs, inkSprigs, type Sprig } from '../leaves/bambooLeaves';
 import { evergreenTint } from '../leaves/pigments';
 import { feetOf, type Stand } from '../scatter';
-import { growCulmTwigs, JOINTS } from '../wood/culm';
+import { growCulmTwigs, JOINTS_IN_A_CULM } from '../wood/culm';
 
 /** Bamboo from afar: fine stems under nodding plumes. */
 export interface BambooGrove extends PlantBase<'bambooGrove'>, Stand {
@@ -34,7 +34,9 @@ function growCulm(random: Random, foot: Point, height: number, wind: number): Pa
 
 /** Tiers of small leaves, which droop away from the culm and dwindle to its tip like a feather. */
 function plumeOn(random: Random, culm: Path, leaf: number, wind: number): Sprig[] {
-  const tiers = times(JOINTS, (tier) => mix(0.25, 1, (tier + random.between(0, 1)) / JOINTS));
+  const tiers = times(JOINTS_IN_A_CULM, (tier) =>
+    mix(0.25, 1, (tier + random.between(0, 1)) / JOINTS_IN_A_CULM),
+  );
   return growCulmTwigs(random, culm, tiers, wind).flatMap((twig, tier, twigs) =>
     times(1.3 + (lengthOf(twig) / leaf) * 1.2, () => ({
       at: near(random, pointAlong(twig, random.between(0.2, 1.1)), leaf * 0.3, leaf * 0.2),

@@ -32,7 +32,7 @@ interface Reach {
   along: number;
   /** In pixels; negative to the left. */
   length: number;
-  /** Radians below level at which it sets out. It levels off toward its tip. */
+  /** Radians below level at which it sets out. It levels off towards its tip. */
   droop: number;
 }
 

@@ -60,7 +60,7 @@ export const BARKS = {
 
 export type Bark = keyof typeof BARKS;
 
-/** Marks crowd toward the edges and leave the middle lit, which rounds the wood. */
+/** Marks crowd towards the edges and leave the middle lit, which rounds the wood. */
 export function paintBark(hand: Hand, limb: Limb, bark: Bark, upTo: number): void {
   const { random, tone } = hand;
   const { mark, marks } = BARKS[bark];

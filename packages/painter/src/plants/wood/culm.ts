@@ -11,14 +11,14 @@ import type { Pressure } from '../../ink/pressure';
 import { bowed } from '../bowed';
 import type { Hand } from '../hand';
 
-export const JOINTS = 13;
+export const JOINTS_IN_A_CULM = 13;
 /** The share of a culm that is bare of twigs. */
 const BARE_CULM = 0.4;
 
 /** Joints are close at the foot and the tip, and far apart between. */
 export function jointsOf(random: Random): number[] {
   const offset = random.between(0, 0.6);
-  const inner = times(JOINTS - 1, (joint) => (joint + 1 - offset) / JOINTS);
+  const inner = times(JOINTS_IN_A_CULM - 1, (joint) => (joint + 1 - offset) / JOINTS_IN_A_CULM);
   return [0, ...inner, 1].map((share) => mix(share, smooth(0, 1, share), 0.4));
 }
 
@@ -32,6 +32,7 @@ function stoppedAt(deposit: Deposit, stop: Point, heading: number): Deposit {
   };
 }
 
+/** Pressed at both ends, where a length of bamboo swells to its joints. */
 const KNUCKLED: Pressure = (along) => 0.82 + 0.26 * Math.abs(2 * along - 1) ** 6;
 
 export function drawCulm(

@@ -15,7 +15,7 @@ export interface Habit {
   reach: number;
   fork: number;
   kink: number;
-  /** Twigs curl toward this heading: up like stag horns, or down like crab claws. */
+  /** Twigs curl towards this heading: up like stag horns, or down like crab claws. */
   twigsSeek: number;
   /** The share of the way that they get there. */
   curl: number;
@@ -85,10 +85,12 @@ const TRIES_FOR_ROOM = 4;
 const MOST_CROWDING = 0.34;
 /** In pixels. */
 const FINEST = { girth: 1.8, tipGirth: 0.8 };
+/** More than could ever cross the page, so that no two cells share a number. */
+const CELLS_IN_A_ROW = 4096;
 
 function cellOf({ twig }: Growth, { x, y }: Point): number {
   const cell = twig * 0.3;
-  return Math.round(y / cell) * 4096 + Math.round(x / cell);
+  return Math.round(y / cell) * CELLS_IN_A_ROW + Math.round(x / cell);
 }
 
 function takeRoom(growth: Growth, limb: Limb): void {
@@ -150,11 +152,12 @@ function branchOut(growth: Growth, parent: Limb, { clearTrunk, boughs, reach }: 
   }).flat();
 }
 
+/** What a trunk grows above the boughs that its scene draws. */
 const UPPER_BOUGHS: Branching = { clearTrunk: 0.7, boughs: 6, reach: 0.22 };
 /** Without these last forks a tree ends in a spike. */
 const SUMMIT: Branching = { clearTrunk: 0.9, boughs: 3, reach: 0.1 };
 
-interface Frame {
+interface Framework {
   trunk: Limb;
   /** Boughs that are already placed. Without them the trunk grows its own. */
   boughs?: Limb[];
@@ -163,7 +166,7 @@ interface Frame {
 }
 
 /** All of a tree's wood above its trunk. Boughs take their room first, and twigs what is left. */
-export function growBranches(random: Random, { trunk, boughs, habit, twig }: Frame): Limb[] {
+export function growBranches(random: Random, { trunk, boughs, habit, twig }: Framework): Limb[] {
   const growth = { random, habit, twig, taken: new Set<number>() };
   for (const limb of [trunk, ...(boughs ?? [])]) takeRoom(growth, limb);
 

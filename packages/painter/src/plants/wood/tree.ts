@@ -47,15 +47,15 @@ function dotLichen(
   );
 }
 
-/** A whole bare tree: its roots, its trunk, its branches and the moss on them. */
+/** A whole bare tree: its roots, its trunk, its branches and the lichen on them. */
 export function paintTree(hand: Hand, trunk: Limb, branches: Limb[], bark: Bark): void {
   const { random } = hand;
   const roots = trunk.girth > LEAST_GIRTH.roots ? growRoots(hand, trunk) : [];
-  const moss = 2.2 + Math.sqrt(trunk.girth) * 0.6;
+  const lichen = 2.2 + Math.sqrt(trunk.girth) * 0.6;
   paintWood(hand, [...roots, ...branches, trunk], bark);
   if (trunk.girth > LEAST_GIRTH.knot) paintKnot(hand, trunk);
-  dotLichen(hand, trunk.spine[0], moss, Math.min(14, trunk.girth * 0.5 - 2));
+  dotLichen(hand, trunk.spine[0], lichen, Math.min(14, trunk.girth * 0.5 - 2));
   times(trunk.girth / 6 - 1, () =>
-    dotLichen(hand, onLimb(trunk, random.between(0.05, 0.7), random.sign()), moss * 0.8, 2),
+    dotLichen(hand, onLimb(trunk, random.between(0.05, 0.7), random.sign()), lichen * 0.8, 2),
   );
 }

@@ -26,6 +26,7 @@ export interface Drawn {
   boughs?: Path[];
 }
 
+/** Extra width at the foot, as a share of the girth. */
 const FLARE = 0.45;
 /** In pixels: the finest trunk that is drawn, and the finest that show roots and a knot. */
 export const LEAST_GIRTH = { trunk: 1.8, roots: 13, knot: 30 };
