@@ -4,8 +4,8 @@ import type { Scene } from '../scene';
 /** After Muqi: the sea is a few strokes of the broadest brush, and one sail is leaving it for the sky. */
 export const scene: Scene = {
   name: 'distantSail',
-  titleSide: 'left',
-  moon: { x: 430, y: 600 },
+  titleSide: 'right',
+  moon: { x: 870, y: 600 },
   elements: [
     {
       kind: 'sweeps',
@@ -14,7 +14,7 @@ export const scene: Scene = {
       ink: 0.09,
       width: 110,
       wetness: 0.9,
-      paths: [through('-200,1260 300,1200 900,1110'), through('1400,1260 1000,1310 620,1330')],
+      paths: [through('1500,1260 1000,1200 400,1110'), through('-100,1260 300,1310 680,1330')],
     },
     {
       kind: 'farRange',
@@ -22,7 +22,7 @@ export const scene: Scene = {
       distance: 0.9,
       ink: 0.26,
       rugged: 0.6,
-      ridge: through('800,1610 940,1550 1020,1545 1110,1460 1170,1480 1250,1420 1460,1610'),
+      ridge: through('-160,1610 50,1420 130,1480 190,1460 280,1545 360,1550 500,1610'),
     },
     {
       kind: 'sea',
@@ -30,9 +30,9 @@ export const scene: Scene = {
       distance: 0.15,
       horizon: 1590,
       swell: 18,
-      facing: 'left',
+      facing: 'right',
       ink: 1.3,
-      calms: [{ x: 520, y: 1690, radiusX: 300, radiusY: 70 }],
+      calms: [{ x: 780, y: 1690, radiusX: 300, radiusY: 70 }],
     },
     {
       kind: 'sweeps',
@@ -41,7 +41,7 @@ export const scene: Scene = {
       ink: 0.2,
       width: 36,
       wetness: 0.2,
-      paths: [through('-150,1610 300,1606 820,1612'), through('1450,1660 1000,1670 560,1690')],
+      paths: [through('1450,1610 1000,1606 480,1612'), through('-150,1660 300,1670 740,1690')],
     },
     {
       kind: 'sweeps',
@@ -51,8 +51,8 @@ export const scene: Scene = {
       width: 80,
       wetness: 0.25,
       paths: [
-        through('-250,1790 100,1770 400,1800 700,1785 1000,1800'),
-        through('1550,1760 1200,1770 800,1840 400,1860'),
+        through('1550,1790 1200,1770 900,1800 600,1785 300,1800'),
+        through('-250,1760 100,1770 500,1840 900,1860'),
       ],
     },
     {
@@ -63,9 +63,9 @@ export const scene: Scene = {
       width: 150,
       wetness: 0.2,
       paths: [
-        through('1700,1960 1200,1920 880,1980 560,1960 100,2000'),
-        through('-450,2070 50,2020 400,2090 950,2080'),
-        through('-400,2170 100,2110 500,2180 1300,2160'),
+        through('-400,1960 100,1920 420,1980 740,1960 1200,2000'),
+        through('1750,2070 1250,2020 900,2090 350,2080'),
+        through('1700,2170 1200,2110 800,2180 0,2160'),
       ],
     },
     {
@@ -73,10 +73,9 @@ export const scene: Scene = {
       name: 'sail',
       distance: 0.28,
       form: 'junk',
-      at: { x: 440, y: 1650 },
-      size: 250,
-      facing: 'left',
-      tilt: -3,
+      at: { x: 860, y: 1650 },
+      size: 260,
+      tilt: 3,
       tone: 1.1,
       lantern: true,
     },
@@ -85,7 +84,7 @@ export const scene: Scene = {
       name: 'gulls',
       distance: 0.4,
       form: 'far',
-      places: through('680,1440 750,1400 790,1450'),
+      places: through('620,1440 550,1400 510,1450'),
       size: 34,
       lastSize: 24,
     },
@@ -96,11 +95,11 @@ export const scene: Scene = {
       species: 'peach',
       fullness: 0.5,
       girth: 32,
-      trunk: through('1380,400 1240,500 1140,510 1070,650 940,730 880,880 740,990'),
+      trunk: through('-80,400 60,500 160,510 230,650 360,730 420,880 560,990'),
       boughs: [
-        through('1230,505 1210,660 1150,790'),
-        through('1140,512 1020,470 900,510'),
-        through('950,725 840,720 740,780'),
+        through('70,505 90,660 150,790'),
+        through('160,512 280,470 400,510'),
+        through('350,725 460,720 560,780'),
       ],
     },
   ],
