@@ -40,6 +40,10 @@ describe('on the 24-hour clock, a time with no am or pm', () => {
     },
   );
 
+  it('is still in the afternoon when it is a bare hour', () => {
+    expect(startOf('dentist Fri at 3')).toBe('2027-01-08T15:00');
+  });
+
   it.each(['dinner 5:45', 'flight tonight 5:45', 'drinks 5:45'])(
     'is still in the evening in "%s"',
     (text) => {

@@ -74,6 +74,7 @@ const EARLY_IN_THE_DAY = phrase('morning|breakfast|sunrise|wake|get up');
 const AN_EVENING_OUT = phrase('supper|drinks|party|concert|gig|pub|cinema|movie');
 const ABOUT_MONEY = phrase('pay|paid|owes?|costs?|price|refund');
 const TONIGHT = phrase('tonight');
+const WITH_MINUTES = /\d[:.]\d\d/;
 
 const NOON_HOUR = 12;
 /** "At 6" is taken for the evening, "at 7" for the morning, and "tonight 1am" for tomorrow. */
@@ -87,7 +88,7 @@ function earliestHourIn(text: string, clock: Settings['clock']): number {
   if (text.search(EARLY_IN_THE_DAY) >= 0) return 0;
   if (text.search(AN_EVENING_OUT) >= 0) return GOING_OUT_HOUR;
   // On the 24-hour clock, the app itself prints a morning time as "5:45".
-  return clock === 12 ? WAKING_HOUR : 0;
+  return clock === 24 && WITH_MINUTES.test(text) ? 0 : WAKING_HOUR;
 }
 
 function timeForms(text: string, clock: Settings['clock']): Form<Times>[] {
