@@ -101,7 +101,7 @@ export function textStyle({
     color: cssColor(color),
     lineHeight: line,
     minHeight: `${line}em`,
-    margin: `${above}em 0 ${below}em`,
+    padding: `${above}em 0 ${below}em`,
     alignSelf: textAlign === 'center' ? 'safe center' : 'start',
     overflow: 'hidden',
   };

@@ -80,9 +80,9 @@ const useStyles = themedStyles((palette) => ({
   bar: { flexDirection: 'row', paddingLeft: SPACE.xs },
   views: { flex: 1, flexDirection: 'row' },
   view: {
-    flexShrink: 1,
+    flexGrow: 1,
     minWidth: SIZE.denseTouch,
-    paddingHorizontal: SPACE.s,
+    maxWidth: 60,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 5,
   },
 });

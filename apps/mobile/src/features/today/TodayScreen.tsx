@@ -10,6 +10,8 @@ import { markPage, markSeen } from '../../state/dailyPages';
 import { useDayAgenda } from '../../state/useAgenda';
 import { useNow, useRecords, useToday } from '../../state/useStores';
 import { useLiveLook } from '../../state/useWeather';
+import { withOpacity } from '../../theme/color';
+import { MATERIALS } from '../../theme/materials';
 import { themedStyles } from '../../theme/usePalette';
 import { Beneath } from './beneath/Beneath';
 import { Binding } from './Binding';
@@ -74,5 +76,10 @@ function DayPage({ day, size }: { day: Day; size: Size }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   room: { flex: 1, alignItems: 'center' },
-  page: { flex: 1, overflow: 'hidden', backgroundColor: palette.surface },
+  page: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: palette.surface,
+    boxShadow: `0 0 8px ${withOpacity(MATERIALS.shadow, 0.25)}`,
+  },
 }));

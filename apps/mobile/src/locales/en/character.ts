@@ -1,5 +1,5 @@
 export const character = {
-  title: 'Today’s character',
+  title: 'Character',
   inkStone: 'Ink stone',
   inkMeter: 'Ink',
   rub: 'Rub the stone in circles to grind your ink.',

@@ -36,7 +36,7 @@ function LunarNote({ notes, roomy }: Pick<Props, 'notes' | 'roomy'>): ReactEleme
   const styles = useStyles();
   if (notes.newTerm !== null) {
     return (
-      <TightText variant="heading" tone="accent" style={styles.term}>
+      <TightText variant="heading" tone="accent" allowFontScaling={roomy} style={styles.term}>
         {TERM_NAMES[notes.newTerm].chinese}
       </TightText>
     );
@@ -46,6 +46,7 @@ function LunarNote({ notes, roomy }: Pick<Props, 'notes' | 'roomy'>): ReactEleme
     <TightText
       variant={newMoon ? 'label' : 'small'}
       tone={newMoon ? 'accent' : 'softInk'}
+      allowFontScaling={roomy}
       style={styles.lunar}
     >
       {roomy || newMoon ? shortLunarLabel(notes) : notes.lunar?.day}
@@ -62,7 +63,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: CELL.gap,
   },
   numeral: { fontSize: 17, lineHeight: CELL.numeral },
-  smallNumeral: { fontSize: 15, lineHeight: CELL.smallNumeral },
+  smallNumeral: { flexShrink: 0, fontSize: 15, lineHeight: CELL.smallNumeral },
   faintNumeral: { fontSize: 13, color: palette.softInk },
   lunar: { fontSize: 9, lineHeight: CELL.lunar },
   term: { top: -1, fontSize: 10, lineHeight: CELL.lunar },

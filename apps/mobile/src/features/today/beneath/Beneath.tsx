@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { Size } from '../../../components/layout/useMeasuredSize';
+import { InscriptionMark } from '../../../components/painting/InscriptionMark';
 import { Painting } from '../../../components/painting/Painting';
 import { Hairline } from '../../../components/rows/Hairline';
 import { useOnShow } from '../../../state/useStores';
@@ -20,6 +21,9 @@ import { paintingSizeIn } from './paintingSize';
 
 /** In points, until the caption is on show and can be measured. */
 const USUAL_CAPTION_HEIGHT = { plain: 98, holiday: 114 };
+
+/** With large text, the caption scrolls rather than take more of the page. */
+const LEAST_PAINTING_SHARE = 0.72;
 
 const SETTLE = { duration: 1100, easing: Easing.inOut(Easing.cubic) };
 
@@ -39,7 +43,8 @@ export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   const onShow = useOnShow();
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const captionHeight = measuredHeight || USUAL_CAPTION_HEIGHT[facts.holiday ? 'holiday' : 'plain'];
-  const size = paintingSizeIn({ ...page, height: page.height - captionHeight }, plans.length > 0);
+  const height = Math.max(page.height - captionHeight, page.height * LEAST_PAINTING_SHARE);
+  const size = paintingSizeIn({ ...page, height }, plans.length > 0);
   const extraScale = Math.max(page.height / size.height, page.width / size.width) - 1;
   const filling = useSharedValue(torn ? 0 : 1);
 
@@ -48,11 +53,22 @@ export function Beneath({ facts, plans, look, page }: Props): ReactElement {
   }, [filling, torn]);
 
   const zoom = useAnimatedStyle(() => ({ transform: [{ scale: 1 + extraScale * filling.get() }] }));
+  // The title comes last, since the close view would cut it.
+  const inscribed = useAnimatedStyle(() => ({ opacity: (1 - filling.get()) ** 3 }));
 
   return (
     <ScrollView scrollEnabled={torn} bounces={false} contentContainerStyle={styles.content}>
       <Animated.View aria-hidden={!torn} style={[styles.painting, zoom]}>
-        <Painting paintingId={paintingId} look={look} size={size} moving={onShow && torn} />
+        <Painting
+          paintingId={paintingId}
+          look={look}
+          size={size}
+          moving={onShow && torn}
+          untitled
+        />
+        <Animated.View style={[StyleSheet.absoluteFill, inscribed]}>
+          <InscriptionMark paintingId={paintingId} look={look} viewWidth={size.width} />
+        </Animated.View>
       </Animated.View>
       {torn ? (
         <Caption facts={facts} planCount={plans.length} onHeight={setMeasuredHeight} />

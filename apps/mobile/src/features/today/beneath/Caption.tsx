@@ -1,4 +1,5 @@
 import { partsOf, weekdayOf } from '@mistleaf/almanac/days/day';
+import Plus from 'lucide-react-native/icons/plus';
 import Soup from 'lucide-react-native/icons/soup';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,7 +58,16 @@ export function Caption({ facts, planCount, onHeight }: Props): ReactElement {
           onPress={() => navigation.navigate('TermTips')}
         />
         <MonthLink />
-        <PlansLink day={day} count={planCount} />
+        {planCount > 0 ? (
+          <PlansLink day={day} count={planCount} />
+        ) : (
+          <PageLink
+            icon={Plus}
+            label=""
+            spoken={en.quickAdd.title}
+            onPress={() => navigation.navigate('QuickAdd')}
+          />
+        )}
       </View>
     </View>
   );
@@ -81,7 +91,7 @@ function DateLines({ facts: { day, lunar, red } }: { facts: DayFacts }): ReactEl
         <Text variant="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.names}>
           {dotted(monthName(month), weekdayName(weekdayOf(day)))}
         </Text>
-        <Text variant="small" tone="softInk">
+        <Text variant="small" tone="softInk" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {dotted(lunar && lunarLabel(lunar), termNameOn(day).english)}
         </Text>
       </View>

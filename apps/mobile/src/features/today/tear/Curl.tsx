@@ -55,7 +55,8 @@ interface Props {
  */
 export function Curl({ sheet, corner, front, back }: Props): ReactElement {
   const { dark } = usePalette();
-  const diagonal = Math.hypot(sheet.width, sheet.height);
+  // An even number, so that the sheet lands on whole pixels and no sliver of painting shows beside it.
+  const diagonal = 2 * Math.ceil(Math.hypot(sheet.width, sheet.height) / 2);
   // Android clips a turned view properly only when it is square.
   const square = { width: diagonal, height: diagonal };
   const fold = useDerivedValue(() => foldOf(corner.get(), sheet));
