@@ -22,8 +22,6 @@ import { levelThrough } from './surface';
 export interface River extends ElementBase<'river'>, Ribbon, Inked {
   /** How far the banks spread at the near end, in pixels. */
   bankWidth: number;
-  /** It is always seen from far above. Water close at hand is a `current` between banks. */
-  fromAbove?: true;
 }
 
 /** How far each drag of the brush strays from the shore, in pixels at the near end. */

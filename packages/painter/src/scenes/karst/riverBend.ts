@@ -22,7 +22,6 @@ export const scene: Scene = {
       distance: 0.3,
       ink: 1.1,
       bankWidth: 900,
-      fromAbove: true,
       course: through('700,730 400,790 980,860 240,990 1240,1170 20,1460 1260,1800 380,2280'),
       farWidth: 90,
       nearWidth: 470,
