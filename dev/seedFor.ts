@@ -24,12 +24,14 @@ function placeNamed(city: string): Place | null {
 }
 
 export function seedFor(
-  { data, events, city, theme }: Scenario,
+  { data, events, city, theme, weather }: Scenario,
   today: Day,
   firstRun: boolean,
 ): Seed {
   const settings: Seed['settings'] = theme ? { theme } : {};
   if (city) settings.location = placeNamed(city);
   else if (data || firstRun) settings.location = homeCity();
-  return { tables: data && DATA[data](today, events), settings };
+  // The last scenario's forecast would hide this one's weather for three hours.
+  const forgetForecast = weather !== 'offline';
+  return { tables: data && DATA[data](today, events), settings, forgetForecast };
 }

@@ -59,6 +59,12 @@ test('with no scenario, the app opens on today with a forecast', async ({ page }
   await expect(page.getByRole('button', { name: /Seoul, Clear/ })).toBeVisible();
 });
 
+test('a scenario’s weather replaces the cached forecast', async ({ page }) => {
+  await openMorning(page);
+  await page.goto('/?now=2027-10-27T07:30&weather=snow');
+  await expect(page.getByRole('button', { name: /Seoul, Snow/ })).toBeVisible();
+});
+
 test('a long pull tears the page, and it stays torn', async ({ page }) => {
   await openMorning(page);
   await tearOff(page);
