@@ -20,7 +20,6 @@ interface Props
 
 const WRAPPING: TextInputProps = {
   multiline: true,
-  submitBehavior: 'blurAndSubmit',
   blurOnSubmit: true,
 };
 
