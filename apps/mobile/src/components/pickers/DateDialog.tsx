@@ -1,20 +1,15 @@
 import { makeDay, partsOf, type Day } from '@mistleaf/almanac/days/day';
 import { monthGrid, stepMonth } from '@mistleaf/almanac/days/ranges';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { en } from '../../locales/en';
 import { useFormats } from '../../locales/useFormats';
 import { longDate, monthAndYear } from '../../locales/words/dateWords';
-import { Button } from '../controls/Button';
 import type { FieldProps } from '../controls/fieldProps';
-import { IconButton } from '../controls/IconButton';
 import { WeekdayHeads } from '../days/WeekdayHeads';
 import { Dialog } from '../dialogs/Dialog';
 import { CellRow } from './CellRow';
+import { MonthBar } from './MonthBar';
 import { MonthChooser } from './MonthChooser';
 import { CELL_HEIGHT, PickerCell } from './PickerCell';
 
@@ -26,7 +21,6 @@ export function DateDialog({ label, value, onChange, onClose }: Props): ReactEle
   const { weekStart } = useFormats();
   const [shown, setShown] = useState(value);
   const [choosingMonth, setChoosingMonth] = useState(false);
-  const { previousMonth, nextMonth } = en.common.pickers;
 
   function showMonth(year: number, month: number): void {
     setShown(makeDay(year, month, 1));
@@ -48,24 +42,13 @@ export function DateDialog({ label, value, onChange, onClose }: Props): ReactEle
 
   return (
     <Dialog title={label} onClose={onClose}>
-      <View style={styles.monthBar}>
-        <IconButton
-          icon={ChevronLeft}
-          label={previousMonth}
-          onPress={() => setShown(stepMonth(shown, -1))}
-        />
-        <Button
-          look="plain"
-          icon={ChevronDown}
-          label={monthAndYear(shown)}
-          onPress={() => setChoosingMonth(true)}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={nextMonth}
-          onPress={() => setShown(stepMonth(shown, 1))}
-        />
-      </View>
+      <MonthBar
+        name={monthAndYear(shown)}
+        previous={stepMonth(shown, -1)}
+        next={stepMonth(shown, 1)}
+        onStep={setShown}
+        onPressName={() => setChoosingMonth(true)}
+      />
       <WeekdayHeads />
       <ScrollView contentContainerStyle={styles.sixWeeks}>
         {monthGrid(shown, weekStart).map((week) => (
@@ -88,7 +71,6 @@ export function DateDialog({ label, value, onChange, onClose }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  monthBar: { flexDirection: 'row', justifyContent: 'space-between' },
   // Keeps the arrows still as the months change.
   sixWeeks: { height: 6 * CELL_HEIGHT },
 });

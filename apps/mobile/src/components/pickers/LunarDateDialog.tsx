@@ -1,24 +1,20 @@
 import type { Day } from '@mistleaf/almanac/days/day';
 import type { LunarCalendar } from '@mistleaf/almanac/lunar/lunarCalendar';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { en } from '../../locales/en';
 import { dateSpan } from '../../locales/words/dateWords';
 import { dotted } from '../../locales/words/dotted';
 import { animalYear } from '../../locales/words/lunarWords';
 import { SPACE } from '../../theme/tokens';
-import { Button } from '../controls/Button';
 import type { FieldProps } from '../controls/fieldProps';
-import { IconButton } from '../controls/IconButton';
 import { Dialog } from '../dialogs/Dialog';
 import { Text } from '../text/Text';
 import { CellGrid } from './CellGrid';
 import { LunarMonthChooser } from './LunarMonthChooser';
 import { lunarMonthAround, monthsBeside, type ShownMonth } from './lunarMonths';
+import { MonthBar } from './MonthBar';
 import { PickerCell } from './PickerCell';
 
 interface Props extends FieldProps<Day> {
@@ -60,28 +56,13 @@ export function LunarDateDialog(props: Props): ReactElement {
 
   return (
     <Dialog title={label} onClose={onClose}>
-      <View style={styles.monthBar}>
-        <IconButton
-          icon={ChevronLeft}
-          label={en.common.pickers.previousMonth}
-          disabled={!previous}
-          onPress={() => show(previous)}
-        />
-        <View style={styles.monthName}>
-          <Button
-            look="plain"
-            icon={ChevronDown}
-            label={words.inYear(words.month(shown.month, shown.leap), shown.year)}
-            onPress={() => setChoosingMonth(true)}
-          />
-        </View>
-        <IconButton
-          icon={ChevronRight}
-          label={en.common.pickers.nextMonth}
-          disabled={!next}
-          onPress={() => show(next)}
-        />
-      </View>
+      <MonthBar
+        name={words.inYear(words.month(shown.month, shown.leap), shown.year)}
+        previous={previous}
+        next={next}
+        onStep={setShown}
+        onPressName={() => setChoosingMonth(true)}
+      />
       <Text variant="small" tone="softInk" centered>
         {dotted(animalYear(shown.year, calendar), solarSpan)}
       </Text>
@@ -103,7 +84,5 @@ export function LunarDateDialog(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  monthBar: { flexDirection: 'row', alignItems: 'center' },
-  monthName: { flex: 1 },
   days: { padding: SPACE.s },
 });
