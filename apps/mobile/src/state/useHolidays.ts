@@ -11,6 +11,7 @@ export function useHolidays({ from, to }: DayRange): Holiday[] {
   const { region } = useSettings();
   const cache = useTable('holidayYears');
 
+  // Runs again when the cache changes, since a restore replaces it.
   useEffect(() => {
     void refreshHolidays({ from, to });
   }, [refreshHolidays, cache, region, from, to]);

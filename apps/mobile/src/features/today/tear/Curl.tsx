@@ -42,6 +42,11 @@ const STRIP_WIDTH = 100;
 /** In points. Without it, a bright hairline shows between the fold and its shading. */
 const FOLD_OVERLAP = 1;
 
+/** An even number, so that the sheet lands on whole pixels and no sliver of painting shows beside it. */
+function diagonalOf(sheet: Size): number {
+  return 2 * Math.ceil(Math.hypot(sheet.width, sheet.height) / 2);
+}
+
 interface Props {
   sheet: Size;
   corner: SharedValue<Shift>;
@@ -55,8 +60,7 @@ interface Props {
  */
 export function Curl({ sheet, corner, front, back }: Props): ReactElement {
   const { dark } = usePalette();
-  // An even number, so that the sheet lands on whole pixels and no sliver of painting shows beside it.
-  const diagonal = 2 * Math.ceil(Math.hypot(sheet.width, sheet.height) / 2);
+  const diagonal = diagonalOf(sheet);
   // Android clips a turned view properly only when it is square.
   const square = { width: diagonal, height: diagonal };
   const fold = useDerivedValue(() => foldOf(corner.get(), sheet));
@@ -102,7 +106,7 @@ interface StripProps {
 
 /** A band of shading along the fold, which widens as the curl grows. */
 function Strip({ sheet, fold, shading }: StripProps): ReactElement {
-  const strip = { width: STRIP_WIDTH, height: Math.hypot(sheet.width, sheet.height) };
+  const strip = { width: STRIP_WIDTH, height: diagonalOf(sheet) };
   const alongFold = useAnimatedStyle(() => {
     const { angle, distance, pull } = fold.get();
     const width = Math.min(110, 0.32 * pull);
